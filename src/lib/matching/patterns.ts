@@ -1,0 +1,25 @@
+/** Template tag for regular expression source: backslashes need no escaping. */
+export const pattern = String.raw;
+
+/** Returns the source of a group that matches any one of `alternatives`. */
+export function anyOf(...alternatives: string[]): string {
+  return `(?:${alternatives.join('|')})`;
+}
+
+/** Splits a comma-separated list, which may span several lines, into its terms. */
+export function splitTerms(terms: string): string[] {
+  return terms.trim().split(/,\s+/);
+}
+
+/** Like `anyOf`, for a comma-separated list. Each term is regular expression source. */
+export function anyTerm(terms: string): string {
+  return anyOf(...splitTerms(terms));
+}
+
+/**
+ * Compiles `source`, in which a space stands for a run of whitespace (write `\s` in a character class).
+ * Every repetition in a pattern needs an upper bound, which keeps matching linear in the text length.
+ */
+export function compilePattern(source: string, flags = ''): RegExp {
+  return new RegExp(source.replaceAll(' ', pattern`(?:\s{1,4})`), flags);
+}
