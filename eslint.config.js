@@ -79,6 +79,7 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
     },
   },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['index.ts'],
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
