@@ -8,7 +8,8 @@ export type DayKey = string;
 
 export const DAYS_PER_WEEK = 7;
 
-const MONDAY = 1;
+/** date-fns options for weeks that start on Monday. */
+export const WEEK_OPTIONS = { weekStartsOn: 1 } as const;
 
 /** Avoids date-fns' `format`, which parses its pattern on each call, because selectors run this per record. */
 export function toDayKey(instant: Instant): DayKey {
@@ -35,7 +36,7 @@ export function listDays(firstDay: DayKey, dayCount: number): DayKey[] {
 
 /** Returns the Monday of the week that contains day. */
 export function getWeekStart(day: DayKey): DayKey {
-  return toDayKey(startOfWeek(parseDayKey(day), { weekStartsOn: MONDAY }));
+  return toDayKey(startOfWeek(parseDayKey(day), WEEK_OPTIONS));
 }
 
 /** Returns weekCount Mondays in ascending order; the last one starts the week that contains day. */

@@ -3,11 +3,16 @@ import { addMilliseconds, subHours } from 'date-fns';
 import type { Instant } from '@/lib/dates/dayKeys';
 import { findFirstIndexBefore, sliceByWindow, type TimeWindow } from '@/lib/dates/timeWindows';
 
-/** Each function in this module requires shifts sorted by starts_at in descending order, as in the store. */
+// Each lookup requires shifts sorted by starts_at in descending order, as in the store.
+
 export type ShiftTimes = { starts_at: string; ends_at: string };
 
 /** The 48-hour wall-clock maximum plus the largest daylight-saving change of any time zone. */
 const MAX_ELAPSED_HOURS = 50;
+
+export function getShiftWindow(shift: ShiftTimes): TimeWindow {
+  return { start: shift.starts_at, end: shift.ends_at };
+}
 
 /** Returns the shifts that share any time with window, newest first. */
 export function findOverlappingShifts<Item extends ShiftTimes>(
