@@ -1,0 +1,1 @@
+"""Development tooling. The production entry points work without this package."""

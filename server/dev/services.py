@@ -1,0 +1,7 @@
+"""The stand-ins that the dev entry point hands to `create_app`."""
+
+from tailboard.services import Services
+
+
+def create_dev_services() -> Services:
+    return Services()

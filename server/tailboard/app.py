@@ -1,0 +1,41 @@
+"""The application factory."""
+
+from flask import Flask
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from tailboard import health
+from tailboard.accounts import routes as account_routes
+from tailboard.api import init_api
+from tailboard.auth.guard import init_authentication
+from tailboard.config import Config, init_config
+from tailboard.database import init_database
+from tailboard.error_handlers import init_error_handlers
+from tailboard.jobs import init_celery
+from tailboard.rate_limits import init_rate_limits
+from tailboard.redis_client import init_redis
+from tailboard.row_security import init_row_security
+from tailboard.services import Services, init_services
+
+BLUEPRINTS = (
+    health.blueprint,
+    account_routes.blueprint,
+)
+
+
+def create_app(config: Config, services: Services) -> Flask:
+    """Build the application without connecting to PostgreSQL, Redis or SMTP."""
+    app = Flask("tailboard", static_folder=None)
+    init_config(app, config)
+    init_services(app, services)
+    init_database(app, config)
+    init_row_security(app)
+    init_redis(app, config)
+    init_celery(app, config)
+    init_authentication(app, config)
+    init_rate_limits(app, config)
+    init_api(app, BLUEPRINTS)
+    init_error_handlers(app)
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=config.trusted_proxy_count, x_proto=config.trusted_proxy_count
+    )
+    return app

@@ -1,0 +1,43 @@
+"""Settings that differ between deployments."""
+
+from dataclasses import dataclass, field
+from enum import StrEnum
+
+from flask import Flask, current_app
+
+
+class SmtpSecurity(StrEnum):
+    STARTTLS = "starttls"
+    TLS = "tls"
+    NONE = "none"
+
+
+@dataclass(frozen=True, kw_only=True)
+class MailConfig:
+    host: str
+    port: int
+    security: SmtpSecurity
+    sender: str
+    username: str | None = None
+    password: str | None = field(default=None, repr=False)
+
+
+@dataclass(frozen=True, kw_only=True)
+class Config:
+    secret_key: str = field(repr=False)
+    database_url: str = field(repr=False)
+    redis_url: str = field(repr=False)
+    # Starts the name of every Redis key, queue and channel. It includes the trailing separator.
+    redis_key_prefix: str
+    mail: MailConfig
+    trusted_proxy_count: int = 0
+    rate_limits_enabled: bool = True
+
+
+def init_config(app: Flask, config: Config) -> None:
+    app.extensions["tailboard.config"] = config
+
+
+def get_config() -> Config:
+    config: Config = current_app.extensions["tailboard.config"]
+    return config

@@ -1,0 +1,58 @@
+"""The SQLAlchemy engine, session and declarative base."""
+
+from datetime import datetime
+from enum import StrEnum
+
+from flask import Flask
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.orm import DeclarativeBase, registry
+
+from tailboard.config import Config
+
+CONNECT_TIMEOUT_SECONDS = 3
+POOL_TIMEOUT_SECONDS = 10
+UNACKNOWLEDGED_DATA_TIMEOUT_MS = 10_000
+
+NAMING_CONVENTION = {
+    "pk": "pk_%(table_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "ck": "ck_%(table_name)s_%(constraint_name)s",
+}
+
+# VARCHAR instead of a PostgreSQL enum type, so that a new member needs no migration.
+STRING_ENUM_TYPE = Enum(
+    StrEnum, native_enum=False, length=40, values_callable=lambda enum: [member.value for member in enum]
+)
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(naming_convention=NAMING_CONVENTION)
+    registry = registry(
+        metadata=metadata,
+        type_annotation_map={str: Text, datetime: DateTime(timezone=True), StrEnum: STRING_ENUM_TYPE},
+    )
+
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def build_engine_url(database_url: str) -> URL:
+    """Select psycopg2, because SQLAlchemy maps a bare `postgresql://` to psycopg 3."""
+    return make_url(database_url).set(drivername="postgresql+psycopg2")
+
+
+def init_database(app: Flask, config: Config) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = build_engine_url(config.database_url)
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "hide_parameters": True,
+        "pool_pre_ping": True,
+        "pool_timeout": POOL_TIMEOUT_SECONDS,
+        "connect_args": {
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "tcp_user_timeout": UNACKNOWLEDGED_DATA_TIMEOUT_MS,
+        },
+    }
+    db.init_app(app)

@@ -1,0 +1,23 @@
+"""External services, which the entry point hands to `create_app`."""
+
+from dataclasses import dataclass
+
+from flask import Flask, current_app
+
+
+@dataclass(frozen=True, kw_only=True)
+class Services:
+    """One field per interface whose implementation differs between production, development and tests."""
+
+
+def create_production_services() -> Services:
+    return Services()
+
+
+def init_services(app: Flask, services: Services) -> None:
+    app.extensions["tailboard.services"] = services
+
+
+def get_services() -> Services:
+    services: Services = current_app.extensions["tailboard.services"]
+    return services

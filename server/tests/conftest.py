@@ -1,0 +1,94 @@
+"""Each pytest process has its own database and Redis key prefix, both emptied after every test."""
+
+from dataclasses import replace
+
+import pytest
+from sqlalchemy import text
+
+from dev.databases import (
+    connect_as_owner,
+    create_temporary_database,
+    create_temporary_redis_prefix,
+    delete_redis_keys,
+    migrate_database,
+)
+from dev.settings import load_dev_config
+from tailboard.database import Base
+from tailboard.rate_limits import limiter
+from tailboard.services import init_services
+from tests.support.apps import activate_app, create_test_app, create_test_services
+from tests.support.clients import create_client
+from tests.support.users import create_user
+
+
+@pytest.fixture(scope="session")
+def config():
+    dev_config = load_dev_config()
+    with (
+        create_temporary_database(dev_config.database_url) as database_url,
+        create_temporary_redis_prefix(dev_config.redis_url) as redis_key_prefix,
+    ):
+        migrate_database(database_url)
+        yield replace(dev_config, database_url=database_url, redis_key_prefix=redis_key_prefix)
+
+
+@pytest.fixture(scope="session")
+def app(config):
+    return create_test_app(config)
+
+
+@pytest.fixture(scope="session")
+def owner_connection(config):
+    """An autocommit connection that sees every user's rows."""
+    with connect_as_owner(config.database_url) as connection:
+        yield connection
+
+
+@pytest.fixture
+def services():
+    return create_test_services()
+
+
+@pytest.fixture
+def app_context(app, services, owner_connection):
+    """Lets the test use `db.session`. Requests and tasks still get their own context and session."""
+    activate_app(app)
+    init_services(app, services)
+    with app.app_context():
+        yield
+    statements = [f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)]
+    owner_connection.execute(text(";".join(statements)))
+
+
+@pytest.fixture
+def rate_limits(app_context, config):
+    """Enforces the rate limits, which are otherwise off."""
+    limiter.enabled = True
+    yield
+    delete_redis_keys(config.redis_url, f"{config.redis_key_prefix}limits")
+
+
+@pytest.fixture
+def client(app, app_context):
+    """A client that is not signed in."""
+    return app.test_client()
+
+
+@pytest.fixture
+def owner(app_context):
+    return create_user()
+
+
+@pytest.fixture
+def owner_client(owner):
+    return create_client(owner)
+
+
+@pytest.fixture
+def other_user(app_context):
+    return create_user()
+
+
+@pytest.fixture
+def other_user_client(other_user):
+    return create_client(other_user)

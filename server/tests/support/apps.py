@@ -1,0 +1,24 @@
+from tailboard import create_app
+from tailboard.rate_limits import limiter
+from tailboard.services import Services
+from tests.support.clients import ApiClient
+
+
+def create_test_services():
+    return Services()
+
+
+def create_test_app(config):
+    """Build an app whose Celery tasks run inside the call that enqueues them."""
+    app = create_app(config, create_test_services())
+    app.test_client_class = ApiClient
+    app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
+    activate_app(app)
+    return app
+
+
+def activate_app(app):
+    """Reset the process-wide state that another app or test may have changed."""
+    app.extensions["celery"].set_current()
+    app.extensions["celery"].set_default()
+    limiter.enabled = False
