@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { Sheet } from './Sheet';
+
+type ConfirmSheetProps = {
+  isVisible: boolean;
+  onClose: () => void;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** Does not close the sheet, so that the caller can show isLoading until the action ends. */
+  onConfirm: () => void;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+};
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  isDestructive = true,
+  isLoading,
+  ...sheetProps
+}: ConfirmSheetProps): ReactElement {
+  return (
+    <Sheet
+      {...sheetProps}
+      footer={
+        <ButtonRow>
+          <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+        </ButtonRow>
+      }
+    >
+      <AppText color="textSecondary">{message}</AppText>
+    </Sheet>
+  );
+}

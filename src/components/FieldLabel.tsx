@@ -1,0 +1,20 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/spacing';
+
+import { AppText } from './AppText';
+
+type FieldLabelProps = { children: ReactNode };
+
+export function FieldLabel({ children }: FieldLabelProps): ReactElement {
+  return (
+    <AppText variant="label" color="textSecondary" style={styles.label}>
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { marginTop: SPACING.xs },
+});

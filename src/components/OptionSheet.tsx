@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { DividedList } from './DividedList';
+import type { Option } from './option';
+import { OptionRow } from './OptionRow';
+import { Sheet } from './Sheet';
+
+type OptionSheetProps<Value> = {
+  isVisible: boolean;
+  onClose: () => void;
+  title: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+export function OptionSheet<Value>({
+  options,
+  value,
+  onChange,
+  ...sheetProps
+}: OptionSheetProps<Value>): ReactElement {
+  function selectOption(option: Option<Value>): void {
+    sheetProps.onClose();
+    onChange(option.value);
+  }
+
+  return (
+    <Sheet {...sheetProps}>
+      <DividedList>
+        {options.map((option) => (
+          <OptionRow
+            key={String(option.value)}
+            title={option.label}
+            isSelected={option.value === value}
+            onPress={() => selectOption(option)}
+          />
+        ))}
+      </DividedList>
+    </Sheet>
+  );
+}

@@ -1,0 +1,85 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactElement, type ReactNode, useContext, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { ColorName } from '@/constants/colors';
+import { SPACING } from '@/constants/spacing';
+import { useTheme } from '@/hooks/useTheme';
+import { TintContext } from '@/hooks/useTint';
+import { withOpacity } from '@/lib/color/withOpacity';
+
+import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+type ScreenProps = ScreenHeaderProps &
+  ScreenBodyProps & {
+    /** Colors the top gradient, and is the default color of the controls inside the screen. */
+    tint?: ColorName;
+    /** Stays below the header while the body scrolls. */
+    subheader?: ReactNode;
+    /** Stays at the bottom of the screen, above the keyboard. */
+    footer?: ReactNode;
+  };
+
+const GRADIENT_OPACITY = 0.11;
+const GRADIENT_HEIGHT = 80;
+
+export function Screen({
+  tint = 'primary',
+  subheader,
+  footer,
+  layout,
+  refresh,
+  scrollRef,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The tab bar already covers the bottom inset.
+  const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
+
+  return (
+    <TintContext value={tint}>
+      <View
+        style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top, paddingBottom }]}
+      >
+        <LinearGradient
+          colors={[withOpacity(colors[tint], GRADIENT_OPACITY), withOpacity(colors[tint], 0)]}
+          style={[styles.gradient, { height: insets.top + GRADIENT_HEIGHT }]}
+        />
+        <ScreenHeader {...headerProps} />
+        {Boolean(subheader) && <View style={styles.subheader}>{subheader}</View>}
+        <ScreenBody
+          layout={layout}
+          refresh={refresh}
+          scrollRef={scrollRef}
+          footerHeight={footer ? footerHeight : 0}
+        >
+          {children}
+        </ScreenBody>
+        {Boolean(footer) && (
+          <KeyboardStickyView
+            offset={{ opened: tabBarHeight ?? insets.bottom }}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { backgroundColor: colors.background }]}
+          >
+            {footer}
+          </KeyboardStickyView>
+        )}
+      </View>
+    </TintContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  gradient: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  subheader: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
+});

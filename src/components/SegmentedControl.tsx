@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { RADII, SPACING } from '@/constants/spacing';
+import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
+import { useTheme } from '@/hooks/useTheme';
+import { useTint } from '@/hooks/useTint';
+import { playSelectionHaptic } from '@/services/haptics';
+
+import { AppText } from './AppText';
+import type { Option } from './option';
+import { Touchable } from './Touchable';
+
+type SegmentedControlProps<Value> = {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  color?: ColorName;
+};
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  color,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors, tints } = useTheme();
+  const tint = useTint(color);
+
+  function selectOption(option: Option<Value>): void {
+    playSelectionHaptic();
+    onChange(option.value);
+  }
+
+  return (
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.surface, borderColor: colors.divider }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="tab"
+            aria-selected={isSelected}
+            hitSlop={{ top: SPACING.xs, bottom: SPACING.xs }}
+            onPress={() => selectOption(option)}
+            style={[styles.segment, isSelected && { backgroundColor: tints[tint] }]}
+          >
+            <AppText
+              variant="sectionTitle"
+              weight={isSelected ? 'extraBold' : 'semiBold'}
+              color={isSelected ? tint : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: RADII.tile, borderWidth: 1, padding: 3 },
+  segment: { flex: 1, minHeight: 40, justifyContent: 'center', borderRadius: RADII.sm },
+});

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
+import { playSelectionHaptic } from '@/services/haptics';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+
+type StepperProps = {
+  /** Completes the button labels "Decrease" and "Increase". */
+  label: string;
+  valueText?: string;
+  onDecrement: () => void;
+  onIncrement: () => void;
+  canDecrement?: boolean;
+  canIncrement?: boolean;
+};
+
+function applyStep(onStep: () => void): void {
+  playSelectionHaptic();
+  onStep();
+}
+
+export function Stepper({
+  label,
+  valueText,
+  onDecrement,
+  onIncrement,
+  canDecrement = true,
+  canIncrement = true,
+}: StepperProps): ReactElement {
+  return (
+    <Row>
+      <IconButton
+        icon="remove"
+        iconSize={20}
+        label={`Decrease ${label}`}
+        variant="raised"
+        isDisabled={!canDecrement}
+        onPress={() => applyStep(onDecrement)}
+      />
+      {valueText !== undefined && (
+        <AppText
+          aria-live="polite"
+          variant="subheading"
+          align="center"
+          maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+          style={styles.value}
+        >
+          {valueText}
+        </AppText>
+      )}
+      <IconButton
+        icon="add"
+        iconSize={20}
+        label={`Increase ${label}`}
+        variant="raised"
+        isDisabled={!canIncrement}
+        onPress={() => applyStep(onIncrement)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { minWidth: 52 },
+});

@@ -1,0 +1,108 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { FIELD_HEIGHT, RADII, SPACING } from '@/constants/spacing';
+import { TYPOGRAPHY } from '@/constants/typography';
+import { useTheme } from '@/hooks/useTheme';
+import { getLengthError } from '@/lib/text/getLengthError';
+
+import { Field, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+// maxLength is excluded because it truncates pasted text without a message.
+export type TextFieldProps = FieldProps &
+  Omit<TextInputProps, 'maxLength' | 'secureTextEntry'> & {
+    value: string;
+    /** Shows an error while value is longer. The caller must still refuse to save it. */
+    characterLimit?: number;
+    isPassword?: boolean;
+    icon?: IconName;
+    ref?: Ref<TextInput>;
+  };
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  characterLimit = Infinity,
+  isPassword = false,
+  icon,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { name: themeName, colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const visibleError = getLengthError(inputProps.value, characterLimit) ?? error;
+  const validBorderColor = isFocused ? colors.primary : colors.outline;
+
+  return (
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={visibleError}>
+      <View
+        style={[
+          styles.box,
+          { backgroundColor: colors.surface, borderColor: visibleError ? colors.danger : validBorderColor },
+        ]}
+      >
+        {icon && <Icon name={icon} color="textSecondary" />}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={visibleError ?? hint}
+          keyboardAppearance={themeName}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          {...(isPassword && { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false })}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multilineInput, { color: colors.text }, style]}
+        />
+        {isPassword && (
+          <IconButton
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            iconSize={22}
+            label={isRevealed ? 'Hide characters' : 'Show characters'}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    borderRadius: RADII.tile,
+    borderWidth: 1,
+    paddingLeft: SPACING.md,
+  },
+  // No lineHeight: it misaligns the text of a single-line input on iOS.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: FIELD_HEIGHT - 2,
+    paddingLeft: 0,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.md,
+    fontFamily: TYPOGRAPHY.body.fontFamily,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    // The border of the box shows focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multilineInput: { minHeight: 112, lineHeight: TYPOGRAPHY.body.lineHeight, textAlignVertical: 'top' },
+});

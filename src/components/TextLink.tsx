@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import type { ColorName } from '@/constants/colors';
+import { MIN_TOUCH_SIZE } from '@/constants/spacing';
+import { type TextVariant, TYPOGRAPHY } from '@/constants/typography';
+
+import type { Action } from './action';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export type TextLinkProps = Action & { color?: ColorName; variant?: TextVariant; 'aria-label'?: string };
+
+/** A button that occupies only the space of its text. hitSlop extends it to the minimum touch size. */
+export function TextLink({
+  label,
+  onPress,
+  color = 'primary',
+  variant = 'sectionTitle',
+  'aria-label': ariaLabel,
+}: TextLinkProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={ariaLabel}
+      hitSlop={(MIN_TOUCH_SIZE - TYPOGRAPHY[variant].lineHeight) / 2}
+      onPress={() => onPress()}
+    >
+      <AppText variant={variant} color={color}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}

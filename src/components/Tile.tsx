@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import type { IconName } from '@/constants/icons';
+import { RADII, SPACING } from '@/constants/spacing';
+import { useTint } from '@/hooks/useTint';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Selectable } from './Selectable';
+
+type TileProps = {
+  label: string;
+  onPress: () => void;
+  isSelected: boolean;
+  caption?: string;
+  /** Replaced by a check mark while the tile is selected. Without an icon, the text is centered. */
+  icon?: IconName;
+  trailing?: ReactNode;
+  color?: ColorName;
+  role?: 'radio' | 'checkbox';
+  'aria-label'?: string;
+};
+
+export function Tile({
+  label,
+  onPress,
+  isSelected,
+  caption,
+  icon,
+  trailing,
+  color,
+  role = 'radio',
+  'aria-label': ariaLabel,
+}: TileProps): ReactElement {
+  const tint = useTint(color);
+  const align = icon ? 'left' : 'center';
+
+  return (
+    <Selectable
+      role={role}
+      aria-label={ariaLabel}
+      isSelected={isSelected}
+      color={tint}
+      onPress={onPress}
+      style={[styles.tile, icon && styles.tileWithIcon]}
+    >
+      {icon && <Icon name={isSelected ? 'checkmark-circle' : icon} size={22} color={tint} />}
+      <View style={styles.text}>
+        <AppText
+          variant={caption === undefined ? 'sectionTitle' : 'bodyStrong'}
+          color={isSelected ? tint : 'text'}
+          align={align}
+        >
+          {label}
+        </AppText>
+        {caption !== undefined && (
+          <AppText variant="caption" color={isSelected ? tint : 'textSecondary'} align={align}>
+            {caption}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </Selectable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: '100%',
+    minHeight: 60,
+    gap: 10,
+    borderRadius: RADII.tile,
+    paddingHorizontal: SPACING.xxs,
+    paddingVertical: SPACING.sm,
+  },
+  tileWithIcon: { paddingHorizontal: SPACING.md },
+  text: { flex: 1 },
+});
