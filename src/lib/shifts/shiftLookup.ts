@@ -1,7 +1,7 @@
 import { addMilliseconds, subHours } from 'date-fns';
 
-import type { Instant } from '@/lib/dates/dayKeys';
-import { findFirstIndexBefore, sliceByWindow, type TimeWindow } from '@/lib/dates/timeWindows';
+import type { DayKey, Instant } from '@/lib/dates/dayKeys';
+import { findFirstIndexBefore, getDayWindow, sliceByWindow, type TimeWindow } from '@/lib/dates/timeWindows';
 
 // Each lookup requires shifts sorted by starts_at in descending order, as in the store.
 
@@ -40,4 +40,9 @@ export function findNextShift<Item extends ShiftTimes>(
   instant: Instant,
 ): Item | null {
   return shifts[findFirstIndexBefore(shifts, 'starts_at', new Date(instant).toISOString()) - 1] ?? null;
+}
+
+/** Returns the shifts that start on day, newest first. */
+export function findShiftsStartingOn<Item extends ShiftTimes>(shifts: readonly Item[], day: DayKey): Item[] {
+  return sliceByWindow(shifts, 'starts_at', getDayWindow(day));
 }
