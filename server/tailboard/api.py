@@ -22,11 +22,7 @@ ResultT = TypeVar("ResultT")
 
 class RequestParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> Any:
-        try:
-            return json.loads(req.get_data() or "{}")
-        # Deep nesting raises RecursionError. Bad syntax, bad UTF-8 and huge integers raise ValueError.
-        except (ValueError, RecursionError):
-            raise InvalidInputError("The request body is not valid JSON.", code="invalid_json") from None
+        return load_json_body(req)
 
     def handle_error(self, error: ValidationError, *args: Any, **kwargs: Any) -> NoReturn:
         # webargs nests the messages under their location, such as "json" or "query".
@@ -73,7 +69,19 @@ def init_api(app: Flask, blueprints: Iterable[Blueprint]) -> None:
 
 def build_openapi_document(app: Flask) -> dict[str, Any]:
     api: Api = app.extensions["tailboard.api"]
-    return api.spec.to_dict()
+    document = api.spec.to_dict()
+    # flask-smorest registers this component even though no route uses its pagination.
+    document["components"]["schemas"].pop("PaginationMetadata", None)
+    return document
+
+
+def load_json_body(http_request: Request) -> Any:
+    """Treat an empty body as an empty object, so that each missing field gets its own error."""
+    try:
+        return json.loads(http_request.get_data() or "{}")
+    # Deep nesting raises RecursionError. Bad syntax, bad UTF-8 and huge integers raise ValueError.
+    except (ValueError, RecursionError):
+        raise InvalidInputError("The request body is not valid JSON.", code="invalid_json") from None
 
 
 def limit_body_size(max_bytes: int) -> Callable[[Callable[P, ResultT]], Callable[P, ResultT]]:

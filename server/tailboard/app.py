@@ -6,11 +6,13 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from tailboard import health
 from tailboard.accounts import routes as account_routes
 from tailboard.api import init_api
+from tailboard.auth import routes as auth_routes
 from tailboard.auth.guard import init_authentication
 from tailboard.config import Config, init_config
 from tailboard.database import init_database
 from tailboard.error_handlers import init_error_handlers
 from tailboard.jobs import init_celery
+from tailboard.mail.smtp import init_mail
 from tailboard.rate_limits import init_rate_limits
 from tailboard.redis_client import init_redis
 from tailboard.row_security import init_row_security
@@ -18,6 +20,7 @@ from tailboard.services import Services, init_services
 
 BLUEPRINTS = (
     health.blueprint,
+    auth_routes.blueprint,
     account_routes.blueprint,
 )
 
@@ -31,6 +34,7 @@ def create_app(config: Config, services: Services) -> Flask:
     init_row_security(app)
     init_redis(app, config)
     init_celery(app, config)
+    init_mail(app, config)
     init_authentication(app, config)
     init_rate_limits(app, config)
     init_api(app, BLUEPRINTS)

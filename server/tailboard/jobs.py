@@ -9,10 +9,17 @@ from flask import Flask
 from tailboard.config import Config
 from tailboard.redis_client import REDIS_TIMEOUT_OPTIONS
 
-TASK_MODULES: tuple[str, ...] = ()
+TASK_MODULES = (
+    "tailboard.accounts.tasks",
+    "tailboard.auth.tasks",
+    "tailboard.mail.tasks",
+)
 
 # Task name -> interval. Each task is idempotent and queries for whatever is due.
-PERIODIC_TASKS: dict[str, timedelta] = {}
+PERIODIC_TASKS = {
+    "tailboard.accounts.tasks.purge_deleted_accounts": timedelta(hours=1),
+    "tailboard.auth.tasks.delete_expired_credentials": timedelta(hours=1),
+}
 
 
 def init_celery(app: Flask, config: Config) -> None:

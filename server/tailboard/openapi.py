@@ -25,7 +25,7 @@ class ExactTypeConverter(OpenAPIConverter):
         return {"anyOf": [reference, {"type": "null"}]} if field.allow_none else reference
 
     def schema2jsonschema(self, schema: Schema) -> JsonSchema:
-        json_schema: JsonSchema = super().schema2jsonschema(schema)
+        json_schema: JsonSchema = super().schema2jsonschema(schema)  # type: ignore[no-untyped-call]
         if isinstance(schema, ResponseSchema):
             json_schema["required"] = [field.data_key or name for name, field in schema.dump_fields.items()]
         return json_schema

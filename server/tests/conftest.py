@@ -13,6 +13,7 @@ from dev.databases import (
     migrate_database,
 )
 from dev.settings import load_dev_config
+from tailboard.clock import get_current_time
 from tailboard.database import Base
 from tailboard.rate_limits import limiter
 from tailboard.services import init_services
@@ -66,6 +67,20 @@ def rate_limits(app_context, config):
     limiter.enabled = True
     yield
     delete_redis_keys(config.redis_url, f"{config.redis_key_prefix}limits")
+
+
+@pytest.fixture
+def clock(time_machine):
+    """Freezes the current time. `clock.shift(duration)` advances it."""
+    time_machine.move_to(get_current_time().replace(microsecond=0), tick=False)
+    return time_machine
+
+
+@pytest.fixture
+def outbox(app):
+    """The Flask-Mail messages sent during the test, oldest first."""
+    with app.extensions["mail"].record_messages() as messages:
+        yield messages
 
 
 @pytest.fixture

@@ -2,6 +2,7 @@
 
 from flask import Flask, g, request
 from flask_jwt_extended import JWTManager
+from jwt import Key
 
 from tailboard.accounts.models import User
 from tailboard.auth.models import DeviceSession
@@ -10,7 +11,17 @@ from tailboard.config import Config
 from tailboard.errors import UnauthorizedError
 from tailboard.row_security import bind_user
 
-PUBLIC_ENDPOINTS = frozenset({"health.get_health"})
+PUBLIC_ENDPOINTS = frozenset(
+    {
+        "auth.complete_password_reset",
+        "auth.resend_code",
+        "auth.start_password_reset",
+        "auth.start_registration",
+        "auth.start_sign_in",
+        "auth.verify_code",
+        "health.get_health",
+    }
+)
 
 # Tolerates clock differences between the server that issued a token and the one that reads it.
 CLOCK_SKEW_SECONDS = 60
@@ -18,7 +29,7 @@ CLOCK_SKEW_SECONDS = 60
 
 def init_authentication(app: Flask, config: Config) -> None:
     app.config.update(
-        JWT_SECRET_KEY=config.secret_key,
+        JWT_SECRET_KEY=Key.from_secret(config.secret_key, "HS256"),
         JWT_DECODE_LEEWAY=CLOCK_SKEW_SECONDS,
         JWT_COOKIE_CSRF_PROTECT=False,
     )

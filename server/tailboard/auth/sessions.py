@@ -1,5 +1,6 @@
 """Device sessions and their tokens."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
@@ -7,13 +8,15 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import joinedload
+from sqlalchemy.orm.exc import StaleDataError
 
 from tailboard.accounts.models import User
 from tailboard.auth.models import DeviceSession
 from tailboard.clock import get_current_time
 from tailboard.database import db
+from tailboard.errors import UnauthorizedError
 
 SESSION_LIFETIME = timedelta(days=90)
 
@@ -30,7 +33,7 @@ def is_session_active() -> ColumnElement[bool]:
 
 
 def create_session(user_id: UUID, device_name: str | None) -> SessionGrant:
-    session = DeviceSession(user_id=user_id, device_name=device_name)
+    session = DeviceSession(user_id=user_id, device_name=device_name or None)
     db.session.add(session)
     return renew_session(session)
 
@@ -39,7 +42,11 @@ def renew_session(session: DeviceSession) -> SessionGrant:
     """Extend `session` and commit. Earlier tokens stay valid, so a lost response signs nobody out."""
     session.last_used_at = get_current_time()
     session.expires_at = session.last_used_at + SESSION_LIFETIME
-    db.session.commit()
+    try:
+        db.session.commit()
+    except StaleDataError:
+        # Another device revoked the session after this request was authenticated.
+        raise UnauthorizedError() from None
     token = create_access_token(
         str(session.user_id), expires_delta=SESSION_LIFETIME, additional_claims={"sid": str(session.id)}
     )
@@ -56,4 +63,28 @@ def find_session(token: str) -> DeviceSession | None:
         select(DeviceSession)
         .where(DeviceSession.id == session_id, is_session_active())
         .options(joinedload(DeviceSession.user, innerjoin=True))
+    )
+
+
+def list_sessions(user_id: UUID) -> Sequence[DeviceSession]:
+    return db.session.scalars(
+        select(DeviceSession)
+        .where(DeviceSession.user_id == user_id, is_session_active())
+        .order_by(DeviceSession.last_used_at.desc())
+    ).all()
+
+
+def revoke_session(user_id: UUID, session_id: UUID) -> None:
+    """Do nothing when `user_id` has no such session, so that a retry succeeds."""
+    db.session.execute(
+        delete(DeviceSession).where(DeviceSession.user_id == user_id, DeviceSession.id == session_id)
+    )
+    db.session.commit()
+
+
+def delete_user_sessions(user_id: UUID, *, excluded_session_id: UUID | None = None) -> None:
+    db.session.execute(
+        delete(DeviceSession).where(
+            DeviceSession.user_id == user_id, DeviceSession.id.is_distinct_from(excluded_session_id)
+        )
     )

@@ -9,10 +9,11 @@ def create_test_services():
 
 
 def create_test_app(config):
-    """Build an app whose Celery tasks run inside the call that enqueues them."""
+    """Build an app that runs each Celery task inside the call that enqueues it, and never uses SMTP."""
     app = create_app(config, create_test_services())
     app.test_client_class = ApiClient
     app.extensions["celery"].conf.update(task_always_eager=True, task_eager_propagates=True)
+    app.extensions["mail"].suppress = True
     activate_app(app)
     return app
 
