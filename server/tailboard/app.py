@@ -17,11 +17,13 @@ from tailboard.rate_limits import init_rate_limits
 from tailboard.redis_client import init_redis
 from tailboard.row_security import init_row_security
 from tailboard.services import Services, init_services
+from tailboard.sync import routes as sync_routes
 
 BLUEPRINTS = (
     health.blueprint,
     auth_routes.blueprint,
     account_routes.blueprint,
+    sync_routes.blueprint,
 )
 
 

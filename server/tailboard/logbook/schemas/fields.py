@@ -1,0 +1,28 @@
+"""Validation that marshmallow lacks."""
+
+from typing import Any
+
+from marshmallow import ValidationError, fields, validate
+
+
+class BoundedList(fields.List[Any]):
+    """An optional list whose length is checked before its elements, so an oversized one fails quickly."""
+
+    def __init__(self, element_field: fields.Field[Any], *, max_length: int) -> None:
+        self.validate_length = validate.Length(max=max_length, error="Use at most {max}.")
+        super().__init__(element_field, validate=self.validate_length, load_default=list)
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
+        if isinstance(value, list):
+            self.validate_length(value)
+        return super()._deserialize(value, *args, **kwargs)
+
+
+class MultipleOf(validate.Validator):
+    def __init__(self, step: float) -> None:
+        self.step = step
+
+    def __call__(self, value: float) -> float:
+        if value % self.step:
+            raise ValidationError(f"Use steps of {self.step}.")
+        return value

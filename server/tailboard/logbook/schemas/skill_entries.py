@@ -1,0 +1,50 @@
+from typing import Any
+
+from marshmallow import fields, post_load
+
+from tailboard.fields import StrictBoolean, StrictInteger, StringEnum, Timestamp
+from tailboard.logbook.schemas.base import (
+    LogbookSchema,
+    Record,
+    RecordChangeSchema,
+    RecordInputSchema,
+    StoredRecordSchema,
+)
+from tailboard.logbook.skills import SKILL_CATEGORIES, SkillCategory, SkillCode
+from tailboard.schemas import ResponseSchema
+
+
+class PerformedSkillSchema(LogbookSchema):
+    implied_fields = frozenset({"user_id", "call_id"})
+
+    skill_code = StringEnum(SkillCode, required=True)
+    category = StringEnum(SkillCategory)
+    success = StrictBoolean(load_default=None)
+    attempt_count = StrictInteger(minimum=1, maximum=10, load_default=None)
+    performed_at = Timestamp(required=True)
+
+    @post_load
+    def derive_category(self, entry: Record, **kwargs: Any) -> Record:
+        """The catalog decides, so that an app with an older catalog is corrected and not rejected."""
+        entry["category"] = SKILL_CATEGORIES[entry["skill_code"]]
+        return entry
+
+
+class CallSkillEntryInputSchema(PerformedSkillSchema):
+    id = fields.UUID(required=True)
+
+
+class CallSkillEntrySchema(ResponseSchema, CallSkillEntryInputSchema):
+    pass
+
+
+class SkillEntryInputSchema(PerformedSkillSchema, RecordInputSchema):
+    is_simulated = StrictBoolean(load_default=False)
+
+
+class SkillEntryChangeSchema(RecordChangeSchema, SkillEntryInputSchema):
+    pass
+
+
+class SkillEntrySchema(StoredRecordSchema, SkillEntryInputSchema):
+    pass

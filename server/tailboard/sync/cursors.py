@@ -1,0 +1,66 @@
+"""Positions in a user's sequence of changes."""
+
+from typing import NamedTuple
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from tailboard.database import db
+from tailboard.errors import ConflictError
+from tailboard.sync.models import RevisionCounter, SyncEpoch
+
+INITIAL_EPOCH = UUID(int=0)
+
+
+class Cursor(NamedTuple):
+    epoch: UUID
+    revision: int
+
+
+def get_latest_cursor() -> Cursor:
+    """Return the position after the bound user's last write."""
+    epoch, revision = db.session.execute(
+        select(
+            select(SyncEpoch.id).limit(1).scalar_subquery(),
+            select(RevisionCounter.revision).scalar_subquery(),
+        )
+    ).one()
+    return Cursor(epoch or INITIAL_EPOCH, revision or 0)
+
+
+def validate_cursor(cursor: Cursor) -> None:
+    """Refuse a cursor from before a restore. One that is ahead of the counter reveals a missed rotation."""
+    latest_cursor = get_latest_cursor()
+    if cursor.epoch != latest_cursor.epoch or cursor.revision > latest_cursor.revision:
+        raise ConflictError(
+            "The server was restored from a backup. Sync everything again.", code="cursor_expired"
+        )
+
+
+def reserve_revisions(user_id: UUID, revision_count: int) -> range:
+    """Advance the user's counter and lock it until the transaction ends."""
+    last_revision = db.session.scalars(
+        insert(RevisionCounter)
+        .values(user_id=user_id, revision=revision_count)
+        .on_conflict_do_update(
+            index_elements=[RevisionCounter.user_id],
+            set_={"revision": RevisionCounter.revision + revision_count},
+        )
+        .returning(RevisionCounter.revision)
+    ).one()
+    return range(last_revision - revision_count + 1, last_revision + 1)
+
+
+def lock_logbook(user_id: UUID) -> None:
+    """Block the user's other writers until the transaction ends."""
+    reserve_revisions(user_id, 0)
+
+
+def rotate_epoch() -> UUID:
+    """Invalidate every cursor. The epoch is random, so restoring one backup twice cannot repeat it."""
+    epoch = SyncEpoch(id=uuid4())
+    db.session.execute(delete(SyncEpoch))
+    db.session.add(epoch)
+    db.session.commit()
+    return epoch.id

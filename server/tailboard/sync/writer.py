@@ -1,0 +1,51 @@
+"""The only write path of the logbook. Sync, the CRUD endpoints and import all use it."""
+
+from collections.abc import Iterable, Sequence
+from uuid import UUID
+
+from tailboard.logbook.definitions import RECORD_DEFINITIONS
+from tailboard.logbook.repository import delete_records, upsert_records
+from tailboard.sync.changes import Change
+from tailboard.sync.conflict_copies import build_conflict_copies
+from tailboard.sync.cursors import get_latest_cursor, reserve_revisions
+from tailboard.sync.merge import MergeResult, merge_change
+from tailboard.sync.versions import load_versions, save_versions
+
+
+def apply_changes(user_id: UUID, changes: Iterable[Change]) -> list[MergeResult]:
+    """Write the changes that win and the conflict copies, and return one result per record.
+
+    The caller commits.
+    """
+    unique_changes = _remove_duplicates(changes)
+    if not unique_changes:
+        return []
+
+    revisions = reserve_revisions(user_id, len(unique_changes))
+    epoch = get_latest_cursor().epoch
+    stored_versions = load_versions([change.key for change in unique_changes])
+    results = [
+        merge_change(change, stored_versions.get(change.key), epoch, revision)
+        for change, revision in zip(unique_changes, revisions, strict=True)
+    ]
+    conflict_copies = [copy for result in results for copy in build_conflict_copies(result)]
+
+    _write_records(user_id, [result.change for result in results if result.is_applied])
+    save_versions(user_id, {result.change.key: result.version for result in results})
+    apply_changes(user_id, conflict_copies)
+    return results
+
+
+def _remove_duplicates(changes: Iterable[Change]) -> list[Change]:
+    """Keep the newest change of each record, and the last one among equals."""
+    ordered_changes = sorted(changes, key=lambda change: change.updated_at)
+    return list({change.key: change for change in ordered_changes}.values())
+
+
+def _write_records(user_id: UUID, changes: Sequence[Change]) -> None:
+    for record_type, definition in RECORD_DEFINITIONS.items():
+        typed_changes = [change for change in changes if change.key.record_type == record_type]
+        upsert_records(
+            definition.model, user_id, [change.record for change in typed_changes if change.record]
+        )
+        delete_records(definition.model, [change.key.id for change in typed_changes if not change.record])
