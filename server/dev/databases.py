@@ -12,8 +12,6 @@ from sqlalchemy import Connection, NullPool, create_engine, make_url, text
 from dev.settings import SERVER_DIRECTORY
 from tailboard.database import CONNECT_TIMEOUT_SECONDS, build_engine_url
 
-MAINTENANCE_DATABASE = "postgres"
-
 
 def replace_database_name(database_url: str, database_name: str) -> str:
     return make_url(database_url).set(database=database_name).render_as_string(hide_password=False)
@@ -30,9 +28,13 @@ def connect_as_owner(database_url: str) -> Connection:
     return engine.connect()
 
 
+def connect_to_maintenance_database(server_url: str) -> Connection:
+    return connect_as_owner(replace_database_name(server_url, "postgres"))
+
+
 def create_database_if_missing(database_url: str) -> None:
     name = str(make_url(database_url).database)
-    with connect_as_owner(replace_database_name(database_url, MAINTENANCE_DATABASE)) as connection:
+    with connect_to_maintenance_database(database_url) as connection:
         if not connection.scalar(text("SELECT 1 FROM pg_database WHERE datname = :name"), {"name": name}):
             quoted_name = connection.dialect.identifier_preparer.quote(name)
             connection.execute(text(f"CREATE DATABASE {quoted_name} ENCODING 'UTF8' TEMPLATE template0"))
@@ -57,7 +59,7 @@ def create_temporary_database(server_url: str) -> Iterator[str]:
     try:
         yield database_url
     finally:
-        with connect_as_owner(replace_database_name(server_url, MAINTENANCE_DATABASE)) as connection:
+        with connect_to_maintenance_database(server_url) as connection:
             connection.execute(text(f"DROP DATABASE {name} WITH (FORCE)"))
 
 

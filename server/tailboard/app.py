@@ -15,6 +15,7 @@ from tailboard.jobs import init_celery
 from tailboard.mail.smtp import init_mail
 from tailboard.rate_limits import init_rate_limits
 from tailboard.redis_client import init_redis
+from tailboard.request_hooks import init_request_hooks
 from tailboard.row_security import init_row_security
 from tailboard.services import Services, init_services
 from tailboard.sync import routes as sync_routes
@@ -37,6 +38,7 @@ def create_app(config: Config, services: Services) -> Flask:
     init_redis(app, config)
     init_celery(app, config)
     init_mail(app, config)
+    init_request_hooks(app)
     init_authentication(app, config)
     init_rate_limits(app, config)
     init_api(app, BLUEPRINTS)

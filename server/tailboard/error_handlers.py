@@ -20,11 +20,13 @@ from tailboard.errors import (
     UnexpectedError,
     flatten_field_errors,
 )
+from tailboard.logs import describe_exception
 from tailboard.rate_limits import limiter
 
 logger = logging.getLogger(__name__)
 
 OUTAGE_ERRORS = (
+    TimeoutError,
     sqlalchemy.exc.OperationalError,
     sqlalchemy.exc.InterfaceError,
     sqlalchemy.exc.TimeoutError,
@@ -53,7 +55,7 @@ def convert_to_api_error(error: Exception) -> ApiError:
     if isinstance(error, HTTPException):
         return ApiError(error.description, code=error.name.lower().replace(" ", "_"))
     if isinstance(error, OUTAGE_ERRORS):
-        logger.error("Dependency unavailable: %s.%s", type(error).__module__, type(error).__name__)
+        logger.error("Dependency unavailable: %s", describe_exception(error))
         return ServiceUnavailableError()
     logger.error("Unhandled exception", exc_info=error)
     return UnexpectedError()

@@ -1,13 +1,18 @@
 """The Celery application and its periodic schedule."""
 
+import logging
 from datetime import timedelta
 from typing import Any
 
-from celery import Celery, Task
-from flask import Flask
+from celery import Celery, Task, signals
+from celery.exceptions import Retry
+from flask import Flask, g
 
 from tailboard.config import Config
+from tailboard.logs import describe_exception
 from tailboard.redis_client import REDIS_TIMEOUT_OPTIONS
+
+logger = logging.getLogger(__name__)
 
 TASK_MODULES = (
     "tailboard.accounts.tasks",
@@ -22,11 +27,35 @@ PERIODIC_TASKS = {
 }
 
 
+class LoggedTask(Task):  # type: ignore[type-arg]
+    """Logs its outcome without its arguments."""
+
+    def __call__(self, *args: Any, **kwargs: Any) -> Any:
+        try:
+            result = self.run(*args, **kwargs)
+        except Retry as retry:
+            logger.warning(
+                "task=%s outcome=retry cause=%s", self.name, describe_exception(retry.exc or retry)
+            )
+            raise
+        except Exception:
+            logger.exception("task=%s outcome=failure", self.name)
+            raise
+        logger.info("task=%s outcome=success", self.name)
+        return result
+
+
+@signals.setup_logging.connect
+def _keep_logging_configuration(**_kwargs: object) -> None:
+    """Celery replaces the log handlers unless this signal has a receiver."""
+
+
 def init_celery(app: Flask, config: Config) -> None:
-    class AppContextTask(Task):  # type: ignore[type-arg]
+    class AppContextTask(LoggedTask):
         def __call__(self, *args: Any, **kwargs: Any) -> Any:
             with app.app_context():
-                return self.run(*args, **kwargs)
+                g.request_id = self.request.id
+                return super().__call__(*args, **kwargs)
 
     celery = Celery(app.name, task_cls=AppContextTask, include=TASK_MODULES)
     celery.conf.update(

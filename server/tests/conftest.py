@@ -1,5 +1,6 @@
 """Each pytest process has its own database and Redis key prefix, both emptied after every test."""
 
+import secrets
 from dataclasses import replace
 
 import pytest
@@ -12,6 +13,7 @@ from dev.databases import (
     delete_redis_keys,
     migrate_database,
 )
+from dev.processes import find_free_port
 from dev.settings import load_dev_config
 from tailboard.clock import get_current_time
 from tailboard.database import Base
@@ -30,7 +32,13 @@ def config():
         create_temporary_redis_prefix(dev_config.redis_url) as redis_key_prefix,
     ):
         migrate_database(database_url)
-        yield replace(dev_config, database_url=database_url, redis_key_prefix=redis_key_prefix)
+        yield replace(
+            dev_config,
+            database_url=database_url,
+            redis_key_prefix=redis_key_prefix,
+            secret_key=secrets.token_hex(32),
+            mail=replace(dev_config.mail, port=find_free_port()),
+        )
 
 
 @pytest.fixture(scope="session")

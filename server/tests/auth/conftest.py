@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.auth import find_code, start_sign_in
+from dev.smtp_sink import find_code
+from tests.support.auth import start_sign_in
 
 
 @pytest.fixture

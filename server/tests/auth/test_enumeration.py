@@ -6,11 +6,11 @@ import argon2.low_level
 import pytest
 from sqlalchemy import event
 
+from dev.smtp_sink import find_code
 from tailboard.database import db
 from tests.support.auth import (
     WRONG_CODE,
     complete_password_reset,
-    find_code,
     send_wrong_codes,
     start_password_reset,
     start_registration,

@@ -1,10 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
+from dev.smtp_sink import find_code
 from tailboard.clock import format_timestamp, get_current_time
 from tests.support.auth import (
     WRONG_CODE,
-    find_code,
     send_wrong_codes,
     start_registration,
     start_sign_in,

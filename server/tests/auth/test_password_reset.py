@@ -1,10 +1,10 @@
 import pytest
 
+from dev.smtp_sink import find_code
 from tests.support.auth import (
     NEW_PASSWORD,
     WRONG_CODE,
     complete_password_reset,
-    find_code,
     get_profile,
     start_password_reset,
     start_sign_in,

@@ -1,12 +1,12 @@
 import pytest
 from sqlalchemy import select
 
+from dev.smtp_sink import find_code
 from tailboard.accounts.users import find_user_by_email
 from tailboard.auth.models import Challenge
 from tailboard.database import db
 from tests.support.auth import (
     NEW_PASSWORD,
-    find_code,
     get_profile,
     start_registration,
     start_sign_in,

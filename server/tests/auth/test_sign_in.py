@@ -4,7 +4,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.auth import find_code, get_profile, start_sign_in, verify_code
+from dev.smtp_sink import find_code
+from tests.support.auth import get_profile, start_sign_in, verify_code
 
 
 def test_password_and_code_give_session(client, owner, challenge, code):

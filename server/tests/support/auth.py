@@ -1,7 +1,5 @@
 """The requests of the sign-in flows."""
 
-import re
-
 from flask import current_app
 
 from tests.support.users import PASSWORD
@@ -9,11 +7,6 @@ from tests.support.users import PASSWORD
 # Outside the alphabet of every generated code.
 WRONG_CODE = "OOOOOO"
 NEW_PASSWORD = "replacement-password"
-
-
-def find_code(mail_body):
-    match = re.search(r"^(\d{6}|[A-Z2-9]{10})\r?$", mail_body, re.MULTILINE)
-    return match[1] if match else None
 
 
 def start_registration(client, email, password=PASSWORD):
