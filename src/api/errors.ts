@@ -1,0 +1,68 @@
+import type { FetchBaseQueryError } from '@reduxjs/toolkit/query';
+
+import type { ApiError } from './generated';
+
+/** One message per field, keyed by its dotted path, such as `vital_sets.0.spo2`. */
+export type FieldErrors = Record<string, string>;
+
+/** The error of every endpoint. `message` is written for the user. */
+export interface RequestError extends Omit<ApiError, 'errors'> {
+  /** The HTTP status, or null when no response arrived. */
+  status: number | null;
+  fieldErrors: FieldErrors;
+}
+
+const OFFLINE_ERROR: RequestError = {
+  status: null,
+  code: 'offline',
+  message: "You're offline. Check your connection and try again.",
+  fieldErrors: {},
+};
+
+const UNEXPECTED_ERROR: RequestError = {
+  status: null,
+  code: 'unexpected',
+  message: 'Something went wrong. Try again in a moment.',
+  fieldErrors: {},
+};
+
+function isApiError(value: unknown): value is ApiError {
+  return typeof value === 'object' && value !== null && 'code' in value && 'message' in value;
+}
+
+function isRequestError(value: unknown): value is RequestError {
+  return isApiError(value) && 'fieldErrors' in value;
+}
+
+export function toFieldErrors(messagesByField: Record<string, string[]>): FieldErrors {
+  return Object.fromEntries(
+    Object.entries(messagesByField).map(([field, messages]) => [field, messages.join(' ')]),
+  );
+}
+
+export function convertFetchError(error: FetchBaseQueryError): RequestError {
+  if (error.status === 'PARSING_ERROR') {
+    return { ...UNEXPECTED_ERROR, status: error.originalStatus };
+  }
+  if (typeof error.status !== 'number') {
+    return OFFLINE_ERROR;
+  }
+  if (!isApiError(error.data)) {
+    return { ...UNEXPECTED_ERROR, status: error.status };
+  }
+  const { errors = {}, ...details } = error.data;
+  return { ...details, status: error.status, fieldErrors: toFieldErrors(errors) };
+}
+
+/** Narrows a hook's `error` or a caught value. Any other exception becomes a generic error. */
+export function toRequestError(error: unknown): RequestError {
+  return isRequestError(error) ? error : UNEXPECTED_ERROR;
+}
+
+export function isOfflineError(error: unknown): boolean {
+  return toRequestError(error).code === OFFLINE_ERROR.code;
+}
+
+export function getErrorMessage(error: unknown): string {
+  return toRequestError(error).message;
+}

@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+
+import { createDatabaseService } from './database';
+import { deviceNetwork } from './network';
+import { deviceSecureStorage } from './secureStorage';
+import type { Services } from './Services';
+import { unlockWithSqlCipher } from './sqlCipher';
+
+function getConfiguredApiUrl(): string {
+  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+  if (typeof apiUrl !== 'string') {
+    throw new Error('extra.apiUrl is missing from the app config; see app.config.ts');
+  }
+  return apiUrl;
+}
+
+export function createDeviceServices({ apiUrl = getConfiguredApiUrl() } = {}): Services {
+  return {
+    apiUrl,
+    fetch: (input, init) => fetch(input, init),
+    database: createDatabaseService(unlockWithSqlCipher),
+    keyValueStorage: AsyncStorage,
+    network: deviceNetwork,
+    secureStorage: deviceSecureStorage,
+  };
+}

@@ -1,0 +1,89 @@
+import type { SqlConnection } from '@/services/database';
+
+import { getRecordKey } from '../records/rows';
+import type { AnyRecord, RecordReference, RecordRow } from '../records/types';
+
+interface SyncProgress {
+  cursor: string | null;
+  /** When a pull last reached the final page. */
+  lastSyncedAt: string | null;
+}
+
+interface StoredSyncState extends SyncProgress {
+  /** Identifies this database to the server's conflict detection. */
+  deviceId: string;
+}
+
+type SerializedRow = Omit<RecordRow, 'record'> & { json: string | null };
+
+const SELECT_ALL_ROWS = `
+  SELECT record_type AS recordType, id, json, updated_at AS updatedAt,
+         synced_updated_at AS syncedUpdatedAt, base_updated_at AS baseUpdatedAt
+  FROM records`;
+
+// A list is bound as one JSON parameter, so that any number of rows takes one atomic statement.
+const SELECT_REFERENCED_ROWS = `${SELECT_ALL_ROWS}
+  WHERE (record_type, id) IN (SELECT value ->> 'recordType', value ->> 'id' FROM json_each(?))`;
+
+const UPSERT_ROWS = `
+  INSERT OR REPLACE INTO records (record_type, id, json, updated_at, synced_updated_at, base_updated_at)
+  SELECT value ->> 'recordType', value ->> 'id', value ->> 'record', value ->> 'updatedAt',
+         value ->> 'syncedUpdatedAt', value ->> 'baseUpdatedAt'
+  FROM json_each(?)`;
+
+function parseRow(row: SerializedRow): RecordRow {
+  const { recordType, id, json, updatedAt, syncedUpdatedAt, baseUpdatedAt } = row;
+  const record = json === null ? null : (JSON.parse(json) as AnyRecord);
+  return { recordType, id, record, updatedAt, syncedUpdatedAt, baseUpdatedAt };
+}
+
+/** The queries of one account's database. Each write is atomic. */
+export class RecordTables {
+  constructor(private readonly connection: SqlConnection) {}
+
+  async readAllRows(): Promise<RecordRow[]> {
+    return (await this.connection.getAllAsync<SerializedRow>(SELECT_ALL_ROWS)).map(parseRow);
+  }
+
+  /** Returns the rows that exist, keyed by getRecordKey. */
+  async readRows(references: readonly RecordReference[]): Promise<Map<string, RecordRow>> {
+    const parameter = JSON.stringify(references.map(({ recordType, id }) => ({ recordType, id })));
+    const rows = await this.connection.getAllAsync<SerializedRow>(SELECT_REFERENCED_ROWS, parameter);
+    return new Map(rows.map((row) => [getRecordKey(row), parseRow(row)]));
+  }
+
+  async writeRows(rows: readonly RecordRow[]): Promise<void> {
+    await this.connection.runAsync(UPSERT_ROWS, JSON.stringify(rows));
+  }
+
+  async readSyncState(): Promise<StoredSyncState> {
+    const syncState = await this.connection.getFirstAsync<StoredSyncState>(
+      'SELECT device_id AS deviceId, cursor, last_synced_at AS lastSyncedAt FROM sync_state',
+    );
+    if (syncState === null) {
+      throw new Error('Table sync_state has no row');
+    }
+    return syncState;
+  }
+
+  /** The cursor commits with its page, so an interrupted pull can skip no record. */
+  async writeSyncPage(rows: readonly RecordRow[], { cursor, lastSyncedAt }: SyncProgress): Promise<void> {
+    await this.connection.withTransactionAsync(async () => {
+      await this.writeRows(rows);
+      await this.connection.runAsync(
+        'UPDATE sync_state SET cursor = ?, last_synced_at = ?',
+        cursor,
+        lastSyncedAt,
+      );
+    });
+  }
+
+  /** Clears the cursor and marks every row and tombstone as unconfirmed. Each row keeps its base. */
+  async resetSyncState(): Promise<void> {
+    await this.connection.withTransactionAsync(() =>
+      this.connection.execAsync(
+        'UPDATE records SET synced_updated_at = NULL; UPDATE sync_state SET cursor = NULL',
+      ),
+    );
+  }
+}

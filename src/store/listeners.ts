@@ -1,0 +1,11 @@
+import { addPersistenceListeners } from './persistence/listeners';
+import { addSessionListeners } from './session/listeners';
+import { addSyncListeners } from './sync/listeners';
+import type { AppStartListening } from './types';
+
+/** Registers every side effect that follows an action or a state change. */
+export function addListeners(startListening: AppStartListening): void {
+  addPersistenceListeners(startListening);
+  addSessionListeners(startListening);
+  addSyncListeners(startListening);
+}

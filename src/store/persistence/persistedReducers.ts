@@ -1,0 +1,20 @@
+import { createAction, type StateFromReducersMapObject } from '@reduxjs/toolkit';
+
+import { preferencesSlice } from '../preferences/slice';
+import { syncQueueSlice } from '../sync/queueSlice';
+
+/**
+ * The slices that are stored encrypted for each account. A key is part of the storage key, so renaming
+ * it orphans the stored value. Each state must be an object: stored fields replace its initial fields.
+ */
+export const persistedReducers = {
+  preferences: preferencesSlice.reducer,
+  syncQueue: syncQueueSlice.reducer,
+};
+
+export type PersistedState = StateFromReducersMapObject<typeof persistedReducers>;
+export type PersistedSliceName = keyof PersistedState;
+
+export const PERSISTED_SLICE_NAMES = Object.keys(persistedReducers) as PersistedSliceName[];
+
+export const persistedStateRestored = createAction<PersistedState>('persistence/restored');

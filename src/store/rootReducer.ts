@@ -1,0 +1,34 @@
+import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
+
+import { baseApi } from '@/api/baseApi';
+
+import { connectivitySlice } from './connectivity/slice';
+import { persistedReducers, persistedStateRestored } from './persistence/persistedReducers';
+import { persistenceSlice } from './persistence/slice';
+import { recordsReducer } from './records/reducer';
+import { accountClosed } from './session/actions';
+import { sessionSlice } from './session/slice';
+import { syncSlice } from './sync/slice';
+
+const combinedReducer = combineReducers({
+  ...persistedReducers,
+  api: baseApi.reducer,
+  connectivity: connectivitySlice.reducer,
+  persistence: persistenceSlice.reducer,
+  records: recordsReducer,
+  session: sessionSlice.reducer,
+  sync: syncSlice.reducer,
+});
+
+type CombinedState = ReturnType<typeof combinedReducer>;
+
+export function rootReducer(state: CombinedState | undefined, action: UnknownAction): CombinedState {
+  if (accountClosed.match(action)) {
+    // Resetting by default means that a new slice cannot leak one account's data to the next.
+    return combinedReducer({ connectivity: state?.connectivity }, action);
+  }
+  if (persistedStateRestored.match(action)) {
+    return combinedReducer({ ...state, ...action.payload }, action);
+  }
+  return combinedReducer(state, action);
+}

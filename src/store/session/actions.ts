@@ -1,0 +1,13 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import type { RecordRow } from '../records/types';
+
+/** All of the account's local data has loaded. The persisted slices are already restored. */
+export const accountOpened = createAction<{ rows: RecordRow[]; lastSyncedAt: string | null }>(
+  'session/accountOpened',
+);
+
+export type CloseReason = 'signedOut' | 'expired';
+
+/** Resets every slice. After `expired`, the account's data stays on the device for the next sign-in. */
+export const accountClosed = createAction<{ reason: CloseReason; email: string }>('session/accountClosed');

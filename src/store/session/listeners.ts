@@ -1,0 +1,31 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { tokenRejected } from '@/api/actions';
+
+import { accountOpened } from './actions';
+import { selectSessionStatus } from './selectors';
+import { expireSession, renewSession, restoreSession } from './thunks';
+import { appActivated } from '../lifecycle/actions';
+import type { AppStartListening } from '../types';
+
+export function addSessionListeners(startListening: AppStartListening): void {
+  startListening({
+    actionCreator: tokenRejected,
+    effect: (action, { dispatch }) => dispatch(expireSession(action.payload.token)),
+  });
+
+  startListening({
+    matcher: isAnyOf(accountOpened, appActivated),
+    effect: async (_action, { dispatch, getState }) => {
+      if (selectSessionStatus(getState()) === 'ready') {
+        await dispatch(renewSession());
+      }
+    },
+  });
+
+  // iOS can launch the app while the phone is locked, when the keychain rejects reads.
+  startListening({
+    predicate: (action, state) => appActivated.match(action) && selectSessionStatus(state) === 'storageError',
+    effect: (_action, { dispatch }) => dispatch(restoreSession()),
+  });
+}

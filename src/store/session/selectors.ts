@@ -1,0 +1,25 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { User } from '@/api/generated';
+
+import type { SessionStatus } from './slice';
+import { selectQueueEntries } from '../sync/selectors';
+import type { RootState } from '../types';
+
+export const selectSessionStatus = (state: RootState): SessionStatus => state.session.status;
+export const selectUser = (state: RootState): User | null => state.session.user;
+export const selectToken = (state: RootState): string | null => state.session.token;
+export const selectExpiredEmail = (state: RootState): string | null => state.session.expiredEmail;
+
+/** One selector for each slice that holds drafts. */
+const DRAFT_COUNT_SELECTORS: ((state: RootState) => number)[] = [];
+
+function selectDraftCount(state: RootState): number {
+  return DRAFT_COUNT_SELECTORS.reduce((total, selectCount) => total + selectCount(state), 0);
+}
+
+/** Counts what exists only on this device, and therefore what signing out would erase. */
+export const selectUnsyncedCounts = createSelector(
+  [selectQueueEntries, selectDraftCount],
+  (queueEntries, draftCount) => ({ recordCount: queueEntries.length, draftCount }),
+);

@@ -1,0 +1,100 @@
+import { toRequestError } from '@/api/errors';
+import { api } from '@/api/generated';
+
+import { buildSyncRequest } from './buildSyncRequest';
+import { allRowsEnqueued, type QueueEntry, versionsRejected } from './queueSlice';
+import { getPulledRows, getRejectedEntries, resolveRows } from './resolveSyncResponse';
+import { selectPendingEntries } from './selectors';
+import { syncFailed, syncStarted, syncSucceeded } from './slice';
+import { selectIsOffline } from '../connectivity/slice';
+import type { RecordDatabase } from '../database/openRecordDatabase';
+import { syncedRowsCommitted } from '../records/actions';
+import type { AppThunk } from '../types';
+
+const MAX_BATCH_SIZE = 500;
+const TOO_LARGE_ERRORS = { record: 'This entry is too long to back up. Shorten it and save it again.' };
+
+/** Sends `batch` and commits the page that comes back. Resolves with whether more pages exist. */
+function syncBatch(database: RecordDatabase, batch: QueueEntry[]): AppThunk<Promise<boolean>> {
+  return async (dispatch) => {
+    const { syncState, sentRows } = await database.runExclusive(async (tables) => ({
+      syncState: await tables.readSyncState(),
+      sentRows: [...(await tables.readRows(batch)).values()],
+    }));
+
+    // The database is not locked during the request, so a save never waits for the network.
+    const syncRequest = buildSyncRequest(sentRows, syncState.cursor, syncState.deviceId);
+    const response = await dispatch(
+      api.endpoints.syncRecords.initiate({ syncRequest }, { track: false }),
+    ).unwrap();
+
+    await database.runExclusive(async (tables) => {
+      const pulledRows = getPulledRows(response);
+      const currentRows = await tables.readRows([...sentRows, ...pulledRows]);
+      const rows = resolveRows({ response, sentRows, pulledRows, currentRows });
+      const lastSyncedAt = response.has_more ? syncState.lastSyncedAt : new Date().toISOString();
+      await tables.writeSyncPage(rows, { cursor: response.cursor, lastSyncedAt });
+      dispatch(syncedRowsCommitted(rows));
+      dispatch(versionsRejected(getRejectedEntries(response, sentRows)));
+    });
+    return response.has_more;
+  };
+}
+
+/** After the server is restored from a backup, this device may hold the only copy of any row. */
+function enqueueAllRows(database: RecordDatabase): AppThunk<Promise<void>> {
+  return (dispatch) =>
+    database.runExclusive(async (tables) => {
+      const rows = await tables.readAllRows();
+      await tables.resetSyncState();
+      dispatch(allRowsEnqueued(rows));
+    });
+}
+
+function syncAllBatches(database: RecordDatabase, signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    let batchSize = MAX_BATCH_SIZE;
+    let hasMorePages = true;
+
+    while (!signal.aborted && (hasMorePages || selectPendingEntries(getState()).length > 0)) {
+      const batch = selectPendingEntries(getState()).slice(0, batchSize);
+      try {
+        hasMorePages = await dispatch(syncBatch(database, batch));
+      } catch (error) {
+        const { status, code } = toRequestError(error);
+        if (code === 'cursor_expired') {
+          await dispatch(enqueueAllRows(database));
+        } else if (status === 413 && batch.length > 1) {
+          batchSize = Math.ceil(batch.length / 2);
+        } else if (status === 413 && batch.length === 1) {
+          dispatch(versionsRejected(batch.map((entry) => ({ ...entry, errors: TOO_LARGE_ERRORS }))));
+        } else {
+          throw error;
+        }
+      }
+    }
+  };
+}
+
+/** Pushes the queue and pulls every page. Resolves with whether it succeeded. */
+export function runSyncAttempt(database: RecordDatabase, signal: AbortSignal): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const wasOffline = selectIsOffline(getState());
+    dispatch(syncStarted());
+    const hasSucceeded = await dispatch(syncAllBatches(database, signal)).then(
+      () => true,
+      () => false,
+    );
+
+    // After an abort, the store may belong to another account.
+    if (signal.aborted) {
+      return false;
+    }
+    dispatch(hasSucceeded ? syncSucceeded({ syncedAt: new Date().toISOString() }) : syncFailed());
+    if (hasSucceeded && wasOffline) {
+      // Refetches the queries on screen when the operating system reported no reconnection.
+      dispatch(api.internalActions.onOnline());
+    }
+    return hasSucceeded;
+  };
+}

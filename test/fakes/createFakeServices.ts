@@ -1,0 +1,21 @@
+import type { Services } from '@/services/Services';
+
+import { createFakeDatabaseService } from './createFakeDatabaseService';
+import { createFakeNetwork } from './createFakeNetwork';
+import { createFakeServer } from './createFakeServer';
+import { createFakeStorage } from './createFakeStorage';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** One simulated phone, connected to `server`. Its storage outlives the stores that use it. */
+export function createFakeServices(server = createFakeServer()) {
+  const services = {
+    apiUrl: 'https://api.example.com',
+    fetch: server.fetch,
+    database: createFakeDatabaseService(),
+    keyValueStorage: createFakeStorage(),
+    network: createFakeNetwork(),
+    secureStorage: createFakeStorage(),
+  } satisfies Services;
+  return { ...services, server };
+}
