@@ -3,6 +3,7 @@
 from sqlalchemy import select
 
 from dev.seed.accounts import seed_accounts
+from dev.seed.logbook import seed_logbook
 from dev.services import create_dev_services
 from tailboard import create_app
 from tailboard.accounts.models import User
@@ -20,4 +21,6 @@ def seed_database(config: Config) -> None:
 
 
 def _seed_domains() -> None:
-    seed_accounts()
+    users_by_email = seed_accounts()
+    seed_logbook(users_by_email["medic@example.com"])
+    seed_logbook(users_by_email["pro@example.com"])
