@@ -1,0 +1,21 @@
+import { isRunningInExpoGo } from 'expo';
+import { Platform } from 'react-native';
+
+import { createDeviceServices } from '@/services/createDeviceServices';
+import { createDatabaseService } from '@/services/database';
+import type { Services } from '@/services/Services';
+
+import { createBrowserServices } from './browser/createBrowserServices';
+import { getDevApiUrl } from './getDevApiUrl';
+
+const IS_BROWSER = Platform.OS === 'web';
+const HAS_SQLCIPHER = !IS_BROWSER && !isRunningInExpoGo();
+
+/** The device services, with stand-ins for what the current runtime lacks. */
+export function createDevServices(): Services {
+  return {
+    ...createDeviceServices({ apiUrl: getDevApiUrl() }),
+    ...(!HAS_SQLCIPHER && { database: createDatabaseService(async () => {}) }),
+    ...(IS_BROWSER && createBrowserServices()),
+  };
+}
