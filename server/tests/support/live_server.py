@@ -16,11 +16,13 @@ from dev.settings import LOOPBACK_HOST, build_environment
 
 
 @contextmanager
-def run_api(config, package="tailboard"):
-    """Yield an HTTP client for a new gunicorn process. The `capfd` fixture receives the process's log."""
+def run_api(config, package="tailboard", **popen_options):
+    """Yield an HTTP client for a new gunicorn process."""
     port = find_free_port()
     with (
-        run_process(build_api_command(package, LOOPBACK_HOST, port), build_environment(config)) as process,
+        run_process(
+            build_api_command(package, LOOPBACK_HOST, port), build_environment(config), **popen_options
+        ) as process,
         connect_to_api(process, port) as client,
     ):
         yield client
@@ -35,5 +37,5 @@ def connect_to_api(process, port):
         yield client
 
 
-def run_worker(config, package="tailboard"):
-    return run_process(build_worker_command(package), build_environment(config))
+def run_worker(config, package="tailboard", **popen_options):
+    return run_process(build_worker_command(package), build_environment(config), **popen_options)
