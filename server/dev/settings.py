@@ -27,6 +27,8 @@ def load_dev_config() -> Config:
         redis_url=os.environ.get("REDIS_URL") or f"redis://{LOOPBACK_HOST}:6379/0",
         redis_key_prefix=os.environ.get("REDIS_KEY_PREFIX") or default_key_prefix,
         rate_limits_enabled=os.environ.get("DEV_RATE_LIMITS") != "off",
+        # The browser preview is served from another port.
+        allowed_socket_origin="*",
         mail=MailConfig(
             host=LOOPBACK_HOST,
             port=int(os.environ.get("MAIL_PORT") or 2525),

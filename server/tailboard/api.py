@@ -49,7 +49,7 @@ class Api(flask_smorest.Api):
     ERROR_SCHEMA = ApiErrorSchema
 
 
-def init_api(app: Flask, blueprints: Iterable[Blueprint]) -> None:
+def init_api(app: Flask, blueprints: Iterable[Blueprint], event_schemas: Iterable[Schema]) -> None:
     app.config["MAX_CONTENT_LENGTH"] = DEFAULT_MAX_BODY_BYTES
     api = Api(
         app,
@@ -64,6 +64,8 @@ def init_api(app: Flask, blueprints: Iterable[Blueprint]) -> None:
     api.spec.components.security_scheme("sessionToken", {"type": "http", "scheme": "bearer"})
     for blueprint in blueprints:
         api.register_blueprint(blueprint)
+    for schema in event_schemas:
+        api.spec.components.schema(type(schema).__name__.removesuffix("Schema"), schema=schema)
     app.extensions["tailboard.api"] = api
 
 

@@ -8,16 +8,29 @@ from tailboard.accounts import routes as account_routes
 from tailboard.api import init_api
 from tailboard.auth import routes as auth_routes
 from tailboard.auth.guard import init_authentication
+from tailboard.chat import routes as chat_routes
+from tailboard.chat.events import CHAT_EVENTS
+from tailboard.communities import routes as community_routes
+from tailboard.communities.schemas import CommunityEventSchema
 from tailboard.config import Config, init_config
 from tailboard.database import init_database
 from tailboard.error_handlers import init_error_handlers
 from tailboard.jobs import init_celery
 from tailboard.mail.smtp import init_mail
+from tailboard.moderation import routes as moderation_routes
+from tailboard.moderation.commands import report_commands
+from tailboard.push import routes as push_routes
+from tailboard.push.schemas import PushPayloadSchema
 from tailboard.rate_limits import init_rate_limits
+from tailboard.realtime.server import init_realtime
 from tailboard.redis_client import init_redis
 from tailboard.request_hooks import init_request_hooks
 from tailboard.row_security import init_row_security
 from tailboard.services import Services, init_services
+from tailboard.sharing import routes as sharing_routes
+from tailboard.support import routes as support_routes
+from tailboard.support.commands import supporter_commands
+from tailboard.support.schemas import SupportRequestEventSchema
 from tailboard.sync import routes as sync_routes
 
 BLUEPRINTS = (
@@ -25,6 +38,21 @@ BLUEPRINTS = (
     auth_routes.blueprint,
     account_routes.blueprint,
     sync_routes.blueprint,
+    community_routes.blueprint,
+    sharing_routes.blueprint,
+    chat_routes.blueprint,
+    support_routes.blueprint,
+    moderation_routes.blueprint,
+    push_routes.blueprint,
+)
+
+# Socket and push payloads. No route uses them, but the app's types for them are generated too.
+EVENT_SCHEMAS = (
+    *(event.payload_schema for event in CHAT_EVENTS),
+    *(event.acknowledgement_schema for event in CHAT_EVENTS),
+    CommunityEventSchema(),
+    SupportRequestEventSchema(),
+    PushPayloadSchema(),
 )
 
 
@@ -41,8 +69,11 @@ def create_app(config: Config, services: Services) -> Flask:
     init_request_hooks(app)
     init_authentication(app, config)
     init_rate_limits(app, config)
-    init_api(app, BLUEPRINTS)
+    init_api(app, BLUEPRINTS, EVENT_SCHEMAS)
     init_error_handlers(app)
+    init_realtime(app, config, CHAT_EVENTS)
+    app.cli.add_command(report_commands)
+    app.cli.add_command(supporter_commands)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=config.trusted_proxy_count, x_proto=config.trusted_proxy_count
     )

@@ -32,6 +32,8 @@ class Config:
     mail: MailConfig
     trusted_proxy_count: int = 0
     rate_limits_enabled: bool = True
+    # None allows only the API's own origin, which is the one that React Native sends.
+    allowed_socket_origin: str | None = None
 
 
 def init_config(app: Flask, config: Config) -> None:

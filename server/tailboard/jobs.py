@@ -18,12 +18,15 @@ TASK_MODULES = (
     "tailboard.accounts.tasks",
     "tailboard.auth.tasks",
     "tailboard.mail.tasks",
+    "tailboard.push.tasks",
+    "tailboard.support.tasks",
 )
 
 # Task name -> interval. Each task is idempotent and queries for whatever is due.
 PERIODIC_TASKS = {
     "tailboard.accounts.tasks.purge_deleted_accounts": timedelta(hours=1),
     "tailboard.auth.tasks.delete_expired_credentials": timedelta(hours=1),
+    "tailboard.support.tasks.send_support_reminders": timedelta(minutes=5),
 }
 
 

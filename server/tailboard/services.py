@@ -4,14 +4,18 @@ from dataclasses import dataclass
 
 from flask import Flask, current_app
 
+from tailboard.push.sender import DisabledPushSender, PushSender
+
 
 @dataclass(frozen=True, kw_only=True)
 class Services:
     """One field per interface whose implementation differs between production, development and tests."""
 
+    push_sender: PushSender
+
 
 def create_production_services() -> Services:
-    return Services()
+    return Services(push_sender=DisabledPushSender())
 
 
 def init_services(app: Flask, services: Services) -> None:

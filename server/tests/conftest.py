@@ -23,6 +23,8 @@ from tests.support.apps import activate_app, create_test_app, create_test_servic
 from tests.support.clients import create_client
 from tests.support.users import create_user
 
+pytest_plugins = ["tests.support.device_fixtures"]
+
 
 @pytest.fixture(scope="session")
 def config():

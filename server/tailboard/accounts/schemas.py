@@ -16,6 +16,14 @@ class UserSchema(ResponseSchema):
     created_at = Timestamp()
 
 
+class PublicProfileSchema(ResponseSchema):
+    """What other users can see of a user."""
+
+    id = fields.UUID()
+    display_name = fields.String(allow_none=True)
+    role = StringEnum(Role, allow_none=True)
+
+
 class ProfileUpdateSchema(BaseSchema):
     display_name = Text(min_length=1, max_length=MAX_NAME_LENGTH, strip=True)
     role = StringEnum(Role)

@@ -2,10 +2,11 @@ from tailboard import create_app
 from tailboard.rate_limits import limiter
 from tailboard.services import Services
 from tests.support.clients import ApiClient
+from tests.support.push import RecordingPushSender
 
 
 def create_test_services():
-    return Services()
+    return Services(push_sender=RecordingPushSender())
 
 
 def create_test_app(config):

@@ -1,0 +1,1 @@
+class ConnectionRefusedError(Exception): ...  # noqa: A001

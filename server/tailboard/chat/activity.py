@@ -1,0 +1,72 @@
+"""Unread counts and the newest message, for lists of communities and support requests."""
+
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import and_, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
+
+from tailboard.chat.access import is_message_visible, require_channel_access
+from tailboard.chat.models import Channel, Message, ReadMarker
+from tailboard.chat.views import MessageView, build_message_view
+from tailboard.database import db
+
+# A badge shows "99+", so counting further would only cost time.
+MAX_UNREAD_COUNT = 100
+
+
+@dataclass(frozen=True)
+class ChannelActivity:
+    unread_count: int = 0
+    last_message: MessageView | None = None
+
+
+def get_channel_activity(user_id: UUID, channel_ids: Sequence[UUID]) -> Mapping[UUID, ChannelActivity]:
+    """The caller authorizes channel_ids. Any other id maps to an empty ChannelActivity."""
+    newest_sequences = (
+        select(Message.sequence)
+        .where(Message.channel_id == Channel.id, ~Message.is_deleted, is_message_visible(user_id))
+        .order_by(Message.sequence.desc())
+        .correlate(Channel, ReadMarker)
+    )
+    unread_sequences = newest_sequences.where(
+        Message.author_id != user_id, Message.sequence > func.coalesce(ReadMarker.sequence, 0)
+    ).limit(MAX_UNREAD_COUNT)
+    unread_count_query = select(func.count()).select_from(unread_sequences.subquery()).scalar_subquery()
+    last_sequence = newest_sequences.limit(1).scalar_subquery()
+    last_message = aliased(Message)
+    rows = db.session.execute(
+        select(Channel, unread_count_query, last_message)
+        .select_from(Channel)
+        .outerjoin(ReadMarker, and_(ReadMarker.channel_id == Channel.id, ReadMarker.user_id == user_id))
+        .outerjoin(
+            last_message, and_(last_message.channel_id == Channel.id, last_message.sequence == last_sequence)
+        )
+        .where(Channel.id.in_(channel_ids))
+    )
+    activity: dict[UUID, ChannelActivity] = defaultdict(ChannelActivity)
+    for channel, unread_count, message in rows:
+        message_view = build_message_view(message, channel, user_id) if message else None
+        activity[channel.id] = ChannelActivity(unread_count, message_view)
+    return activity
+
+
+def mark_channel_read(user_id: UUID, channel_id: UUID, sequence: int) -> None:
+    channel = require_channel_access(user_id, channel_id).channel
+    advance_read_marker(user_id, channel_id, min(sequence, channel.revision))
+    db.session.commit()
+
+
+def advance_read_marker(user_id: UUID, channel_id: UUID, sequence: int) -> None:
+    """Never move the marker back, so requests from several devices can arrive in any order."""
+    db.session.execute(
+        insert(ReadMarker)
+        .values(channel_id=channel_id, user_id=user_id, sequence=sequence)
+        .on_conflict_do_update(
+            index_elements=[ReadMarker.channel_id, ReadMarker.user_id],
+            set_={"sequence": func.greatest(ReadMarker.sequence, sequence)},
+        )
+    )

@@ -1,0 +1,86 @@
+from uuid import UUID
+
+from tailboard.chat.access import get_recipients, require_channel_access
+from tailboard.chat.models import Channel, Message, MessageKind
+from tailboard.chat.schemas import MessageSchema
+from tailboard.chat.views import MessageView, build_message_view
+from tailboard.clock import get_current_time
+from tailboard.database import db
+from tailboard.errors import ConflictError, ForbiddenError, NotFoundError
+from tailboard.push.sender import PushType
+from tailboard.push.service import queue_push
+from tailboard.realtime.emitter import emit_to_users
+
+_MESSAGE_SCHEMA = MessageSchema()
+
+
+def send_message(
+    user_id: UUID, channel_id: UUID, message_id: UUID, kind: MessageKind, body: str
+) -> MessageView:
+    """A repeated message_id returns the stored message and delivers nothing, so a resend is safe."""
+    access = require_channel_access(user_id, channel_id, for_update=True)
+    message = db.session.get(Message, (channel_id, message_id))
+    if message is None:
+        if not access.can_send:
+            raise ConflictError("This conversation is closed.", code="thread_closed")
+        message = append_message(access.channel, user_id, message_id, kind, body)
+        db.session.commit()
+        _deliver_message(access.channel, message)
+    elif message.author_id != user_id:
+        raise ConflictError("That message could not be sent.", code="message_id_conflict")
+    return build_message_view(message, access.channel, user_id)
+
+
+def append_message(
+    channel: Channel, author_id: UUID, message_id: UUID, kind: MessageKind, body: str
+) -> Message:
+    """The caller holds the lock on channel, or has just created it, and commits."""
+    channel.revision += 1
+    message = Message(
+        channel_id=channel.id,
+        id=message_id,
+        author_id=author_id,
+        kind=kind,
+        body=body,
+        sequence=channel.revision,
+        revision=channel.revision,
+        created_at=get_current_time(),
+    )
+    db.session.add(message)
+    return message
+
+
+def delete_message(user_id: UUID, channel_id: UUID, message_id: UUID) -> None:
+    access = require_channel_access(user_id, channel_id)
+    message = db.session.get(Message, (channel_id, message_id))
+    if message is None:
+        raise NotFoundError()
+    if message.author_id != user_id and not access.is_admin:
+        raise ForbiddenError("You can only delete your own messages.", code="not_author")
+    erase_message(message)
+
+
+def erase_message(message: Message) -> None:
+    """Leave a row without text, from which a client that was offline learns of the deletion."""
+    if message.is_deleted:
+        return
+    channel = db.session.get_one(
+        Channel, message.channel_id, populate_existing=True, with_for_update={"key_share": True}
+    )
+    channel.revision += 1
+    message.revision = channel.revision
+    message.body = ""
+    message.is_deleted = True
+    db.session.commit()
+    _deliver_message(channel, message)
+
+
+def _deliver_message(channel: Channel, message: Message) -> None:
+    recipients = get_recipients(channel, message.author_id)
+    payload = _MESSAGE_SCHEMA.dump(build_message_view(message, channel, message.author_id))
+    emit_to_users("message", {**payload, "is_own": False}, [recipient.user_id for recipient in recipients])
+    emit_to_users("message", payload, [message.author_id])
+    if not message.is_deleted:
+        push_type = PushType.SUPPORT_MESSAGE if channel.community_id is None else PushType.COMMUNITY_MESSAGE
+        unmuted_ids = [recipient.user_id for recipient in recipients if not recipient.is_muted]
+        queue_push(push_type, channel.id, unmuted_ids)

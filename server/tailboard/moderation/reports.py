@@ -1,0 +1,129 @@
+"""Reports reach the operator, and the admin when the content is in a community."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, case, select
+from sqlalchemy.dialects.postgresql import insert
+
+from tailboard.accounts.models import User
+from tailboard.chat.access import require_channel_access
+from tailboard.chat.models import Message
+from tailboard.communities.access import require_admin
+from tailboard.database import db
+from tailboard.errors import NotFoundError
+from tailboard.moderation.content import Content, erase_content, find_content
+from tailboard.moderation.models import Report, ReportedContentType, ReportReason
+from tailboard.sharing.models import Reply, SharedCall
+from tailboard.support.models import SupportRequest
+
+
+@dataclass(frozen=True)
+class ReportView:
+    """Omits the reporter, and the time of the report, which could identify them or date a post."""
+
+    id: UUID
+    channel_id: UUID
+    content_type: ReportedContentType
+    content_id: UUID
+    shared_call_id: UUID | None
+    text: str | None
+    author: User | None
+    reason: ReportReason
+    details: str
+
+
+def create_report(
+    user_id: UUID,
+    *,
+    channel_id: UUID,
+    content_type: ReportedContentType,
+    content_id: UUID,
+    reason: ReportReason,
+    details: str,
+) -> None:
+    """Reporting the same content again replaces the reason and details."""
+    require_channel_access(user_id, channel_id)
+    content = find_content(channel_id, content_type, content_id)
+    if content is None:
+        raise NotFoundError()
+    key = {
+        "reporter_id": user_id,
+        "channel_id": channel_id,
+        "content_type": content_type,
+        "content_id": content_id,
+    }
+    explanation = {"reason": reason, "details": details, "is_dismissed_by_admin": False}
+    db.session.execute(
+        insert(Report)
+        .values(**key, **explanation, author_id=_get_author_id(content, channel_id, reporter_id=user_id))
+        .on_conflict_do_update(index_elements=list(key), set_=explanation)
+    )
+    db.session.commit()
+
+
+def list_community_reports(user_id: UUID, community_id: UUID) -> list[ReportView]:
+    require_admin(user_id, community_id)
+    return list_reports(Report.channel_id == community_id, ~Report.is_dismissed_by_admin)
+
+
+def dismiss_report(user_id: UUID, community_id: UUID, report_id: UUID) -> None:
+    """Hide the report from the admin only, because it may be about the admin."""
+    require_admin(user_id, community_id)
+    report = db.session.scalar(select(Report).filter_by(id=report_id, channel_id=community_id))
+    if report is None:
+        raise NotFoundError()
+    report.is_dismissed_by_admin = True
+    db.session.commit()
+
+
+def resolve_report(report: Report, *, should_erase_content: bool) -> None:
+    content = find_content(report.channel_id, report.content_type, report.content_id)
+    if should_erase_content and content is not None:
+        erase_content(content)
+    db.session.delete(report)
+    db.session.commit()
+
+
+def list_reports(*conditions: ColumnElement[bool]) -> list[ReportView]:
+    """Return the oldest first, each with the current text of its content."""
+    content_text = case(
+        (Report.content_type == ReportedContentType.MESSAGE, Message.body),
+        (Report.content_type == ReportedContentType.SHARED_CALL, SharedCall.comment),
+        (Report.content_type == ReportedContentType.REPLY, Reply.body),
+    )
+    is_reported_message = and_(Message.channel_id == Report.channel_id, Message.id == Report.content_id)
+    rows = db.session.execute(
+        select(Report, content_text, SharedCall.id, Reply.shared_call_id)
+        .select_from(Report)
+        .outerjoin(Message, and_(is_reported_message, ~Message.is_deleted))
+        .outerjoin(SharedCall, and_(SharedCall.id == Report.content_id, ~SharedCall.removed))
+        .outerjoin(Reply, Reply.id == Report.content_id)
+        .where(*conditions)
+        .order_by(Report.created_at, Report.id)
+    )
+    return [
+        ReportView(
+            id=report.id,
+            channel_id=report.channel_id,
+            content_type=report.content_type,
+            content_id=report.content_id,
+            shared_call_id=post_id or parent_post_id,
+            text=text,
+            author=report.author,
+            reason=report.reason,
+            details=report.details,
+        )
+        for report, text, post_id, parent_post_id in rows
+    ]
+
+
+def _get_author_id(content: Content, channel_id: UUID, reporter_id: UUID) -> UUID | None:
+    """Return the user whom the report is about, or None for an anonymous requester."""
+    if isinstance(content, SupportRequest):
+        author_id = content.supporter_id if content.requester_id == reporter_id else content.requester_id
+    else:
+        author_id = content.author_id
+    request = db.session.get(SupportRequest, channel_id)
+    is_anonymous = request is not None and request.anonymous and request.requester_id == author_id
+    return None if is_anonymous else author_id

@@ -1,0 +1,98 @@
+"""The state machine: open -> accepted -> closed, and open -> cancelled."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, or_, select
+
+from tailboard.accounts.models import User
+from tailboard.database import db
+from tailboard.errors import ConflictError, ForbiddenError
+from tailboard.push.sender import PushType
+from tailboard.push.service import queue_push
+from tailboard.support.access import is_eligible, is_participant, require_request, require_supporter
+from tailboard.support.models import ACTIVE_STATES, FINAL_STATES, SupportRequest, SupportRequestState
+from tailboard.support.notifications import emit_request_event, get_viewer_ids
+from tailboard.support.views import SupportRequestView, build_request_view
+
+_CONFLICT_MESSAGES = {
+    SupportRequestState.OPEN: "This request hasn't been accepted yet.",
+    SupportRequestState.ACCEPTED: "A supporter has already accepted this request.",
+    SupportRequestState.CLOSED: "This conversation is already closed.",
+    SupportRequestState.CANCELLED: "This request was canceled.",
+}
+
+
+def accept_request(user: User, request_id: UUID) -> SupportRequestView:
+    require_supporter(user)
+    condition = or_(is_eligible(), SupportRequest.supporter_id == User.id)
+    request = require_request(user.id, request_id, condition, for_update=True)
+    _require_state(request, SupportRequestState.OPEN)
+    viewer_ids = get_viewer_ids(request)
+    request.state = SupportRequestState.ACCEPTED
+    request.supporter = user
+    db.session.commit()
+    emit_request_event("request:update", request, viewer_ids)
+    queue_push(PushType.SUPPORT_ACCEPTED, request.id, [request.requester_id])
+    return build_request_view(user.id, request)
+
+
+def close_request(user_id: UUID, request_id: UUID) -> SupportRequestView:
+    request = require_request(user_id, request_id, is_participant(), for_update=True)
+    _require_state(request, SupportRequestState.ACCEPTED)
+    end_request(request)
+    return build_request_view(user_id, request)
+
+
+def cancel_request(user_id: UUID, request_id: UUID) -> SupportRequestView:
+    request = _lock_own_request(user_id, request_id)
+    _require_state(request, SupportRequestState.OPEN)
+    end_request(request)
+    return build_request_view(user_id, request)
+
+
+def delete_request(user_id: UUID, request_id: UUID) -> None:
+    """Delete the request and its thread for both sides."""
+    end_request(_lock_own_request(user_id, request_id), should_delete=True)
+
+
+def end_request(request: SupportRequest, *, should_delete: bool = False) -> None:
+    viewer_ids = get_viewer_ids(request)
+    request.state = FINAL_STATES.get(request.state, request.state)
+    if should_delete:
+        db.session.delete(request)
+    db.session.commit()
+    emit_request_event("request:update", request, viewer_ids)
+
+
+def end_active_requests(condition: ColumnElement[bool]) -> None:
+    """Cancel or close each matching request, with the same events as when a participant does it."""
+    query = (
+        select(SupportRequest)
+        .where(condition, SupportRequest.state.in_(ACTIVE_STATES))
+        .with_for_update(key_share=True)
+        .limit(1)
+    )
+    while request := db.session.scalar(query):
+        end_request(request)
+
+
+def end_deleted_user_requests(user_id: UUID) -> None:
+    """Tell the other side of each request, unless the user is its anonymous requester.
+
+    Anonymous requests disappear with the user's row and without an event. Simultaneous events would link
+    them to each other, and to the member who disappears from a community at that moment.
+    """
+    is_named_requester = and_(SupportRequest.requester_id == user_id, ~SupportRequest.anonymous)
+    end_active_requests(or_(is_named_requester, SupportRequest.supporter_id == user_id))
+
+
+def _lock_own_request(user_id: UUID, request_id: UUID) -> SupportRequest:
+    request = require_request(user_id, request_id, is_participant(), for_update=True)
+    if request.requester_id != user_id:
+        raise ForbiddenError("Only the person who asked for support can do that.", code="not_requester")
+    return request
+
+
+def _require_state(request: SupportRequest, expected_state: SupportRequestState) -> None:
+    if request.state != expected_state:
+        raise ConflictError(_CONFLICT_MESSAGES[request.state], code="invalid_transition")

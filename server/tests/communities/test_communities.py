@@ -1,0 +1,69 @@
+import pytest
+
+from tailboard.communities.join_codes import JOIN_CODE_ALPHABET
+from tests.support.communities import (
+    create_community,
+    get_community,
+    join_community,
+    send_message,
+    share_call,
+)
+from tests.support.tables import find_tables_containing
+
+
+def test_creator_is_the_admin_and_only_member(admin):
+    response = admin.client.post("/communities", json={"name": "  Medic class  ", "kind": "class"})
+
+    assert response.status_code == 201
+    assert response.json["name"] == "Medic class"
+    assert response.json["is_admin"] is True
+    assert response.json["member_count"] == 1
+
+
+@pytest.mark.parametrize("name", ["", "   ", "x" * 81])
+def test_create_refuses_blank_or_oversized_name(admin, name):
+    response = admin.client.post("/communities", json={"name": name, "kind": "crew"})
+
+    assert response.status_code == 422
+    assert list(response.json["errors"]) == ["name"]
+
+
+def test_list_holds_only_joined_communities(community, member, non_member):
+    create_community(non_member)
+
+    response = member.client.get("/communities")
+
+    assert [item["id"] for item in response.json] == [community["id"]]
+
+
+def test_join_code_has_eight_characters_without_look_alikes(community):
+    assert len(community["join_code"]) == 8
+    assert set(community["join_code"]) <= set(JOIN_CODE_ALPHABET)
+    assert set(JOIN_CODE_ALPHABET).isdisjoint("0O1IL5S8B2Z")
+
+
+def test_member_does_not_receive_the_join_code(community, member):
+    assert get_community(member, community).json["join_code"] is None
+
+
+def test_rotation_replaces_the_join_code(community, admin, non_member):
+    new_code = admin.client.post(f"/communities/{community['id']}/join-code").json["join_code"]
+
+    assert join_community(non_member, community["join_code"]).status_code == 404
+    assert join_community(non_member, new_code).status_code == 200
+
+
+def test_rename_notifies_members(community, admin, member):
+    admin.client.put(f"/communities/{community['id']}", json={"name": "C Shift", "kind": "crew"})
+
+    assert member.drain_events() == [("community:update", {"community_id": community["id"]})]
+    assert get_community(member, community).json["name"] == "C Shift"
+
+
+def test_delete_erases_the_community_with_its_content(community, admin, member, owner_connection):
+    send_message(member, community)
+    share_call(member, community)
+
+    admin.client.delete(f"/communities/{community['id']}")
+
+    assert find_tables_containing(owner_connection, community["id"]) == []
