@@ -1,5 +1,16 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["health", "auth", "accounts", "sync"] as const;
+export const addTagTypes = [
+  "health",
+  "auth",
+  "accounts",
+  "sync",
+  "communities",
+  "sharing",
+  "chat",
+  "support",
+  "moderation",
+  "push",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -157,6 +168,404 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["sync"],
       }),
+      listCommunities: build.query<
+        ListCommunitiesApiResponse,
+        ListCommunitiesApiArg
+      >({
+        query: () => ({ url: `/communities` }),
+        providesTags: ["communities"],
+      }),
+      createCommunity: build.mutation<
+        CreateCommunityApiResponse,
+        CreateCommunityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/communities`,
+          method: "POST",
+          body: queryArg.communityInput,
+        }),
+        invalidatesTags: ["communities"],
+      }),
+      joinCommunity: build.mutation<
+        JoinCommunityApiResponse,
+        JoinCommunityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/communities/join`,
+          method: "POST",
+          body: queryArg.joinCodeInput,
+        }),
+        invalidatesTags: ["communities"],
+      }),
+      getCommunity: build.query<GetCommunityApiResponse, GetCommunityApiArg>({
+        query: (queryArg) => ({ url: `/communities/${queryArg.communityId}` }),
+        providesTags: ["communities"],
+      }),
+      updateCommunity: build.mutation<
+        UpdateCommunityApiResponse,
+        UpdateCommunityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/communities/${queryArg.communityId}`,
+          method: "PUT",
+          body: queryArg.communityInput,
+        }),
+        invalidatesTags: ["communities"],
+      }),
+      deleteCommunity: build.mutation<
+        DeleteCommunityApiResponse,
+        DeleteCommunityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/communities/${queryArg.communityId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["communities"],
+      }),
+      rotateJoinCode: build.mutation<
+        RotateJoinCodeApiResponse,
+        RotateJoinCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/communities/${queryArg.communityId}/join-code`,
+          method: "POST",
+        }),
+        invalidatesTags: ["communities"],
+      }),
+      transferAdmin: build.mutation<
+        TransferAdminApiResponse,
+        TransferAdminApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/communities/${queryArg.communityId}/admin`,
+          method: "PUT",
+          body: queryArg.adminInput,
+        }),
+        invalidatesTags: ["communities"],
+      }),
+      updateMembership: build.mutation<
+        UpdateMembershipApiResponse,
+        UpdateMembershipApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/communities/${queryArg.communityId}/membership`,
+          method: "PUT",
+          body: queryArg.membershipInput,
+        }),
+        invalidatesTags: ["communities"],
+      }),
+      leaveCommunity: build.mutation<
+        LeaveCommunityApiResponse,
+        LeaveCommunityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/communities/${queryArg.communityId}/membership`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["communities"],
+      }),
+      listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+        query: (queryArg) => ({
+          url: `/communities/${queryArg.communityId}/members`,
+        }),
+        providesTags: ["communities"],
+      }),
+      removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/communities/${queryArg.communityId}/members/${queryArg.memberId}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["communities"],
+        },
+      ),
+      listRemovedMembers: build.query<
+        ListRemovedMembersApiResponse,
+        ListRemovedMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/communities/${queryArg.communityId}/removed-members`,
+        }),
+        providesTags: ["communities"],
+      }),
+      allowRemovedMember: build.mutation<
+        AllowRemovedMemberApiResponse,
+        AllowRemovedMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/communities/${queryArg.communityId}/removed-members/${queryArg.memberId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["communities"],
+      }),
+      listSharedCalls: build.query<
+        ListSharedCallsApiResponse,
+        ListSharedCallsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/communities/${queryArg.communityId}/shared-calls`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["sharing"],
+      }),
+      shareCall: build.mutation<ShareCallApiResponse, ShareCallApiArg>({
+        query: (queryArg) => ({
+          url: `/communities/${queryArg.communityId}/shared-calls`,
+          method: "POST",
+          body: queryArg.sharedCallInput,
+        }),
+        invalidatesTags: ["sharing"],
+      }),
+      listCallShares: build.query<
+        ListCallSharesApiResponse,
+        ListCallSharesApiArg
+      >({
+        query: (queryArg) => ({ url: `/calls/${queryArg.callId}/shares` }),
+        providesTags: ["sharing"],
+      }),
+      getSharedCall: build.query<GetSharedCallApiResponse, GetSharedCallApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/shared-calls/${queryArg.sharedCallId}`,
+          }),
+          providesTags: ["sharing"],
+        },
+      ),
+      deleteSharedCall: build.mutation<
+        DeleteSharedCallApiResponse,
+        DeleteSharedCallApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shared-calls/${queryArg.sharedCallId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["sharing"],
+      }),
+      listReplies: build.query<ListRepliesApiResponse, ListRepliesApiArg>({
+        query: (queryArg) => ({
+          url: `/shared-calls/${queryArg.sharedCallId}/replies`,
+        }),
+        providesTags: ["sharing"],
+      }),
+      createReply: build.mutation<CreateReplyApiResponse, CreateReplyApiArg>({
+        query: (queryArg) => ({
+          url: `/shared-calls/${queryArg.sharedCallId}/replies`,
+          method: "POST",
+          body: queryArg.replyInput,
+        }),
+        invalidatesTags: ["sharing"],
+      }),
+      deleteReply: build.mutation<DeleteReplyApiResponse, DeleteReplyApiArg>({
+        query: (queryArg) => ({
+          url: `/shared-calls/${queryArg.sharedCallId}/replies/${queryArg.replyId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["sharing"],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/channels/${queryArg.channelId}/messages`,
+          params: {
+            limit: queryArg.limit,
+            before_sequence: queryArg.beforeSequence,
+          },
+        }),
+        providesTags: ["chat"],
+      }),
+      listMessageChanges: build.query<
+        ListMessageChangesApiResponse,
+        ListMessageChangesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/channels/${queryArg.channelId}/changes`,
+          params: {
+            limit: queryArg.limit,
+            after_revision: queryArg.afterRevision,
+          },
+        }),
+        providesTags: ["chat"],
+      }),
+      deleteMessage: build.mutation<
+        DeleteMessageApiResponse,
+        DeleteMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/channels/${queryArg.channelId}/messages/${queryArg.messageId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["chat"],
+      }),
+      markChannelRead: build.mutation<
+        MarkChannelReadApiResponse,
+        MarkChannelReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/channels/${queryArg.channelId}/read-marker`,
+          method: "PUT",
+          body: queryArg.readMarkerInput,
+        }),
+        invalidatesTags: ["chat"],
+      }),
+      listSupporters: build.query<
+        ListSupportersApiResponse,
+        ListSupportersApiArg
+      >({
+        query: () => ({ url: `/support/supporters` }),
+        providesTags: ["support"],
+      }),
+      getSupportInbox: build.query<
+        GetSupportInboxApiResponse,
+        GetSupportInboxApiArg
+      >({
+        query: () => ({ url: `/support/inbox` }),
+        providesTags: ["support"],
+      }),
+      updateAvailability: build.mutation<
+        UpdateAvailabilityApiResponse,
+        UpdateAvailabilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/support/availability`,
+          method: "PUT",
+          body: queryArg.availabilityInput,
+        }),
+        invalidatesTags: ["support"],
+      }),
+      listSupportRequests: build.query<
+        ListSupportRequestsApiResponse,
+        ListSupportRequestsApiArg
+      >({
+        query: () => ({ url: `/support/requests` }),
+        providesTags: ["support"],
+      }),
+      createSupportRequest: build.mutation<
+        CreateSupportRequestApiResponse,
+        CreateSupportRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/support/requests`,
+          method: "POST",
+          body: queryArg.supportRequestInput,
+        }),
+        invalidatesTags: ["support"],
+      }),
+      getSupportRequest: build.query<
+        GetSupportRequestApiResponse,
+        GetSupportRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/support/requests/${queryArg.requestId}`,
+        }),
+        providesTags: ["support"],
+      }),
+      deleteSupportRequest: build.mutation<
+        DeleteSupportRequestApiResponse,
+        DeleteSupportRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/support/requests/${queryArg.requestId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["support"],
+      }),
+      acceptSupportRequest: build.mutation<
+        AcceptSupportRequestApiResponse,
+        AcceptSupportRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/support/requests/${queryArg.requestId}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: ["support"],
+      }),
+      closeSupportRequest: build.mutation<
+        CloseSupportRequestApiResponse,
+        CloseSupportRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/support/requests/${queryArg.requestId}/close`,
+          method: "POST",
+        }),
+        invalidatesTags: ["support"],
+      }),
+      cancelSupportRequest: build.mutation<
+        CancelSupportRequestApiResponse,
+        CancelSupportRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/support/requests/${queryArg.requestId}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["support"],
+      }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.reportInput,
+          }),
+          invalidatesTags: ["moderation"],
+        },
+      ),
+      listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
+        query: (queryArg) => ({
+          url: `/communities/${queryArg.communityId}/reports`,
+        }),
+        providesTags: ["moderation"],
+      }),
+      dismissReport: build.mutation<
+        DismissReportApiResponse,
+        DismissReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/communities/${queryArg.communityId}/reports/${queryArg.reportId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      listBlockedUsers: build.query<
+        ListBlockedUsersApiResponse,
+        ListBlockedUsersApiArg
+      >({
+        query: () => ({ url: `/blocks` }),
+        providesTags: ["moderation"],
+      }),
+      blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${queryArg.userId}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${queryArg.userId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      registerPushToken: build.mutation<
+        RegisterPushTokenApiResponse,
+        RegisterPushTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/push-token`,
+          method: "PUT",
+          body: queryArg.pushTokenInput,
+        }),
+        invalidatesTags: ["push"],
+      }),
+      unregisterPushToken: build.mutation<
+        UnregisterPushTokenApiResponse,
+        UnregisterPushTokenApiArg
+      >({
+        query: () => ({ url: `/push-token`, method: "DELETE" }),
+        invalidatesTags: ["push"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -223,6 +632,193 @@ export type SyncRecordsApiResponse = /** status 200 OK */ SyncResponse;
 export type SyncRecordsApiArg = {
   syncRequest: SyncRequest;
 };
+export type ListCommunitiesApiResponse = /** status 200 OK */ Community[];
+export type ListCommunitiesApiArg = void;
+export type CreateCommunityApiResponse = /** status 201 Created */ Community;
+export type CreateCommunityApiArg = {
+  communityInput: CommunityInput;
+};
+export type JoinCommunityApiResponse = /** status 200 OK */ Community;
+export type JoinCommunityApiArg = {
+  joinCodeInput: JoinCodeInput;
+};
+export type GetCommunityApiResponse = /** status 200 OK */ Community;
+export type GetCommunityApiArg = {
+  communityId: string;
+};
+export type UpdateCommunityApiResponse = /** status 200 OK */ Community;
+export type UpdateCommunityApiArg = {
+  communityId: string;
+  communityInput: CommunityInput;
+};
+export type DeleteCommunityApiResponse = unknown;
+export type DeleteCommunityApiArg = {
+  communityId: string;
+};
+export type RotateJoinCodeApiResponse = /** status 200 OK */ Community;
+export type RotateJoinCodeApiArg = {
+  communityId: string;
+};
+export type TransferAdminApiResponse = /** status 200 OK */ Community;
+export type TransferAdminApiArg = {
+  communityId: string;
+  adminInput: AdminInput;
+};
+export type UpdateMembershipApiResponse = /** status 200 OK */ Community;
+export type UpdateMembershipApiArg = {
+  communityId: string;
+  membershipInput: MembershipInput;
+};
+export type LeaveCommunityApiResponse = unknown;
+export type LeaveCommunityApiArg = {
+  communityId: string;
+};
+export type ListMembersApiResponse = /** status 200 OK */ Member[];
+export type ListMembersApiArg = {
+  communityId: string;
+};
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = {
+  communityId: string;
+  memberId: string;
+};
+export type ListRemovedMembersApiResponse =
+  /** status 200 OK */ PublicProfile[];
+export type ListRemovedMembersApiArg = {
+  communityId: string;
+};
+export type AllowRemovedMemberApiResponse = unknown;
+export type AllowRemovedMemberApiArg = {
+  communityId: string;
+  memberId: string;
+};
+export type ListSharedCallsApiResponse = /** status 200 OK */ SharedCallPage;
+export type ListSharedCallsApiArg = {
+  communityId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type ShareCallApiResponse = /** status 201 Created */ SharedCall;
+export type ShareCallApiArg = {
+  communityId: string;
+  sharedCallInput: SharedCallInput;
+};
+export type ListCallSharesApiResponse = /** status 200 OK */ CallShare[];
+export type ListCallSharesApiArg = {
+  callId: string;
+};
+export type GetSharedCallApiResponse = /** status 200 OK */ SharedCall;
+export type GetSharedCallApiArg = {
+  sharedCallId: string;
+};
+export type DeleteSharedCallApiResponse = unknown;
+export type DeleteSharedCallApiArg = {
+  sharedCallId: string;
+};
+export type ListRepliesApiResponse = /** status 200 OK */ Reply[];
+export type ListRepliesApiArg = {
+  sharedCallId: string;
+};
+export type CreateReplyApiResponse = /** status 201 Created */ Reply;
+export type CreateReplyApiArg = {
+  sharedCallId: string;
+  replyInput: ReplyInput;
+};
+export type DeleteReplyApiResponse = unknown;
+export type DeleteReplyApiArg = {
+  sharedCallId: string;
+  replyId: string;
+};
+export type ListMessagesApiResponse = /** status 200 OK */ MessagePage;
+export type ListMessagesApiArg = {
+  channelId: string;
+  limit?: number;
+  beforeSequence?: number;
+};
+export type ListMessageChangesApiResponse = /** status 200 OK */ MessagePage;
+export type ListMessageChangesApiArg = {
+  channelId: string;
+  limit?: number;
+  afterRevision: number;
+};
+export type DeleteMessageApiResponse = unknown;
+export type DeleteMessageApiArg = {
+  channelId: string;
+  messageId: string;
+};
+export type MarkChannelReadApiResponse = unknown;
+export type MarkChannelReadApiArg = {
+  channelId: string;
+  readMarkerInput: ReadMarkerInput;
+};
+export type ListSupportersApiResponse = /** status 200 OK */ PublicProfile[];
+export type ListSupportersApiArg = void;
+export type GetSupportInboxApiResponse = /** status 200 OK */ SupportInbox;
+export type GetSupportInboxApiArg = void;
+export type UpdateAvailabilityApiResponse = /** status 200 OK */ SupportInbox;
+export type UpdateAvailabilityApiArg = {
+  availabilityInput: AvailabilityInput;
+};
+export type ListSupportRequestsApiResponse =
+  /** status 200 OK */ SupportRequest[];
+export type ListSupportRequestsApiArg = void;
+export type CreateSupportRequestApiResponse =
+  /** status 201 Created */ SupportRequest;
+export type CreateSupportRequestApiArg = {
+  supportRequestInput: SupportRequestInput;
+};
+export type GetSupportRequestApiResponse = /** status 200 OK */ SupportRequest;
+export type GetSupportRequestApiArg = {
+  requestId: string;
+};
+export type DeleteSupportRequestApiResponse = unknown;
+export type DeleteSupportRequestApiArg = {
+  requestId: string;
+};
+export type AcceptSupportRequestApiResponse =
+  /** status 200 OK */ SupportRequest;
+export type AcceptSupportRequestApiArg = {
+  requestId: string;
+};
+export type CloseSupportRequestApiResponse =
+  /** status 200 OK */ SupportRequest;
+export type CloseSupportRequestApiArg = {
+  requestId: string;
+};
+export type CancelSupportRequestApiResponse =
+  /** status 200 OK */ SupportRequest;
+export type CancelSupportRequestApiArg = {
+  requestId: string;
+};
+export type CreateReportApiResponse = unknown;
+export type CreateReportApiArg = {
+  reportInput: ReportInput;
+};
+export type ListReportsApiResponse = /** status 200 OK */ Report[];
+export type ListReportsApiArg = {
+  communityId: string;
+};
+export type DismissReportApiResponse = unknown;
+export type DismissReportApiArg = {
+  communityId: string;
+  reportId: string;
+};
+export type ListBlockedUsersApiResponse = /** status 200 OK */ PublicProfile[];
+export type ListBlockedUsersApiArg = void;
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  userId: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  userId: string;
+};
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  pushTokenInput: PushTokenInput;
+};
+export type UnregisterPushTokenApiResponse = unknown;
+export type UnregisterPushTokenApiArg = void;
 export type Health = {
   status: string;
 };
@@ -668,6 +1264,180 @@ export type SyncRequest = {
   changes?: RecordChanges;
   deletions?: DeletionChange[];
 };
+export type CommunityKind = "crew" | "class" | "agency";
+export type MessageKind = "text" | "crisis_resources";
+export type PublicProfile = {
+  id: string;
+  display_name: string | null;
+  role: Role | null;
+};
+export type Message = {
+  id: string;
+  channel_id: string;
+  kind: MessageKind;
+  body: string;
+  author: PublicProfile | null;
+  is_own: boolean;
+  is_deleted: boolean;
+  /** Sort key within the channel. It has gaps. */
+  sequence: number;
+  /** Of two copies of a message, the higher is newer. */
+  revision: number;
+  created_at: string;
+};
+export type Community = {
+  /** Also the id of the community's chat channel. */
+  id: string;
+  name: string;
+  kind: CommunityKind;
+  is_admin: boolean;
+  is_muted: boolean;
+  /** Null unless is_admin. */
+  join_code: string | null;
+  member_count: number;
+  unread_count: number;
+  last_message: Message | null;
+};
+export type CommunityInput = {
+  name: string;
+  kind: CommunityKind;
+};
+export type JoinCodeInput = {
+  join_code: string;
+};
+export type AdminInput = {
+  member_id: string;
+};
+export type MembershipInput = {
+  is_muted: boolean;
+};
+export type Member = {
+  profile: PublicProfile;
+  is_admin: boolean;
+  /** Whether the caller has blocked this member. */
+  is_blocked: boolean;
+};
+export type SharedVitalSet = {
+  offset_min: number | null;
+  hr: number | null;
+  sbp: number | null;
+  dbp: number | null;
+  rr: number | null;
+  spo2: number | null;
+  gcs: number | null;
+  glucose: number | null;
+};
+export type SharePayload = {
+  dispatch_type: DispatchType;
+  setting: Setting | null;
+  age_band: number | null;
+  sex: Sex | null;
+  vital_sets: SharedVitalSet[];
+  interventions: SkillCode[];
+  disposition: Disposition;
+  acuity: number | null;
+};
+export type SharedCall = {
+  id: string;
+  community_id: string;
+  author: PublicProfile | null;
+  is_own: boolean;
+  payload: SharePayload;
+  comment: string;
+  reply_count: number;
+  shared_this_week: boolean;
+};
+export type SharedCallPage = {
+  items: SharedCall[];
+  next_cursor: string | null;
+};
+export type SharedCallInput = {
+  /** Stored for the author only. */
+  call_id: string;
+  payload: SharePayload;
+  comment?: string;
+};
+export type CallShare = {
+  shared_call_id: string;
+  community_id: string;
+  community_name: string;
+};
+export type Reply = {
+  id: string;
+  author: PublicProfile;
+  is_own: boolean;
+  body: string;
+  shared_this_week: boolean;
+};
+export type ReplyInput = {
+  body: string;
+};
+export type MessagePage = {
+  items: Message[];
+  has_more: boolean;
+  /** The after_revision from which to catch up. */
+  revision: number;
+};
+export type ReadMarkerInput = {
+  sequence: number;
+};
+export type SupportRequestKind = "talk" | "check_in";
+export type SupportRequestState = "open" | "accepted" | "closed" | "cancelled";
+export type SupportRequest = {
+  /** Also the channel id of the request's thread. */
+  id: string;
+  kind: SupportRequestKind;
+  state: SupportRequestState;
+  anonymous: boolean;
+  is_requester: boolean;
+  requester_name: string | null;
+  requester_role: Role | null;
+  preferred_supporter: PublicProfile | null;
+  supporter: PublicProfile | null;
+  unread_count: number;
+  last_message: Message | null;
+  created_at: string;
+};
+export type SupportInbox = {
+  is_paused: boolean;
+  requests: SupportRequest[];
+};
+export type AvailabilityInput = {
+  is_paused: boolean;
+};
+export type SupportRequestInput = {
+  kind: SupportRequestKind;
+  anonymous: boolean;
+  preferred_supporter_id?: string | null;
+  message?: string;
+};
+export type ReportedContentType =
+  "message" | "shared_call" | "reply" | "support_thread";
+export type ReportReason =
+  "patient_information" | "harassment" | "spam" | "other";
+export type ReportInput = {
+  /** The community or support request. */
+  channel_id: string;
+  content_type: ReportedContentType;
+  content_id: string;
+  reason: ReportReason;
+  details?: string;
+};
+export type Report = {
+  id: string;
+  content_type: ReportedContentType;
+  content_id: string;
+  /** Set for a post or a reply. */
+  shared_call_id: string | null;
+  /** Null once the content is deleted. */
+  text: string | null;
+  author: PublicProfile | null;
+  reason: ReportReason;
+  details: string;
+};
+export type PushTokenInput = {
+  token: string;
+};
 export const {
   useGetHealthQuery,
   useStartRegistrationMutation,
@@ -687,4 +1457,48 @@ export const {
   useListDevicesQuery,
   useRevokeDeviceMutation,
   useSyncRecordsMutation,
+  useListCommunitiesQuery,
+  useCreateCommunityMutation,
+  useJoinCommunityMutation,
+  useGetCommunityQuery,
+  useUpdateCommunityMutation,
+  useDeleteCommunityMutation,
+  useRotateJoinCodeMutation,
+  useTransferAdminMutation,
+  useUpdateMembershipMutation,
+  useLeaveCommunityMutation,
+  useListMembersQuery,
+  useRemoveMemberMutation,
+  useListRemovedMembersQuery,
+  useAllowRemovedMemberMutation,
+  useListSharedCallsQuery,
+  useShareCallMutation,
+  useListCallSharesQuery,
+  useGetSharedCallQuery,
+  useDeleteSharedCallMutation,
+  useListRepliesQuery,
+  useCreateReplyMutation,
+  useDeleteReplyMutation,
+  useListMessagesQuery,
+  useListMessageChangesQuery,
+  useDeleteMessageMutation,
+  useMarkChannelReadMutation,
+  useListSupportersQuery,
+  useGetSupportInboxQuery,
+  useUpdateAvailabilityMutation,
+  useListSupportRequestsQuery,
+  useCreateSupportRequestMutation,
+  useGetSupportRequestQuery,
+  useDeleteSupportRequestMutation,
+  useAcceptSupportRequestMutation,
+  useCloseSupportRequestMutation,
+  useCancelSupportRequestMutation,
+  useCreateReportMutation,
+  useListReportsQuery,
+  useDismissReportMutation,
+  useListBlockedUsersQuery,
+  useBlockUserMutation,
+  useUnblockUserMutation,
+  useRegisterPushTokenMutation,
+  useUnregisterPushTokenMutation,
 } = injectedRtkApi;
