@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+
+import type { WizardStep } from '@/constants/wizardSteps';
+import { type CallDraft, type CallFields, createCallDraft } from '@/lib/calls/callDraft';
+import { createVitalSetDraft, type VitalSetDraft } from '@/lib/calls/vitalSetDraft';
+
+/** By default, a complete draft of a new call. */
+export function buildCallDraft(fields: Partial<CallFields> = {}, step: WizardStep = 'review'): CallDraft {
+  const draft = createCallDraft(randomUUID, new Date('2026-06-10T16:00:00.000Z'));
+  return {
+    ...draft,
+    step,
+    fields: {
+      ...draft.fields,
+      dispatch_type: 'chest_pain',
+      disposition: 'transported',
+      acuity: 3,
+      ...fields,
+    },
+  };
+}
+
+export function buildVitalSetDraft(overrides: Partial<VitalSetDraft> = {}): VitalSetDraft {
+  return { ...createVitalSetDraft(randomUUID()), ...overrides };
+}
