@@ -1,15 +1,19 @@
 import { createAction, type StateFromReducersMapObject } from '@reduxjs/toolkit';
 
+import { callDraftsSlice } from '../callDrafts/slice';
 import { preferencesSlice } from '../preferences/slice';
 import { syncQueueSlice } from '../sync/queueSlice';
+import { textDraftsSlice } from '../textDrafts/slice';
 
 /**
  * The slices that are stored encrypted for each account. A key is part of the storage key, so renaming
  * it orphans the stored value. Each state must be an object: stored fields replace its initial fields.
  */
 export const persistedReducers = {
+  callDrafts: callDraftsSlice.reducer,
   preferences: preferencesSlice.reducer,
   syncQueue: syncQueueSlice.reducer,
+  textDrafts: textDraftsSlice.reducer,
 };
 
 export type PersistedState = StateFromReducersMapObject<typeof persistedReducers>;

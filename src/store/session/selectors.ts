@@ -3,7 +3,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { User } from '@/api/generated';
 
 import type { SessionStatus } from './slice';
+import { selectCallDraftCount } from '../callDrafts/slice';
 import { selectQueueEntries } from '../sync/selectors';
+import { selectTextDraftCount } from '../textDrafts/slice';
 import type { RootState } from '../types';
 
 export const selectSessionStatus = (state: RootState): SessionStatus => state.session.status;
@@ -12,7 +14,7 @@ export const selectToken = (state: RootState): string | null => state.session.to
 export const selectExpiredEmail = (state: RootState): string | null => state.session.expiredEmail;
 
 /** One selector for each slice that holds drafts. */
-const DRAFT_COUNT_SELECTORS: ((state: RootState) => number)[] = [];
+const DRAFT_COUNT_SELECTORS: ((state: RootState) => number)[] = [selectCallDraftCount, selectTextDraftCount];
 
 function selectDraftCount(state: RootState): number {
   return DRAFT_COUNT_SELECTORS.reduce((total, selectCount) => total + selectCount(state), 0);

@@ -50,6 +50,10 @@ export function selectRecordSyncStatus(
   return entry.errors === undefined ? 'pending' : 'rejected';
 }
 
+export function selectFirstRejectedId(state: RootState, recordType: RecordType): string | undefined {
+  return selectQueueEntries(state).find((entry) => entry.recordType === recordType && entry.errors)?.id;
+}
+
 function selectSyncStatus(state: RootState): SyncStatus {
   if (selectIsOffline(state)) {
     return 'offline';

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Call } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Row } from '@/components/Row';
+import { CALL_TYPES } from '@/constants/callTypes';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useTimeFormat } from '@/hooks/useTimeFormat';
+import { joinDetails, summarizeCall } from '@/lib/calls/formatting';
+import { selectRecordSyncStatus } from '@/store/sync/selectors';
+import { selectHasTextDraft } from '@/store/textDrafts/slice';
+
+import { AcuityBadge } from './AcuityBadge';
+
+type CallRowProps = {
+  call: Call;
+  /** Shown above the time, for a list that has no day headers. */
+  dayLabel?: string;
+  onPress: () => void;
+  onLongPress?: () => void;
+};
+
+const SYNC_MARKS = {
+  synced: null,
+  pending: { icon: 'cloud-upload-outline', color: 'textSecondary', label: 'Waiting to back up' },
+  rejected: { icon: 'alert-circle', color: 'danger', label: "Couldn't be backed up" },
+} as const;
+
+/** Holds no state, so a virtualized list can recycle it. */
+export function CallRow({ call, dayLabel, ...pressHandlers }: CallRowProps): ReactElement {
+  const { formatTime } = useTimeFormat();
+  const syncStatus = useAppSelector((state) => selectRecordSyncStatus(state, 'calls', call.id));
+  const hasReflectionDraft = useAppSelector((state) => selectHasTextDraft(state, `reflection:${call.id}`));
+  const syncMark = SYNC_MARKS[syncStatus];
+  const title = CALL_TYPES[call.dispatch_type].label;
+  const subtitle = hasReflectionDraft ? 'Reflection not backed up yet' : summarizeCall(call);
+  const time = formatTime(call.occurred_at);
+
+  return (
+    <ListRow
+      {...pressHandlers}
+      title={title}
+      subtitle={subtitle}
+      aria-label={joinDetails([title, subtitle, dayLabel, time, syncMark?.label])}
+      leading={<AcuityBadge acuity={call.acuity} />}
+      trailing={
+        <Row gap="xs" style={styles.trailing}>
+          {syncMark && <Icon name={syncMark.icon} size={16} color={syncMark.color} />}
+          <View style={styles.time}>
+            {dayLabel !== undefined && (
+              <AppText variant="caption" color="textSecondary" align="right">
+                {dayLabel}
+              </AppText>
+            )}
+            <AppText variant="caption" color="textSecondary" align="right">
+              {time}
+            </AppText>
+          </View>
+        </Row>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { maxWidth: '35%' },
+  time: { flexShrink: 1 },
+});

@@ -1,0 +1,12 @@
+import { selectHasWriteFailed } from '@/store/persistence/slice';
+
+import { useAppSelector } from './useAppSelector';
+
+/** Returns the autosave status for an editor's header, or undefined while there is no draft. */
+export function useDraftStatus(hasDraft: boolean): string | undefined {
+  const hasWriteFailed = useAppSelector(selectHasWriteFailed);
+  if (!hasDraft) {
+    return undefined;
+  }
+  return hasWriteFailed ? "Couldn't save the draft" : 'Draft saved';
+}

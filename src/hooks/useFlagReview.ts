@@ -1,0 +1,62 @@
+import { useMemo, useState } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+
+import { findUnresolvedFlags, type Flag, formatFlagCount, type ReviewedText } from '@/lib/flagReview/flags';
+import { redactSpans } from '@/lib/scanner/redactSpans';
+import { playErrorHaptic } from '@/services/haptics';
+
+type FlagReviewOptions = {
+  /** For text that other people or the companion receive: dates, clock times and ages can only be redacted. */
+  isStrict?: boolean;
+  /** Reports flags without a call to checkText. */
+  isAlwaysOpen?: boolean;
+};
+
+export type FlagReview = {
+  text: string;
+  /** Empty until checkText fails, so that typing is neither interrupted nor slowed by a scan. */
+  flags: Flag[];
+  /** Call before saving or sending. Returns false, and opens the review, while a flag is unresolved. */
+  checkText: () => boolean;
+  confirmFlag: (flag: Flag) => void;
+  redactFlags: (flags: readonly Flag[]) => void;
+};
+
+export function useFlagReview(
+  value: ReviewedText,
+  onChange: (value: ReviewedText) => void,
+  { isStrict = false, isAlwaysOpen = false }: FlagReviewOptions = {},
+): FlagReview {
+  const [hasFailedCheck, setHasFailedCheck] = useState(false);
+  const isOpen = isAlwaysOpen || hasFailedCheck;
+  const flags = useMemo(
+    () => (isOpen ? findUnresolvedFlags(value, isStrict) : []),
+    [isOpen, value, isStrict],
+  );
+
+  if (hasFailedCheck && flags.length === 0) {
+    setHasFailedCheck(false);
+  }
+
+  function checkText(): boolean {
+    const flagCount = findUnresolvedFlags(value, isStrict).length;
+    if (flagCount > 0) {
+      setHasFailedCheck(true);
+      Keyboard.dismiss();
+      playErrorHaptic();
+      AccessibilityInfo.announceForAccessibility(`Possible patient info. ${formatFlagCount(flagCount)}.`);
+    }
+    return flagCount === 0;
+  }
+
+  function confirmFlag(flag: Flag): void {
+    onChange({ ...value, confirmedTexts: [...value.confirmedTexts, flag.text] });
+  }
+
+  function redactFlags(redactedFlags: readonly Flag[]): void {
+    const spans = redactedFlags.flatMap((flag) => flag.spans);
+    onChange({ ...value, text: redactSpans(value.text, spans) });
+  }
+
+  return { text: value.text, flags, checkText, confirmFlag, redactFlags };
+}

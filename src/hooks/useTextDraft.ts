@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useStore } from 'react-redux';
+
+import { createReviewedText, type ReviewedText } from '@/lib/flagReview/flags';
+import {
+  selectHasTextDraft,
+  selectTextDraft,
+  type TextDraft,
+  textDraftChanged,
+  type TextDraftKey,
+  textDraftRemoved,
+} from '@/store/textDrafts/slice';
+import type { RootState } from '@/store/types';
+
+import { useAppDispatch } from './useAppDispatch';
+import { useAppSelector } from './useAppSelector';
+
+export type TextDraftOptions = {
+  /** Must not change while the component is mounted. */
+  draftKey: TextDraftKey;
+  /** The record's current text and updated_at. Omit both for a new record. */
+  savedText?: string;
+  savedUpdatedAt?: string;
+  /** Added below the initial text. It is not stored until the user makes a change. */
+  appendedText?: string;
+};
+
+type TextDraftControls = {
+  draft: TextDraft;
+  isStored: boolean;
+  changeDraft: (changes: Partial<ReviewedText>) => void;
+  /** Call after the record is saved, or to discard the changes. */
+  removeDraft: () => void;
+};
+
+/** Holds an editor's text and autosaves each change on the device. Opening an editor stores nothing. */
+export function useTextDraft({
+  draftKey,
+  savedText = '',
+  savedUpdatedAt,
+  appendedText,
+}: TextDraftOptions): TextDraftControls {
+  const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
+  const isStored = useAppSelector((state) => selectHasTextDraft(state, draftKey));
+  const [draft, setDraft] = useState<TextDraft>(() => {
+    const initialDraft = selectTextDraft(store.getState(), draftKey) ?? {
+      ...createReviewedText(savedText),
+      baseUpdatedAt: savedUpdatedAt ?? null,
+    };
+    return { ...initialDraft, text: [initialDraft.text, appendedText].filter(Boolean).join('\n\n') };
+  });
+
+  function removeDraft(): void {
+    dispatch(textDraftRemoved(draftKey));
+  }
+
+  function changeDraft(changes: Partial<ReviewedText>): void {
+    const changedDraft = { ...draft, ...changes };
+    setDraft(changedDraft);
+    if (changedDraft.text.trim() === savedText.trim()) {
+      removeDraft();
+    } else {
+      dispatch(textDraftChanged({ key: draftKey, draft: changedDraft }));
+    }
+  }
+
+  return { draft, isStored, changeDraft, removeDraft };
+}
