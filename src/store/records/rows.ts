@@ -18,13 +18,14 @@ export function isRowConfirmed(row: RecordRow): boolean {
 export function calculateNextVersion(
   previousRow: RecordRow | undefined,
   now: Date,
-  draftBase?: string,
+  draftBase?: string | null,
 ): Pick<RecordRow, 'updatedAt' | 'syncedUpdatedAt' | 'baseUpdatedAt'> {
   if (previousRow === undefined) {
     return { updatedAt: now.toISOString(), syncedUpdatedAt: null, baseUpdatedAt: null };
   }
   const { updatedAt, syncedUpdatedAt, baseUpdatedAt } = previousRow;
-  const isDraftStale = draftBase !== undefined && baseUpdatedAt !== null && draftBase < baseUpdatedAt;
+  // A null base precedes every timestamp.
+  const isDraftStale = draftBase !== undefined && (draftBase ?? '') < (baseUpdatedAt ?? '');
   return {
     updatedAt: new Date(Math.max(now.getTime(), Date.parse(updatedAt) + 1)).toISOString(),
     syncedUpdatedAt,

@@ -8,7 +8,7 @@ import type { RecordInput, RecordRow, RecordsByType } from './types';
 import type { AppThunk } from '../types';
 
 interface SaveOptions {
-  /** For an edit draft: the record's `updated_at` at the time when the draft opened. */
+  /** For an edit draft: what selectEditBase returned when the draft opened. */
   baseUpdatedAt?: string | null;
 }
 
@@ -31,7 +31,7 @@ function commitChanges<Type extends RecordType>(
       const now = new Date();
       const rows = changes.map(({ id, input, baseUpdatedAt }): RecordRow => {
         const previousRow = previousRows.get(getRecordKey({ recordType, id }));
-        const version = calculateNextVersion(previousRow, now, baseUpdatedAt ?? undefined);
+        const version = calculateNextVersion(previousRow, now, baseUpdatedAt);
         const record = input && ({ ...input, updated_at: version.updatedAt } as RecordsByType[Type]);
         return { recordType, id, record, ...version };
       });

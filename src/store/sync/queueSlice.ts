@@ -10,6 +10,7 @@ import { accountOpened } from '../session/actions';
 const MAX_PERSISTED_ENTRY_COUNT = 1_000;
 
 export interface QueueEntry extends RecordVersion {
+  baseUpdatedAt: string | null;
   /** Set when the server rejected this version. The record is sent again after its next edit. */
   errors?: FieldErrors;
 }
@@ -19,8 +20,9 @@ type SyncQueue = Record<string, QueueEntry>;
 
 const initialState: SyncQueue = {};
 
-export function buildQueueEntry({ recordType, id, updatedAt }: RecordRow, errors?: FieldErrors): QueueEntry {
-  return { recordType, id, updatedAt, errors };
+export function buildQueueEntry(row: RecordRow, errors?: FieldErrors): QueueEntry {
+  const { recordType, id, updatedAt, baseUpdatedAt } = row;
+  return { recordType, id, updatedAt, baseUpdatedAt, errors };
 }
 
 function buildSyncQueue(entries: QueueEntry[]): SyncQueue {
@@ -55,7 +57,10 @@ export const syncQueueSlice = createSlice({
       return buildSyncQueue(
         unconfirmedRows.map((row) => {
           const storedEntry = storedQueue[getRecordKey(row)];
-          return storedEntry?.updatedAt === row.updatedAt ? storedEntry : buildQueueEntry(row);
+          return buildQueueEntry(
+            row,
+            storedEntry?.updatedAt === row.updatedAt ? storedEntry.errors : undefined,
+          );
         }),
       );
     });

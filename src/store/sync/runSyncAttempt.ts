@@ -55,6 +55,7 @@ function syncAllBatches(database: RecordDatabase, signal: AbortSignal): AppThunk
   return async (dispatch, getState) => {
     let batchSize = MAX_BATCH_SIZE;
     let hasMorePages = true;
+    let hasResetCursor = false;
 
     while (!signal.aborted && (hasMorePages || selectPendingEntries(getState()).length > 0)) {
       const batch = selectPendingEntries(getState()).slice(0, batchSize);
@@ -62,7 +63,8 @@ function syncAllBatches(database: RecordDatabase, signal: AbortSignal): AppThunk
         hasMorePages = await dispatch(syncBatch(database, batch));
       } catch (error) {
         const { status, code } = toRequestError(error);
-        if (code === 'cursor_expired') {
+        if (code === 'cursor_expired' && !hasResetCursor) {
+          hasResetCursor = true;
           await dispatch(enqueueAllRows(database));
         } else if (status === 413 && batch.length > 1) {
           batchSize = Math.ceil(batch.length / 2);
