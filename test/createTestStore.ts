@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { api, type SyncResponse, type User } from '@/api/generated';
 import type { DatabaseService } from '@/services/database';
 import { openAccountStorage } from '@/store/account/accountStorage';
@@ -11,6 +9,7 @@ import { getPulledRows } from '@/store/sync/resolveSyncResponse';
 
 import './emitAppState';
 import { buildSyncResponse, buildUser } from './factories';
+import { flushPromises } from './fakeClock';
 import type { FakeServer } from './fakes/createFakeServer';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import { waitForState } from './waitForState';
@@ -67,7 +66,7 @@ export async function createTestStore(options: TestStoreOptions = {}) {
     }
     await store.dispatch(completeSignIn({ token, user }));
   }
-  // The fakes answer in microtasks, so the first sync ends here unless a stub delays it.
-  await setImmediate();
+  // The first sync ends here unless a stub delays it.
+  await flushPromises();
   return { store, services, server: services.server };
 }
