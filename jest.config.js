@@ -16,6 +16,7 @@ const TRANSFORMED_PACKAGES = [
   '@noble',
   'd3-',
   'internmap',
+  'tinybench',
 ];
 
 const sharedOptions = {
