@@ -9,6 +9,7 @@ import flask_smorest
 from flask import Flask, Request, request
 from marshmallow import Schema, ValidationError
 from webargs.flaskparser import FlaskParser
+from werkzeug.routing import Rule
 
 from tailboard.auth.guard import PUBLIC_ENDPOINTS
 from tailboard.errors import ApiErrorSchema, InvalidInputError, flatten_field_errors
@@ -49,7 +50,8 @@ class Api(flask_smorest.Api):
     ERROR_SCHEMA = ApiErrorSchema
 
 
-def init_api(app: Flask, blueprints: Iterable[Blueprint], event_schemas: Iterable[Schema]) -> None:
+def init_api(app: Flask, blueprints: Iterable[Blueprint], extra_paths: dict[str, dict[str, Any]]) -> None:
+    """`extra_paths` holds the OpenAPI operations, by path, that no blueprint serves."""
     app.config["MAX_CONTENT_LENGTH"] = DEFAULT_MAX_BODY_BYTES
     api = Api(
         app,
@@ -64,8 +66,10 @@ def init_api(app: Flask, blueprints: Iterable[Blueprint], event_schemas: Iterabl
     api.spec.components.security_scheme("sessionToken", {"type": "http", "scheme": "bearer"})
     for blueprint in blueprints:
         api.register_blueprint(blueprint)
-    for schema in event_schemas:
-        api.spec.components.schema(type(schema).__name__.removesuffix("Schema"), schema=schema)
+    for path, operations in extra_paths.items():
+        rule = Rule(path)
+        rule.bind(app.url_map)
+        api.spec.path(rule=rule, operations=operations)
     app.extensions["tailboard.api"] = api
 
 

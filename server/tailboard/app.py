@@ -11,7 +11,6 @@ from tailboard.auth.guard import init_authentication
 from tailboard.chat import routes as chat_routes
 from tailboard.chat.events import CHAT_EVENTS
 from tailboard.communities import routes as community_routes
-from tailboard.communities.schemas import CommunityEventSchema
 from tailboard.config import Config, init_config
 from tailboard.database import init_database
 from tailboard.error_handlers import init_error_handlers
@@ -20,8 +19,8 @@ from tailboard.mail.smtp import init_mail
 from tailboard.moderation import routes as moderation_routes
 from tailboard.moderation.commands import report_commands
 from tailboard.push import routes as push_routes
-from tailboard.push.schemas import PushPayloadSchema
 from tailboard.rate_limits import init_rate_limits
+from tailboard.realtime.protocol import SOCKET_OPERATION, SOCKET_PATH
 from tailboard.realtime.server import init_realtime
 from tailboard.redis_client import init_redis
 from tailboard.request_hooks import init_request_hooks
@@ -30,7 +29,6 @@ from tailboard.services import Services, init_services
 from tailboard.sharing import routes as sharing_routes
 from tailboard.support import routes as support_routes
 from tailboard.support.commands import supporter_commands
-from tailboard.support.schemas import SupportRequestEventSchema
 from tailboard.sync import routes as sync_routes
 
 BLUEPRINTS = (
@@ -44,15 +42,6 @@ BLUEPRINTS = (
     support_routes.blueprint,
     moderation_routes.blueprint,
     push_routes.blueprint,
-)
-
-# Socket and push payloads. No route uses them, but the app's types for them are generated too.
-EVENT_SCHEMAS = (
-    *(event.payload_schema for event in CHAT_EVENTS),
-    *(event.acknowledgement_schema for event in CHAT_EVENTS),
-    CommunityEventSchema(),
-    SupportRequestEventSchema(),
-    PushPayloadSchema(),
 )
 
 
@@ -69,7 +58,7 @@ def create_app(config: Config, services: Services) -> Flask:
     init_request_hooks(app)
     init_authentication(app, config)
     init_rate_limits(app, config)
-    init_api(app, BLUEPRINTS, EVENT_SCHEMAS)
+    init_api(app, BLUEPRINTS, extra_paths={SOCKET_PATH: {"get": SOCKET_OPERATION}})
     init_error_handlers(app)
     init_realtime(app, config, CHAT_EVENTS)
     app.cli.add_command(report_commands)
