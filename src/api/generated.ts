@@ -566,6 +566,10 @@ const injectedRtkApi = api
         query: () => ({ url: `/push-token`, method: "DELETE" }),
         invalidatesTags: ["push"],
       }),
+      openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
+        query: () => ({ url: `/socket.io/` }),
+        providesTags: [],
+      }),
     }),
     overrideExisting: false,
   });
@@ -819,6 +823,8 @@ export type RegisterPushTokenApiArg = {
 };
 export type UnregisterPushTokenApiResponse = unknown;
 export type UnregisterPushTokenApiArg = void;
+export type OpenSocketApiResponse = unknown;
+export type OpenSocketApiArg = void;
 export type Health = {
   status: string;
 };
@@ -1438,6 +1444,67 @@ export type Report = {
 export type PushTokenInput = {
   token: string;
 };
+export type JoinInput = {
+  channel_id: string;
+};
+export type MessageInput = {
+  channel_id: string;
+  /** Random, and the same for each resend. */
+  id: string;
+  kind?: MessageKind;
+  body?: string;
+};
+export type ClientEvents = {
+  join: JoinInput;
+  message: MessageInput;
+};
+export type ChannelAccess = {
+  can_send: boolean;
+};
+export type JoinAcknowledgement = {
+  error: ApiError | null;
+  data: ChannelAccess | null;
+};
+export type MessageAcknowledgement = {
+  error: ApiError | null;
+  data: Message | null;
+};
+export type Acknowledgements = {
+  join: JoinAcknowledgement;
+  message: MessageAcknowledgement;
+};
+export type CommunityEvent = {
+  community_id: string;
+};
+export type SupportRequestEvent = {
+  request_id: string;
+  state: SupportRequestState;
+};
+export type ServerEvents = {
+  message: Message;
+  "community:update": CommunityEvent;
+  "request:new": SupportRequestEvent;
+  "request:update": SupportRequestEvent;
+  reminder: SupportRequestEvent;
+};
+export type PushType =
+  | "community_message"
+  | "support_message"
+  | "support_request"
+  | "support_accepted"
+  | "support_reminder";
+export type PushPayload = {
+  type: PushType;
+  /** The community or support request to open. */
+  channel_id: string;
+  body: string;
+};
+export type RealtimeProtocol = {
+  client_events: ClientEvents;
+  acknowledgements: Acknowledgements;
+  server_events: ServerEvents;
+  push: PushPayload;
+};
 export const {
   useGetHealthQuery,
   useStartRegistrationMutation,
@@ -1501,4 +1568,5 @@ export const {
   useUnblockUserMutation,
   useRegisterPushTokenMutation,
   useUnregisterPushTokenMutation,
+  useOpenSocketQuery,
 } = injectedRtkApi;
