@@ -18,9 +18,9 @@ import { useAppSelector } from './useAppSelector';
 export type TextDraftOptions = {
   /** Must not change while the component is mounted. */
   draftKey: TextDraftKey;
-  /** The record's current text and updated_at. Omit both for a new record. */
+  /** The record's current text, and the result of selectEditBase. Omit both for a new record. */
   savedText?: string;
-  savedUpdatedAt?: string;
+  baseUpdatedAt?: string | null;
   /** Added below the initial text. It is not stored until the user makes a change. */
   appendedText?: string;
 };
@@ -37,7 +37,7 @@ type TextDraftControls = {
 export function useTextDraft({
   draftKey,
   savedText = '',
-  savedUpdatedAt,
+  baseUpdatedAt = null,
   appendedText,
 }: TextDraftOptions): TextDraftControls {
   const dispatch = useAppDispatch();
@@ -46,7 +46,7 @@ export function useTextDraft({
   const [draft, setDraft] = useState<TextDraft>(() => {
     const initialDraft = selectTextDraft(store.getState(), draftKey) ?? {
       ...createReviewedText(savedText),
-      baseUpdatedAt: savedUpdatedAt ?? null,
+      baseUpdatedAt,
     };
     return { ...initialDraft, text: [initialDraft.text, appendedText].filter(Boolean).join('\n\n') };
   });

@@ -12,7 +12,7 @@ it('preselects no clinical value in a new draft', () => {
 });
 
 it('does not flag the confirmed text of a saved call again', () => {
-  const draft = createEditDraft(buildCall({ notes: 'Poison control is 800-222-1222' }));
+  const draft = createEditDraft(buildCall({ notes: 'Poison control is 800-222-1222' }), null);
 
   expect(findUnresolvedFlags(draft.fields.notes)).toEqual([]);
 });
@@ -26,7 +26,7 @@ describe('convertDraftToCall', () => {
       skill_entries: [buildCallSkillEntry()],
     });
 
-    const convertedCall = convertDraftToCall(createEditDraft(call), [], call);
+    const convertedCall = convertDraftToCall(createEditDraft(call, null), [], call);
 
     expect({ ...convertedCall, updated_at: call.updated_at }).toEqual(call);
   });
@@ -34,7 +34,10 @@ describe('convertDraftToCall', () => {
   it('keeps a reflection that was saved after the edit began', () => {
     const call = buildCall();
 
-    const convertedCall = convertDraftToCall(createEditDraft(call), [], { ...call, reflection: 'Later.' });
+    const convertedCall = convertDraftToCall(createEditDraft(call, null), [], {
+      ...call,
+      reflection: 'Later.',
+    });
 
     expect(convertedCall.reflection).toBe('Later.');
   });

@@ -28,14 +28,12 @@ export type CallDraft = {
   /** Also the id of the saved call, so saving one draft twice cannot create two calls. */
   id: string;
   step: WizardStep;
-  /** The call's updated_at when the edit began, or null for a new call. */
+  /** True for a copy of a saved call. */
+  isEdit: boolean;
+  /** The server version that the copy descends from, or null if the server has none. */
   baseUpdatedAt: string | null;
   fields: CallFields;
 };
-
-export function isEditDraft(draft: CallDraft): boolean {
-  return draft.baseUpdatedAt !== null;
-}
 
 export function hasPatient(disposition: Disposition | null): boolean {
   return disposition !== 'cancelled' && disposition !== 'no_patient';
@@ -45,6 +43,7 @@ export function createCallDraft(createId: () => string, now: Date): CallDraft {
   return {
     id: createId(),
     step: 'dispatch',
+    isEdit: false,
     baseUpdatedAt: null,
     fields: {
       dispatch_type: null,
@@ -63,11 +62,12 @@ export function createCallDraft(createId: () => string, now: Date): CallDraft {
   };
 }
 
-export function createEditDraft(call: Call): CallDraft {
+export function createEditDraft(call: Call, baseUpdatedAt: string | null): CallDraft {
   return {
     id: call.id,
     step: 'review',
-    baseUpdatedAt: call.updated_at,
+    isEdit: true,
+    baseUpdatedAt,
     fields: {
       dispatch_type: call.dispatch_type,
       priority: call.priority,

@@ -4,6 +4,7 @@ import { type CallDraft, convertDraftToCall, createCallDraft, createEditDraft } 
 import { callDraftRemoved, selectCallDraftById } from '@/store/callDrafts/slice';
 import { selectCallById, selectShifts } from '@/store/records/selectors';
 import { deleteRecord, saveRecord } from '@/store/records/thunks';
+import { selectEditBase } from '@/store/sync/selectors';
 import { textDraftRemoved } from '@/store/textDrafts/slice';
 import type { AppThunk } from '@/store/types';
 
@@ -13,7 +14,9 @@ export function openCallDraft(draftId = ''): AppThunk<CallDraft> {
     const call = selectCallById(getState(), draftId);
     return (
       selectCallDraftById(getState(), draftId) ??
-      (call ? createEditDraft(call) : createCallDraft(randomUUID, new Date()))
+      (call
+        ? createEditDraft(call, selectEditBase(getState(), 'calls', call))
+        : createCallDraft(randomUUID, new Date()))
     );
   };
 }

@@ -7,7 +7,7 @@ import type { RootState } from '@/store/types';
 export type TextDraftKey = `${'reflection' | 'checkInNote'}:${string}`;
 
 export type TextDraft = ReviewedText & {
-  /** The record's updated_at when the edit began, or null for a new record. */
+  /** What selectEditBase returned when the edit began, or null for a new record. */
   baseUpdatedAt: string | null;
 };
 
