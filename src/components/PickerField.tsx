@@ -82,7 +82,7 @@ function WheelPicker({
 
   return (
     <>
-      <Touchable aria-label={label} aria-valuetext={valueText} onPress={() => setIsOpen(true)}>
+      <Touchable aria-label={label} accessibilityValue={{ text: valueText }} onPress={() => setIsOpen(true)}>
         {children}
       </Touchable>
       <PickerSheet

@@ -1,4 +1,7 @@
+import type { Appearance } from 'react-native';
+
 import type { DatabaseService } from './database';
+import type { DateTimePickerService } from './dateTimePicker';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { NetworkService } from './network';
 import type { SecureStorage } from './secureStorage';
@@ -7,7 +10,9 @@ import type { SecureStorage } from './secureStorage';
 export interface Services {
   apiUrl: string;
   fetch: (input: RequestInfo, init?: RequestInit) => Promise<Response>;
+  appearance: Pick<typeof Appearance, 'setColorScheme'>;
   database: DatabaseService;
+  dateTimePicker: DateTimePickerService;
   keyValueStorage: KeyValueStorage;
   network: NetworkService;
   secureStorage: SecureStorage;

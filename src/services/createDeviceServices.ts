@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { Appearance } from 'react-native';
 
 import { createDatabaseService } from './database';
+import { createDateTimePickerService } from './dateTimePicker';
 import { deviceNetwork } from './network';
 import { deviceSecureStorage } from './secureStorage';
 import type { Services } from './Services';
@@ -19,7 +21,9 @@ export function createDeviceServices({ apiUrl = getConfiguredApiUrl() } = {}): S
   return {
     apiUrl,
     fetch: (input, init) => fetch(input, init),
+    appearance: Appearance,
     database: createDatabaseService(unlockWithSqlCipher),
+    dateTimePicker: createDateTimePickerService(),
     keyValueStorage: AsyncStorage,
     network: deviceNetwork,
     secureStorage: deviceSecureStorage,

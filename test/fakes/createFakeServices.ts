@@ -4,6 +4,7 @@ import { createFakeDatabaseService } from './createFakeDatabaseService';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakeServer } from './createFakeServer';
 import { createFakeStorage } from './createFakeStorage';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
 
@@ -12,7 +13,9 @@ export function createFakeServices(server = createFakeServer()) {
   const services = {
     apiUrl: 'https://api.example.com',
     fetch: server.fetch,
+    appearance: { setColorScheme: jest.fn() },
     database: createFakeDatabaseService(),
+    dateTimePicker: { presentation: 'inline', InlinePicker: FakeDateTimePicker },
     keyValueStorage: createFakeStorage(),
     network: createFakeNetwork(),
     secureStorage: createFakeStorage(),
