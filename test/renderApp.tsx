@@ -1,9 +1,9 @@
 import { AppShell } from '@/app/AppShell';
 
 import type { TestStoreOptions } from './createTestStore';
-import { renderWithStore } from './renderWithStore';
+import { renderRoot } from './renderRoot';
 
 /** Renders the whole app. By default, an onboarded user is signed in. */
 export function renderApp(options: TestStoreOptions = {}) {
-  return renderWithStore(<AppShell />, options);
+  return renderRoot(<AppShell />, options);
 }

@@ -1,20 +1,11 @@
-import { cleanupAsync, renderAsync } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
-import { StoreProvider } from '@/app/StoreProvider';
+import { AppProviders } from '@/app/AppProviders';
 
-import { createTestStore, type TestStoreOptions } from './createTestStore';
+import type { TestStoreOptions } from './createTestStore';
+import { renderRoot } from './renderRoot';
 
-/** Unmounts whatever the test rendered before, so that a second call simulates a restart. */
-export async function renderWithStore(element: ReactElement, options: TestStoreOptions = {}) {
-  await cleanupAsync();
-  const { store, services, server } = await createTestStore(options);
-  await renderAsync(element, {
-    wrapper: ({ children }) => (
-      <StoreProvider store={store} services={services}>
-        {children}
-      </StoreProvider>
-    ),
-  });
-  return { store, services, server };
+/** Renders one component with the store, theme, sheets and toasts, but without the navigator. */
+export function renderWithStore(element: ReactElement, options: TestStoreOptions = {}) {
+  return renderRoot(element, options, AppProviders);
 }

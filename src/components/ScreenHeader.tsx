@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HEADER_HEIGHT, SPACING } from '@/constants/spacing';
 import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
+import { useGoBack } from '@/hooks/useGoBack';
 
 import { AppText } from './AppText';
 import { CrisisHelpButton } from './crisis/CrisisHelpButton';
@@ -37,7 +37,7 @@ export function ScreenHeader({
   actions,
   isCrisisHelpHidden = false,
 }: ScreenHeaderProps): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const largeTitleVariant = overline === undefined ? 'title' : 'heading';
 
   return (
@@ -48,7 +48,7 @@ export function ScreenHeader({
             {...LEADING_BUTTONS[leading]}
             color="text"
             iconSize={26}
-            onPress={onLeadingPress ?? navigation.goBack}
+            onPress={onLeadingPress ?? goBack}
           />
         </View>
       )}

@@ -1,10 +1,19 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { AUTH_SCREENS, ONBOARDING_SCREENS } from '@/app/auth/screens';
 import { CRISIS_SCREENS } from '@/app/crisis/screens';
+import { STARTUP_SCREENS } from '@/app/startup/screens';
 
+import { createGroupCondition } from './screenGroups';
+
+/** The first screen whose conditions hold is the initial route, so the unconditional group is last. */
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   groups: {
+    Startup: { screens: STARTUP_SCREENS },
+    SignedOut: { if: createGroupCondition('SignedOut'), screens: AUTH_SCREENS },
+    Onboarding: { if: createGroupCondition('Onboarding'), screens: ONBOARDING_SCREENS },
+    SignedIn: { if: createGroupCondition('SignedIn'), screens: {} },
     Public: { screens: CRISIS_SCREENS },
   },
 });

@@ -1,0 +1,49 @@
+import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { SheetHost } from '@/components/SheetHost';
+import { ToastHost } from '@/components/ToastHost';
+import { usePreferredTheme } from '@/hooks/usePreferredTheme';
+import { ThemeContext } from '@/hooks/useTheme';
+import type { Theme } from '@/lib/color/themes';
+
+import { ErrorBoundary } from './ErrorBoundary';
+
+type AppProvidersProps = { children: ReactNode };
+
+function buildNavigationTheme({ name, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: name === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background, card: colors.background },
+  };
+}
+
+/** Provides everything that screens and shared components need, except the store and the services. */
+export function AppProviders({ children }: AppProvidersProps): ReactElement {
+  const theme = usePreferredTheme();
+  const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ThemeContext value={theme}>
+            <StatusBar style={theme.name === 'dark' ? 'light' : 'dark'} />
+            <ErrorBoundary>
+              <NavigationContainer theme={navigationTheme}>
+                <ToastHost>
+                  <SheetHost>{children}</SheetHost>
+                </ToastHost>
+              </NavigationContainer>
+            </ErrorBoundary>
+          </ThemeContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

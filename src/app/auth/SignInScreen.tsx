@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useStartSignInMutation } from '@/api/generated';
+import { Banner } from '@/components/Banner';
+import { FormTextField } from '@/components/FormTextField';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { signInSchema } from '@/lib/auth/schemas';
+import { selectExpiredEmail } from '@/store/session/selectors';
+
+import { AuthScreen } from './AuthScreen';
+import { EMAIL_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps';
+import { LinkPrompt } from './LinkPrompt';
+import { useAuthForm } from './useAuthForm';
+
+export function SignInScreen(): ReactElement {
+  const navigation = useNavigation();
+  const expiredEmail = useAppSelector(selectExpiredEmail);
+  const [startSignIn] = useStartSignInMutation();
+  const form = useAuthForm({
+    schema: signInSchema,
+    defaultValues: { email: expiredEmail ?? '', password: '' },
+    onSubmit: async (credentials) => {
+      const challenge = await startSignIn({ credentials }).unwrap();
+      navigation.navigate('CodeEntry', { challengeId: challenge.challenge_id, email: credentials.email });
+    },
+  });
+  const email = useWatch({ control: form.control, name: 'email' });
+
+  return (
+    <AuthScreen
+      icon="lock-open"
+      title="Welcome back"
+      description="Enter your password, then a code that we email you."
+      submitLabel="Continue"
+      form={form}
+    >
+      {expiredEmail !== null && (
+        <Banner
+          icon="time-outline"
+          color="warning"
+          title="You were signed out"
+          message="Nothing was lost. Your entries are still on this phone, and they back up after you sign in."
+        />
+      )}
+      <FormTextField
+        {...EMAIL_FIELD_PROPS}
+        {...NEXT_KEY_PROPS}
+        control={form.control}
+        name="email"
+        label="Email"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label="Password"
+        isPassword
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={form.submitForm}
+      />
+      <LinkPrompt
+        prompt="Forgot it?"
+        label="Reset your password"
+        onPress={() => navigation.navigate('ResetRequest', { email })}
+      />
+      <LinkPrompt
+        prompt="New here?"
+        label="Create an account"
+        onPress={() => navigation.navigate('Register')}
+      />
+    </AuthScreen>
+  );
+}

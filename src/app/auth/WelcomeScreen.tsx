@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Heading } from '@/components/Heading';
+import { IconTile } from '@/components/IconTile';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { RADII, SPACING } from '@/constants/spacing';
+
+const FEATURES = [
+  { icon: 'lock-closed', color: 'wellness', text: 'Your agency never sees what you log' },
+  { icon: 'cloud-offline', color: 'calls', text: 'Log a call in a few taps, signal or not' },
+  { icon: 'shield-checkmark', color: 'accent', text: 'Flags patient details before you save' },
+] as const;
+
+export function WelcomeScreen(): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <Screen
+      title="Tailboard"
+      footer={
+        <ButtonRow>
+          <Button label="Sign in" variant="secondary" onPress={() => navigation.navigate('SignIn')} />
+          <Button label="Create account" onPress={() => navigation.navigate('Register')} />
+        </ButtonRow>
+      }
+    >
+      <View aria-hidden style={styles.illustration}>
+        <Image
+          source={require('../../../assets/welcome.png')}
+          accessibilityIgnoresInvertColors
+          style={styles.image}
+        />
+      </View>
+      <View style={styles.introduction}>
+        <Heading
+          size="large"
+          title="For everything after the call"
+          description="A private logbook and journal for EMS. It stays with you across shifts, agencies and years."
+        />
+      </View>
+      {FEATURES.map(({ icon, color, text }) => (
+        <Row key={text} gap="md">
+          <IconTile icon={icon} color={color} size={34} />
+          <AppText variant="callout" weight="semiBold" style={styles.featureText}>
+            {text}
+          </AppText>
+        </Row>
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { flexGrow: 1, minHeight: 190, borderRadius: RADII.sheet, overflow: 'hidden' },
+  image: { position: 'absolute', width: '100%', height: '100%' },
+  introduction: { paddingVertical: SPACING.sm },
+  featureText: { flex: 1 },
+});

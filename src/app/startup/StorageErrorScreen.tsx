@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Centered } from '@/components/Centered';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { restoreSession } from '@/store/session/thunks';
+
+export function StorageErrorScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+
+  return (
+    <Screen tint="warning" footer={<Button label="Retry" onPress={() => dispatch(restoreSession())} />}>
+      <Centered>
+        <EmptyState
+          icon="file-tray-full-outline"
+          title="Your logbook didn't open"
+          message="This phone's storage couldn't be read. Nothing was changed or erased. If Retry doesn't help, free up some space and restart the phone."
+        />
+      </Centered>
+    </Screen>
+  );
+}
