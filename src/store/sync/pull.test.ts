@@ -1,0 +1,101 @@
+import { createTestStore } from '@test/createTestStore';
+import { buildCall, buildSyncResponse } from '@test/factories';
+import { flushPromises, installFakeClock } from '@test/fakeClock';
+import { buildErrorResponse, createFakeServer } from '@test/fakes/createFakeServer';
+import { getSentRecords, getSyncRequests } from '@test/sync/syncRequests';
+
+import { selectIsFirstDownload } from './selectors';
+import { syncNow } from './thunks';
+import { selectCalls } from '../records/selectors';
+import { saveRecord } from '../records/thunks';
+
+const LATER = '2026-06-11T00:00:00.000Z';
+const call = buildCall();
+const laterCall = buildCall({ occurred_at: LATER });
+const FIRST_PAGE = {
+  body: buildSyncResponse({ cursor: 'page-2', has_more: true, changes: { calls: [call] } }),
+};
+const LAST_PAGE = { body: buildSyncResponse({ cursor: 'end', changes: { calls: [laterCall] } }) };
+
+installFakeClock();
+
+describe('the first download', () => {
+  function startDownload(secondResponse) {
+    const server = createFakeServer();
+    server.stub('POST /sync', ({ body }) => (body.cursor === null ? FIRST_PAGE : secondResponse));
+    return createTestStore({ server });
+  }
+
+  it('pulls every page and lists the records newest first', async () => {
+    const { store } = await startDownload(LAST_PAGE);
+
+    expect(selectCalls(store.getState())).toEqual([laterCall, call]);
+    expect(selectIsFirstDownload(store.getState())).toBe(false);
+  });
+
+  it('sends none of the pulled records back', async () => {
+    const { services, server } = await startDownload(LAST_PAGE);
+
+    await createTestStore({ services });
+
+    expect(getSentRecords(server, 'calls')).toEqual([]);
+  });
+
+  it('resumes from the last committed page after a restart', async () => {
+    const { services, server } = await startDownload(buildErrorResponse(503, 'unavailable'));
+
+    const { store } = await createTestStore({ services });
+
+    expect(getSyncRequests(server).map((request) => request.cursor)).toEqual([null, 'page-2', 'page-2']);
+    expect(selectIsFirstDownload(store.getState())).toBe(true);
+  });
+});
+
+it('removes a record that another device deleted', async () => {
+  const { store, server } = await createTestStore({ records: { calls: [call] } });
+  const deletions = [{ record_type: 'calls', id: call.id, updated_at: LATER }];
+  server.stubOnce('POST /sync', { body: buildSyncResponse({ deletions }) });
+
+  await store.dispatch(syncNow());
+
+  expect(selectCalls(store.getState())).toEqual([]);
+});
+
+it('neither overwrites an unconfirmed row nor advances its base', async () => {
+  const { store, server } = await createTestStore({ records: { calls: [call] } });
+  const sendResponse = server.deferNextResponse('POST /sync');
+  void store.dispatch(syncNow());
+  await flushPromises();
+  await store.dispatch(saveRecord('calls', { ...call, notes: 'Local' }));
+
+  sendResponse({
+    body: buildSyncResponse({ changes: { calls: [{ ...call, notes: 'Remote', updated_at: LATER }] } }),
+  });
+  await flushPromises();
+
+  expect(getSentRecords(server, 'calls')).toMatchObject([
+    { notes: 'Local', base_updated_at: call.updated_at },
+  ]);
+});
+
+it('keeps the cursor when writing its page fails', async () => {
+  const { store, services, server } = await createTestStore();
+  server.stubOnce('POST /sync', LAST_PAGE);
+  services.database.setWritable(false);
+  await store.dispatch(syncNow());
+
+  services.database.setWritable(true);
+  await store.dispatch(syncNow());
+
+  const [failedRequest, nextRequest] = getSyncRequests(server).slice(-2);
+  expect(nextRequest.cursor).toBe(failedRequest.cursor);
+});
+
+it('keeps its device_id across a restart', async () => {
+  const { services, server } = await createTestStore();
+
+  await createTestStore({ services });
+
+  const [firstRequest, secondRequest] = getSyncRequests(server);
+  expect(secondRequest.device_id).toBe(firstRequest.device_id);
+});
