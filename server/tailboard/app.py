@@ -15,6 +15,7 @@ from tailboard.config import Config, init_config
 from tailboard.database import init_database
 from tailboard.error_handlers import init_error_handlers
 from tailboard.jobs import init_celery
+from tailboard.logbook import routes as logbook_routes
 from tailboard.mail.smtp import init_mail
 from tailboard.moderation import routes as moderation_routes
 from tailboard.moderation.commands import report_commands
@@ -30,12 +31,15 @@ from tailboard.sharing import routes as sharing_routes
 from tailboard.support import routes as support_routes
 from tailboard.support.commands import supporter_commands
 from tailboard.sync import routes as sync_routes
+from tailboard.transfer import routes as transfer_routes
 
 BLUEPRINTS = (
     health.blueprint,
     auth_routes.blueprint,
     account_routes.blueprint,
     sync_routes.blueprint,
+    logbook_routes.blueprint,
+    transfer_routes.blueprint,
     community_routes.blueprint,
     sharing_routes.blueprint,
     chat_routes.blueprint,

@@ -73,7 +73,7 @@ def _create_call_tables() -> None:
         sa.Column("dispatch_type", sa.String(40), nullable=False),
         sa.Column("priority", sa.Integer),
         sa.Column("setting", sa.String(40)),
-        sa.Column("safety_flags", sa.ARRAY(sa.Text), nullable=False),
+        sa.Column("safety_flags", sa.ARRAY(sa.String(40)), nullable=False),
         sa.Column("age_band", sa.Integer),
         sa.Column("sex", sa.String(40)),
         sa.Column("disposition", sa.String(40), nullable=False),

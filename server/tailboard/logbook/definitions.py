@@ -1,8 +1,10 @@
 """What differs between the record types, so that sync, CRUD and export each have one implementation."""
 
 from dataclasses import dataclass
+from datetime import datetime
 
 from marshmallow import Schema
+from sqlalchemy import ColumnElement
 
 from tailboard.logbook.enums import RecordType
 from tailboard.logbook.models import Call, CheckIn, JournalEntry, LogbookRecord, Shift, SkillEntry
@@ -18,6 +20,10 @@ class RecordDefinition:
     change_schema: Schema
     # The fields whose losing value a sync conflict preserves as a journal entry.
     text_fields: tuple[str, ...] = ()
+
+    @property
+    def sort_column(self) -> ColumnElement[datetime]:
+        return self.model.__table__.columns[self.sort_field]
 
 
 RECORD_DEFINITIONS = {

@@ -7,7 +7,7 @@ may arrive first.
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, ForeignKeyConstraint, Index, Text
+from sqlalchemy import ARRAY, Enum, ForeignKey, ForeignKeyConstraint, Index
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
 from tailboard.database import Base
@@ -16,6 +16,7 @@ from tailboard.logbook.enums import (
     CheckInKind,
     DispatchType,
     Disposition,
+    SafetyFlag,
     Setting,
     Sex,
     ShiftType,
@@ -84,7 +85,13 @@ class Call(LogbookRecord):
     dispatch_type: Mapped[DispatchType]
     priority: Mapped[int | None]
     setting: Mapped[Setting | None]
-    safety_flags: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    safety_flags: Mapped[list[SafetyFlag]] = mapped_column(
+        ARRAY(
+            Enum(
+                SafetyFlag, native_enum=False, length=40, values_callable=lambda flags: list(map(str, flags))
+            )
+        )
+    )
     age_band: Mapped[int | None]
     sex: Mapped[Sex | None]
     disposition: Mapped[Disposition]

@@ -12,18 +12,20 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, DateTime, Select, Text, func, inspect, select
 
 from tailboard.database import Base, db
-from tailboard.logbook.models import CallChild, LogbookRecord
+from tailboard.logbook.definitions import RecordDefinition
+from tailboard.logbook.models import CallChild
 from tailboard.logbook.repository import match_ids
 
 # The format of `clock.format_timestamp`. Application connections use UTC.
 TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
 
-def serialize_records(model: type[LogbookRecord], record_ids: Collection[UUID]) -> str:
-    """Return the JSON array of the records in `record_ids` that exist, in no particular order."""
+def serialize_records(definition: RecordDefinition, record_ids: Collection[UUID]) -> str:
+    """Return the JSON array of the records in `record_ids` that exist, oldest first."""
     if not record_ids:
         return "[]"
-    rows = _select_fields(model).where(match_ids(model.id, record_ids))
+    model = definition.model
+    rows = _select_fields(model).where(match_ids(model.id, record_ids)).order_by(definition.sort_column)
     return db.session.scalars(select(_build_json_array(rows).cast(Text))).one()
 
 

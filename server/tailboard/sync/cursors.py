@@ -52,11 +52,6 @@ def reserve_revisions(user_id: UUID, revision_count: int) -> range:
     return range(last_revision - revision_count + 1, last_revision + 1)
 
 
-def lock_logbook(user_id: UUID) -> None:
-    """Block the user's other writers until the transaction ends."""
-    reserve_revisions(user_id, 0)
-
-
 def rotate_epoch() -> UUID:
     """Invalidate every cursor. The epoch is random, so restoring one backup twice cannot repeat it."""
     epoch = SyncEpoch(id=uuid4())

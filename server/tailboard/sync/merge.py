@@ -15,7 +15,7 @@ HistoryEntry = tuple[str, float]
 
 
 class Version(NamedTuple):
-    """The sync state of one record. See RecordVersion for the meaning of each field."""
+    """The sync state of one record. See `RecordVersion` for the meaning of each field."""
 
     updated_at: datetime
     is_deleted: bool
@@ -44,7 +44,7 @@ class MergeResult:
 
 
 def merge_change(change: Change, stored: Version | None, epoch: UUID, revision: int) -> MergeResult:
-    """Decide between change and the stored version. A tie keeps the stored one, so retries are idempotent."""
+    """Decide between `change` and `stored`. A tie keeps the stored version, so retries are idempotent."""
     if stored is None or change.updated_at > stored.updated_at:
         version = _create_version(change, stored, epoch, revision)
         is_conflict = stored is not None and not _descends_from(change, stored, epoch)
@@ -75,17 +75,18 @@ def _extend_history(history: list[HistoryEntry], change: Change) -> list[History
 
 
 def _descends_from(change: Change, stored: Version, epoch: UUID) -> bool:
-    """Return whether the writer of change had seen the stored version."""
-    if change.base_updated_at is None or change.base_updated_at == stored.updated_at:
+    """Return whether the writer of `change` had seen the stored version."""
+    if change.base_updated_at is None or _continues_branch(change, stored):
         return True
+    if change.base_updated_at == stored.updated_at:
+        # If this device lost a tie, the base could equally be its own version.
+        return (change.device_id, stored.updated_at.timestamp()) not in map(tuple, stored.history)
     # A row restored from a backup precedes the versions that were confirmed after the backup was taken.
-    if stored.epoch != epoch and change.base_updated_at > stored.updated_at:
-        return True
-    return _continues_branch(change, stored)
+    return stored.epoch != epoch and change.base_updated_at > stored.updated_at
 
 
 def _continues_branch(change: Change, stored: Version) -> bool:
-    """Return whether only this device has written since the base of change.
+    """Return whether only this device has written since the base of `change`.
 
     Such a base is stale after a dropped response. An edit draft that was opened before another device's
     write has an earlier base than the branch, and conflicts although its own device wrote last.
@@ -95,7 +96,7 @@ def _continues_branch(change: Change, stored: Version) -> bool:
 
 
 def _was_received(change: Change, stored: Version) -> bool:
-    """Return whether the text of change was already stored or copied, or replaced by its own device.
+    """Return whether the text of `change` was already stored or copied, or replaced by its own device.
 
     After an epoch change, a device also resends unedited versions that other devices wrote.
     """

@@ -59,7 +59,7 @@ def _serialize_changes(is_in_page: ColumnElement[bool]) -> str:
         record_ids[record_type].append(record_id)
     return join_json_object(
         {
-            record_type: serialize_records(definition.model, record_ids[record_type])
+            record_type: serialize_records(definition, record_ids[record_type])
             for record_type, definition in RECORD_DEFINITIONS.items()
         }
     )

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from tailboard.database import db
 from tailboard.logbook.repository import match_ids, upsert_rows
 from tailboard.sync.changes import RecordKey
+from tailboard.sync.cursors import reserve_revisions
 from tailboard.sync.merge import Version
 from tailboard.sync.models import RecordVersion
 
@@ -26,6 +27,12 @@ def load_versions(keys: Collection[RecordKey]) -> dict[RecordKey, Version]:
         RecordKey(record_type, record_id): Version(*values) for record_type, record_id, *values in rows
     }
     return {key: versions[key] for key in keys if key in versions}
+
+
+def lock_versions(user_id: UUID, keys: Collection[RecordKey]) -> dict[RecordKey, Version]:
+    """Like `load_versions`, but first block the user's other writers until the transaction ends."""
+    reserve_revisions(user_id, 0)
+    return load_versions(keys)
 
 
 def save_versions(user_id: UUID, versions: Mapping[RecordKey, Version]) -> None:

@@ -37,3 +37,12 @@ def build_deletion(record_type, record, minutes):
         "updated_at": build_timestamp(minutes),
         "base_updated_at": record["updated_at"],
     }
+
+
+def pull_journal(client):
+    """Return the sorted bodies of the ordinary entries, and those of the conflict copies."""
+    entries = pull_logbook(client)["journal_entries"]
+    return (
+        sorted(entry["body"] for entry in entries if not entry["is_conflict_copy"]),
+        sorted(entry["body"] for entry in entries if entry["is_conflict_copy"]),
+    )
