@@ -4,6 +4,8 @@ export const addTagTypes = [
   "auth",
   "accounts",
   "sync",
+  "logbook",
+  "transfer",
   "communities",
   "sharing",
   "chat",
@@ -167,6 +169,243 @@ const injectedRtkApi = api
           body: queryArg.syncRequest,
         }),
         invalidatesTags: ["sync"],
+      }),
+      listCalls: build.query<ListCallsApiResponse, ListCallsApiArg>({
+        query: (queryArg) => ({
+          url: `/calls`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["logbook"],
+      }),
+      createCall: build.mutation<CreateCallApiResponse, CreateCallApiArg>({
+        query: (queryArg) => ({
+          url: `/calls`,
+          method: "POST",
+          body: queryArg.callInput,
+        }),
+        invalidatesTags: ["logbook"],
+      }),
+      getCall: build.query<GetCallApiResponse, GetCallApiArg>({
+        query: (queryArg) => ({ url: `/calls/${queryArg.recordId}` }),
+        providesTags: ["logbook"],
+      }),
+      replaceCall: build.mutation<ReplaceCallApiResponse, ReplaceCallApiArg>({
+        query: (queryArg) => ({
+          url: `/calls/${queryArg.recordId}`,
+          method: "PUT",
+          body: queryArg.callInput,
+        }),
+        invalidatesTags: ["logbook"],
+      }),
+      deleteCall: build.mutation<DeleteCallApiResponse, DeleteCallApiArg>({
+        query: (queryArg) => ({
+          url: `/calls/${queryArg.recordId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["logbook"],
+      }),
+      listCheckIns: build.query<ListCheckInsApiResponse, ListCheckInsApiArg>({
+        query: (queryArg) => ({
+          url: `/check-ins`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["logbook"],
+      }),
+      createCheckIn: build.mutation<
+        CreateCheckInApiResponse,
+        CreateCheckInApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/check-ins`,
+          method: "POST",
+          body: queryArg.checkInInput,
+        }),
+        invalidatesTags: ["logbook"],
+      }),
+      getCheckIn: build.query<GetCheckInApiResponse, GetCheckInApiArg>({
+        query: (queryArg) => ({ url: `/check-ins/${queryArg.recordId}` }),
+        providesTags: ["logbook"],
+      }),
+      replaceCheckIn: build.mutation<
+        ReplaceCheckInApiResponse,
+        ReplaceCheckInApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/check-ins/${queryArg.recordId}`,
+          method: "PUT",
+          body: queryArg.checkInInput,
+        }),
+        invalidatesTags: ["logbook"],
+      }),
+      deleteCheckIn: build.mutation<
+        DeleteCheckInApiResponse,
+        DeleteCheckInApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/check-ins/${queryArg.recordId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["logbook"],
+      }),
+      listJournalEntries: build.query<
+        ListJournalEntriesApiResponse,
+        ListJournalEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/journal-entries`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["logbook"],
+      }),
+      createJournalEntry: build.mutation<
+        CreateJournalEntryApiResponse,
+        CreateJournalEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/journal-entries`,
+          method: "POST",
+          body: queryArg.journalEntryInput,
+        }),
+        invalidatesTags: ["logbook"],
+      }),
+      getJournalEntry: build.query<
+        GetJournalEntryApiResponse,
+        GetJournalEntryApiArg
+      >({
+        query: (queryArg) => ({ url: `/journal-entries/${queryArg.recordId}` }),
+        providesTags: ["logbook"],
+      }),
+      replaceJournalEntry: build.mutation<
+        ReplaceJournalEntryApiResponse,
+        ReplaceJournalEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/journal-entries/${queryArg.recordId}`,
+          method: "PUT",
+          body: queryArg.journalEntryInput,
+        }),
+        invalidatesTags: ["logbook"],
+      }),
+      deleteJournalEntry: build.mutation<
+        DeleteJournalEntryApiResponse,
+        DeleteJournalEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/journal-entries/${queryArg.recordId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["logbook"],
+      }),
+      listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["logbook"],
+      }),
+      createShift: build.mutation<CreateShiftApiResponse, CreateShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts`,
+          method: "POST",
+          body: queryArg.shiftInput,
+        }),
+        invalidatesTags: ["logbook"],
+      }),
+      getShift: build.query<GetShiftApiResponse, GetShiftApiArg>({
+        query: (queryArg) => ({ url: `/shifts/${queryArg.recordId}` }),
+        providesTags: ["logbook"],
+      }),
+      replaceShift: build.mutation<ReplaceShiftApiResponse, ReplaceShiftApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/shifts/${queryArg.recordId}`,
+            method: "PUT",
+            body: queryArg.shiftInput,
+          }),
+          invalidatesTags: ["logbook"],
+        },
+      ),
+      deleteShift: build.mutation<DeleteShiftApiResponse, DeleteShiftApiArg>({
+        query: (queryArg) => ({
+          url: `/shifts/${queryArg.recordId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["logbook"],
+      }),
+      listSkillEntries: build.query<
+        ListSkillEntriesApiResponse,
+        ListSkillEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/skill-entries`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["logbook"],
+      }),
+      createSkillEntry: build.mutation<
+        CreateSkillEntryApiResponse,
+        CreateSkillEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/skill-entries`,
+          method: "POST",
+          body: queryArg.skillEntryInput,
+        }),
+        invalidatesTags: ["logbook"],
+      }),
+      getSkillEntry: build.query<GetSkillEntryApiResponse, GetSkillEntryApiArg>(
+        {
+          query: (queryArg) => ({ url: `/skill-entries/${queryArg.recordId}` }),
+          providesTags: ["logbook"],
+        },
+      ),
+      replaceSkillEntry: build.mutation<
+        ReplaceSkillEntryApiResponse,
+        ReplaceSkillEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/skill-entries/${queryArg.recordId}`,
+          method: "PUT",
+          body: queryArg.skillEntryInput,
+        }),
+        invalidatesTags: ["logbook"],
+      }),
+      deleteSkillEntry: build.mutation<
+        DeleteSkillEntryApiResponse,
+        DeleteSkillEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/skill-entries/${queryArg.recordId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["logbook"],
+      }),
+      exportData: build.query<ExportDataApiResponse, ExportDataApiArg>({
+        query: () => ({ url: `/export` }),
+        providesTags: ["transfer"],
+      }),
+      importData: build.mutation<ImportDataApiResponse, ImportDataApiArg>({
+        query: (queryArg) => ({
+          url: `/import`,
+          method: "POST",
+          body: queryArg.importUpload,
+        }),
+        invalidatesTags: ["transfer"],
       }),
       listCommunities: build.query<
         ListCommunitiesApiResponse,
@@ -635,6 +874,124 @@ export type RevokeDeviceApiArg = {
 export type SyncRecordsApiResponse = /** status 200 OK */ SyncResponse;
 export type SyncRecordsApiArg = {
   syncRequest: SyncRequest;
+};
+export type ListCallsApiResponse = /** status 200 OK */ CallPage;
+export type ListCallsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type CreateCallApiResponse = /** status 201 Created */ Call;
+export type CreateCallApiArg = {
+  callInput: CallInput;
+};
+export type GetCallApiResponse = /** status 200 OK */ Call;
+export type GetCallApiArg = {
+  recordId: string;
+};
+export type ReplaceCallApiResponse = /** status 200 OK */ Call;
+export type ReplaceCallApiArg = {
+  recordId: string;
+  callInput: CallInput;
+};
+export type DeleteCallApiResponse = unknown;
+export type DeleteCallApiArg = {
+  recordId: string;
+};
+export type ListCheckInsApiResponse = /** status 200 OK */ CheckInPage;
+export type ListCheckInsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type CreateCheckInApiResponse = /** status 201 Created */ CheckIn;
+export type CreateCheckInApiArg = {
+  checkInInput: CheckInInput;
+};
+export type GetCheckInApiResponse = /** status 200 OK */ CheckIn;
+export type GetCheckInApiArg = {
+  recordId: string;
+};
+export type ReplaceCheckInApiResponse = /** status 200 OK */ CheckIn;
+export type ReplaceCheckInApiArg = {
+  recordId: string;
+  checkInInput: CheckInInput;
+};
+export type DeleteCheckInApiResponse = unknown;
+export type DeleteCheckInApiArg = {
+  recordId: string;
+};
+export type ListJournalEntriesApiResponse =
+  /** status 200 OK */ JournalEntryPage;
+export type ListJournalEntriesApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type CreateJournalEntryApiResponse =
+  /** status 201 Created */ JournalEntry;
+export type CreateJournalEntryApiArg = {
+  journalEntryInput: JournalEntryInput;
+};
+export type GetJournalEntryApiResponse = /** status 200 OK */ JournalEntry;
+export type GetJournalEntryApiArg = {
+  recordId: string;
+};
+export type ReplaceJournalEntryApiResponse = /** status 200 OK */ JournalEntry;
+export type ReplaceJournalEntryApiArg = {
+  recordId: string;
+  journalEntryInput: JournalEntryInput;
+};
+export type DeleteJournalEntryApiResponse = unknown;
+export type DeleteJournalEntryApiArg = {
+  recordId: string;
+};
+export type ListShiftsApiResponse = /** status 200 OK */ ShiftPage;
+export type ListShiftsApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type CreateShiftApiResponse = /** status 201 Created */ Shift;
+export type CreateShiftApiArg = {
+  shiftInput: ShiftInput;
+};
+export type GetShiftApiResponse = /** status 200 OK */ Shift;
+export type GetShiftApiArg = {
+  recordId: string;
+};
+export type ReplaceShiftApiResponse = /** status 200 OK */ Shift;
+export type ReplaceShiftApiArg = {
+  recordId: string;
+  shiftInput: ShiftInput;
+};
+export type DeleteShiftApiResponse = unknown;
+export type DeleteShiftApiArg = {
+  recordId: string;
+};
+export type ListSkillEntriesApiResponse = /** status 200 OK */ SkillEntryPage;
+export type ListSkillEntriesApiArg = {
+  limit?: number;
+  cursor?: string;
+};
+export type CreateSkillEntryApiResponse = /** status 201 Created */ SkillEntry;
+export type CreateSkillEntryApiArg = {
+  skillEntryInput: SkillEntryInput;
+};
+export type GetSkillEntryApiResponse = /** status 200 OK */ SkillEntry;
+export type GetSkillEntryApiArg = {
+  recordId: string;
+};
+export type ReplaceSkillEntryApiResponse = /** status 200 OK */ SkillEntry;
+export type ReplaceSkillEntryApiArg = {
+  recordId: string;
+  skillEntryInput: SkillEntryInput;
+};
+export type DeleteSkillEntryApiResponse = unknown;
+export type DeleteSkillEntryApiArg = {
+  recordId: string;
+};
+export type ExportDataApiResponse = /** status 200 OK */ DataExport;
+export type ExportDataApiArg = void;
+export type ImportDataApiResponse = /** status 200 OK */ ImportResult;
+export type ImportDataApiArg = {
+  importUpload: ImportUpload;
 };
 export type ListCommunitiesApiResponse = /** status 200 OK */ Community[];
 export type ListCommunitiesApiArg = void;
@@ -1270,6 +1627,104 @@ export type SyncRequest = {
   changes?: RecordChanges;
   deletions?: DeletionChange[];
 };
+export type CallPage = {
+  items: Call[];
+  next_cursor: string | null;
+};
+export type CallInput = {
+  id?: string;
+  updated_at?: string;
+  dispatch_type: DispatchType;
+  priority?: number | null;
+  setting?: Setting | null;
+  safety_flags?: SafetyFlag[];
+  age_band?: number | null;
+  sex?: Sex | null;
+  disposition: Disposition;
+  acuity?: number | null;
+  notes?: string;
+  reflection?: string;
+  occurred_at: string;
+  shift_id?: string | null;
+  status?: CallStatus;
+  is_hidden_from_home?: boolean;
+  has_follow_up?: boolean;
+  vital_sets?: VitalSetInput[];
+  skill_entries?: CallSkillEntryInput[];
+};
+export type CheckInPage = {
+  items: CheckIn[];
+  next_cursor: string | null;
+};
+export type CheckInInput = {
+  id?: string;
+  updated_at?: string;
+  kind?: CheckInKind;
+  mood?: number | null;
+  stress?: number | null;
+  energy?: number | null;
+  alertness?: number | null;
+  sleep_hours?: number | null;
+  note?: string | null;
+  call_id?: string | null;
+  created_at: string;
+};
+export type JournalEntryPage = {
+  items: JournalEntry[];
+  next_cursor: string | null;
+};
+export type JournalEntryInput = {
+  id?: string;
+  updated_at?: string;
+  prompt_id?: string | null;
+  body: string;
+  call_id?: string | null;
+  is_conflict_copy?: boolean;
+  created_at: string;
+};
+export type ShiftPage = {
+  items: Shift[];
+  next_cursor: string | null;
+};
+export type ShiftInput = {
+  id?: string;
+  updated_at?: string;
+  starts_at: string;
+  ends_at: string;
+  agency_label?: string;
+  type: ShiftType;
+  tz?: string;
+  series_id?: string | null;
+};
+export type SkillEntryPage = {
+  items: SkillEntry[];
+  next_cursor: string | null;
+};
+export type SkillEntryInput = {
+  id?: string;
+  updated_at?: string;
+  skill_code: SkillCode;
+  category?: SkillCategory;
+  success?: boolean | null;
+  attempt_count?: number | null;
+  performed_at: string;
+  is_simulated?: boolean;
+};
+export type DataExport = {
+  format: "tailboard-export";
+  version: number;
+  exported_at: string;
+  logbook: RecordLists;
+  [key: string]: unknown;
+};
+export type ImportResult = {
+  restored_count: number;
+  /** Records whose stored version is equal or newer. */
+  skipped_count: number;
+};
+export type ImportUpload = {
+  file: Blob;
+};
 export type CommunityKind = "crew" | "class" | "agency";
 export type MessageKind = "text" | "crisis_resources";
 export type PublicProfile = {
@@ -1524,6 +1979,33 @@ export const {
   useListDevicesQuery,
   useRevokeDeviceMutation,
   useSyncRecordsMutation,
+  useListCallsQuery,
+  useCreateCallMutation,
+  useGetCallQuery,
+  useReplaceCallMutation,
+  useDeleteCallMutation,
+  useListCheckInsQuery,
+  useCreateCheckInMutation,
+  useGetCheckInQuery,
+  useReplaceCheckInMutation,
+  useDeleteCheckInMutation,
+  useListJournalEntriesQuery,
+  useCreateJournalEntryMutation,
+  useGetJournalEntryQuery,
+  useReplaceJournalEntryMutation,
+  useDeleteJournalEntryMutation,
+  useListShiftsQuery,
+  useCreateShiftMutation,
+  useGetShiftQuery,
+  useReplaceShiftMutation,
+  useDeleteShiftMutation,
+  useListSkillEntriesQuery,
+  useCreateSkillEntryMutation,
+  useGetSkillEntryQuery,
+  useReplaceSkillEntryMutation,
+  useDeleteSkillEntryMutation,
+  useExportDataQuery,
+  useImportDataMutation,
   useListCommunitiesQuery,
   useCreateCommunityMutation,
   useJoinCommunityMutation,
