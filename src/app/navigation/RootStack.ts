@@ -1,10 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AUTH_SCREENS, ONBOARDING_SCREENS } from '@/app/auth/screens';
+import { CALLS_SCREENS } from '@/app/calls/screens';
+import { CHECK_IN_SCREENS } from '@/app/checkIn/screens';
 import { CRISIS_SCREENS } from '@/app/crisis/screens';
+import { LOG_CALL_SCREENS } from '@/app/logCall/screens';
 import { STARTUP_SCREENS } from '@/app/startup/screens';
 
 import { createGroupCondition } from './screenGroups';
+import { Tabs } from './Tabs';
 
 /** The first screen whose conditions hold is the initial route, so the unconditional group is last. */
 export const RootStack = createNativeStackNavigator({
@@ -13,7 +17,15 @@ export const RootStack = createNativeStackNavigator({
     Startup: { screens: STARTUP_SCREENS },
     SignedOut: { if: createGroupCondition('SignedOut'), screens: AUTH_SCREENS },
     Onboarding: { if: createGroupCondition('Onboarding'), screens: ONBOARDING_SCREENS },
-    SignedIn: { if: createGroupCondition('SignedIn'), screens: {} },
+    SignedIn: {
+      if: createGroupCondition('SignedIn'),
+      screens: {
+        Tabs,
+        ...CALLS_SCREENS,
+        ...CHECK_IN_SCREENS,
+        ...LOG_CALL_SCREENS,
+      },
+    },
     Public: { screens: CRISIS_SCREENS },
   },
 });

@@ -1,0 +1,62 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { DividedList } from '@/components/DividedList';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { selectCallById } from '@/store/records/selectors';
+
+import { CallNotices } from './detail/CallNotices';
+import { CallOptionsSection } from './detail/CallOptionsSection';
+import { CallOverviewSection } from './detail/CallOverviewSection';
+import { CareSections } from './detail/CareSections';
+import { CheckInRow } from './detail/CheckInRow';
+import { ReflectionSection } from './detail/ReflectionSection';
+import { MissingCallScreen } from './MissingCallScreen';
+
+export function CallDetailScreen({ route }: StaticScreenProps<{ callId: string }>): ReactElement {
+  const { callId } = route.params;
+  const navigation = useNavigation();
+  const call = useAppSelector((state) => selectCallById(state, callId));
+
+  if (!call) {
+    return <MissingCallScreen />;
+  }
+  return (
+    <Screen
+      title="Call"
+      leading="back"
+      tint="calls"
+      layout="sections"
+      footer={
+        <ButtonRow>
+          <Button
+            label="Edit"
+            icon="create-outline"
+            variant="secondary"
+            onPress={() => navigation.navigate('LogCall', { draftId: callId })}
+          />
+          <Button
+            label="Reflect"
+            icon="book-outline"
+            onPress={() => navigation.navigate('Reflection', { callId })}
+          />
+        </ButtonRow>
+      }
+    >
+      <CallNotices callId={callId} />
+      <CallOverviewSection call={call} />
+      <CareSections call={call} />
+      <ReflectionSection call={call} />
+      <Section color="wellness" isCompact>
+        <DividedList>
+          <CheckInRow callId={callId} />
+        </DividedList>
+      </Section>
+      <CallOptionsSection call={call} />
+    </Screen>
+  );
+}

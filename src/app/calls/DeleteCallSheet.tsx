@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import type { Call } from '@/api/generated';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { CALL_TYPES } from '@/constants/callTypes';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useDayAndTime } from '@/hooks/useDayAndTime';
+import { useLocalWrite } from '@/hooks/useLocalWrite';
+import { useToast } from '@/hooks/useToast';
+import { deleteCall } from '@/store/calls/thunks';
+
+type DeleteCallSheetProps = { call: Call; onClose: () => void; onDeleted?: () => void };
+
+export function DeleteCallSheet({ call, onClose, onDeleted }: DeleteCallSheetProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { isWriting, runWrite } = useLocalWrite();
+  const dayAndTime = useDayAndTime(call.occurred_at);
+  const callName = `${CALL_TYPES[call.dispatch_type].label} (${dayAndTime})`;
+
+  async function deleteAndClose(): Promise<void> {
+    await dispatch(deleteCall(call.id));
+    showToast('Call deleted');
+    onClose();
+    onDeleted?.();
+  }
+
+  return (
+    <ConfirmSheet
+      isVisible
+      title="Delete this call?"
+      message={`${callName} will be deleted from all your devices, with its vitals, skills, notes and reflection. This can't be undone.`}
+      confirmLabel="Delete"
+      isLoading={isWriting}
+      onConfirm={() => runWrite(deleteAndClose, "Couldn't delete the call. Try again.")}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+
+export function MissingCallScreen(): ReactElement {
+  return (
+    <Screen title="Call" leading="back" tint="calls">
+      <EmptyState
+        icon="document-outline"
+        title="This call isn't in your logbook"
+        message="It was deleted, or it hasn't reached this phone yet. Go back to see your other calls."
+      />
+    </Screen>
+  );
+}

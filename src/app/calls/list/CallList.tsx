@@ -1,0 +1,103 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Call } from '@/api/generated';
+import { AppRefreshControl } from '@/components/AppRefreshControl';
+import { AppText } from '@/components/AppText';
+import { CallDraftList } from '@/components/calls/CallDraftList';
+import { NoCallsState } from '@/components/calls/NoCallsState';
+import { EmptyState } from '@/components/EmptyState';
+import { Row } from '@/components/Row';
+import { TextLink } from '@/components/TextLink';
+import { SPACING } from '@/constants/spacing';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useSyncRefresh } from '@/hooks/useSyncRefresh';
+import { type CallFilter, filterCalls, isFilterActive } from '@/lib/calls/filterCalls';
+import { type CallListItem, groupCalls, isGroupHeader } from '@/lib/calls/groupCalls';
+import { formatCount } from '@/lib/text/formatCount';
+import { selectCalls, selectShifts } from '@/store/records/selectors';
+
+import { CallActionSheet } from './CallActionSheet';
+import { CallGroupHeading } from './CallGroupHeading';
+import { CallListRow, CallListSeparator } from './CallListRow';
+
+type CallListProps = { filter: CallFilter; onClearFilter: () => void };
+
+export function CallList({ filter, onClearFilter }: CallListProps): ReactElement {
+  const listRef = useRef<FlashListRef<CallListItem>>(null);
+  const calls = useAppSelector(selectCalls);
+  const shifts = useAppSelector(selectShifts);
+  const { isRefreshing, onRefresh } = useSyncRefresh();
+  // The list owns this state, because FlashList recycles a row and its state for another call.
+  const [selectedCall, setSelectedCall] = useState<Call | null>(null);
+  const appliedFilter = useDeferredValue(filter);
+  const isFiltered = isFilterActive(appliedFilter);
+  const matchingCalls = useMemo(() => filterCalls(calls, appliedFilter), [calls, appliedFilter]);
+  const items = useMemo(() => groupCalls(matchingCalls, shifts), [matchingCalls, shifts]);
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [appliedFilter]);
+
+  const renderItem = useCallback<ListRenderItem<CallListItem>>(
+    ({ item }) =>
+      isGroupHeader(item) ? (
+        <CallGroupHeading header={item} />
+      ) : (
+        <CallListRow call={item} onLongPress={setSelectedCall} />
+      ),
+    [],
+  );
+
+  const resultSummary = (
+    <Row style={styles.summary}>
+      <AppText aria-live="polite" variant="sectionTitle">
+        {formatCount(matchingCalls.length, 'match', 'matches')}
+      </AppText>
+      <TextLink label="Clear filters" onPress={onClearFilter} />
+    </Row>
+  );
+  const noMatches = (
+    <EmptyState
+      icon="search-outline"
+      title="No calls match"
+      message="Try fewer words or a wider date range."
+    />
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => (isGroupHeader(item) ? 'header' : 'call')}
+        ItemSeparatorComponent={CallListSeparator}
+        ListHeaderComponent={isFiltered ? resultSummary : <CallDraftList />}
+        ListEmptyComponent={isFiltered ? noMatches : <NoCallsState />}
+        // By default FlashList keeps the first visible row in place, which hides a call added above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
+      />
+      <CallActionSheet selectedCall={selectedCall} onClose={() => setSelectedCall(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { justifyContent: 'space-between', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

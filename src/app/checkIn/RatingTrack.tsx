@@ -1,0 +1,109 @@
+import { type ReactElement, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { AppText } from '@/components/AppText';
+import { type RatingName, RATINGS } from '@/constants/ratings';
+import { MIN_TOUCH_SIZE, RADII } from '@/constants/spacing';
+import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
+import { useTheme } from '@/hooks/useTheme';
+
+type RatingTrackProps = { name: RatingName; value: number | null; onChange: (value: number | null) => void };
+
+const STOPS = [1, 2, 3, 4, 5];
+const LAST_STOP_INDEX = STOPS.length - 1;
+const THUMB_SIZE = 32;
+/** Horizontal movement beyond this starts a drag. Vertical movement is left to the scroll view. */
+const DRAG_THRESHOLD = 8;
+
+/** A drag or a tap selects a stop, and a tap on the selected stop clears it. */
+export function RatingTrack({ name, value, onChange }: RatingTrackProps): ReactElement {
+  const { colors, tints } = useTheme();
+  const { color } = RATINGS[name];
+  const [railWidth, setRailWidth] = useState(0);
+  const filledFraction = value === null ? 0 : STOPS.indexOf(value) / LAST_STOP_INDEX;
+
+  const dragGesture = Gesture.Pan()
+    .withTestId(`${name}-drag`)
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onUpdate(({ x }) => {
+      const fraction = Math.min(1, Math.max(0, (x - MIN_TOUCH_SIZE / 2) / railWidth));
+      onChange(STOPS[Math.round(fraction * LAST_STOP_INDEX)] ?? value);
+    });
+
+  return (
+    <GestureDetector gesture={dragGesture} touchAction="pan-y">
+      <View
+        testID={`${name}-track`}
+        collapsable={false}
+        onLayout={(event) => setRailWidth(event.nativeEvent.layout.width - MIN_TOUCH_SIZE)}
+        style={styles.track}
+      >
+        <View style={[styles.rail, { backgroundColor: colors.divider }]}>
+          <View
+            style={[styles.fill, { backgroundColor: colors[color], width: `${filledFraction * 100}%` }]}
+          />
+        </View>
+        {STOPS.map((stop) => (
+          <Pressable
+            key={stop}
+            testID={`${name}-stop-${stop}`}
+            accessible={false}
+            tabIndex={-1}
+            hitSlop={{ left: THUMB_SIZE / 2, right: THUMB_SIZE / 2 }}
+            onPress={() => onChange(stop === value ? null : stop)}
+            style={({ pressed }) => [styles.stop, pressed && { backgroundColor: tints[color] }]}
+          >
+            {stop === value ? (
+              <View style={[styles.thumb, { backgroundColor: colors[color] }]}>
+                <AppText weight="extraBold" color="onPrimary" maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}>
+                  {stop}
+                </AppText>
+              </View>
+            ) : (
+              <View
+                style={[value === null ? styles.largeDot : styles.dot, { backgroundColor: colors.outline }]}
+              />
+            )}
+          </Pressable>
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margins align the thumb, not its touch target, with the label.
+  track: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginHorizontal: (THUMB_SIZE - MIN_TOUCH_SIZE) / 2,
+    marginVertical: -4,
+    userSelect: 'none',
+  },
+  rail: {
+    position: 'absolute',
+    left: MIN_TOUCH_SIZE / 2,
+    right: MIN_TOUCH_SIZE / 2,
+    borderRadius: RADII.pill,
+  },
+  fill: { height: 8, borderRadius: RADII.pill },
+  stop: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
+  dot: { width: 4, height: 4, borderRadius: RADII.pill },
+  largeDot: { width: 14, height: 14, borderRadius: RADII.pill },
+});

@@ -1,0 +1,99 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import type { CheckIn } from '@/api/generated';
+import { MAX_TEXT_LENGTHS } from '@/constants/limits';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { type FlagReview, useFlagReview } from '@/hooks/useFlagReview';
+import { useLocalWrite } from '@/hooks/useLocalWrite';
+import { useNow } from '@/hooks/useNow';
+import { useTextDraft } from '@/hooks/useTextDraft';
+import { useToast } from '@/hooks/useToast';
+import { getFutureTimeError } from '@/lib/calls/validation';
+import { type CheckInValues, createCheckInValues, isCheckInEmpty } from '@/lib/checkIns/checkInValues';
+import { getLengthError } from '@/lib/text/getLengthError';
+import { playErrorHaptic } from '@/services/haptics';
+import { selectCheckInById } from '@/store/records/selectors';
+import { saveRecord } from '@/store/records/thunks';
+import { selectEditBase } from '@/store/sync/selectors';
+
+export type CheckInForm = {
+  /** The edited check-in as it was when the sheet opened. */
+  savedCheckIn: CheckIn | undefined;
+  isPostCall: boolean;
+  values: CheckInValues;
+  note: string;
+  review: FlagReview;
+  isEmpty: boolean;
+  hasUnsavedNote: boolean;
+  isSaving: boolean;
+  emptyError: string | undefined;
+  timeError: string | undefined;
+  changeValues: (changes: Partial<CheckInValues>) => void;
+  changeNote: (text: string) => void;
+  discardNote: () => void;
+  /** Resolves with true after the check-in has committed. */
+  saveCheckIn: () => Promise<boolean>;
+};
+
+export function useCheckInForm(params: { callId?: string; checkInId?: string }): CheckInForm {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { isWriting, runWrite } = useLocalWrite();
+  const [savedCheckIn] = useState(useAppSelector((state) => selectCheckInById(state, params.checkInId)));
+  const [values, setValues] = useState<CheckInValues>(() => savedCheckIn ?? createCheckInValues(new Date()));
+  const [wasBlocked, setWasBlocked] = useState(false);
+  const editBase = useAppSelector(
+    (state) => savedCheckIn && selectEditBase(state, 'check_ins', savedCheckIn),
+  );
+  const { draft, isStored, changeDraft, removeDraft } = useTextDraft({
+    draftKey: `checkInNote:${params.checkInId ?? params.callId ?? 'general'}`,
+    savedText: savedCheckIn?.note ?? '',
+    baseUpdatedAt: editBase,
+  });
+  const review = useFlagReview(draft, changeDraft);
+  const kind = savedCheckIn?.kind ?? (params.callId ? 'post_call' : 'general');
+  const isPostCall = kind === 'post_call';
+  const isEmpty = isCheckInEmpty(values, draft.text);
+  const timeError = getFutureTimeError(values.created_at, useNow());
+
+  async function writeCheckIn(): Promise<void> {
+    const checkIn = {
+      ...values,
+      id: savedCheckIn?.id ?? randomUUID(),
+      kind,
+      call_id: savedCheckIn?.call_id ?? params.callId ?? null,
+      note: draft.text.trim() || null,
+    };
+    await dispatch(saveRecord('check_ins', checkIn, { baseUpdatedAt: draft.baseUpdatedAt }));
+    removeDraft();
+    showToast('Check-in saved');
+  }
+
+  async function saveCheckIn(): Promise<boolean> {
+    if (isEmpty || timeError || getLengthError(draft.text, MAX_TEXT_LENGTHS.checkInNote)) {
+      playErrorHaptic();
+      setWasBlocked(true);
+      return false;
+    }
+    return (!isPostCall || review.checkText()) && runWrite(writeCheckIn);
+  }
+
+  return {
+    savedCheckIn,
+    isPostCall,
+    values,
+    note: draft.text,
+    review,
+    isEmpty,
+    hasUnsavedNote: isStored,
+    isSaving: isWriting,
+    emptyError: wasBlocked && isEmpty ? 'Answer at least one, and skip the rest.' : undefined,
+    timeError,
+    changeValues: (changes) => setValues((current) => ({ ...current, ...changes })),
+    changeNote: (text) => changeDraft({ text }),
+    discardNote: removeDraft,
+    saveCheckIn,
+  };
+}

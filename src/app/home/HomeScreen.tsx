@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { CallDraftList } from '@/components/calls/CallDraftList';
+import { Screen } from '@/components/Screen';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useNow } from '@/hooks/useNow';
+import { useSyncRefresh } from '@/hooks/useSyncRefresh';
+import { toDayKey } from '@/lib/dates/dayKeys';
+import { formatLongDay } from '@/lib/dates/formatting';
+import { formatGreeting } from '@/lib/home/formatGreeting';
+import { selectUser } from '@/store/session/selectors';
+
+import { RecentCallsSection } from './RecentCallsSection';
+import { SyncBanner } from './SyncBanner';
+import { SyncStatusLine } from './SyncStatusLine';
+
+export function HomeScreen(): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const user = useAppSelector(selectUser);
+  const refresh = useSyncRefresh();
+
+  return (
+    <Screen
+      overline={formatLongDay(toDayKey(now))}
+      title={formatGreeting(user?.display_name, now)}
+      tint="home"
+      layout="sections"
+      refresh={refresh}
+      footer={
+        <ButtonRow>
+          <Button
+            label="Check in"
+            icon="happy-outline"
+            variant="secondary"
+            onPress={() => navigation.navigate('CheckIn')}
+          />
+          <Button label="Log call" icon="add" onPress={() => navigation.navigate('LogCall')} />
+        </ButtonRow>
+      }
+    >
+      <SyncBanner />
+      <CallDraftList />
+      <RecentCallsSection />
+      <SyncStatusLine />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { CallRow } from '@/components/calls/CallRow';
+import { NoCallsState } from '@/components/calls/NoCallsState';
+import { DividedList } from '@/components/DividedList';
+import { Section } from '@/components/Section';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useToday } from '@/hooks/useNow';
+import { toDayKey } from '@/lib/dates/dayKeys';
+import { formatRelativeDay } from '@/lib/dates/formatting';
+import { selectHomeCalls } from '@/store/calls/selectors';
+import { selectCalls } from '@/store/records/selectors';
+
+/** Renders nothing when every call is hidden, because a notice would itself be a reminder. */
+export function RecentCallsSection(): ReactElement | null {
+  const navigation = useNavigation();
+  const today = useToday();
+  const calls = useAppSelector(selectHomeCalls);
+  const isLogbookEmpty = useAppSelector((state) => selectCalls(state).length === 0);
+
+  if (calls.length === 0) {
+    return isLogbookEmpty ? <NoCallsState /> : null;
+  }
+  return (
+    <Section
+      color="calls"
+      icon="pulse"
+      title={calls.length === 1 ? 'Last call' : `Last ${calls.length} calls`}
+      action={{
+        label: 'See all',
+        'aria-label': 'See all calls',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Calls' }),
+      }}
+      isCompact
+    >
+      <DividedList>
+        {calls.map((call) => {
+          const day = toDayKey(call.occurred_at);
+          return (
+            <CallRow
+              key={call.id}
+              call={call}
+              dayLabel={day === today ? undefined : formatRelativeDay(day, today)}
+              onPress={() => navigation.navigate('CallDetail', { callId: call.id })}
+            />
+          );
+        })}
+      </DividedList>
+    </Section>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { Inset } from '@/components/Inset';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { selectSyncSummary } from '@/store/sync/selectors';
+import { syncNow } from '@/store/sync/thunks';
+
+import { RejectedRecordsBanner } from './RejectedRecordsBanner';
+
+/** Explains why entries are not being backed up. Renders nothing while sync works. */
+export function SyncBanner(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const { status, rejectedCount } = useAppSelector(selectSyncSummary);
+
+  if (status === 'offline') {
+    return (
+      <Inset>
+        <OfflineBanner />
+      </Inset>
+    );
+  }
+  if (status === 'failed') {
+    return (
+      <Inset>
+        <Banner
+          icon="cloud-outline"
+          color="warning"
+          title="Backup is delayed"
+          message="Everything you log is saved on this phone, and Tailboard keeps trying."
+          action={{ label: 'Try now', onPress: () => dispatch(syncNow()) }}
+        />
+      </Inset>
+    );
+  }
+  return rejectedCount > 0 ? (
+    <Inset>
+      <RejectedRecordsBanner rejectedCount={rejectedCount} />
+    </Inset>
+  ) : null;
+}

@@ -1,0 +1,64 @@
+import { type StaticScreenProps, useIsFocused } from '@react-navigation/native';
+import { type ComponentType, type ReactElement, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { Screen } from '@/components/Screen';
+import { WIZARD_STEP_LABELS, WIZARD_STEPS, type WizardStep } from '@/constants/wizardSteps';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useDraftStatus } from '@/hooks/useDraftStatus';
+import { joinDetails } from '@/lib/calls/formatting';
+
+import { DispatchStep } from './steps/DispatchStep';
+import { InterventionsStep } from './steps/InterventionsStep';
+import { NotesStep } from './steps/NotesStep';
+import { OutcomeStep } from './steps/OutcomeStep';
+import { PatientStep } from './steps/PatientStep';
+import { ReviewStep } from './steps/ReviewStep';
+import { SceneStep } from './steps/SceneStep';
+import { VitalsStep } from './steps/VitalsStep';
+import { useWizard, type WizardProps } from './useWizard';
+import { WizardFooter } from './WizardFooter';
+import { WizardProgress } from './WizardProgress';
+
+/** draftId names a stored draft to resume, or a saved call to edit. */
+type LogCallScreenProps = StaticScreenProps<{ draftId?: string } | undefined>;
+
+const STEP_COMPONENTS: Record<WizardStep, ComponentType<WizardProps>> = {
+  dispatch: DispatchStep,
+  scene: SceneStep,
+  patient: PatientStep,
+  vitals: VitalsStep,
+  interventions: InterventionsStep,
+  outcome: OutcomeStep,
+  notes: NotesStep,
+  review: ReviewStep,
+};
+
+export function LogCallScreen({ route }: LogCallScreenProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const isFocused = useIsFocused();
+  const wizard = useWizard(route.params?.draftId, () =>
+    scrollRef.current?.scrollTo({ y: 0, animated: false }),
+  );
+  const draftStatus = useDraftStatus(wizard.isStored);
+  const title = WIZARD_STEP_LABELS[wizard.draft.step];
+  const position = `Step ${wizard.stepIndex + 1} of ${WIZARD_STEPS.length}`;
+  const Step = STEP_COMPONENTS[wizard.draft.step];
+  useAnnouncement(`${title}. ${position}`);
+  useAndroidBack(isFocused && wizard.stepIndex > 0 && !wizard.draft.isEdit, wizard.openPreviousStep);
+
+  return (
+    <Screen
+      title={title}
+      subtitle={joinDetails([position, draftStatus])}
+      leading="close"
+      tint="calls"
+      scrollRef={scrollRef}
+      subheader={<WizardProgress wizard={wizard} />}
+      footer={<WizardFooter wizard={wizard} />}
+    >
+      <Step wizard={wizard} />
+    </Screen>
+  );
+}

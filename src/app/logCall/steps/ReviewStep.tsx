@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { DetailRow } from '@/components/calls/DetailRow';
+import { DiscardDraftSheet } from '@/components/calls/DiscardDraftSheet';
+import { Card } from '@/components/Card';
+import { DividedList } from '@/components/DividedList';
+import { Heading } from '@/components/Heading';
+import { FlagReviewCard } from '@/components/scanner/FlagReviewCard';
+import { useDayAndTime } from '@/hooks/useDayAndTime';
+import { summarizeSteps } from '@/lib/calls/summarizeDraft';
+import { findFirstInvalidStep, getStepError } from '@/lib/calls/validation';
+import { formatFlagCount } from '@/lib/flagReview/flags';
+
+import type { WizardProps } from '../useWizard';
+
+export function ReviewStep({ wizard }: WizardProps): ReactElement {
+  const { draft, errors, review, jumpToStep } = wizard;
+  const navigation = useNavigation();
+  const dayAndTime = useDayAndTime(draft.fields.occurred_at);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const titleWithoutFlags = findFirstInvalidStep(errors) ? 'Not quite finished' : 'Ready to save';
+
+  return (
+    <>
+      <Heading title={review.flags.length > 0 ? formatFlagCount(review.flags.length) : titleWithoutFlags} />
+      <FlagReviewCard review={review} />
+      <Card isCompact>
+        <DividedList>
+          <DetailRow label="When" value={dayAndTime} onPress={() => jumpToStep('dispatch')} />
+          {summarizeSteps(draft.fields).map(({ step, label, summary }) => (
+            <DetailRow
+              key={step}
+              label={label}
+              value={summary}
+              error={getStepError(errors, step)}
+              numberOfLines={3}
+              onPress={() => jumpToStep(step)}
+            />
+          ))}
+        </DividedList>
+      </Card>
+      {wizard.isStored && (
+        <Button
+          label="Discard draft"
+          icon="trash-outline"
+          variant="text"
+          color="textSecondary"
+          size="medium"
+          onPress={() => setIsDiscarding(true)}
+        />
+      )}
+      {isDiscarding && (
+        <DiscardDraftSheet
+          draft={draft}
+          onClose={() => setIsDiscarding(false)}
+          onDiscarded={navigation.goBack}
+        />
+      )}
+    </>
+  );
+}

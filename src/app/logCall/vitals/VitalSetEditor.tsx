@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FieldError } from '@/components/FieldError';
+import { IconTile } from '@/components/IconTile';
+import { Row } from '@/components/Row';
+import { Stepper } from '@/components/Stepper';
+import { TileGrid } from '@/components/TileGrid';
+import { MIN_TOUCH_SIZE } from '@/constants/spacing';
+import { CONSTRAINED_FONT_SCALE, TYPOGRAPHY } from '@/constants/typography';
+import { VITAL_FIELD_LABELS, VITAL_SIGNS } from '@/constants/vitals';
+import { addOffsetMinutes, getVitalError, OFFSET_STEP_MINUTES } from '@/lib/calls/vitalSetDraft';
+
+import { NumberInput } from './NumberInput';
+import { useVitalInputs, type VitalInputsOptions } from './useVitalInputs';
+import { VitalSignInput } from './VitalSignInput';
+
+type VitalSetEditorProps = VitalInputsOptions & { setNumber: number; onRemove: () => void };
+
+/** Glucose needs a wider tile for its four digits and unit. */
+const GRID_FIELDS = VITAL_SIGNS.filter((field) => field !== 'glucose');
+
+export function VitalSetEditor({ setNumber, onRemove, ...options }: VitalSetEditorProps): ReactElement {
+  const { vitalSet, onChange } = options;
+  const { invalidFields, getInputProps } = useVitalInputs(options);
+
+  function changeOffset(minuteCount: number): void {
+    onChange({ ...vitalSet, offset_min: addOffsetMinutes(vitalSet, minuteCount) });
+  }
+
+  return (
+    <Card>
+      <Row isWrapping>
+        <Row style={styles.offset}>
+          <IconTile text={setNumber} />
+          <NumberInput
+            {...getInputProps('offset_min')}
+            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+            style={styles.offsetInput}
+          />
+          <AppText aria-hidden variant="bodyStrong">
+            min in
+          </AppText>
+        </Row>
+        <Stepper
+          label="time"
+          onDecrement={() => changeOffset(-OFFSET_STEP_MINUTES)}
+          onIncrement={() => changeOffset(OFFSET_STEP_MINUTES)}
+        />
+      </Row>
+      <TileGrid label={`Set ${setNumber}`} isLabelHidden columnCount={3}>
+        {GRID_FIELDS.map((field) => (
+          <VitalSignInput key={field} {...VITAL_FIELD_LABELS[field]} {...getInputProps(field)} />
+        ))}
+      </TileGrid>
+      {invalidFields.map((field) => (
+        <FieldError key={field} message={getVitalError(vitalSet, field)} />
+      ))}
+      <Row isWrapping>
+        <View style={styles.glucose}>
+          <VitalSignInput {...VITAL_FIELD_LABELS.glucose} {...getInputProps('glucose')} />
+        </View>
+        <Button
+          label="Remove set"
+          icon="trash-outline"
+          variant="text"
+          color="textSecondary"
+          size="medium"
+          onPress={onRemove}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  offset: { flexGrow: 1 },
+  offsetInput: {
+    width: 58,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    textAlign: 'center',
+  },
+  glucose: { flexGrow: 1, flexBasis: 120 },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { SPACING } from '@/constants/spacing';
+import { TYPOGRAPHY } from '@/constants/typography';
+
+import { NumberInput, type NumberInputProps } from './NumberInput';
+
+type VitalSignInputProps = NumberInputProps & { label: string; unit?: string };
+
+/** The input fills the tile and the captions lie over it, so a tap anywhere on the tile focuses it. */
+export function VitalSignInput({ label, unit, ...inputProps }: VitalSignInputProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const paddingTop = SPACING.sm + TYPOGRAPHY.caption.lineHeight * fontScale;
+
+  return (
+    <View style={styles.tile}>
+      <NumberInput {...inputProps} placeholder="—" style={[styles.input, { paddingTop }]} />
+      <View aria-hidden style={styles.captions}>
+        <AppText variant="caption" color="textSecondary">
+          {label}
+        </AppText>
+        <AppText variant="micro" weight="regular" color="textSecondary" align="right">
+          {unit}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: '100%' },
+  input: {
+    width: '100%',
+    minHeight: 66,
+    paddingHorizontal: 10,
+    paddingBottom: SPACING.sm,
+    fontSize: TYPOGRAPHY.heading.fontSize,
+  },
+  captions: {
+    position: 'absolute',
+    top: SPACING.sm,
+    bottom: SPACING.md,
+    left: 11,
+    right: SPACING.sm,
+    justifyContent: 'space-between',
+    pointerEvents: 'none',
+  },
+});

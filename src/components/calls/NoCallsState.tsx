@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { LoadingState } from '@/components/LoadingState';
+import { Section } from '@/components/Section';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { selectIsFirstDownload, selectSyncSummary } from '@/store/sync/selectors';
+
+/** Before this device's first sync, an empty logbook does not mean that the account has no calls. */
+export function NoCallsState(): ReactElement {
+  const isFirstDownload = useAppSelector(selectIsFirstDownload);
+  const { status } = useAppSelector(selectSyncSummary);
+  const message = isFirstDownload
+    ? 'Calls from your other devices appear once this phone connects.'
+    : 'Your agency never sees what you log here.';
+
+  return (
+    <Section color="calls">
+      {isFirstDownload && status === 'syncing' ? (
+        <LoadingState label="Loading your calls" />
+      ) : (
+        <EmptyState title="No calls yet — log your first" message={message} />
+      )}
+    </Section>
+  );
+}
