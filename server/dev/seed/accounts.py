@@ -29,6 +29,8 @@ SEED_ACCOUNTS = (
     SeedAccount("member@example.com", "Jordan", Role.EMT, "community member"),
     SeedAccount("admin@example.com", "Morgan", Role.AEMT, "community admin"),
     SeedAccount("supporter@example.com", "Dana", Role.PARAMEDIC, "peer supporter", is_supporter=True),
+    SeedAccount("supporter2@example.com", "Luis", Role.AEMT, "peer supporter", is_supporter=True),
+    SeedAccount("supporter3@example.com", "Priya", Role.PARAMEDIC, "peer supporter", is_supporter=True),
 )
 
 
