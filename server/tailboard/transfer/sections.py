@@ -5,14 +5,26 @@ from collections.abc import Callable
 from tailboard.accounts.models import User
 from tailboard.accounts.schemas import DeviceSchema, UserSchema
 from tailboard.auth.sessions import list_sessions
+from tailboard.chat.export import export_messages
+from tailboard.communities.export import export_memberships
+from tailboard.moderation.export import export_blocked_users, export_reports
+from tailboard.sharing.export import export_replies, export_shared_calls
+from tailboard.support.export import export_support_requests
 
 
 def _export_devices(user: User) -> object:
     return DeviceSchema(many=True).dump(list_sessions(user.id))
 
 
-# Each function returns JSON-compatible data that belongs to the user, and nothing about anyone else.
+# Each function returns JSON-compatible data that belongs to the user, and nothing that others wrote.
 EXPORT_SECTIONS: dict[str, Callable[[User], object]] = {
     "profile": UserSchema().dump,
     "devices": _export_devices,
+    "communities": export_memberships,
+    "shared_calls": export_shared_calls,
+    "replies": export_replies,
+    "messages": export_messages,
+    "support_requests": export_support_requests,
+    "blocked_users": export_blocked_users,
+    "reports": export_reports,
 }
