@@ -2,6 +2,7 @@ import type { Services } from '@/services/Services';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserSecureStorage } from './browserSecureStorage';
+import { createBrowserNotifications } from './createBrowserNotifications';
 
 /** Stand-ins for the device capabilities that a browser lacks. */
 export function createBrowserServices(): Partial<Services> {
@@ -9,6 +10,7 @@ export function createBrowserServices(): Partial<Services> {
     // A browser has no native keyboards or dialogs to restyle.
     appearance: { setColorScheme: () => {} },
     dateTimePicker: { presentation: 'inline', InlinePicker: BrowserDateTimePicker },
+    notifications: createBrowserNotifications(),
     secureStorage: browserSecureStorage,
   };
 }

@@ -4,6 +4,7 @@ import type { DatabaseService } from './database';
 import type { DateTimePickerService } from './dateTimePicker';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { NetworkService } from './network';
+import type { NotificationService } from './notifications';
 import type { SecureStorage } from './secureStorage';
 
 /** The capabilities that an entry point injects into the app. */
@@ -15,5 +16,6 @@ export interface Services {
   dateTimePicker: DateTimePickerService;
   keyValueStorage: KeyValueStorage;
   network: NetworkService;
+  notifications: NotificationService;
   secureStorage: SecureStorage;
 }

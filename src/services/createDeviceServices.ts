@@ -5,6 +5,7 @@ import { Appearance } from 'react-native';
 import { createDatabaseService } from './database';
 import { createDateTimePickerService } from './dateTimePicker';
 import { deviceNetwork } from './network';
+import { createNotificationService } from './notifications';
 import { deviceSecureStorage } from './secureStorage';
 import type { Services } from './Services';
 import { unlockWithSqlCipher } from './sqlCipher';
@@ -26,6 +27,7 @@ export function createDeviceServices({ apiUrl = getConfiguredApiUrl() } = {}): S
     dateTimePicker: createDateTimePickerService(),
     keyValueStorage: AsyncStorage,
     network: deviceNetwork,
+    notifications: createNotificationService(),
     secureStorage: deviceSecureStorage,
   };
 }

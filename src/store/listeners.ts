@@ -1,3 +1,4 @@
+import { addNotificationListeners } from './notifications/listeners';
 import { addPersistenceListeners } from './persistence/listeners';
 import { addSessionListeners } from './session/listeners';
 import { addSyncListeners } from './sync/listeners';
@@ -5,6 +6,7 @@ import type { AppStartListening } from './types';
 
 /** Registers every side effect that follows an action or a state change. */
 export function addListeners(startListening: AppStartListening): void {
+  addNotificationListeners(startListening);
   addPersistenceListeners(startListening);
   addSessionListeners(startListening);
   addSyncListeners(startListening);

@@ -3,6 +3,7 @@ import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from '@/api/baseApi';
 
 import { connectivitySlice } from './connectivity/slice';
+import { notificationsSlice } from './notifications/slice';
 import { persistedReducers, persistedStateRestored } from './persistence/persistedReducers';
 import { persistenceSlice } from './persistence/slice';
 import { recordsReducer } from './records/reducer';
@@ -14,6 +15,7 @@ const combinedReducer = combineReducers({
   ...persistedReducers,
   api: baseApi.reducer,
   connectivity: connectivitySlice.reducer,
+  notifications: notificationsSlice.reducer,
   persistence: persistenceSlice.reducer,
   records: recordsReducer,
   session: sessionSlice.reducer,

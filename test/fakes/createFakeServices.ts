@@ -2,6 +2,7 @@ import type { Services } from '@/services/Services';
 
 import { createFakeDatabaseService } from './createFakeDatabaseService';
 import { createFakeNetwork } from './createFakeNetwork';
+import { createFakeNotifications } from './createFakeNotifications';
 import { createFakeServer } from './createFakeServer';
 import { createFakeStorage } from './createFakeStorage';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
@@ -18,6 +19,7 @@ export function createFakeServices(server = createFakeServer()) {
     dateTimePicker: { presentation: 'inline', InlinePicker: FakeDateTimePicker },
     keyValueStorage: createFakeStorage(),
     network: createFakeNetwork(),
+    notifications: createFakeNotifications(),
     secureStorage: createFakeStorage(),
   } satisfies Services;
   return { ...services, server };

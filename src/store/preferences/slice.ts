@@ -5,10 +5,12 @@ import type { RootState } from '../types';
 /** One account's settings on this device. They are not synced. */
 export interface Preferences {
   theme: 'system' | 'light' | 'dark';
+  isShiftReminderEnabled: boolean;
 }
 
 const initialState: Preferences = {
   theme: 'system',
+  isShiftReminderEnabled: false,
 };
 
 export const preferencesSlice = createSlice({

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { SwitchRow } from '@/components/SwitchRow';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { selectIsShiftReminderEnabled } from '@/store/notifications/selectors';
+import { requestNotificationPermission } from '@/store/notifications/thunks';
+import { preferencesChanged } from '@/store/preferences/slice';
+
+import { NotificationsOffBanner } from './NotificationsOffBanner';
+
+export function ShiftReminderSwitch(): ReactElement {
+  const dispatch = useAppDispatch();
+  const isEnabled = useAppSelector(selectIsShiftReminderEnabled);
+
+  async function handleChange(isShiftReminderEnabled: boolean): Promise<void> {
+    dispatch(preferencesChanged({ isShiftReminderEnabled }));
+    if (isShiftReminderEnabled) {
+      await dispatch(requestNotificationPermission());
+    }
+  }
+
+  return (
+    <>
+      <SwitchRow
+        title="End-of-shift reminder"
+        subtitle="One silent reminder to check in when you get off"
+        value={isEnabled}
+        onChange={handleChange}
+      />
+      {isEnabled && <NotificationsOffBanner />}
+    </>
+  );
+}

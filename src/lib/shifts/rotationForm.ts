@@ -1,0 +1,55 @@
+import { minutesInHour } from 'date-fns/constants';
+import { z } from 'zod';
+
+import type { Shift } from '@/api/generated';
+import { ROTATION_CODES, ROTATION_PRESETS } from '@/constants/rotations';
+import { type DayKey, toDayKey } from '@/lib/dates/dayKeys';
+import { formatDayWithYear } from '@/lib/dates/formatting';
+import { formatCount } from '@/lib/text/formatCount';
+
+import { agencyLabelSchema } from './agencyLabels';
+import type { RotationPlan } from './rotations';
+import { findLastSavedShift, suggestSchedule } from './suggestions';
+
+const DEFAULT_ROTATION_CODE = '24_48';
+const DEFAULT_MONTH_COUNT = 12;
+
+export const rotationFormSchema = z.object({
+  rotationCode: z.enum(ROTATION_CODES),
+  dayPattern: z
+    .array(z.boolean())
+    .refine((dayPattern) => dayPattern.includes(true), 'Tap at least one day that you work.'),
+  firstDay: z.string(),
+  schedule: z.object({ startMinute: z.number(), durationMinutes: z.number() }),
+  monthCount: z.number(),
+  agencyLabel: agencyLabelSchema,
+});
+
+export type RotationFormValues = z.infer<typeof rotationFormSchema>;
+
+export function suggestRotationFormValues(shifts: readonly Shift[], firstDay: DayKey): RotationFormValues {
+  const { dayPattern, shiftHours } = ROTATION_PRESETS[DEFAULT_ROTATION_CODE];
+  return {
+    rotationCode: DEFAULT_ROTATION_CODE,
+    dayPattern,
+    firstDay,
+    schedule: { ...suggestSchedule(shifts, '24h'), durationMinutes: shiftHours * minutesInHour },
+    monthCount: DEFAULT_MONTH_COUNT,
+    agencyLabel: findLastSavedShift(shifts)?.agency_label ?? '',
+  };
+}
+
+export function describeRotationPlan({ newShifts, duplicateCount }: RotationPlan): string {
+  const [firstDay, lastDay] = [newShifts.at(-1), newShifts.at(0)].map(
+    (shift) => shift && formatDayWithYear(toDayKey(shift.starts_at)),
+  );
+  if (!firstDay) {
+    return duplicateCount > 0
+      ? 'These shifts are already on your calendar.'
+      : 'No work days in the cycle yet.';
+  }
+  const range = `${firstDay} to ${lastDay}`;
+  return duplicateCount > 0
+    ? `${range}. Skips ${formatCount(duplicateCount, 'shift')} you already have.`
+    : range;
+}

@@ -1,0 +1,40 @@
+import { minutesInHour } from 'date-fns/constants';
+
+import type { Shift, ShiftType } from '@/api/generated';
+import { DEFAULT_SHIFT_SCHEDULES } from '@/constants/shifts';
+
+import { normalizeAgencyLabel } from './agencyLabels';
+import { getShiftSchedule, type ShiftSchedule } from './shiftSchedule';
+
+const MAX_AGENCY_SUGGESTIONS = 4;
+
+/** Recency uses updated_at, because a rotation's future shifts would always come first by starts_at. */
+function sortByLastSaved(shifts: readonly Shift[]): Shift[] {
+  return [...shifts].sort((first, second) => Date.parse(second.updated_at) - Date.parse(first.updated_at));
+}
+
+export function findLastSavedShift(shifts: readonly Shift[]): Shift | undefined {
+  return sortByLastSaved(shifts)[0];
+}
+
+/** Returns the schedule of the last saved shift of this type, or the type's default. */
+export function suggestSchedule(shifts: readonly Shift[], type: ShiftType): ShiftSchedule {
+  const lastShift = findLastSavedShift(shifts.filter((shift) => shift.type === type));
+  if (lastShift) {
+    return getShiftSchedule(lastShift);
+  }
+  const { startHour, shiftHours } = DEFAULT_SHIFT_SCHEDULES[type];
+  return { startMinute: startHour * minutesInHour, durationMinutes: shiftHours * minutesInHour };
+}
+
+/** Returns distinct, non-empty agency labels, most recently saved first. */
+export function suggestAgencyLabels(shifts: readonly Shift[]): string[] {
+  const labelsByKey = new Map<string, string>();
+  for (const { agency_label } of sortByLastSaved(shifts)) {
+    const key = normalizeAgencyLabel(agency_label);
+    if (key !== '' && !labelsByKey.has(key)) {
+      labelsByKey.set(key, agency_label);
+    }
+  }
+  return [...labelsByKey.values()].slice(0, MAX_AGENCY_SUGGESTIONS);
+}

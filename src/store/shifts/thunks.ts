@@ -1,0 +1,33 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Shift } from '@/api/generated';
+import { expandRotation, planRotation, type Rotation } from '@/lib/shifts/rotations';
+import type { ShiftFormValues } from '@/lib/shifts/shiftForm';
+import { getDeviceTimeZone } from '@/services/timeZone';
+
+import { selectShifts } from '../records/selectors';
+import { saveRecord, saveRecords } from '../records/thunks';
+import type { AppThunk } from '../types';
+
+/** tz is the zone in which the form validated the times, so that the server reaches the same result. */
+export function saveShift(values: ShiftFormValues, existingShift?: Shift): AppThunk<Promise<Shift>> {
+  return saveRecord('shifts', {
+    id: existingShift?.id ?? randomUUID(),
+    ...values.times,
+    type: values.type,
+    agency_label: values.agencyLabel,
+    tz: getDeviceTimeZone(),
+    series_id: existingShift?.series_id ?? null,
+  });
+}
+
+/** Resolves to the number of added shifts, which excludes those that are already stored. */
+export function applyRotation(rotation: Rotation): AppThunk<Promise<number>> {
+  return async (dispatch, getState) => {
+    const { newShifts, existingSeriesId } = planRotation(selectShifts(getState()), expandRotation(rotation));
+    const seriesFields = { series_id: existingSeriesId ?? randomUUID(), tz: getDeviceTimeZone() };
+    const shifts = newShifts.map((shift) => ({ ...shift, ...seriesFields, id: randomUUID() }));
+    await dispatch(saveRecords('shifts', shifts));
+    return shifts.length;
+  };
+}
