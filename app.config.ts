@@ -24,6 +24,8 @@ const config: ExpoConfig = {
       backgroundColor: DARK_BACKGROUND_COLOR,
     },
   },
+  // The server's address is fixed at build time. The dev entry point derives its own.
+  extra: { apiUrl: process.env.API_URL },
   plugins: [
     ['expo-sqlite', { useSQLCipher: true }],
     'expo-secure-store',

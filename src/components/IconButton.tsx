@@ -19,6 +19,8 @@ type IconButtonProps = {
   color?: ColorName;
   iconSize?: number;
   isDisabled?: boolean;
+  /** The value that the button changes. Screen readers speak it after each press. */
+  valueText?: string;
 };
 
 const VARIANT_COLORS: Record<IconButtonVariant, { iconColor: ColorName; fillColor?: ColorName }> = {
@@ -35,6 +37,7 @@ export function IconButton({
   color,
   iconSize = 24,
   isDisabled = false,
+  valueText,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const { iconColor, fillColor } = VARIANT_COLORS[variant];
@@ -42,6 +45,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      accessibilityValue={{ text: valueText }}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, fillColor && { backgroundColor: colors[fillColor] }]}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import { useSheetTransition } from '@/hooks/useSheetTransition';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Heading } from './Heading';
+import { SheetScrollView } from './SheetScrollView';
 
 export type SheetContentProps = {
   title: string;
@@ -69,13 +70,7 @@ export function SheetPanel({
             </View>
           </GestureDetector>
           {isScrollable ? (
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
           ) : (
             <View style={[styles.content, styles.fill]}>{children}</View>
           )}

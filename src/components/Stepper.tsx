@@ -38,12 +38,12 @@ export function Stepper({
         iconSize={20}
         label={`Decrease ${label}`}
         variant="raised"
+        valueText={valueText}
         isDisabled={!canDecrement}
         onPress={() => applyStep(onDecrement)}
       />
       {valueText !== undefined && (
         <AppText
-          aria-live="polite"
           variant="subheading"
           align="center"
           maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
@@ -57,6 +57,7 @@ export function Stepper({
         iconSize={20}
         label={`Increase ${label}`}
         variant="raised"
+        valueText={valueText}
         isDisabled={!canIncrement}
         onPress={() => applyStep(onIncrement)}
       />

@@ -23,7 +23,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // Switch does not translate aria-label to the native property.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           hitSlop={SPACING.md}

@@ -6,6 +6,7 @@ import {
   Easing,
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -42,15 +43,17 @@ export function useSheetTransition({ isOpen, onClose, onExited }: SheetTransitio
   }, [isOpen, openProgress]);
 
   const dragGesture = Gesture.Pan()
+    .withTestId('sheet-drag')
     .onUpdate((event) => {
       dragOffset.set(Math.max(0, event.translationY));
     })
     .onEnd((event) => {
-      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) {
+      const isDismissal = event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY;
+      if (isDismissal) {
         scheduleOnRN(onClose);
       }
-      // Also after onClose, because the owner may keep the sheet open to ask for confirmation.
-      dragOffset.set(withTiming(0, TIMING));
+      // Also resets after a dismissal, because the owner may keep the sheet open to ask for confirmation.
+      dragOffset.set(withDelay(isDismissal ? TIMING.duration : 0, withTiming(0, TIMING)));
     });
 
   const backdropStyle = useAnimatedStyle<ViewStyle>(() => ({ opacity: openProgress.get() }));

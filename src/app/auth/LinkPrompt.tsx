@@ -21,5 +21,5 @@ export function LinkPrompt({ prompt, ...action }: LinkPromptProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: SPACING.sm },
+  row: { alignItems: 'baseline', paddingVertical: SPACING.sm },
 });

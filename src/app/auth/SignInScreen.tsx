@@ -32,7 +32,7 @@ export function SignInScreen(): ReactElement {
     <AuthScreen
       icon="lock-open"
       title="Welcome back"
-      description="Enter your password, then a code that we email you."
+      description="Your password first, then an emailed code."
       submitLabel="Continue"
       form={form}
     >

@@ -12,9 +12,9 @@ import { Screen } from '@/components/Screen';
 import { RADII, SPACING } from '@/constants/spacing';
 
 const FEATURES = [
-  { icon: 'lock-closed', color: 'wellness', text: 'Your agency never sees what you log' },
-  { icon: 'cloud-offline', color: 'calls', text: 'Log a call in a few taps, signal or not' },
-  { icon: 'shield-checkmark', color: 'accent', text: 'Flags patient details before you save' },
+  { icon: 'lock-closed', color: 'wellness', text: 'Your agency never sees it' },
+  { icon: 'cloud-offline', color: 'calls', text: 'A few taps per call, signal or not' },
+  { icon: 'shield-checkmark', color: 'accent', text: 'Flags patient details as you save' },
 ] as const;
 
 export function WelcomeScreen(): ReactElement {
@@ -40,7 +40,7 @@ export function WelcomeScreen(): ReactElement {
       <View style={styles.introduction}>
         <Heading
           size="large"
-          title="For everything after the call"
+          title={'For everything\nafter the call'}
           description="A private logbook and journal for EMS. It stays with you across shifts, agencies and years."
         />
       </View>

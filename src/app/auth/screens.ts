@@ -20,9 +20,11 @@ export const AUTH_SCREENS = {
   SignIn: SignInScreen,
   Register: RegisterScreen,
   CodeEntry: CodeEntryScreen,
-  Lockout: LockoutScreen,
   ResetRequest: ResetRequestScreen,
   PasswordReset: PasswordResetScreen,
 };
+
+/** Any code check can end in a lockout, whether or not the user is signed in. */
+export const LOCKOUT_SCREENS = { Lockout: LockoutScreen };
 
 export const ONBOARDING_SCREENS = { Onboarding: OnboardingScreen };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { SignOutButton } from '@/app/auth/SignOutButton';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { CallDraftList } from '@/components/calls/CallDraftList';
@@ -27,6 +28,7 @@ export function HomeScreen(): ReactElement {
     <Screen
       overline={formatLongDay(toDayKey(now))}
       title={formatGreeting(user?.display_name, now)}
+      actions={<SignOutButton />}
       tint="home"
       layout="sections"
       refresh={refresh}

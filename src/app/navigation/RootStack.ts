@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { AUTH_SCREENS, ONBOARDING_SCREENS } from '@/app/auth/screens';
+import { AUTH_SCREENS, LOCKOUT_SCREENS, ONBOARDING_SCREENS } from '@/app/auth/screens';
 import { CALLS_SCREENS } from '@/app/calls/screens';
 import { CHECK_IN_SCREENS } from '@/app/checkIn/screens';
 import { CRISIS_SCREENS } from '@/app/crisis/screens';
@@ -26,7 +26,7 @@ export const RootStack = createNativeStackNavigator({
         ...LOG_CALL_SCREENS,
       },
     },
-    Public: { screens: CRISIS_SCREENS },
+    Public: { screens: { ...CRISIS_SCREENS, ...LOCKOUT_SCREENS } },
   },
 });
 
