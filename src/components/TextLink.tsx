@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { MIN_TOUCH_SIZE } from '@/constants/spacing';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/spacing';
 import { type TextVariant, TYPOGRAPHY } from '@/constants/typography';
 
 import type { Action } from './action';
@@ -23,6 +24,7 @@ export function TextLink({
       aria-label={ariaLabel}
       hitSlop={(MIN_TOUCH_SIZE - TYPOGRAPHY[variant].lineHeight) / 2}
       onPress={() => onPress()}
+      style={styles.link}
     >
       <AppText variant={variant} color={color}>
         {label}
@@ -30,3 +32,8 @@ export function TextLink({
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  // WCAG's 24 dp minimum must hold without hitSlop, which an adjacent control can cover.
+  link: { marginVertical: -SPACING.xs, paddingVertical: SPACING.xs },
+});

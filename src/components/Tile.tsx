@@ -70,11 +70,11 @@ const styles = StyleSheet.create({
   tile: {
     width: '100%',
     minHeight: 60,
-    gap: 10,
+    gap: SPACING.sm,
     borderRadius: RADII.tile,
     paddingHorizontal: SPACING.xxs,
     paddingVertical: SPACING.sm,
   },
-  tileWithIcon: { paddingHorizontal: SPACING.md },
+  tileWithIcon: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
   text: { flex: 1 },
 });
