@@ -13,8 +13,10 @@ from dev import databases, preflight
 from dev.processes import build_api_command, build_worker_command, find_free_port, run_process
 from dev.seed import seed_database
 from dev.seed.accounts import format_test_logins
+from dev.services import create_dev_services
 from dev.settings import LOOPBACK_HOST, build_environment, get_api_port, load_dev_config
 from dev.smtp_sink import run_smtp_sink
+from tailboard import create_app
 from tailboard.config import Config
 
 ALL_INTERFACES = "0.0.0.0"
@@ -65,7 +67,7 @@ def _run_server(config: Config, api_command: list[str]) -> None:
     with run_smtp_sink(config):
         databases.migrate_database(config.database_url)
         # The API starts last, so a successful health check implies that the test logins exist.
-        seed_database(config)
+        seed_database(create_app(config, create_dev_services()))
         with run_process(worker_command, environment) as worker, run_process(api_command, environment) as api:
             print(f"API: http://localhost:{get_api_port()}\n{format_test_logins()}", flush=True)
             _monitor_processes({"API": api, "Celery worker": worker})

@@ -12,7 +12,7 @@ from webargs.flaskparser import FlaskParser
 from werkzeug.routing import Rule
 
 from tailboard.auth.guard import PUBLIC_ENDPOINTS
-from tailboard.errors import ApiErrorSchema, InvalidInputError, flatten_field_errors
+from tailboard.errors import ApiErrorSchema, InvalidInputError, PayloadTooLargeError, flatten_field_errors
 from tailboard.openapi import ExactTypePlugin
 
 DEFAULT_MAX_BODY_BYTES = 1024 * 1024
@@ -83,8 +83,12 @@ def build_openapi_document(app: Flask) -> dict[str, Any]:
 
 def load_json_body(http_request: Request) -> Any:
     """Treat an empty body as an empty object, so that each missing field gets its own error."""
+    body = http_request.get_data()
+    # Werkzeug truncates a chunked body at the limit instead of refusing it.
+    if http_request.content_length is None and len(body) == http_request.max_content_length:
+        raise PayloadTooLargeError()
     try:
-        return json.loads(http_request.get_data() or "{}")
+        return json.loads(body or "{}")
     # Deep nesting raises RecursionError. Bad syntax, bad UTF-8 and huge integers raise ValueError.
     except (ValueError, RecursionError):
         raise InvalidInputError("The request body is not valid JSON.", code="invalid_json") from None

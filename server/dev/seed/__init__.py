@@ -1,23 +1,22 @@
 """Sample data, with a module per domain."""
 
+from flask import Flask
 from sqlalchemy import select
 
 from dev.seed.accounts import seed_accounts
 from dev.seed.communities import seed_communities
 from dev.seed.logbook import seed_logbook
 from dev.seed.support import seed_support_requests
-from dev.services import create_dev_services
-from tailboard import create_app
 from tailboard.accounts.models import User
-from tailboard.config import Config
 from tailboard.database import db
 
 
-def seed_database(config: Config) -> None:
+def seed_database(app: Flask) -> None:
     """Do nothing when the database has a user, so that a developer's changes survive a restart."""
-    with create_app(config, create_dev_services()).app_context():
+    with app.app_context():
         if db.session.scalar(select(User.id).limit(1)) is None:
             _seed_domains()
+        # The dev server's parent process makes no further query, so it keeps no connection.
         db.session.close()
         db.engine.dispose()
 

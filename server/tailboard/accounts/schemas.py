@@ -51,7 +51,7 @@ class AccountDeletionSchema(BaseSchema):
 
 class DeviceSchema(ResponseSchema):
     id = fields.UUID()
-    name = fields.String(attribute="device_name", allow_none=True)
+    name = fields.String(allow_none=True)
     is_current = fields.Boolean()
     created_at = Timestamp()
     last_used_at = Timestamp()
