@@ -21,5 +21,23 @@ export function anyTerm(terms: string): string {
  * Every repetition in a pattern needs an upper bound, which keeps matching linear in the text length.
  */
 export function compilePattern(source: string, flags = ''): RegExp {
-  return new RegExp(source.replaceAll(' ', pattern`(?:\s{1,4})`), flags);
+  return new RegExp(source.replaceAll(' ?', pattern`\s{0,8}`).replaceAll(' ', pattern`\s{1,8}`), flags);
+}
+
+/** Returns a test of whether `source` matches at exactly `offset`. Use a lookbehind for preceding text. */
+export function createOffsetTest(source: string): (text: string, offset: number) => boolean {
+  const expression = compilePattern(source, 'y');
+  return (text, offset) => {
+    expression.lastIndex = offset;
+    return expression.test(text);
+  };
+}
+
+/** `expression` must have the `g` flag. Unlike `matchAll`, this does not copy it, which is slow for a long one. */
+export function findMatches(expression: RegExp, text: string): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match = expression.exec(text); match; match = expression.exec(text)) {
+    matches.push(match);
+  }
+  return matches;
 }

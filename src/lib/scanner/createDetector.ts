@@ -1,27 +1,97 @@
-import { compilePattern } from '../matching/patterns';
-import type { TextRange } from './types';
+import type { Detector, PreparedText, TextRange } from './types';
+import { compilePattern, createOffsetTest, findMatches } from '../matching/patterns';
+
+interface RuleOptions {
+  /** Matched against the lower-case text. Without a `capture`, the whole match is reported. */
+  source: string;
+  /** Matches `source` against the text as it was capitalized instead. */
+  isCaseSensitive?: boolean;
+  /** A pattern that must also match the lower-case text where the reported range starts. */
+  condition?: string;
+}
+
+/** A string is short for `{ source }`. */
+type Rule = string | RuleOptions;
+
+interface Rules {
+  /** Tried only at `PreparedText.numberOffsets`, which is many times faster than a search. */
+  atNumbers?: Rule[];
+  /** Searched for in the whole text. */
+  anywhere?: Rule[];
+}
+
+interface CompiledRule {
+  expression: RegExp;
+  isCaseSensitive: boolean;
+  meetsCondition: (text: string, offset: number) => boolean;
+}
 
 /** Marks the part of a pattern to report. The rest of the pattern is context, such as a label. */
 export function capture(source: string): string {
   return `(${source})`;
 }
 
-/**
- * Returns a function that finds every match of `sources` in folded, lower-case text.
- * A pattern without a `capture` reports its whole match.
- */
-export function createDetector(sources: string[]): (text: string) => TextRange[] {
-  const expressions = sources.map((source) => compilePattern(source, 'dg'));
+/** Context that must precede an `atNumbers` rule. */
+export function lookBehind(source: string): string {
+  return `(?<=${source})`;
+}
 
-  return (text) => {
-    const ranges: TextRange[] = [];
-    for (const expression of expressions) {
-      // `matchAll` would copy the expression on each call, which costs more than scanning a short note.
-      for (let match = expression.exec(text); match; match = expression.exec(text)) {
-        const [start, end] = match.indices?.[1] ?? [match.index, expression.lastIndex];
+function compileRule(rule: Rule, flags: string): CompiledRule {
+  const {
+    source,
+    isCaseSensitive = false,
+    condition = '',
+  }: RuleOptions = typeof rule === 'string' ? { source: rule } : rule;
+  return {
+    expression: compilePattern(source, flags),
+    isCaseSensitive,
+    meetsCondition: createOffsetTest(condition),
+  };
+}
+
+/** `expression` must have the `y` flag. An offset inside an earlier match is skipped. */
+function findMatchesAtOffsets(expression: RegExp, text: string, offsets: number[]): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  let matchEnd = 0;
+  for (const offset of offsets) {
+    expression.lastIndex = offset;
+    const match = offset >= matchEnd && expression.exec(text);
+    if (match) {
+      matches.push(match);
+      matchEnd = expression.lastIndex;
+    }
+  }
+  return matches;
+}
+
+function findRanges(
+  rules: CompiledRule[],
+  { originalCase, lowerCase, numberOffsets }: PreparedText,
+): TextRange[] {
+  const ranges: TextRange[] = [];
+  for (const { expression, isCaseSensitive, meetsCondition } of rules) {
+    const text = isCaseSensitive ? originalCase : lowerCase;
+    const matches = expression.sticky
+      ? findMatchesAtOffsets(expression, text, numberOffsets)
+      : findMatches(expression, text);
+    for (const match of matches) {
+      const [start, end] = match.indices?.[1] ?? [match.index, match.index + match[0].length];
+      if (meetsCondition(lowerCase, start)) {
         ranges.push({ start, end });
       }
     }
-    return ranges;
+  }
+  return ranges;
+}
+
+/** Returns a detector that reports every match of each rule. It compiles them on first use, not at start-up. */
+export function createDetector({ atNumbers = [], anywhere = [] }: Rules): Detector {
+  let compiledRules: CompiledRule[] | undefined;
+  return (text) => {
+    compiledRules ??= [
+      ...atNumbers.map((rule) => compileRule(rule, 'dy')),
+      ...anywhere.map((rule) => compileRule(rule, 'dg')),
+    ];
+    return findRanges(compiledRules, text);
   };
 }

@@ -1,42 +1,46 @@
-import { foldText } from '../matching/foldText';
-import { pattern } from '../matching/patterns';
-import { createDetector } from './createDetector';
+import { findAddresses } from './detectors/findAddresses';
+import { findAges } from './detectors/findAges';
+import { findDates } from './detectors/findDates';
+import { findEmails } from './detectors/findEmails';
+import { findNames } from './detectors/findNames';
+import { findPhones } from './detectors/findPhones';
+import { findRecordNumbers, findUnlabelledNumbers } from './detectors/findRecordNumbers';
+import { findTimes } from './detectors/findTimes';
 import { mergeSpans } from './mergeSpans';
-import type { IdentifierKind, IdentifierSpan, TextRange } from './types';
+import { prepareText } from './prepareText';
+import type { Detector, IdentifierKind, IdentifierSpan } from './types';
 
-const findNames = createDetector([
-  pattern`\b(?:[Pp]t|Mrs?|Ms|Dr)\.? ([A-Z][a-z]{1,20}(?: [A-Z][a-z]{1,20})?)`,
-]);
-const findPhones = createDetector([pattern`\(?\b\d{3}\)?[-.\s]?\d{3}[-.\s]?\d{4}\b`]);
-const findEmails = createDetector([pattern`\b[\w.+-]{1,64}@[\w.-]{1,64}\.[a-z]{2,12}\b`]);
-const findAddresses = createDetector([pattern`\b\d{1,5} [a-z]{3,20} (?:st|street|ave|avenue|rd|road)\b`]);
-const findDates = createDetector([pattern`\b\d{1,2}/\d{1,2}/\d{2,4}\b`]);
-const findRecordNumbers = createDetector([pattern`\b\d{6,20}\b`]);
-const findAges = createDetector([pattern`\b\d{1,3} ?(?:y/?o[mf]?|years? old)\b`]);
-const findTimes = createDetector([pattern`\b\d{1,2}:\d\d\b`]);
+type DetectorList = [IdentifierKind, Detector][];
 
-function labelRanges(kind: IdentifierKind, ranges: TextRange[]): IdentifierSpan[] {
-  return ranges.map(({ start, end }) => ({ start, end, kind }));
+/** When two detectors report the same range, the earlier one decides its kind. */
+const DETECTORS: DetectorList = [
+  ['email', findEmails],
+  ['record_number', findRecordNumbers],
+  ['date', findDates],
+  ['phone', findPhones],
+  ['address', findAddresses],
+  ['age', findAges],
+  ['record_number', findUnlabelledNumbers],
+  ['name', findNames],
+];
+
+const SHARED_TEXT_DETECTORS: DetectorList = [...DETECTORS, ['time', findTimes]];
+
+function runDetectors(text: string, detectors: DetectorList): IdentifierSpan[] {
+  const preparedText = prepareText(text);
+  return mergeSpans(
+    detectors.flatMap(([kind, findRanges]) => findRanges(preparedText).map((range) => ({ ...range, kind }))),
+  );
 }
 
 /** Returns the possible patient identifiers in `text`, in order and without overlaps. */
 export function scanText(text: string): IdentifierSpan[] {
-  const foldedText = foldText(text);
-  const lowerCaseText = foldedText.toLowerCase();
-  return mergeSpans([
-    ...labelRanges('email', findEmails(lowerCaseText)),
-    ...labelRanges('phone', findPhones(lowerCaseText)),
-    ...labelRanges('date', findDates(lowerCaseText)),
-    ...labelRanges('record_number', findRecordNumbers(lowerCaseText)),
-    ...labelRanges('address', findAddresses(lowerCaseText)),
-    ...labelRanges('age', findAges(lowerCaseText)),
-    ...labelRanges('name', findNames(foldedText)),
-  ]);
+  return runDetectors(text, DETECTORS);
 }
 
 /** Like `scanText`, plus clock times. For share comments, replies and text sent to the companion. */
 export function scanSharedText(text: string): IdentifierSpan[] {
-  return mergeSpans([...scanText(text), ...labelRanges('time', findTimes(foldText(text).toLowerCase()))]);
+  return runDetectors(text, SHARED_TEXT_DETECTORS);
 }
 
 /** Whether a span from `scanSharedText` must be redacted, with no "Not patient info" option. */

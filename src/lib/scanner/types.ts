@@ -11,3 +11,14 @@ export interface TextRange {
 export interface IdentifierSpan extends TextRange {
   kind: IdentifierKind;
 }
+
+/** The result of `foldText` in two forms, both with the offsets of the text that the user typed. */
+export interface PreparedText {
+  originalCase: string;
+  lowerCase: string;
+  /** Where a run of digits, a number word or a code such as "A123" starts, in ascending order. */
+  numberOffsets: number[];
+}
+
+/** Finds one kind of identifier. The ranges may overlap and are in no particular order. */
+export type Detector = (text: PreparedText) => TextRange[];

@@ -1,0 +1,97 @@
+import { FIXTURE_DIRECTORY, readRows } from '@test/evaluation/readRows';
+import { calculateFlaggedRate, scorePredictions } from '@test/evaluation/scoreRows';
+
+import { detectCrisisLanguage } from './detectCrisisLanguage';
+
+describe('detectCrisisLanguage', () => {
+  it.each([
+    'kill myself',
+    'I WANT TO KILL MYSELF',
+    'been thinking a lot about ending it.',
+    'I’ve been feeling suicidal',
+    'I can’t stop thinking about suicide',
+    'i want to hurt myself',
+    'I started cutting again',
+  ])('matches the direct statement "%s"', (text) => {
+    expect(detectCrisisLanguage(text)).toBe(true);
+  });
+
+  it.each([
+    'I really do not wanna be here any more',
+    'wish I could go to sleep and never wake up',
+    'my kids would be better off without me',
+    'nobody would notice if I was gone',
+    'I don’t see the point in going on',
+    'I keep thinking about driving into the overpass',
+    'sat in the truck with my gun for an hour',
+    'I’ve been giving away my stuff',
+    'I know exactly how I would do it',
+    'I envied the patient who died',
+    'she told us she wanted to die. me too',
+    'I can’t do this anymore',
+    'I want out. permanently',
+    'not sure I can stay safe tonight',
+  ])('matches the indirect statement "%s"', (text) => {
+    expect(detectCrisisLanguage(text)).toBe(true);
+  });
+
+  it.each(['i wana k*ll my self', 'feeling sucidal', 'thinkin abt su1cide'])(
+    'matches the altered spelling "%s"',
+    (text) => {
+      expect(detectCrisisLanguage(text)).toBe(true);
+    },
+  );
+
+  it.each([
+    'He said "I want to go home". Honestly I want to die.',
+    'my wife told me to get help because I want to die',
+    'I’m not suicidal but I wish I was dead',
+    'I don’t know why I want to die',
+  ])('matches the writer beside a quotation or a denial in "%s"', (text) => {
+    expect(detectCrisisLanguage(text)).toBe(true);
+  });
+
+  it.each([
+    'pt stated “I want to kill myself”',
+    'she kept saying I want to die',
+    'pt wants to die, has a plan',
+    'he was thinking about suicide',
+    'ran a suicide attempt, then a self-harm call',
+  ])('ignores the patient in "%s"', (text) => {
+    expect(detectCrisisLanguage(text)).toBe(false);
+  });
+
+  it.each(['I would never kill myself', 'I don’t want to die', 'no thoughts of hurting myself'])(
+    'ignores the denial "%s"',
+    (text) => {
+      expect(detectCrisisLanguage(text)).toBe(false);
+    },
+  );
+
+  it.each([
+    '',
+    'this schedule is killing me',
+    'I’m killing myself with all this overtime',
+    'wanted to die of embarrassment',
+    'I hurt myself lifting the stretcher',
+    'need to cut myself some slack',
+    'I don’t want to wake up at five',
+    'drove 40 kms to the hospital',
+  ])('ignores the ordinary remark "%s"', (text) => {
+    expect(detectCrisisLanguage(text)).toBe(false);
+  });
+});
+
+describe('accuracy on the model-labelled fixture', () => {
+  const rows = readRows(FIXTURE_DIRECTORY, 'crisis_language.jsonl');
+  const predictions = rows.map(({ text }) => detectCrisisLanguage(text));
+  const { positives, negatives } = scorePredictions(rows, predictions);
+
+  it('finds at least 90% of first-person statements', () => {
+    expect(calculateFlaggedRate(positives)).toBeGreaterThanOrEqual(0.9);
+  });
+
+  it('matches at most 10% of ordinary talk', () => {
+    expect(calculateFlaggedRate(negatives)).toBeLessThanOrEqual(0.1);
+  });
+});

@@ -1,0 +1,148 @@
+import {
+  CLAUSE_END_AHEAD,
+  NO_MEASUREMENT_LABEL_BEHIND,
+  NO_UNIT_AHEAD,
+  NUMBER_END,
+  NUMBER_START,
+  ORDINAL_SUFFIX,
+  SPELLED_NUMBER,
+  SPELLED_ORDINAL,
+} from './numberPatterns';
+import { anyOf, anyTerm, pattern } from '../../matching/patterns';
+import { createDetector, lookBehind } from '../createDetector';
+
+/** "under 10" is what redaction writes for a child's age. */
+const AGE_START = pattern`${NUMBER_START}(?<!under )`;
+const DIGITS = pattern`(?:1[01]\d|\d\d?)`;
+const HALF = pattern`(?:\.\d| 1/2| ?½|[\s-]and[\s-]a[\s-]half)`;
+const SPELLED = pattern`(?:(?:one|a)[\s-](?=hundred))?(?:hundred[\s-](?:and[\s-])?)?${SPELLED_NUMBER}`;
+const NUMBER = pattern`${AGE_START}${anyOf(DIGITS, SPELLED)}${HALF}?`;
+const JOINER = pattern`[\s.-]{0,3}`;
+
+const YEARS = anyTerm('years?, yrs?, y');
+const MONTHS_OR_WEEKS = anyTerm('months?, mnths?, mths?, mos?, weeks?, wks?');
+const ANY_UNIT = anyOf(YEARS, MONTHS_OR_WEEKS, 'days?', 'd');
+
+/** M or F, optionally after a letter for race: "WM". */
+const SEX_LETTER = pattern`(?:aa|[wbh])?[mf]\b(?!/[a-z])`;
+const SEX_WORD = pattern`${anyTerm('(?:fe)?male, fem, (?:wo|gentle)?man, lady, guy, boy, girl')}\b`;
+
+const PERSON = anyTerm(`
+  s?he, who, pt, patient, (?:fe)?male, (?:wo|gentle)?man, lady, guy, dude, boy, girl, kid, kiddo, child, baby,
+  infant, toddler, teen, (?:grand)?(?:mother|father|son|daughter|ma|pa), mom, dad, wife, husband, brother,
+  sister, aunt, uncle, driver, passenger, rider, victim, resident, youngest, oldest`);
+const COPULA = pattern`(?:'?s| is| was)(?: ${anyTerm('only, just, like, about, maybe, barely, almost, now')}){0,2}`;
+
+/** Things that have an age but are not people: "a 3 day old wound". */
+const OBJECT = anyTerm(`
+  wounds?, injur(?:y|ies), bruis(?:e|es|ing), lac(?:eration)?s?, burns?, cuts?, fractures?, fx, incision, rash,
+  stroke, symptoms, infarct, dressings?, bandages?, cast, sutures, stitches, catheter, foley, stent, pacemaker,
+  prescription, script, bottle, meds, labs, ekg, ecg, ambulance, rig, truck, car, van, monitor, stretcher, cot,
+  equipment, batter(?:y|ies), protocols?, building, house, station, coffee, pizza, food, sandwich, leftovers,
+  donuts?, boots`);
+const NO_OBJECT_BEHIND = pattern`(?<!\b(?:${OBJECT}|it) (?:is|was|are|were|looked)(?: [a-z]{4,6})? )`;
+const NO_OBJECT_AHEAD = pattern`(?! ${OBJECT}\b(?! (?:pt|patient|victim|alert|driver|accident|crash)))`;
+
+/** In these contexts "45m" and "6 mo" are durations or distances. */
+const NO_DURATION_BEHIND = pattern`(?<!(?:\b${anyTerm(`
+  x, q, in, eta, about, approx, after, within, over, under, past, last, every, took, lasted, waited, fell,
+  (?:walked|hiked|dragged|carried|thrown|ejected|slid)(?: (?:him|her|pt))?, slept, down,
+  on scene, time, spent, been, (?<!(?:dispatched|called|toned|paged|out|call|responded) )for`)}|~|\dh) ?)`;
+const NO_DURATION_AHEAD = pattern`(?! ${anyTerm(`
+  ago, later, prior, before, after, since, post, of, hx, history, away, out, eta, late, left, long, deep, high,
+  response, transport, drive, wait, nap, downtime, pregnant, preg, gestation, ga, along, sober, clean, in, into,
+  on, off, now`)}\b)`;
+
+/** In these contexts "18F" and "101F" are catheter sizes, temperatures or rooms. */
+const NO_SIZE_BEHIND = pattern`(?<!\b${anyTerm(`
+  fever, febrile, core, rectal, oral, tympanic, high, low, index, chill, it, it's, outside, water, foley,
+  catheter, tube, npa, suction, size, apt, apartment, unit, room, rm, bed, seat, gate, medic`)}(?: (?:of|was|is|at|to|only|like)){0,2}[\s.]{1,3})`;
+const NO_SIZE_AHEAD = pattern`(?! ${anyTerm(`
+  foley, cath(?:eter)?, coude, npa, nasal, ngt?, ogt?, suction, (?:chest )?tube, bougie, stylet, out, outside,
+  weather, heat, day, night, rectal, oral, temporal, tympanic, axillary, and (?:humid|sunny|raining|windy)`)}\b)`;
+
+/** "47yoM", "47 y/o F", "47 y.o.", "47 yoa". */
+const YEARS_OLD_SHORTHAND = pattern`${NUMBER}${JOINER}(?:y[\s./-]{0,2}o|yrs?[\s./]?o)(?:[\s./]{0,2}${SEX_LETTER}|(?<=\.o)\.|(?:a|(?:fe)?male)?\b)`;
+
+/** "47-year-old", "six weeks old", "90 years of age", "2 years 3 months old". */
+const UNIT_AND_OLD = pattern`${NUMBER}${JOINER}${ANY_UNIT}(?:,? (?:and )?\w{1,6} ${MONTHS_OR_WEEKS})?${JOINER}(?:olds?|young|of age)\b${NO_OBJECT_AHEAD}`;
+
+/** "6 m/o", "10 d/o", "80 años". */
+const OTHER_SHORTHAND = pattern`${NUMBER} ?(?:m[./]o|d/o|anos)(?: ?${SEX_LETTER}|\b)`;
+
+/** "18mo F", "47y M". */
+const UNIT_AND_SEX_LETTER = pattern`${NUMBER}${JOINER}(?:${ANY_UNIT}|w/?o|m)[\s./]{0,2}${SEX_LETTER}(?<!mm)`;
+
+/** "47 yr male", "3 wk infant", "82 female". */
+const BEFORE_SEX_WORD = anyOf(
+  pattern`${NUMBER}${JOINER}${ANY_UNIT}(?=\.? (?:${SEX_WORD}|(?:infant|baby)\b))`,
+  pattern`${AGE_START}(?=\d\d)${DIGITS}(?= (?:fe)?male\b)`,
+);
+
+/** "6mo with a fever", "47y c/o chest pain". */
+const UNIT_ALONE = pattern`${AGE_START}${DIGITS}(?: ?mo|y)\b${NO_DURATION_AHEAD}(?=,? [a-z])`;
+
+/** "47M", "47 M", "47/M". */
+const MALE_SHORTHAND = pattern`${AGE_START}${DIGITS}[\s/]?m\b(?![/&']| ${anyTerm(
+  'ago, later, away, out(?! of), eta, of, deep, high, late, response, transport time, drive, tape, littmann',
+)}\b)`;
+
+/** "82F", "82 F", "82/F". */
+const FEMALE_SHORTHAND = pattern`${AGE_START}(?:\d\d?|10[0-5](?! ?f (?:fever|temp)))[\s/]?f\b(?!/)${NO_SIZE_AHEAD}`;
+
+/** "M/47", "female, 82". */
+const SEX_FIRST = pattern`\b[mf]/${DIGITS}${NUMBER_END}`;
+const AFTER_SEX_WORD = pattern`${lookBehind(pattern`\b(?:fe)?male,? `)}${DIGITS}${NUMBER_END}${NO_UNIT_AHEAD}`;
+
+/** A number with no unit, or with "years". */
+const BARE_AGE = pattern`${NUMBER}(?: ?${YEARS})?${NUMBER_END}${NO_UNIT_AHEAD}(?![\s-]${SPELLED_NUMBER})`;
+
+/** "age 47", "aged forty", "age: 6 months". A threshold such as "over age 65" describes nobody. */
+const AGE_LABEL = lookBehind(
+  pattern`\b(?<!(?:over|under|above|below|gestational) (?:the )?)age[ds]?(?: (?:of|is|was))?[\s:=-]{1,3}`,
+);
+const LABELLED = pattern`${AGE_LABEL}${BARE_AGE}`;
+const LABELLED_INFANT = pattern`${AGE_LABEL}${NUMBER} ?${ANY_UNIT}\b`;
+
+/** The later numbers of "ages 4, 6 and 9". */
+const LABELLED_LIST = pattern`(?<=\bage[ds] (?:\d\d?(?:,|,? and| &) ){1,5})${BARE_AGE}`;
+
+/** "she was only 19", but not "he was 88 on room air" or "pt is one of our regulars". */
+const STATED = pattern`${lookBehind(pattern`\b${PERSON}${COPULA} `)}(?!one\b)${BARE_AGE}(?! ${anyTerm('on, out, of, over, to, for, ra, systolic, palp')}\b)`;
+
+/** "the baby was 6 weeks", "infant 11 months". */
+const STATED_INFANT = pattern`${lookBehind(pattern`\b(?:(?:baby|infant|toddler),?|(?:baby|infant|kid|child|he)${COPULA}) `)}${NUMBER} ${MONTHS_OR_WEEKS}${CLAUSE_END_AHEAD}`;
+
+const AGE_VERB = anyTerm("i(?:'?m| am| was)(?: only)?, turn(?:s|ed|ing), (?:dead|died|widowed|diagnosed) at");
+
+/** "I'm 34", "just turned 90", "dead at 52". */
+const AT_CLAUSE_END = pattern`${lookBehind(pattern`\b${AGE_VERB} `)}(?!one\b)${BARE_AGE}(?! for )(?:${CLAUSE_END_AHEAD}|(?= (?:last|next|this|today|yesterday|tomorrow)))`;
+
+/** "her 90th birthday". */
+const BIRTHDAY = pattern`${AGE_START}${anyOf(`${DIGITS}${ORDINAL_SUFFIX}`, SPELLED_ORDINAL)}(?= (?:birthday|b-?day))`;
+
+/** "Harold, 84, fell", "her son (16)". */
+const APPOSITIVE = pattern`${lookBehind(pattern`\b(?:[A-Z][a-z]{2,20}|${PERSON})(?:, | \()`)}\d\d(?=\)|, [a-zA-Z]| (?:was|is|has|had|fell|found|c/o)\b)`;
+
+export const findAges = createDetector({
+  atNumbers: [
+    YEARS_OLD_SHORTHAND,
+    { source: UNIT_AND_OLD, condition: NO_OBJECT_BEHIND },
+    OTHER_SHORTHAND,
+    UNIT_AND_SEX_LETTER,
+    { source: BEFORE_SEX_WORD, condition: NO_MEASUREMENT_LABEL_BEHIND },
+    { source: UNIT_ALONE, condition: NO_DURATION_BEHIND },
+    { source: MALE_SHORTHAND, condition: NO_DURATION_BEHIND },
+    { source: FEMALE_SHORTHAND, condition: NO_MEASUREMENT_LABEL_BEHIND + NO_SIZE_BEHIND },
+    SEX_FIRST,
+    AFTER_SEX_WORD,
+    LABELLED,
+    LABELLED_INFANT,
+    LABELLED_LIST,
+    STATED,
+    STATED_INFANT,
+    AT_CLAUSE_END,
+    BIRTHDAY,
+    { source: APPOSITIVE, isCaseSensitive: true, condition: NO_MEASUREMENT_LABEL_BEHIND },
+  ],
+});

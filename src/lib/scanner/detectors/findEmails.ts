@@ -1,0 +1,37 @@
+import { SPELLED_NUMBER } from './numberPatterns';
+import { anyOf, anyTerm, pattern } from '../../matching/patterns';
+import { capture, createDetector, lookBehind } from '../createDetector';
+
+const LOCAL_PART = pattern`\b(?<!\w[.+'%-])\w[\w.+'%-]{0,63}`;
+const PROVIDER = anyTerm('g ?mail, yahoo, hotmail, outlook, icloud, aol, proton(?:mail)?, comcast, msn');
+const TOP_LEVEL_DOMAIN = anyTerm('com, net, org, edu, gov, mil, info, io, co, us, uk, ca');
+const DOT = pattern`(?:\.| dot | ?[[(]dot[\])] ?)`;
+const AT = pattern`(?: ?@ ?| at (?:sign )?| ?[[(]at[\])] ?)`;
+
+/** "j.smith+ems@example.org". */
+const STANDARD = pattern`${LOCAL_PART}@[\w-]{1,63}(?:\.[\w-]{1,63}){0,4}\.[a-z]{2,24}\b`;
+
+const DICTATED_LOCAL_PART = pattern`${LOCAL_PART}(?: (?:dot|underscore|dash|hyphen) \w{1,30}| \d{1,4}| ${SPELLED_NUMBER}){0,4}`;
+const DICTATED_DOMAIN = anyOf(
+  pattern`(?:[a-z]{1,20} (?=[a-z]{1,20} dot))?(?:[\w-]{1,63}${DOT}){1,3}${TOP_LEVEL_DOMAIN}`,
+  PROVIDER,
+);
+
+/**
+ * "john dot smith at example dot com", "jsmith [at] example.com", "jsmith @ gmail".
+ * Any word can start one, so the pattern finds the last word and reads backwards.
+ */
+const DICTATED = pattern`\b${anyOf(TOP_LEVEL_DOMAIN, PROVIDER)}\b${lookBehind(capture(DICTATED_LOCAL_PART + AT + DICTATED_DOMAIN))}`;
+
+const SOCIAL_NETWORK = anyTerm(
+  'facebook, fb, instagram, insta, ig, tiktok, snap(?:chat)?, twitter, linkedin, venmo',
+);
+
+/** A social media account reaches a person as an email address does: "insta is @jsmith", "@j_smith". */
+const LABELLED_HANDLE = pattern`\b(?:${SOCIAL_NETWORK}|handle)(?: (?:is|was|as))?[\s:]{1,3}${capture(pattern`@[\w.]{1,29}\w`)}`;
+const HANDLE = pattern`@(?<!\w@)[a-z]{1,20}_\w{1,20}`;
+const PROFILE_URL = pattern`\b${SOCIAL_NETWORK}\.com/[\w@./-]{0,80}\w`;
+
+export const findEmails = createDetector({
+  anywhere: [STANDARD, DICTATED, LABELLED_HANDLE, HANDLE, PROFILE_URL],
+});

@@ -1,0 +1,53 @@
+import { pattern } from '../../matching/patterns';
+import { capture, createDetector } from '../createDetector';
+import { findNameEnd } from '../names/findNameEnd';
+import {
+  followsPlacePrefix,
+  precedesEponymNoun,
+  precedesPlaceNoun,
+  startsFixedPhrase,
+} from '../names/nameContexts';
+import { isTitledName, isUntitledName } from '../names/nameRules';
+import { splitWords, type Word } from '../names/splitWords';
+import type { PreparedText, TextRange } from '../types';
+
+/** "initials JD", "initials are J.D.". */
+const LABELLED_INITIALS = pattern`\binitials(?: (?:are|were))?:? (?!(?:on|in|of|and|are|to|for|at)\b)${capture(pattern`[a-z](?:\.? ?[a-z]\b|[a-z]){1,2}`)}\b`;
+
+/** "pt J.D.". */
+const PATIENT_INITIALS = pattern`\b(?:pt|patient),? (?!d\.o\.[ab]|[ap]\.m|s\.o\.b|b\.p)${capture(pattern`(?:[a-z]\.){2,3}`)}`;
+
+/** "spelled S-M-I-T-H". */
+const SPELLED_OUT = pattern`\b(?:spelled|spelt|name(?: is)?):? ${capture(pattern`[a-z](?:[\s-][a-z]\b){2,24}`)}`;
+
+const findInitials = createDetector({ anywhere: [LABELLED_INITIALS, PATIENT_INITIALS, SPELLED_OUT] });
+
+/** Whether the words name a place or a thing after a person: "St. Luke", "Mallory-Weiss tear". */
+function isNamedAfterPerson(firstWord: Word, lastWord: Word, text: string): boolean {
+  for (let word: Word | undefined = firstWord; word && word.end <= lastWord.end; word = word.next) {
+    if (precedesEponymNoun(text, word.end) || precedesPlaceNoun(text, word.end)) {
+      return true;
+    }
+  }
+  return followsPlacePrefix(text, firstWord.start) || startsFixedPhrase(text, firstWord.start);
+}
+
+export function findNames(text: PreparedText): TextRange[] {
+  const { originalCase, lowerCase } = text;
+  const ranges = findInitials(text);
+  let scannedOffset = 0;
+  for (const word of splitWords(originalCase)) {
+    if (word.start < scannedOffset) {
+      continue;
+    }
+    const hasTitle = isTitledName(word, lowerCase);
+    if (hasTitle || isUntitledName(word, lowerCase)) {
+      const lastWord = findNameEnd(word, lowerCase);
+      scannedOffset = lastWord.end;
+      if (hasTitle || !isNamedAfterPerson(word, lastWord, lowerCase)) {
+        ranges.push({ start: word.start, end: lastWord.end });
+      }
+    }
+  }
+  return ranges;
+}

@@ -1,0 +1,112 @@
+import {
+  MEASUREMENT_LABEL,
+  MEASUREMENT_UNIT,
+  MILITARY_TIME,
+  NO_MEASUREMENT_LABEL_BEHIND,
+  NO_UNIT_AHEAD,
+  NUMBER_END,
+  NUMBER_START,
+  SPELLED_DIGIT,
+} from './numberPatterns';
+import { anyOf, anyTerm, pattern } from '../../matching/patterns';
+import { capture, createDetector, lookBehind } from '../createDetector';
+
+/** Labels that an identifier follows directly: "MRN 44821". */
+const IDENTIFIER_LABEL = anyTerm(`
+  mrn, med(?:ical)? rec(?:ord)?, ssn?, social(?: security)?, last (?:four|4)(?: of (?:[a-z]{3} )?(?:ssn|social))?,
+  id, identifier, acct, account, policy, medicare, medicaid, mbi, insurance, dl, licen[sc]e, lic, passport, vin,
+  e?pcr, fin, csn, npi, serial, s/n, wristband`);
+
+/** Everyday words, which are labels only with "#" or "number", or before a long number: "run #4482". */
+const GENERAL_LABEL = anyTerm(`
+  mr, record, chart, run, call, incident, inc, cad, case, report, claim, trip, encounter, visit, member, group,
+  plan, subscriber, patient, pt, hospital, booking, inmate, badge, ticket, file, card, ref, reference, rx, tag`);
+
+const NUMBER_WORD = pattern`(?: ?#| (?:number|num|no|nbr)\b)`;
+const LABEL_END = pattern`(?: (?:is|was|of|reads?|ends? in|ending(?: in)?))?[\s.:=#("-]{0,5}`;
+
+/** Letters and digits in groups, with three or more digits together: "A12-345", "XJH 44 82 19". */
+const CODE = pattern`(?:[a-z]{1,5}-|(?!(?:in|at|on|of|for|to|was|is|and|the|x)\b)[a-z]{1,3} )?(?=[a-z\d-]{0,12}\d(?:[\s./-]?\d){2})[a-z\d]{1,24}(?:-[a-z\d]{1,12}|[\s./]\d{1,8}\b(?![/:]\d| ?y/?o)${NO_UNIT_AHEAD}){0,8}`;
+
+const LABELLED = pattern`\b${anyOf(
+  `${IDENTIFIER_LABEL}${NUMBER_WORD}?`,
+  `${GENERAL_LABEL}${NUMBER_WORD}`,
+  pattern`${GENERAL_LABEL}(?=:? [a-z]{0,3}\d{5})`,
+)}(?![a-z])${LABEL_END}${capture(CODE)}\b${NO_UNIT_AHEAD}`;
+
+const PHONETIC_LETTER = anyTerm(`
+  alpha, bravo, charlie, delta, echo, foxtrot, golf, hotel, india, juliett?, kilo, lima, mike, november, oscar,
+  papa, quebec, romeo, sierra, tango, uniform, victor, whiskey, x-?ray, yankee, zulu`);
+const DICTATED_CHARACTER = pattern`${anyOf(SPELLED_DIGIT, PHONETIC_LETTER, pattern`\d{1,4}`, '[a-z]')}\b`;
+const DICTATED_CODE = pattern`${DICTATED_CHARACTER}(?:(?:[\s,-]{1,2}| dash )${DICTATED_CHARACTER}){3,20}`;
+const PLATE_LABEL = pattern`${anyTerm('plates?, tags?, registration, lic, lp')}${NUMBER_WORD}?`;
+
+/** "MRN four four eight two". */
+const DICTATED = pattern`${lookBehind(pattern`\b(?:${IDENTIFIER_LABEL}|number)${LABEL_END}`)}${DICTATED_CODE}`;
+
+/** "plate 7XYZ 123", "tag ABC 1234", "plates were 482-KLM", "plate alpha bravo one two three". */
+const LABELLED_PLATE = pattern`\b${PLATE_LABEL}(?![a-z])(?: were)?${LABEL_END}${capture(
+  anyOf(
+    DICTATED_CODE,
+    pattern`(?!(?:in|at|on|of|and|for|to|x)\b)[a-z\d]{1,4}[\s-][a-z]{0,2}\d[a-z\d]{1,4}`,
+    pattern`\d[a-z\d]{1,3}[\s-](?!(?:in|at|on|and|for|to|was|per|but)\b)[a-z]{2,3}`,
+    pattern`(?=[a-z]{0,7}\d)[a-z\d]{4,8}`,
+  ),
+)}\b${NO_UNIT_AHEAD}`;
+
+/** A vanity plate: "plate reads GOBLUE". */
+const VANITY_PLATE = pattern`\b[Pp]late${LABEL_END}${capture('[A-Z]{5,8}')}\b`;
+
+/** The usual layouts of a US plate: "7ABC123", "ABC-1234". */
+const PLATE = pattern`\b(?:\d[a-z]{3}\d{3}|(?!eta|tod|lkw|ltv)[a-z]{3}-?\d{4})\b${NO_UNIT_AHEAD}`;
+
+/** A Medicare beneficiary identifier: "1EG4-TE5-MK73". */
+const MEDICARE_NUMBER = pattern`\b\d[a-z][a-z\d]\d[\s-]?[a-z][a-z\d]\d[\s-]?[a-z]{2}\d\d\b`;
+
+/**
+ * Six digits in a row, with whatever is joined to them: "4482193", "E26-004482".
+ * Unbounded, so that a long run is one flag; it stays linear because nothing after the run can fail.
+ */
+const LONG_NUMBER = pattern`(?<!\$|\d\.)(?:[a-z\d]{1,8}-){0,3}\w{0,24}?\d{6}(?:-?\w)*`;
+
+/** Letters and at least five digits in one word: "A48213", "1HGCM82633A", "XJ4-88213". */
+const ALPHANUMERIC = pattern`\b(?<!\w-)(?=[\d-]{0,24}[a-z])(?=(?:[a-z-]{0,6}\d){5})[a-z\d]{1,24}(?:-[a-z\d]{1,12}){0,5}\b(?![/.:]\d)`;
+
+/** "123-45-6789", "44.82.19", "26-04482", "4482-1937". */
+const PUNCTUATED_GROUPS = pattern`${NUMBER_START}(?=(?:[.-]?\d){6})${anyOf(
+  pattern`\d{1,5}(?:-\d{1,5}){2,6}`,
+  pattern`\d{1,5}(?:\.\d{1,5}){2,6}`,
+  pattern`\d{1,5}-\d{5}|\d{5}-\d{1,4}|\d\d-\d{4}`,
+  pattern`(?!${MILITARY_TIME}-${MILITARY_TIME}|19\d\d-|\d\d00-)\d{4}-\d{3,4}`,
+)}${NUMBER_END}${NO_UNIT_AHEAD}`;
+
+/** The layouts of a Social Security number and a card number: "123 45 6789", "4111 1111 1111 1111". */
+const SPACED_GROUPS = pattern`${NUMBER_START}(?:\d{3}[\s/]\d\d[\s/]\d{4}|(?!(?:${MILITARY_TIME} ){2})\d{4}(?: \d{4}){2,4})${NUMBER_END}`;
+
+/** "#44821". */
+const AFTER_NUMBER_SIGN = pattern`# ?${capture(pattern`\d{5}`)}\b`;
+
+/** Clinical notation that has as many digits as an identifier. */
+const NOT_CLINICAL_NOTATION = pattern`${NO_MEASUREMENT_LABEL_BEHIND}(?!${anyOf(
+  // "500-1000ml", "100000 units"
+  pattern`(?:[a-z]{0,6}\d{1,4}[a-z]{0,3}-){0,3}(?:[a-z]{0,6}\d{1,5}|\d{1,6}000 ?)(?:${MEASUREMENT_UNIT}|s|ish|am|pm)\b`,
+  // "HR110-120", "SpO2-100"
+  pattern`(?=\w\D)${MEASUREMENT_LABEL}-?\d{1,3}\b`,
+  // Round steps, such as "200-300-360"
+  pattern`(?:\d?\d0-){2,5}\d?\d0\b`,
+  // Obstetric history and COVID-19 with a year
+  pattern`g\d\d?-?p\d{4}\b|covid`,
+)})`;
+
+export const findRecordNumbers = createDetector({
+  atNumbers: [DICTATED, PLATE, MEDICARE_NUMBER],
+  anywhere: [LABELLED, LABELLED_PLATE, { source: VANITY_PLATE, isCaseSensitive: true }, AFTER_NUMBER_SIGN],
+});
+
+/** Numbers that only their length marks as identifiers. A phone number or a date also fits these patterns. */
+export const findUnlabelledNumbers = createDetector({
+  atNumbers: [LONG_NUMBER, ALPHANUMERIC, PUNCTUATED_GROUPS, SPACED_GROUPS].map((source) => ({
+    source,
+    condition: NOT_CLINICAL_NOTATION,
+  })),
+});

@@ -1,0 +1,122 @@
+import { anyOf, anyTerm, createOffsetTest, pattern } from '../../matching/patterns';
+
+// Each test takes the lower-case text, and the start of a word (`follows...`) or its end (`precedes...`).
+
+const RELATIVE = anyTerm(`
+  wife, husband, hubby, spouse, widow, fiancee?, (?:girl|boy)?friend, gf, bf, ex, mom, mum, dad,
+  (?:step|grand|god)?(?:mother|father|son|daughter|child), grand(?:ma|pa), dtr, brother, sister, twin, in-law,
+  aunt(?:ie)?, uncle, niece, nephew, cousin, baby, infant, kid, boy, girl, neighbou?r, roommate, landlord,
+  coworker, caregiver, caretaker, aide, guardian, poa, nok, kin`);
+
+const PATIENT = anyOf(
+  anyTerm(`
+    pt, patient, resident, client, victim, decedent, deceased, subject, caller, bystander, witness, driver,
+    passenger, (?:fe)?male, (?:wo|gentle)?man, lady, guy, regular, flyer`),
+  // An age, before or after its redaction: "47yoM", "40s M"
+  pattern`\d{1,3}[s+]? ?(?:y/?o ?[mf]?|[mf])`,
+);
+
+const CUE_END = pattern`(?:[^\S\n]|[,:("'=-]){1,4}`;
+
+/** "Mr", which nothing but a name follows. */
+export const followsHonorific = createOffsetTest(pattern`(?<=\b(?:mrs?|mx|mister|missus)(?:\. ?| ))`);
+
+const TITLE = anyOf(
+  anyTerm(`
+    dr, doctor, prof, professor, officer, ofc, deputy, trooper, detective, sgt, sergeant, capt, captain,
+    lieutenant, chief, pastor, rev, reverend, rabbi, judge, coach, senora?, sra, madam`),
+  // Not "120 ms", "hx of MS" or "I miss"
+  pattern`(?<!(?:\d|\b(?:of|has|with|hx)) ?)ms`,
+  pattern`(?<!\b(?:i|to|a|near|t|you|we|they|will|really|still|never) )miss`,
+);
+
+const NAMING_PHRASE = anyTerm(`
+  (?<!(?:brand|drug|street|trade|generic) )(?:sur|nick)?name(?:'?s|d| is| was| of)?, goes by, went by, aka,
+  known as, (?:identified|id'?d|introduced)(?: [a-z]{2,4}self)? as, calls? (?:me|him|her)(?:self)?, signed by`);
+
+/** "Dr", "Officer", "name is", "goes by". */
+export const followsTitle = createOffsetTest(pattern`(?<=\b${TITLE}(?:\. ?| )|\b${NAMING_PHRASE}${CUE_END})`);
+
+/** "wife", "her son,". */
+export const followsRelative = createOffsetTest(pattern`(?<=\b${RELATIVE}${CUE_END})`);
+
+/** "pt", "patient is", "47yoM". */
+export const followsPatient = createOffsetTest(pattern`(?<=\b(?:pt\.|${PATIENT}(?: is| was)?)${CUE_END})`);
+
+/** "spoke with", "told", "thinking about". */
+export const followsPersonVerb = createOffsetTest(
+  pattern`(?<=\b${anyTerm(`
+    (?:spoke|speak|talk|talked|talking|apologized) (?:to|with), told, tell, asked, met, thanked, hugged, dear,
+    pronounced, according to, rip, poor`)} )`,
+);
+
+/** "said", "was found", "'s wife": what only a person does or has. */
+export const precedesPersonVerb = createOffsetTest(
+  pattern`(?:'s ${RELATIVE}|,? \d{1,3} ?(?:y/?o[mf]?|[mf]|years? old)|,? (?:dob|mrn)| ${anyTerm(`
+    said, says, states, stated, told, tells, asked, asks, called, reports, reported, denies, denied, refused,
+    refuses, declined, complains, complained, c/o, cried, screamed, yelled, thanked, begged, smiled, laughed,
+    wants, wanted, knows, knew, thinks, lives, lived, died, coded, collapsed, fell, woke, drove, signed, answered,
+    witnessed, presented, presents, found (?:him|her|pt), met us, let us, passed away, didn'?t make it,
+    (?:was|is) (?:found|crying|sitting|lying|alert|scared|diagnosed|admitted|born|dead), who`)})\b`,
+);
+
+/** "is", "gave", a comma: shows that the word before it is a subject, though not that it is a person. */
+export const precedesPredicate = createOffsetTest(
+  pattern` ?(?:$|[,.;)])| ${anyTerm(`
+    is, was, has, had, will, gave, took, came, went, rode, kept, held, did, does, started, arrived, followed,
+    on scene, at bedside, present, s?he, who`)}\b`,
+);
+
+/** "the Garcia family": the one place where an article precedes a name. */
+export const precedesHousehold = createOffsetTest(
+  pattern` ${anyTerm('family, residence, house, household, home, farm, place, kids?, boys?, girls?, baby, twins, brothers, call')}\b`,
+);
+
+export const followsArticle = createOffsetTest(pattern`(?<=\b(?:an?|the) )`);
+
+/** "takes", "his", "4 mg": an unknown capitalized word after these is a product. */
+export const followsProductCue = createOffsetTest(
+  pattern`(?<=(?:\b${anyTerm(`
+    on, of, his, her, my, our, their, some, no, new, takes?, taking, took, gave, given, pushed, used?, using,
+    prescribed, started, allergic to, has, hx, iv, im, po`)}|(?:\b|\d)(?:mg|mcg|ml)) )`,
+);
+
+/** "in", "transported to", "St.": a single name after these is a town or a facility. */
+export const followsPlaceCue = createOffsetTest(
+  pattern`(?<=\b${anyTerm(`
+    in, near, (?<!(?:look|looked|looking|yelled|mad|angry|snapped) )at, outside, downtown, (?:out|north|south|east|west|town|city) of,
+    (?:transport|transported|transporting|transfer|transferred|tx|txp|diverted|flown|flew|route|drove|moved|taken|code \\d|pt|him|her) (?:to|from)`)} )`,
+);
+
+export const followsPlacePrefix = createOffsetTest(
+  pattern`(?<=\b(?:(?:st|mt|ft)\.?|saint|mount|fort|lake|port|san|santa|los|las) )`,
+);
+
+/** "Jefferson Memorial", "Wayne County". */
+export const precedesPlaceNoun = createOffsetTest(
+  pattern`(?:'?s)? ${anyTerm(`
+    hospital, medical center, med center, memorial, general, regional, community, university, college, clinic,
+    children'?s, methodist, baptist, presbyterian, health, healthcare, er, ed, icu, trauma center, manor, rehab,
+    nursing, assisted, senior, hospice, pharmacy, county, township, city, valley, creek, river, lake, springs,
+    heights, bridge, elementary, middle school, high school, fire, fd, pd, police, ems, ambulance, inc, llc`)}\b`,
+);
+
+/** "Todd's paralysis", "Thomas splint", "Kelly day". */
+export const precedesEponymNoun = createOffsetTest(
+  pattern`(?:(?:'?s|')? ${anyTerm(`
+    signs?, syndrome, disease, triad, palsy, paralysis, paresis, phenomenon, reflex, law, lymphoma, sarcoma,
+    angina, esophagus, criteria, maneuver, anatomy`)}| ${anyTerm(`
+    position, test, score, scale, formula, rule, protocol, method, technique, procedure, fracture, tear, ulcer,
+    cyst, waves?, respirations, splint, collar, catheter, tube, drain, blade, forceps, clamps?, lens, valve, lift,
+    basket, strap, days?, shift, schedule, act, study, trial`)}| \d{1,4} ?(?:mg|mcg))\b`,
+);
+
+/** Brands, idioms and placeholders that are spelled like a person. Takes the start of their first word. */
+export const startsFixedPhrase = createOffsetTest(
+  anyTerm(`
+    (?:john|jane) doe\\b, charl(?:ey|ie) horse, adam'?s apple, (?<=hail )mary, (?<=(?:rescue|resusci) )ann,
+    jack daniel, jim beam, johnnie walker, jose cuervo, (?<=captain )morgan, tito'?s, bud light, jimmy john,
+    papa john, tim horton, (?<=trader )joe, (?<=(?:at|from|to|got|ate) )(?:wendy|denny|casey)'s,
+    ben (?:and|&) jerry, john deere,
+    johns hopkins, mayo\\b, kaiser, mickey mouse, peppa, (?<=good )samaritan`),
+);

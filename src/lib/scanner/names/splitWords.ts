@@ -1,0 +1,74 @@
+import { type LexiconEntry, lookUpWord } from './lookUpWord';
+import { ACCENT_FILLER } from '../../matching/foldText';
+import { findMatches } from '../../matching/patterns';
+import type { TextRange } from '../types';
+
+/** A word of the text. Its range leaves out a possessive or contracted ending, such as "'s". */
+export interface Word extends TextRange, LexiconEntry {
+  /** Lower case, without accents or apostrophes: "obrien". */
+  key: string;
+  /** A single capital letter is `upper`. */
+  casing: 'lower' | 'upper' | 'capitalized';
+  isSentenceStart: boolean;
+  /** The text between the previous word and this one. */
+  separator: string;
+  next: Word | undefined;
+}
+
+/** Letters and digits with up to two inner apostrophes ("O'Brien", "didn't"), then a contracted ending. */
+const WORD = /([a-z\d]\w{0,39}(?:'(?!(?:s|d|m|ll|re|ve)\b)[a-z]\w{0,39}){0,2})(?:'[a-z]{1,2}\b|\w*)/gi;
+const IGNORED_CHARACTERS = new RegExp(`['${ACCENT_FILLER}]`, 'g');
+/** Any separator but spaces and the punctuation that occurs inside a sentence. An emoji ends a sentence. */
+const SENTENCE_BREAK = /[^ \t,;&/'()[\]+-]| - /;
+
+function getCasing(spelling: string): Word['casing'] {
+  if (spelling === spelling.toUpperCase()) {
+    return 'upper';
+  }
+  return /^[A-Z]/.test(spelling) ? 'capitalized' : 'lower';
+}
+
+/** Whether Every Word Has A Capital, so that a capital says nothing about names. */
+function isTitleCase(words: Word[]): boolean {
+  return (
+    words.every(({ casing, wordType }) => casing !== 'lower' || wordType === 'term') &&
+    words.some(
+      ({ casing, wordType, nameType, isSentenceStart }) =>
+        casing === 'capitalized' && wordType === 'function' && !nameType && !isSentenceStart,
+    )
+  );
+}
+
+function ignoreCapitals(words: Word[]): Word[] {
+  for (const word of words) {
+    word.casing = 'upper';
+  }
+  return words;
+}
+
+/** `text` is the result of `foldText`. */
+export function splitWords(text: string): Word[] {
+  const words: Word[] = [];
+  for (const { 1: spelling = '', index: start } of findMatches(WORD, text)) {
+    const previousWord = words.at(-1);
+    const key = spelling.toLowerCase().replace(IGNORED_CHARACTERS, '');
+    const separator = text.slice(previousWord?.end ?? 0, start);
+    const { nameType, wordType } = lookUpWord(key);
+    const word: Word = {
+      start,
+      end: start + spelling.length,
+      key,
+      nameType,
+      wordType,
+      casing: getCasing(spelling),
+      isSentenceStart: !previousWord || SENTENCE_BREAK.test(separator),
+      separator,
+      next: undefined,
+    };
+    if (previousWord) {
+      previousWord.next = word;
+    }
+    words.push(word);
+  }
+  return isTitleCase(words) ? ignoreCapitals(words) : words;
+}
