@@ -8,5 +8,5 @@ export function useDraftStatus(hasDraft: boolean): string | undefined {
   if (!hasDraft) {
     return undefined;
   }
-  return hasWriteFailed ? "Couldn't save the draft" : 'Draft saved';
+  return hasWriteFailed ? "Couldn't save the draft" : 'Draft\u00A0saved';
 }

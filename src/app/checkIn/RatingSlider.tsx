@@ -18,9 +18,9 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const UNSET_POSITION = RATING_LIMITS.min - 1;
 
 export function RatingSlider({ name, value, onChange }: RatingSliderProps): ReactElement {
-  const { label, color } = RATINGS[name];
+  const { label, color, words } = RATINGS[name];
   const position = value ?? UNSET_POSITION;
-  const word = getRatingWord(name, value) ?? 'Not set';
+  const word = getRatingWord(name, value);
 
   function changeValue(newValue: number | null): void {
     if (newValue !== value) {
@@ -37,12 +37,13 @@ export function RatingSlider({ name, value, onChange }: RatingSliderProps): Reac
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, role="slider" does not set the adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={UNSET_POSITION}
       aria-valuemax={RATING_LIMITS.max}
       aria-valuenow={position}
-      aria-valuetext={value === null ? word : `${value}, ${word}`}
+      aria-valuetext={value === null ? 'Not set' : `${value}, ${word}`}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
     >
@@ -52,7 +53,7 @@ export function RatingSlider({ name, value, onChange }: RatingSliderProps): Reac
           variant={value === null ? 'caption' : 'bodyStrong'}
           color={value === null ? 'textSecondary' : color}
         >
-          {word}
+          {word ?? `${words[0]} to ${words.at(-1)?.toLowerCase()}`}
         </AppText>
       </Row>
       <RatingTrack name={name} value={value} onChange={changeValue} />

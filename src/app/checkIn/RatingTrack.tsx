@@ -1,24 +1,25 @@
 import { type ReactElement, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { AppText } from '@/components/AppText';
 import { type RatingName, RATINGS } from '@/constants/ratings';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/spacing';
-import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
+
+import { RatingStop, THUMB_SIZE } from './RatingStop';
 
 type RatingTrackProps = { name: RatingName; value: number | null; onChange: (value: number | null) => void };
 
 const STOPS = [1, 2, 3, 4, 5];
 const LAST_STOP_INDEX = STOPS.length - 1;
-const THUMB_SIZE = 32;
+const RAIL_HEIGHT = 8;
+const RAIL_INSET = (MIN_TOUCH_SIZE - RAIL_HEIGHT) / 2;
 /** Horizontal movement beyond this starts a drag. Vertical movement is left to the scroll view. */
 const DRAG_THRESHOLD = 8;
 
 /** A drag or a tap selects a stop, and a tap on the selected stop clears it. */
 export function RatingTrack({ name, value, onChange }: RatingTrackProps): ReactElement {
-  const { colors, tints } = useTheme();
+  const { colors } = useTheme();
   const { color } = RATINGS[name];
   const [railWidth, setRailWidth] = useState(0);
   const filledFraction = value === null ? 0 : STOPS.indexOf(value) / LAST_STOP_INDEX;
@@ -46,27 +47,13 @@ export function RatingTrack({ name, value, onChange }: RatingTrackProps): ReactE
           />
         </View>
         {STOPS.map((stop) => (
-          <Pressable
+          <RatingStop
             key={stop}
-            testID={`${name}-stop-${stop}`}
-            accessible={false}
-            tabIndex={-1}
-            hitSlop={{ left: THUMB_SIZE / 2, right: THUMB_SIZE / 2 }}
+            name={name}
+            stop={stop}
+            value={value}
             onPress={() => onChange(stop === value ? null : stop)}
-            style={({ pressed }) => [styles.stop, pressed && { backgroundColor: tints[color] }]}
-          >
-            {stop === value ? (
-              <View style={[styles.thumb, { backgroundColor: colors[color] }]}>
-                <AppText weight="extraBold" color="onPrimary" maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}>
-                  {stop}
-                </AppText>
-              </View>
-            ) : (
-              <View
-                style={[value === null ? styles.largeDot : styles.dot, { backgroundColor: colors.outline }]}
-              />
-            )}
-          </Pressable>
+          />
         ))}
       </View>
     </GestureDetector>
@@ -83,27 +70,6 @@ const styles = StyleSheet.create({
     marginVertical: -4,
     userSelect: 'none',
   },
-  rail: {
-    position: 'absolute',
-    left: MIN_TOUCH_SIZE / 2,
-    right: MIN_TOUCH_SIZE / 2,
-    borderRadius: RADII.pill,
-  },
-  fill: { height: 8, borderRadius: RADII.pill },
-  stop: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-  },
-  thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-  },
-  dot: { width: 4, height: 4, borderRadius: RADII.pill },
-  largeDot: { width: 14, height: 14, borderRadius: RADII.pill },
+  rail: { position: 'absolute', left: RAIL_INSET, right: RAIL_INSET, borderRadius: RADII.pill },
+  fill: { height: RAIL_HEIGHT, borderRadius: RADII.pill },
 });

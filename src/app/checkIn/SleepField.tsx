@@ -26,7 +26,7 @@ export function SleepField({ value, onChange }: SleepFieldProps): ReactElement {
       </View>
       <Stepper
         label="sleep"
-        valueText={value === null ? '—' : `${value} h`}
+        valueText={value === null ? 'Not set' : `${value} h`}
         canDecrement={value !== SLEEP_HOURS_LIMITS.min}
         canIncrement={value !== SLEEP_HOURS_LIMITS.max}
         onDecrement={() => onChange(stepSleepHours(value, -1))}

@@ -77,7 +77,8 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
       setWasBlocked(true);
       return false;
     }
-    return (!isPostCall || review.checkText()) && runWrite(writeCheckIn);
+    const isUnchanged = values === savedCheckIn && !isStored;
+    return isUnchanged || ((!isPostCall || review.checkText()) && runWrite(writeCheckIn));
   }
 
   return {

@@ -10,9 +10,9 @@ import { formatCount } from '@/lib/text/formatCount';
 import { selectSyncSummary } from '@/store/sync/selectors';
 
 export function SyncStatusLine(): ReactElement | null {
-  const { status, pendingCount, rejectedCount, lastSyncedAt } = useAppSelector(selectSyncSummary);
+  const { status, pendingCount } = useAppSelector(selectSyncSummary);
   const isPending = pendingCount > 0;
-  if (!isPending && (rejectedCount > 0 || lastSyncedAt === null)) {
+  if (!isPending && status !== 'synced') {
     return null;
   }
   const entries = formatCount(pendingCount, 'entry', 'entries');

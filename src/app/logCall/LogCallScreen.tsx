@@ -17,6 +17,7 @@ import { PatientStep } from './steps/PatientStep';
 import { ReviewStep } from './steps/ReviewStep';
 import { SceneStep } from './steps/SceneStep';
 import { VitalsStep } from './steps/VitalsStep';
+import { useScrollToError } from './useScrollToError';
 import { useWizard, type WizardProps } from './useWizard';
 import { WizardFooter } from './WizardFooter';
 import { WizardProgress } from './WizardProgress';
@@ -45,6 +46,7 @@ export function LogCallScreen({ route }: LogCallScreenProps): ReactElement {
   const title = WIZARD_STEP_LABELS[wizard.draft.step];
   const position = `Step ${wizard.stepIndex + 1} of ${WIZARD_STEPS.length}`;
   const Step = STEP_COMPONENTS[wizard.draft.step];
+  useScrollToError(wizard, scrollRef);
   useAnnouncement(`${title}. ${position}`);
   useAndroidBack(isFocused && wizard.stepIndex > 0 && !wizard.draft.isEdit, wizard.openPreviousStep);
 

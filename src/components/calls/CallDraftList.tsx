@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { AppText } from '@/components/AppText';
 import { DividedList } from '@/components/DividedList';
@@ -18,10 +19,19 @@ import { selectCallDrafts } from '@/store/callDrafts/slice';
 
 import { DiscardDraftSheet } from './DiscardDraftSheet';
 
+function getRowKey(draft: CallDraft): string {
+  return [draft.id, draft.step, formatDraftTitle(draft)].join();
+}
+
+/** Prevents a render of this list on each keystroke in the wizard. */
+function haveSameRows(drafts: readonly CallDraft[], otherDrafts: readonly CallDraft[]): boolean {
+  return shallowEqual(drafts.map(getRowKey), otherDrafts.map(getRowKey));
+}
+
 /** Renders nothing without a draft. */
 export function CallDraftList(): ReactElement | null {
   const navigation = useNavigation();
-  const drafts = useAppSelector(selectCallDrafts);
+  const drafts = useAppSelector(selectCallDrafts, haveSameRows);
   const [draftToDiscard, setDraftToDiscard] = useState<CallDraft | null>(null);
 
   if (drafts.length === 0) {

@@ -12,7 +12,7 @@ import { SKILLS } from '@/constants/skills';
 
 import { hasPatient } from './callDraft';
 
-const MAX_SUMMARY_SKILL_COUNT = 2;
+const MAX_SKILL_PAIR_LENGTH = 14;
 const IRREGULAR_AGE_BAND_LABELS: Record<number, string> = { 0: '0–9', 10: '10–19', 90: '90+' };
 
 /** Joins the non-empty parts with a middle dot. */
@@ -75,9 +75,11 @@ export function formatSkillEntry({ skill_code, attempt_count, success }: CallSki
   ]);
 }
 
-/** `CPR, IO +3` */
+/** `CPR, IO +3`. The second skill is named only if both labels fit on the row's line. */
 function summarizeSkills(entries: readonly CallSkillEntry[]): string {
-  const labels = entries.slice(0, MAX_SUMMARY_SKILL_COUNT).map((entry) => SKILLS[entry.skill_code].label);
+  const firstTwoLabels = entries.slice(0, 2).map((entry) => SKILLS[entry.skill_code].label);
+  const labels =
+    firstTwoLabels.join('').length > MAX_SKILL_PAIR_LENGTH ? firstTwoLabels.slice(0, 1) : firstTwoLabels;
   const remainingCount = entries.length - labels.length;
   return labels.join(', ') + (remainingCount > 0 ? ` +${remainingCount}` : '');
 }

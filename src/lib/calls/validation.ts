@@ -38,8 +38,13 @@ export function validateCallFields(fields: CallFields, now: Date): CallErrors {
   };
 }
 
+export function findInvalidField(errors: CallErrors, step: WizardStep): keyof CallFields | undefined {
+  return STEP_FIELDS[step].find((field) => errors[field] !== undefined);
+}
+
 export function getStepError(errors: CallErrors, step: WizardStep): string | undefined {
-  return STEP_FIELDS[step].map((field) => errors[field]).find((message) => message !== undefined);
+  const invalidField = findInvalidField(errors, step);
+  return invalidField && errors[invalidField];
 }
 
 export function findFirstInvalidStep(errors: CallErrors): WizardStep | undefined {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -22,9 +22,11 @@ type VitalSetEditorProps = VitalInputsOptions & { setNumber: number; onRemove: (
 
 /** Glucose needs a wider tile for its four digits and unit. */
 const GRID_FIELDS = VITAL_SIGNS.filter((field) => field !== 'glucose');
+const MIN_WIDTH_FOR_SET_NUMBER = 360;
 
 export function VitalSetEditor({ setNumber, onRemove, ...options }: VitalSetEditorProps): ReactElement {
   const { vitalSet, onChange } = options;
+  const { width } = useWindowDimensions();
   const { invalidFields, getInputProps } = useVitalInputs(options);
 
   function changeOffset(minuteCount: number): void {
@@ -35,14 +37,17 @@ export function VitalSetEditor({ setNumber, onRemove, ...options }: VitalSetEdit
     <Card>
       <Row isWrapping>
         <Row style={styles.offset}>
-          <IconTile text={setNumber} />
+          {width >= MIN_WIDTH_FOR_SET_NUMBER && <IconTile text={setNumber} />}
+          <AppText aria-hidden variant="bodyStrong">
+            At
+          </AppText>
           <NumberInput
             {...getInputProps('offset_min')}
             maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
             style={styles.offsetInput}
           />
           <AppText aria-hidden variant="bodyStrong">
-            min in
+            min
           </AppText>
         </Row>
         <Stepper

@@ -21,7 +21,7 @@ export function VitalSignInput({ label, unit, ...inputProps }: VitalSignInputPro
         <AppText variant="caption" color="textSecondary">
           {label}
         </AppText>
-        <AppText variant="micro" weight="regular" color="textSecondary" align="right">
+        <AppText variant="micro" weight="regular" color="textSecondary">
           {unit}
         </AppText>
       </View>
@@ -41,9 +41,10 @@ const styles = StyleSheet.create({
   captions: {
     position: 'absolute',
     top: SPACING.sm,
-    bottom: SPACING.md,
     left: 11,
     right: SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
     pointerEvents: 'none',
   },
