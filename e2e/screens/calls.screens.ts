@@ -1,0 +1,101 @@
+import { fillVitals, getButton, getCallRow, getRadio } from '../support/calls';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+
+test('logging a first call offline', async ({ api, openDevice }) => {
+  const page = await openDevice((await api.createAccount()).email);
+  async function captureAndAdvance(name: string) {
+    await captureScreen(page, name);
+    await getButton(page, 'Next').click();
+  }
+  await page.getByText('Saved entries are backed up').waitFor();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'home-empty-offline');
+
+  await getButton(page, 'Log call').click();
+  await getRadio(page, 'Chest pain').click();
+  await getRadio(page, 'Priority 2, Emergent').click();
+  await captureAndAdvance('step-1-dispatch');
+  await getRadio(page, 'Home').click();
+  await page.getByRole('checkbox', { name: 'Animal' }).click();
+  await captureAndAdvance('step-2-scene');
+  await getRadio(page, '40s').click();
+  await getRadio(page, 'Male').click();
+  await captureAndAdvance('step-3-patient');
+  await fillVitals(page, {
+    HR: '112',
+    Systolic: '168',
+    Diastolic: '94',
+    RR: '22',
+    'SpO₂': '94',
+    Glucose: '118',
+  });
+  await getButton(page, 'Add another set').click();
+  await fillVitals(page, { HR: '104', Systolic: '142', Diastolic: '88', RR: '18', GCS: '15', 'SpO₂': '140' });
+  await captureScreen(page, 'step-4-vitals-error');
+  await fillVitals(page, { 'SpO₂': '98' });
+  await getButton(page, 'Next').click();
+  await page.getByRole('checkbox', { name: '12-lead', exact: true }).click();
+  await page.getByRole('checkbox', { name: 'IV', exact: true }).click();
+  await getRadio(page, 'IV: Successful').click();
+  await captureAndAdvance('step-5-interventions');
+  await getRadio(page, 'Transported').click();
+  await getRadio(page, 'Acuity 2, Emergent').click();
+  await captureAndAdvance('step-6-outcome');
+  await page.getByLabel('Call notes').fill('pt John Smith 555-201-3344. Glad we got an early 12-lead.');
+  await captureAndAdvance('step-7-notes');
+  await captureScreen(page, 'step-8-flags');
+  await getButton(page, 'Redact all').click();
+  await captureScreen(page, 'step-8-review');
+  await getButton(page, 'Save').click();
+
+  for (const stopId of ['alertness-stop-2', 'mood-stop-3', 'stress-stop-4']) {
+    await page.getByTestId(stopId).click();
+  }
+  await getButton(page, 'Increase sleep').click();
+  await captureScreen(page, 'check-in-after-save');
+  await page.getByLabel('Check-in note').fill('Still thinking about Mrs. Alvarez');
+  await getButton(page, 'Save check-in').click();
+  await captureScreen(page, 'check-in-flags');
+  await getButton(page, 'Redact all').click();
+  await getButton(page, 'Save check-in').click();
+
+  await getCallRow(page, 'Chest pain').click();
+  await page.getByText('Check-in saved').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'detail');
+  await getButton(page, /^Your check-in/).click();
+  await captureScreen(page, 'check-in-edit');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Reflect').click();
+  await captureScreen(page, 'reflection-empty');
+  await page.getByLabel('Your reflection').fill('He was 47 years old, the same as my brother.');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'reflection-flags');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Delete call').click();
+  await captureScreen(page, 'delete-confirmation');
+});
+
+test('a filled logbook', async ({ openDevice }) => {
+  const page = await openDevice('medic@example.com');
+  await page.getByRole('heading', { name: 'Last 3 calls' }).waitFor();
+  await captureScreen(page, 'home');
+  await getButton(page, 'Check in').click();
+  await captureScreen(page, 'check-in-general');
+  await getButton(page, 'Not now').click();
+
+  await getButton(page, 'Log call').click();
+  await page.getByRole('radio').first().click();
+  await page.getByRole('tab', { name: 'Step 4: Vitals' }).click();
+  await getButton(page, 'Close').click();
+  await page.getByRole('tab', { name: 'Calls' }).click();
+  await captureScreen(page, 'list');
+  await getButton(page, 'Date filter: any').click();
+  await captureScreen(page, 'list-date-filter');
+  await getRadio(page, 'Last 90 days').click();
+  await getButton(page, 'Search calls').click();
+  await page.getByRole('textbox', { name: 'Search' }).fill('12-lead');
+  await captureScreen(page, 'list-search');
+  await page.getByRole('textbox', { name: 'Search' }).fill('submarine');
+  await captureScreen(page, 'list-no-matches');
+});
