@@ -4,15 +4,23 @@ import { advanceClock, flushPromises, installFakeClock } from '@test/fakeClock';
 
 import { selectHasWriteFailed } from './slice';
 import { flushPersistedState } from './thunks';
-import { preferencesChanged, selectPreferences } from '../preferences/slice';
 import { selectSessionStatus } from '../session/selectors';
 import { restoreSession } from '../session/thunks';
+import { selectTextDraftCount, textDraftChanged } from '../textDrafts/slice';
+import type { AppStore } from '../types';
 
 installFakeClock();
 
-async function createDeviceWithDarkTheme() {
+function addThreeDrafts(store: AppStore) {
+  for (const callId of ['first', 'second', 'third']) {
+    const draft = { text: 'Long night', confirmedTexts: [], baseUpdatedAt: null };
+    store.dispatch(textDraftChanged({ key: `reflection:${callId}`, draft }));
+  }
+}
+
+async function createDeviceWithThreeDrafts() {
   const { store, services } = await createTestStore();
-  store.dispatch(preferencesChanged({ theme: 'dark' }));
+  addThreeDrafts(store);
   await store.dispatch(flushPersistedState());
   return services;
 }
@@ -21,11 +29,11 @@ describe('writing', () => {
   it('stores a change within half a second', async () => {
     const { store, services } = await createTestStore();
 
-    store.dispatch(preferencesChanged({ theme: 'dark' }));
+    addThreeDrafts(store);
     await advanceClock(500);
     const restarted = await createTestStore({ services });
 
-    expect(selectPreferences(restarted.store.getState()).theme).toBe('dark');
+    expect(selectTextDraftCount(restarted.store.getState())).toBe(3);
   });
 
   it.each(['background', 'inactive'])(
@@ -33,11 +41,11 @@ describe('writing', () => {
     async (appState) => {
       const { store, services } = await createTestStore();
 
-      store.dispatch(preferencesChanged({ theme: 'dark' }));
+      addThreeDrafts(store);
       emitAppState(appState);
       const restarted = await createTestStore({ services });
 
-      expect(selectPreferences(restarted.store.getState()).theme).toBe('dark');
+      expect(selectTextDraftCount(restarted.store.getState())).toBe(3);
     },
   );
 
@@ -45,7 +53,7 @@ describe('writing', () => {
     const { store, services } = await createTestStore();
     jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk is full'));
 
-    store.dispatch(preferencesChanged({ theme: 'dark' }));
+    addThreeDrafts(store);
 
     await expect(store.dispatch(flushPersistedState())).rejects.toThrow();
     expect(selectHasWriteFailed(store.getState())).toBe(true);
@@ -54,22 +62,22 @@ describe('writing', () => {
   it('repeats a failed write at the next flush', async () => {
     const { store, services } = await createTestStore();
     jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('disk is full'));
-    store.dispatch(preferencesChanged({ theme: 'dark' }));
+    addThreeDrafts(store);
     await advanceClock(500);
 
     await store.dispatch(flushPersistedState());
     const restarted = await createTestStore({ services });
 
-    expect(selectPreferences(restarted.store.getState()).theme).toBe('dark');
+    expect(selectTextDraftCount(restarted.store.getState())).toBe(3);
   });
 });
 
 describe('reading', () => {
-  /** Runs `intercept` before each read of the preferences. */
+  /** Runs `intercept` before each read of the drafts. */
   function interceptRead({ keyValueStorage }, intercept: () => Promise<unknown>) {
     const { getItem } = keyValueStorage;
     return jest.spyOn(keyValueStorage, 'getItem').mockImplementation(async (key: string) => {
-      if (key.endsWith('preferences')) {
+      if (key.endsWith('textDrafts')) {
         await intercept();
       }
       return getItem(key);
@@ -77,23 +85,23 @@ describe('reading', () => {
   }
 
   it('waits for a read that takes 6 s, and writes nothing meanwhile', async () => {
-    const services = await createDeviceWithDarkTheme();
+    const services = await createDeviceWithThreeDrafts();
     interceptRead(services, () => new Promise((resolve) => setTimeout(resolve, 6_000)));
     const setItem = jest.spyOn(services.keyValueStorage, 'setItem');
 
     const [{ store }] = await Promise.all([createTestStore({ services }), advanceClock(6_000)]);
 
-    expect(selectPreferences(store.getState()).theme).toBe('dark');
+    expect(selectTextDraftCount(store.getState())).toBe(3);
     expect(setItem).not.toHaveBeenCalled();
   });
 
   it('writes nothing after a failed read', async () => {
-    const services = await createDeviceWithDarkTheme();
+    const services = await createDeviceWithThreeDrafts();
     interceptRead(services, () => Promise.reject(new Error('I/O error')));
     const setItem = jest.spyOn(services.keyValueStorage, 'setItem');
     const { store } = await createTestStore({ services });
 
-    store.dispatch(preferencesChanged({ theme: 'light' }));
+    addThreeDrafts(store);
     emitAppState('background');
     await flushPromises();
 
@@ -102,13 +110,13 @@ describe('reading', () => {
   });
 
   it('restores the stored state when a failed read is retried', async () => {
-    const services = await createDeviceWithDarkTheme();
+    const services = await createDeviceWithThreeDrafts();
     const failingRead = interceptRead(services, () => Promise.reject(new Error('I/O error')));
     const { store } = await createTestStore({ services });
 
     failingRead.mockRestore();
     await store.dispatch(restoreSession());
 
-    expect(selectPreferences(store.getState()).theme).toBe('dark');
+    expect(selectTextDraftCount(store.getState())).toBe(3);
   });
 });

@@ -13,15 +13,15 @@ export const selectJournalEntries = (state: RootState): readonly JournalEntry[] 
 export const selectShifts = (state: RootState): readonly Shift[] => state.records.shifts;
 export const selectSkillEntries = (state: RootState): readonly SkillEntry[] => state.records.skill_entries;
 
+type OptionalId = string | null | undefined;
+
 function createByIdSelector<Item extends AnyRecord>(
   selectRecords: (state: RootState) => readonly Item[],
-): (state: RootState, id: string | null | undefined) => Item | undefined {
-  const selectRecordsById = createSelector([selectRecords], (records) => {
-    const recordsById = new Map<string, Item>();
-    records.forEach((record) => recordsById.set(record.id, record));
-    return recordsById;
-  });
-  return (state, id) => (id ? selectRecordsById(state).get(id) : undefined);
+): (state: RootState, id: OptionalId) => Item | undefined {
+  // One memoized scan for each id costs less than rebuilding an index of every record after each save.
+  return createSelector([selectRecords, (_state: RootState, id: OptionalId) => id], (records, id) =>
+    id ? records.find((record) => record.id === id) : undefined,
+  );
 }
 
 export const selectCallById = createByIdSelector(selectCalls);
