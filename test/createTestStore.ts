@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { api, type SyncResponse, type User } from '@/api/generated';
 import type { DatabaseService } from '@/services/database';
 import { openAccountStorage } from '@/store/account/accountStorage';
@@ -31,6 +33,8 @@ const stopFunctions = new Map<DatabaseService, () => Promise<void>>();
 export async function stopTestStores() {
   await Promise.all([...stopFunctions.values()].map((stopStore) => stopStore()));
   stopFunctions.clear();
+  // Redux Toolkit notifies subscribers in an animation frame, which must run before Jest's teardown.
+  await sleep(1);
 }
 
 afterEach(stopTestStores);

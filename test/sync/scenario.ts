@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { SharedRecord } from './SharedRecord';
-import { SimulatedDevice } from './SimulatedDevice';
+import { SimulatedDevice, syncInOrder } from './SimulatedDevice';
 import type { TestAccount } from '../server/testApi';
 
 const DEVICE_COUNT = 3;
@@ -54,12 +54,6 @@ function runStep({ action, isResponseDropped }: Step, device: SimulatedDevice, r
       return device.sync({ isResponseDropped, duringRequest: () => record.edit(device) });
     default:
       return record[action](device);
-  }
-}
-
-async function syncInOrder(devices: SimulatedDevice[]) {
-  for (const device of devices) {
-    await device.sync();
   }
 }
 
