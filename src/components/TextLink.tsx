@@ -35,5 +35,5 @@ export function TextLink({
 
 const styles = StyleSheet.create({
   // WCAG's 24 dp minimum must hold without hitSlop, which an adjacent control can cover.
-  link: { marginVertical: -SPACING.xs, paddingVertical: SPACING.xs },
+  link: { marginVertical: -SPACING.sm, paddingVertical: SPACING.sm },
 });

@@ -32,7 +32,7 @@ it('shows the outcome, vitals, interventions and notes', async () => {
 it('hides the call from Home', async () => {
   await renderDetail();
 
-  await fireEventAsync(screen.getByRole('switch', { name: 'Hide from Home' }), 'valueChange', true);
+  await fireEventAsync(screen.getByLabelText('Hide from Home'), 'valueChange', true);
   await pressButton('Go back');
 
   expect(screen.queryByRole('button', { name: /^Chest pain/ })).toBeNull();

@@ -40,7 +40,7 @@ export function FlagRow({ flag, onConfirm, onRedact }: FlagRowProps): ReactEleme
           {flag.canConfirm ? label : `${label} · never shared`}
         </AppText>
       </Row>
-      <ButtonRow isEven>
+      <ButtonRow>
         {flag.canConfirm && (
           <Button
             label="Not patient info"
