@@ -17,7 +17,6 @@ def upgrade() -> None:
         "skill_entries",
         *_build_skill_columns(),
         sa.Column("is_simulated", sa.Boolean, nullable=False),
-        sort_column="performed_at",
     )
     _create_record_table(
         "check_ins",
@@ -27,7 +26,6 @@ def upgrade() -> None:
         sa.Column("note", sa.Text),
         sa.Column("call_id", sa.Uuid),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sort_column="created_at",
     )
     _create_record_table(
         "journal_entries",
@@ -36,7 +34,6 @@ def upgrade() -> None:
         sa.Column("call_id", sa.Uuid),
         sa.Column("is_conflict_copy", sa.Boolean, nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sort_column="created_at",
     )
     _create_record_table(
         "shifts",
@@ -46,7 +43,6 @@ def upgrade() -> None:
         sa.Column("type", sa.String(40), nullable=False),
         sa.Column("tz", sa.Text, nullable=False),
         sa.Column("series_id", sa.Uuid),
-        sort_column="starts_at",
     )
     _create_sync_tables()
 
@@ -85,7 +81,6 @@ def _create_call_tables() -> None:
         sa.Column("status", sa.String(40), nullable=False),
         sa.Column("is_hidden_from_home", sa.Boolean, nullable=False),
         sa.Column("has_follow_up", sa.Boolean, nullable=False),
-        sort_column="occurred_at",
     )
     vital_names = ("offset_min", "hr", "sbp", "dbp", "rr", "spo2", "gcs", "glucose")
     _create_call_child_table("vital_sets", *(sa.Column(name, sa.Integer) for name in vital_names))
@@ -119,14 +114,13 @@ def _create_private_table(table_name: str, *columns: SchemaItem) -> None:
     protect_private_table(table_name)
 
 
-def _create_record_table(table_name: str, *columns: SchemaItem, sort_column: str) -> None:
+def _create_record_table(table_name: str, *columns: SchemaItem) -> None:
     _create_private_table(
         table_name,
         sa.Column("id", sa.Uuid, primary_key=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         *columns,
     )
-    op.create_index(None, table_name, ["user_id", sort_column])
 
 
 def _create_call_child_table(table_name: str, *columns: SchemaItem) -> None:

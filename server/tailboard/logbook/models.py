@@ -2,12 +2,15 @@
 
 `shift_id` and `call_id` between separately synced records have no foreign key, because either record
 may arrive first.
+
+The primary key is each table's only index. Given a second one that starts with `user_id`, PostgreSQL can
+choose it for foreign key checks until statistics exist, which makes a user's first upload quadratic.
 """
 
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Enum, ForeignKey, ForeignKeyConstraint, Index
+from sqlalchemy import ARRAY, Enum, ForeignKey, ForeignKeyConstraint
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
 from tailboard.database import Base
@@ -80,7 +83,6 @@ class CallSkillEntry(PerformedSkill, CallChild):
 
 class Call(LogbookRecord):
     __tablename__ = "calls"
-    __table_args__ = (Index(None, "user_id", "occurred_at"),)
 
     dispatch_type: Mapped[DispatchType]
     priority: Mapped[int | None]
@@ -114,14 +116,12 @@ class SkillEntry(PerformedSkill, LogbookRecord):
     """A skill that was performed outside a logged call."""
 
     __tablename__ = "skill_entries"
-    __table_args__ = (Index(None, "user_id", "performed_at"),)
 
     is_simulated: Mapped[bool]
 
 
 class CheckIn(LogbookRecord):
     __tablename__ = "check_ins"
-    __table_args__ = (Index(None, "user_id", "created_at"),)
 
     kind: Mapped[CheckInKind]
     mood: Mapped[int | None]
@@ -136,7 +136,6 @@ class CheckIn(LogbookRecord):
 
 class JournalEntry(LogbookRecord):
     __tablename__ = "journal_entries"
-    __table_args__ = (Index(None, "user_id", "created_at"),)
 
     prompt_id: Mapped[str | None]
     body: Mapped[str]
@@ -147,7 +146,6 @@ class JournalEntry(LogbookRecord):
 
 class Shift(LogbookRecord):
     __tablename__ = "shifts"
-    __table_args__ = (Index(None, "user_id", "starts_at"),)
 
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]
