@@ -115,6 +115,7 @@ def _create_support_tables() -> None:
         sa.Column("anonymous", sa.Boolean, nullable=False),
         sa.Column("kind", sa.String(40), nullable=False),
         sa.Column("state", sa.String(40), nullable=False),
+        sa.Column("is_directed", sa.Boolean, nullable=False),
         _build_reference("preferred_supporter_id", "users", "SET NULL", index=True),
         _build_reference("supporter_id", "users", "SET NULL", index=True),
         sa.Column("is_reminder_sent", sa.Boolean, nullable=False),

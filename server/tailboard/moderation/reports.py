@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tailboard.accounts.models import User
@@ -87,18 +87,15 @@ def resolve_report(report: Report, *, should_erase_content: bool) -> None:
 
 def list_reports(*conditions: ColumnElement[bool]) -> list[ReportView]:
     """Return the oldest first, each with the current text of its content."""
-    content_text = case(
-        (Report.content_type == ReportedContentType.MESSAGE, Message.body),
-        (Report.content_type == ReportedContentType.SHARED_CALL, SharedCall.comment),
-        (Report.content_type == ReportedContentType.REPLY, Reply.body),
-    )
-    is_reported_message = and_(Message.channel_id == Report.channel_id, Message.id == Report.content_id)
+    is_message = _is_reported(ReportedContentType.MESSAGE, Message.id)
+    is_post = _is_reported(ReportedContentType.SHARED_CALL, SharedCall.id)
+    content_text = func.coalesce(Message.body, SharedCall.comment, Reply.body)
     rows = db.session.execute(
-        select(Report, content_text, SharedCall.id, Reply.shared_call_id)
+        select(Report, content_text, func.coalesce(SharedCall.id, Reply.shared_call_id))
         .select_from(Report)
-        .outerjoin(Message, and_(is_reported_message, ~Message.is_deleted))
-        .outerjoin(SharedCall, and_(SharedCall.id == Report.content_id, ~SharedCall.removed))
-        .outerjoin(Reply, Reply.id == Report.content_id)
+        .outerjoin(Message, and_(is_message, Message.channel_id == Report.channel_id, ~Message.is_deleted))
+        .outerjoin(SharedCall, and_(is_post, ~SharedCall.removed))
+        .outerjoin(Reply, _is_reported(ReportedContentType.REPLY, Reply.id))
         .where(*conditions)
         .order_by(Report.created_at, Report.id)
     )
@@ -108,14 +105,20 @@ def list_reports(*conditions: ColumnElement[bool]) -> list[ReportView]:
             channel_id=report.channel_id,
             content_type=report.content_type,
             content_id=report.content_id,
-            shared_call_id=post_id or parent_post_id,
+            shared_call_id=shared_call_id,
             text=text,
             author=report.author,
             reason=report.reason,
             details=report.details,
         )
-        for report, text, post_id, parent_post_id in rows
+        for report, text, shared_call_id in rows
     ]
+
+
+def _is_reported(
+    content_type: ReportedContentType, id_column: SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
+    return and_(Report.content_type == content_type, Report.content_id == id_column)
 
 
 def _get_author_id(content: Content, channel_id: UUID, reporter_id: UUID) -> UUID | None:

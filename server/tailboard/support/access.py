@@ -33,7 +33,7 @@ def is_overdue() -> ColumnElement[bool]:
 def is_eligible() -> ColumnElement[bool]:
     """The user can accept the request for as long as it is open."""
     is_preferred = and_(is_supporter(), SupportRequest.preferred_supporter_id == User.id)
-    is_in_pool = or_(SupportRequest.preferred_supporter_id.is_(None), is_overdue())
+    is_in_pool = or_(~SupportRequest.is_directed, is_overdue())
     return and_(SupportRequest.requester_id != User.id, or_(is_preferred, and_(is_in_pool, is_available())))
 
 

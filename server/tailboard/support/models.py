@@ -40,6 +40,8 @@ class SupportRequest(Base):
     anonymous: Mapped[bool]
     kind: Mapped[SupportRequestKind]
     state: Mapped[SupportRequestState] = mapped_column(default=SupportRequestState.OPEN)
+    # Outlives `preferred_supporter_id`, so that deleting that account does not widen the audience early.
+    is_directed: Mapped[bool]
     preferred_supporter_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )

@@ -44,6 +44,7 @@ def create_request(
         requester_id=user_id,
         anonymous=anonymous,
         kind=kind,
+        is_directed=preferred_supporter_id is not None,
         preferred_supporter_id=preferred_supporter_id,
         created_at=get_current_time(),
     )

@@ -68,6 +68,14 @@ def test_thread_of_a_deleted_supporter_closes(accepted_request, requester, suppo
     assert [payload["state"] for payload in requester.drain_payloads("request:update")] == ["closed"]
 
 
+def test_request_directed_to_a_deleted_supporter_does_not_open_early(requester, supporter, other_supporter):
+    request = create_request(requester, preferred_supporter_id=supporter.user_id).json
+
+    delete_account(supporter)
+
+    assert get_request(other_supporter, request).status_code == 404
+
+
 def test_supporter_is_told_when_a_named_thread_ends(requester, supporter):
     apply_transition(supporter, create_request(requester, anonymous=False).json, "accept")
     discard_notifications(supporter)

@@ -23,9 +23,13 @@ from tests.support.peer_support import backdate_request
 
 
 class LiveSocket:
-    def __init__(self):
+    def __init__(self, origin=None):
+        """Like React Native, the client sends the server's own origin unless `origin` is given."""
         self.client = socketio.Client(
-            reconnection=False, handle_sigint=False, request_timeout=WAIT_TIMEOUT_SECONDS
+            reconnection=False,
+            handle_sigint=False,
+            request_timeout=WAIT_TIMEOUT_SECONDS,
+            websocket_extra_options={"origin": origin},
         )
         self.queues = {name: Queue() for name in ("connect_error", "message", "reminder")}
         for name, queue in self.queues.items():
@@ -138,3 +142,10 @@ def test_refused_connection_carries_an_api_error(server_urls):
         live_socket.connect(server_urls[0], "not-a-token")
 
     assert live_socket.wait_for_event("connect_error")["data"]["code"] == "unauthorized"
+
+
+def test_production_refuses_the_origin_of_the_browser_preview(server_urls, member):
+    live_socket = LiveSocket(origin="http://localhost:8081")
+
+    with pytest.raises(socketio.exceptions.ConnectionError):
+        live_socket.connect(server_urls[0], member.client.token)
