@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { SignOutButton } from '@/app/auth/SignOutButton';
+import { HomeShiftSections } from '@/app/shifts/home/HomeShiftSections';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { CallDraftList } from '@/components/calls/CallDraftList';
@@ -45,6 +46,7 @@ export function HomeScreen(): ReactElement {
       }
     >
       <SyncBanner />
+      <HomeShiftSections />
       <CallDraftList />
       <RecentCallsSection />
       <SyncStatusLine />

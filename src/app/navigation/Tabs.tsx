@@ -2,14 +2,18 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { CallsScreen } from '@/app/calls/CallsScreen';
 import { HomeScreen } from '@/app/home/HomeScreen';
+import { ShiftsScreen } from '@/app/shifts/ShiftsScreen';
 
+import { NotificationTapHandler } from './NotificationTapHandler';
 import { TabBar } from './TabBar';
 
 export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
+  layout: ({ children }) => <NotificationTapHandler>{children}</NotificationTapHandler>,
   tabBar: (props) => <TabBar {...props} />,
   screens: {
     Home: HomeScreen,
     Calls: CallsScreen,
+    Shifts: ShiftsScreen,
   },
 });

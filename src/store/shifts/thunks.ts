@@ -5,20 +5,23 @@ import { expandRotation, planRotation, type Rotation } from '@/lib/shifts/rotati
 import type { ShiftFormValues } from '@/lib/shifts/shiftForm';
 import { getDeviceTimeZone } from '@/services/timeZone';
 
-import { selectShifts } from '../records/selectors';
+import { selectShiftById, selectShifts } from '../records/selectors';
 import { saveRecord, saveRecords } from '../records/thunks';
 import type { AppThunk } from '../types';
 
 /** tz is the zone in which the form validated the times, so that the server reaches the same result. */
-export function saveShift(values: ShiftFormValues, existingShift?: Shift): AppThunk<Promise<Shift>> {
-  return saveRecord('shifts', {
-    id: existingShift?.id ?? randomUUID(),
-    ...values.times,
-    type: values.type,
-    agency_label: values.agencyLabel,
-    tz: getDeviceTimeZone(),
-    series_id: existingShift?.series_id ?? null,
-  });
+export function saveShift(shiftId: string, values: ShiftFormValues): AppThunk<Promise<Shift>> {
+  return (dispatch, getState) =>
+    dispatch(
+      saveRecord('shifts', {
+        id: shiftId,
+        ...values.times,
+        type: values.type,
+        agency_label: values.agencyLabel,
+        tz: getDeviceTimeZone(),
+        series_id: selectShiftById(getState(), shiftId)?.series_id ?? null,
+      }),
+    );
 }
 
 /** Resolves to the number of added shifts, which excludes those that are already stored. */

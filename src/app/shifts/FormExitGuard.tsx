@@ -1,0 +1,39 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+
+type FormExitGuardProps = { isDirty: boolean; isComplete: boolean };
+
+/** Closes the screen once isComplete is true. Until then, leaving a dirty form requires confirmation. */
+export function FormExitGuard({ isDirty, isComplete }: FormExitGuardProps): ReactElement {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isDirty && !isComplete, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    if (isComplete) {
+      navigation.goBack();
+    }
+  }, [isComplete, navigation]);
+
+  function discardChanges(): void {
+    setBlockedAction(null);
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      isVisible={blockedAction !== null}
+      onClose={() => setBlockedAction(null)}
+      title="Discard your changes?"
+      message="They are not on your calendar yet."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={discardChanges}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { type ReactElement, useState } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { LoadingState } from '@/components/LoadingState';
+import { Section } from '@/components/Section';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { selectIsFirstDownload, selectSyncSummary } from '@/store/sync/selectors';
+
+import { AddShiftsSheet } from './AddShiftsSheet';
+
+type NoShiftsSectionProps = { title: string };
+
+export function NoShiftsSection({ title }: NoShiftsSectionProps): ReactElement {
+  const [isAdding, setIsAdding] = useState(false);
+  const isDownloading = useAppSelector(
+    (state) => selectIsFirstDownload(state) && selectSyncSummary(state).status === 'syncing',
+  );
+
+  if (isDownloading) {
+    return (
+      <Section color="shifts">
+        <LoadingState label="Getting your shifts" />
+      </Section>
+    );
+  }
+  return (
+    <Section color="shifts" icon="calendar" title={title}>
+      <AppText variant="callout" color="textSecondary">
+        Set your rotation once and the year fills itself in.
+      </AppText>
+      <Button label="Add my shifts" variant="secondary" size="medium" onPress={() => setIsAdding(true)} />
+      <AddShiftsSheet isVisible={isAdding} onClose={() => setIsAdding(false)} />
+    </Section>
+  );
+}

@@ -1,0 +1,55 @@
+import { type ReactElement, useState } from 'react';
+
+import { IconButton } from '@/components/IconButton';
+import { Inset } from '@/components/Inset';
+import { ShiftReminderSwitch } from '@/components/notifications/ShiftReminderSwitch';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useSyncRefresh } from '@/hooks/useSyncRefresh';
+import type { DayKey } from '@/lib/dates/dayKeys';
+import { selectIsOffline } from '@/store/connectivity/slice';
+import { selectShifts } from '@/store/records/selectors';
+
+import { AddShiftsSheet } from './AddShiftsSheet';
+import { DaySheet } from './calendar/DaySheet';
+import { MonthCalendar } from './calendar/MonthCalendar';
+import { WeeklyLoadSections } from './load/WeeklyLoadSections';
+import { NoShiftsSection } from './NoShiftsSection';
+
+export function ShiftsScreen(): ReactElement {
+  const shifts = useAppSelector(selectShifts);
+  const isOffline = useAppSelector(selectIsOffline);
+  const refresh = useSyncRefresh();
+  const [openDay, setOpenDay] = useState<DayKey | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
+
+  return (
+    <Screen
+      title="Shifts"
+      tint="shifts"
+      layout="sections"
+      refresh={refresh}
+      actions={
+        <IconButton icon="add" label="Add shifts" variant="primary" onPress={() => setIsAdding(true)} />
+      }
+    >
+      {isOffline && (
+        <Inset>
+          <OfflineBanner message="Your shifts are saved on this phone." />
+        </Inset>
+      )}
+      <Section>
+        <MonthCalendar shifts={shifts} onDayPress={setOpenDay} />
+      </Section>
+      {shifts.length === 0 && <NoShiftsSection title="No shifts yet" />}
+      <WeeklyLoadSections />
+      <Section>
+        <ShiftReminderSwitch />
+      </Section>
+      {openDay && <DaySheet day={openDay} onClose={() => setOpenDay(null)} />}
+      <AddShiftsSheet isVisible={isAdding} onClose={() => setIsAdding(false)} />
+    </Screen>
+  );
+}

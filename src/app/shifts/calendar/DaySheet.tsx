@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { CallRow } from '@/components/calls/CallRow';
+import { Card } from '@/components/Card';
+import { DividedList } from '@/components/DividedList';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/Sheet';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import type { DayKey } from '@/lib/dates/dayKeys';
+import { formatLongDay } from '@/lib/dates/formatting';
+import { summarizeDay } from '@/lib/shifts/dayDetail';
+import { selectDayDetail } from '@/store/shifts/selectors';
+
+import { ShiftRow } from './ShiftRow';
+
+type DaySheetProps = { day: DayKey; onClose: () => void };
+
+export function DaySheet({ day, onClose }: DaySheetProps): ReactElement {
+  const navigation = useNavigation();
+  const groups = useAppSelector((state) => selectDayDetail(state, day));
+
+  // A sheet is drawn above the navigator, so it must close when one of its controls opens another screen.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
+
+  return (
+    <Sheet
+      isVisible
+      onClose={onClose}
+      title={formatLongDay(day)}
+      description={summarizeDay(groups)}
+      footer={
+        <ButtonRow>
+          <Button
+            label="Start a rotation"
+            variant="secondary"
+            onPress={() => navigation.navigate('Rotation', { day })}
+          />
+          <Button label="Add shift" icon="add" onPress={() => navigation.navigate('ShiftForm', { day })} />
+        </ButtonRow>
+      }
+    >
+      {groups.map(({ shift, calls }) => (
+        <Card key={shift?.id ?? 'off-duty'} isCompact>
+          <DividedList>
+            {shift ? (
+              <ShiftRow shift={shift} />
+            ) : (
+              <ListRow title="Outside a shift" titleColor="textSecondary" />
+            )}
+            {calls.map((call) => (
+              <CallRow
+                key={call.id}
+                call={call}
+                onPress={() => navigation.navigate('CallDetail', { callId: call.id })}
+              />
+            ))}
+          </DividedList>
+        </Card>
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,95 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import type { Shift } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { ChartLabel } from '@/components/charts/ChartLabel';
+import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
+import { SPACING } from '@/constants/spacing';
+import { useToday } from '@/hooks/useNow';
+import type { DayKey } from '@/lib/dates/dayKeys';
+import { formatMonth } from '@/lib/dates/formatting';
+import { addMonthsToKey, getMonthStart, listMonthWeeks } from '@/lib/dates/months';
+import { findShiftsStartingOn } from '@/lib/shifts/shiftLookup';
+
+import { DayCell } from './DayCell';
+
+type MonthCalendarProps = {
+  /** Newest first. */
+  shifts: readonly Pick<Shift, 'starts_at' | 'ends_at' | 'type'>[];
+  /** The outlined day, whose month is shown first. Defaults to today. */
+  selectedDay?: DayKey;
+  onDayPress: (day: DayKey) => void;
+};
+
+const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+const SWIPE_ACTIVATION_DISTANCE = 30;
+const SCROLL_ACTIVATION_DISTANCE = 15;
+
+export function MonthCalendar({ shifts, selectedDay, onDayPress }: MonthCalendarProps): ReactElement {
+  const today = useToday();
+  const [visibleDay, setVisibleDay] = useState(selectedDay);
+  const monthStart = getMonthStart(visibleDay ?? today);
+
+  function moveMonth(monthCount: number): void {
+    setVisibleDay(addMonthsToKey(monthStart, monthCount));
+  }
+
+  const swipeGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
+    .failOffsetY([-SCROLL_ACTIVATION_DISTANCE, SCROLL_ACTIVATION_DISTANCE])
+    .onEnd((event) => moveMonth(-Math.sign(event.translationX)));
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <AppText role="heading" aria-live="polite" variant="subheading" style={styles.column}>
+          {formatMonth(monthStart)}
+        </AppText>
+        {monthStart !== getMonthStart(today) && (
+          <Chip label="Today" size="small" onPress={() => setVisibleDay(undefined)} />
+        )}
+        <IconButton icon="chevron-back" label="Previous month" onPress={() => moveMonth(-1)} />
+        <IconButton icon="chevron-forward" label="Next month" onPress={() => moveMonth(1)} />
+      </View>
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <View collapsable={false} style={styles.grid}>
+          <View aria-hidden style={styles.week}>
+            {WEEKDAY_INITIALS.map((initial, columnIndex) => (
+              <ChartLabel key={columnIndex} variant="caption" style={styles.column}>
+                {initial}
+              </ChartLabel>
+            ))}
+          </View>
+          {listMonthWeeks(monthStart).map((week, rowIndex) => (
+            <View key={rowIndex} style={styles.week}>
+              {week.map((day, columnIndex) => (
+                <View key={columnIndex} style={styles.column}>
+                  {day && (
+                    <DayCell
+                      day={day}
+                      shiftTypes={findShiftsStartingOn(shifts, day).map((shift) => shift.type)}
+                      isToday={day === today}
+                      isSelected={day === (selectedDay ?? today)}
+                      onPress={onDayPress}
+                    />
+                  )}
+                </View>
+              ))}
+            </View>
+          ))}
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', marginTop: -SPACING.md, marginRight: -SPACING.sm },
+  grid: { gap: SPACING.xxs, marginHorizontal: -SPACING.sm },
+  week: { flexDirection: 'row', gap: SPACING.xxs },
+  column: { flex: 1 },
+});

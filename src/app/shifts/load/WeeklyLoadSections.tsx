@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { WeeklyBarChart } from '@/components/charts/WeeklyBarChart';
+import { Section } from '@/components/Section';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useToday } from '@/hooks/useNow';
+import { selectBurnoutFlag, selectWeeklyLoads } from '@/store/shifts/selectors';
+
+import { BurnoutBanner } from './BurnoutBanner';
+
+const CHART_WEEK_COUNT = 6;
+
+export function WeeklyLoadSections(): ReactElement {
+  const today = useToday();
+  const burnoutFlag = useAppSelector((state) => selectBurnoutFlag(state, today));
+  const loads = useAppSelector((state) => selectWeeklyLoads(state, today)).slice(-CHART_WEEK_COUNT);
+
+  return (
+    <>
+      {burnoutFlag && <BurnoutBanner flag={burnoutFlag} />}
+      <Section icon="bar-chart" title="Call load" detail="Week over week">
+        <WeeklyBarChart
+          weeks={loads.map(({ weekStart, callCount }) => ({ weekStart, value: callCount }))}
+          noun="call"
+          color="shifts"
+          emptyMessage="Log your calls and this chart compares each week with the last."
+        />
+      </Section>
+      <Section icon="time" title="Shift hours" detail="Worked and scheduled">
+        <WeeklyBarChart
+          weeks={loads.map(({ weekStart, shiftHours }) => ({ weekStart, value: shiftHours }))}
+          noun="hour"
+          color="shifts"
+          emptyMessage="Add your shifts and this chart totals your hours across every job."
+        />
+      </Section>
+    </>
+  );
+}

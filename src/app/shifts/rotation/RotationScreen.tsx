@@ -1,0 +1,101 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
+import { Controller, type FieldErrors } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FieldLabel } from '@/components/FieldLabel';
+import { Screen } from '@/components/Screen';
+import { useToday } from '@/hooks/useNow';
+import type { DayKey } from '@/lib/dates/dayKeys';
+import { describeRotationPlan, type RotationFormValues } from '@/lib/shifts/rotationForm';
+import { formatCount } from '@/lib/text/formatCount';
+
+import { AgencyField } from '../AgencyField';
+import { MonthCalendar } from '../calendar/MonthCalendar';
+import { FormExitGuard } from '../FormExitGuard';
+import { CycleEditor } from './CycleEditor';
+import { MonthCountField } from './MonthCountField';
+import { RotationPresetField } from './RotationPresetField';
+import { ScheduleField } from './ScheduleField';
+import { useRotationForm } from './useRotationForm';
+
+export function RotationScreen({ route }: StaticScreenProps<{ day: DayKey } | undefined>): ReactElement {
+  const today = useToday();
+  const scrollRef = useRef<ScrollView>(null);
+  const { form, isSaved, rotationCode, rotationShifts, plan, changePreset, submitRotation } = useRotationForm(
+    route.params?.day ?? today,
+  );
+  const { control, formState } = form;
+
+  function revealPatternError(errors: FieldErrors<RotationFormValues>): void {
+    if (errors.dayPattern) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }
+
+  return (
+    <Screen
+      title="Add a rotation"
+      leading="close"
+      tint="shifts"
+      scrollRef={scrollRef}
+      footer={
+        <>
+          <AppText variant="caption" color="textSecondary" align="center" aria-live="polite">
+            {describeRotationPlan(plan)}
+          </AppText>
+          <Button
+            label={
+              plan.newShifts.length > 0
+                ? `Add ${formatCount(plan.newShifts.length, 'shift')}`
+                : 'Nothing to add'
+            }
+            isBlocked={plan.newShifts.length === 0}
+            isLoading={formState.isSubmitting}
+            onPress={() => form.handleSubmit(submitRotation, revealPatternError)()}
+          />
+        </>
+      }
+    >
+      <RotationPresetField value={rotationCode} onChange={changePreset} />
+      {rotationCode === 'custom' && (
+        <Controller
+          control={control}
+          name="dayPattern"
+          render={({ field, fieldState }) => (
+            <CycleEditor value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+          )}
+        />
+      )}
+      <FieldLabel>Tap the day your cycle starts</FieldLabel>
+      <Card>
+        <Controller
+          control={control}
+          name="firstDay"
+          render={({ field }) => (
+            <MonthCalendar shifts={rotationShifts} selectedDay={field.value} onDayPress={field.onChange} />
+          )}
+        />
+      </Card>
+      <Controller
+        control={control}
+        name="schedule"
+        render={({ field }) => <ScheduleField value={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={control}
+        name="monthCount"
+        render={({ field }) => <MonthCountField value={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={control}
+        name="agencyLabel"
+        render={({ field, fieldState }) => <AgencyField {...field} error={fieldState.error?.message} />}
+      />
+      <FormExitGuard isDirty={formState.isDirty} isComplete={isSaved} />
+    </Screen>
+  );
+}

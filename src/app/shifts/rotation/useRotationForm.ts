@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { minutesInHour } from 'date-fns/constants';
+import { useState } from 'react';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+
+import { ROTATION_PRESETS, type RotationCode } from '@/constants/rotations';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useLocalWrite } from '@/hooks/useLocalWrite';
+import { useToast } from '@/hooks/useToast';
+import type { DayKey } from '@/lib/dates/dayKeys';
+import {
+  rotationFormSchema,
+  type RotationFormValues,
+  suggestRotationFormValues,
+} from '@/lib/shifts/rotationForm';
+import { expandRotation, type PlannedShift, planRotation, type RotationPlan } from '@/lib/shifts/rotations';
+import { formatCount } from '@/lib/text/formatCount';
+import { selectShifts } from '@/store/records/selectors';
+import { applyRotation } from '@/store/shifts/thunks';
+
+type RotationForm = {
+  form: UseFormReturn<RotationFormValues>;
+  isSaved: boolean;
+  rotationCode: RotationCode;
+  /** Every shift of the rotation, including those that plan skips as duplicates. */
+  rotationShifts: PlannedShift[];
+  plan: RotationPlan;
+  changePreset: (rotationCode: RotationCode) => void;
+  submitRotation: (values: RotationFormValues) => Promise<void>;
+};
+
+export function useRotationForm(initialDay: DayKey): RotationForm {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { runWrite } = useLocalWrite();
+  const shifts = useAppSelector(selectShifts);
+  const [isSaved, setIsSaved] = useState(false);
+  const [defaultValues] = useState(() => suggestRotationFormValues(shifts, initialDay));
+  const form = useForm({ resolver: zodResolver(rotationFormSchema), defaultValues });
+  const [rotationCode, dayPattern, firstDay, schedule, monthCount, agencyLabel] = useWatch({
+    control: form.control,
+    name: ['rotationCode', 'dayPattern', 'firstDay', 'schedule', 'monthCount', 'agencyLabel'],
+  });
+  const rotationShifts = expandRotation({ dayPattern, firstDay, schedule, monthCount, agencyLabel });
+
+  function changePreset(nextCode: RotationCode): void {
+    if (nextCode === rotationCode) {
+      return;
+    }
+    const preset = ROTATION_PRESETS[nextCode];
+    form.setValue('rotationCode', nextCode);
+    form.setValue('dayPattern', preset.dayPattern);
+    form.setValue('schedule', { ...schedule, durationMinutes: preset.shiftHours * minutesInHour });
+    form.clearErrors('dayPattern');
+  }
+
+  async function submitRotation(values: RotationFormValues): Promise<void> {
+    await runWrite(async () => {
+      const addedCount = await dispatch(applyRotation(values));
+      showToast(addedCount > 0 ? `${formatCount(addedCount, 'shift')} added` : 'Already on your calendar');
+      setIsSaved(true);
+    });
+  }
+
+  return {
+    form,
+    isSaved,
+    rotationCode,
+    rotationShifts,
+    plan: planRotation(shifts, rotationShifts),
+    changePreset,
+    submitRotation,
+  };
+}
