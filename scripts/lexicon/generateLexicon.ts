@@ -21,7 +21,7 @@ const AMBIGUOUS_NAME = { minBirthCount: 12_000, maxSurnameRank: 4_000 };
 const FREQUENT_NAME = { minBirthCount: 2_500, maxSurnameRank: 8_000 };
 const RARE_NAME = { minBirthCount: 600, maxSurnameRank: 20_000 };
 const MAX_FREQUENT_WORD_LEVEL = 20;
-/** Above this level a word is so rare that any listed name with its spelling outweighs it. */
+/** Above this level a word is so rare that any listed given name with its spelling outweighs it. */
 const MAX_FAMILIAR_WORD_LEVEL = 40;
 
 async function buildLists(downloadDirectory: string): Promise<Record<string, string[]>> {
@@ -42,7 +42,7 @@ async function buildLists(downloadDirectory: string): Promise<Record<string, str
       .filter(
         ([word, level]) =>
           level <= MAX_FREQUENT_WORD_LEVEL ||
-          !isName(word, level <= MAX_FAMILIAR_WORD_LEVEL ? DOMINANT_NAME : AMBIGUOUS_NAME),
+          !isGivenName(word, level <= MAX_FAMILIAR_WORD_LEVEL ? DOMINANT_NAME : AMBIGUOUS_NAME),
       )
       .map(([word]) => word),
   );

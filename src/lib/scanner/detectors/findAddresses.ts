@@ -58,9 +58,16 @@ const AFTER_RESIDENCE_CUE = pattern`${lookBehind(pattern`\b${RESIDENCE_CUE}:? `)
 
 /** "at 88 Larkspur", "12 Fox Run". After a time, a capital starts a sentence: "at 1420 Narcan was given". */
 const CAPITALIZED_WITHOUT_SUFFIX = anyOf(
-  pattern`\b(?<=\b[Aa]t )(?!${MILITARY_TIME}\b)\d{2,5}(?: [A-Z][a-z]{3,20}){1,2}`,
+  pattern`\b(?<=\b[Aa]t )(?!${MILITARY_TIME} (?!\w{4,20} for\b))\d{2,5}(?: [A-Z][a-z]{3,20}){1,2}`,
   pattern`\b\d{1,5}(?: [A-Z][a-z]{2,20}){1,2} ${anyTerm('Run, Pass, Point, Walk, Close, Hill, View, Glen, Park')}\b`,
 );
+
+/** Capitals show a street where the words alone do not: "9 Left Hand Canyon Dr", "2201 W Addison", "400 S 700 E". */
+const CAPITALIZED_ADDRESS = pattern`${NUMBER_START}\d{1,5}${anyOf(
+  pattern`(?: [A-Z][a-z]{2,20}){1,3} ${anyTerm('Dr, Rd, Road, Ave, Ln, Way, Blvd')}\b`,
+  pattern`(?: [A-Z][a-z]{2,20}){1,3}(?=,? (?:Apt|Suite)\b|,(?: [A-Z][a-z]{2,20}){1,3},? [A-Z]{2} \d{5})`,
+  pattern`(?<=\d{3}) (?:W\.? [A-Z][a-z]{3,20}|[NSEW] \d{3,5} [NSEW]\b)`,
+)}`;
 
 const LOCATION_PREPOSITION = pattern`(?:\b${anyTerm('on, at, off, off of, near, down, to, from, onto, along')}|@)`;
 
@@ -124,6 +131,7 @@ const findStreets = createDetector({
       isCaseSensitive: true,
       condition: pattern`${NO_LABEL_BEHIND}\d{1,5} ${STREET_WORD}`,
     },
+    { source: CAPITALIZED_ADDRESS, isCaseSensitive: true, condition: NO_LABEL_BEHIND },
     ZIP_CODE_ALONE,
   ],
   anywhere: [

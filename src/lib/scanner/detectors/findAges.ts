@@ -21,7 +21,7 @@ const JOINER = pattern`[\s.-]{0,3}`;
 
 const YEARS = anyTerm('years?, yrs?, y');
 const MONTHS_OR_WEEKS = anyTerm('months?, mnths?, mths?, mos?, weeks?, wks?');
-const ANY_UNIT = anyOf(YEARS, MONTHS_OR_WEEKS, 'days?', 'd');
+const ANY_UNIT = anyOf(YEARS, MONTHS_OR_WEEKS, 'days?', 'd', 'hours?');
 
 /** M or F, optionally after a letter for race: "WM". */
 const SEX_LETTER = pattern`(?:aa|[wbh])?[mf]\b(?!/[a-z])`;
@@ -31,7 +31,7 @@ const PERSON = anyTerm(`
   s?he, who, pt, patient, (?:fe)?male, (?:wo|gentle)?man, lady, guy, dude, boy, girl, kid, kiddo, child, baby,
   infant, toddler, teen, (?:grand)?(?:mother|father|son|daughter|ma|pa), mom, dad, wife, husband, brother,
   sister, aunt, uncle, driver, passenger, rider, victim, resident, youngest, oldest`);
-const COPULA = pattern`(?:'?s| is| was)(?: ${anyTerm('only, just, like, about, maybe, barely, almost, now')}){0,2}`;
+const COPULA = pattern`(?:'?s| is| was| would(?: have|'?ve) been| will be)(?: ${anyTerm('only, just, like, about, maybe, barely, almost, now')}){0,2}`;
 
 /** Things that have an age but are not people: "a 3 day old wound". */
 const OBJECT = anyTerm(`
@@ -75,12 +75,12 @@ const UNIT_AND_SEX_LETTER = pattern`${NUMBER}${JOINER}(?:${ANY_UNIT}|w/?o|m)[\s.
 
 /** "47 yr male", "3 wk infant", "82 female". */
 const BEFORE_SEX_WORD = anyOf(
-  pattern`${NUMBER}${JOINER}${ANY_UNIT}(?=\.? (?:${SEX_WORD}|(?:infant|baby)\b))`,
+  pattern`${NUMBER}${JOINER}${ANY_UNIT}(?=,? (?:fe)?male\b| (?:${SEX_WORD}|(?:infant|baby)\b))`,
   pattern`${AGE_START}(?=\d\d)${DIGITS}(?= (?:fe)?male\b)`,
 );
 
 /** "6mo with a fever", "47y c/o chest pain". */
-const UNIT_ALONE = pattern`${AGE_START}${DIGITS}(?: ?mo|y)\b${NO_DURATION_AHEAD}(?=,? [a-z])`;
+const UNIT_ALONE = pattern`${AGE_START}${DIGITS}(?: ?mo|y| ?yrs?(?= (?:w/|with|c/o)))\b${NO_DURATION_AHEAD}(?=,? [a-z])`;
 
 /** "47M", "47 M", "47/M". */
 const MALE_SHORTHAND = pattern`${AGE_START}${DIGITS}[\s/]?m\b(?![/&']| ${anyTerm(
@@ -95,7 +95,7 @@ const SEX_FIRST = pattern`\b[mf]/${DIGITS}${NUMBER_END}`;
 const AFTER_SEX_WORD = pattern`${lookBehind(pattern`\b(?:fe)?male,? `)}${DIGITS}${NUMBER_END}${NO_UNIT_AHEAD}`;
 
 /** A number with no unit, or with "years". */
-const BARE_AGE = pattern`${NUMBER}(?: ?${YEARS})?${NUMBER_END}${NO_UNIT_AHEAD}(?![\s-]${SPELLED_NUMBER})`;
+const BARE_AGE = pattern`${NUMBER}(?: ?${YEARS})?${NUMBER_END}${NO_UNIT_AHEAD}(?!(?<=[a-z])[\s-]${SPELLED_NUMBER})`;
 
 /** "age 47", "aged forty", "age: 6 months". A threshold such as "over age 65" describes nobody. */
 const AGE_LABEL = lookBehind(
@@ -113,16 +113,19 @@ const STATED = pattern`${lookBehind(pattern`\b${PERSON}${COPULA} `)}(?!one\b)${B
 /** "the baby was 6 weeks", "infant 11 months". */
 const STATED_INFANT = pattern`${lookBehind(pattern`\b(?:(?:baby|infant|toddler),?|(?:baby|infant|kid|child|he)${COPULA}) `)}${NUMBER} ${MONTHS_OR_WEEKS}${CLAUSE_END_AHEAD}`;
 
-const AGE_VERB = anyTerm("i(?:'?m| am| was)(?: only)?, turn(?:s|ed|ing), (?:dead|died|widowed|diagnosed) at");
+const AGE_VERB = anyTerm("i(?:'?m| am| was)(?: only)?, turn(?:s|ed|ing), both, was only, (?:dead|died|widowed|diagnosed) at");
 
 /** "I'm 34", "just turned 90", "dead at 52". */
 const AT_CLAUSE_END = pattern`${lookBehind(pattern`\b${AGE_VERB} `)}(?!one\b)${BARE_AGE}(?! for )(?:${CLAUSE_END_AHEAD}|(?= (?:last|next|this|today|yesterday|tomorrow)))`;
+
+/** "at 92 she still drives". */
+const BEFORE_PRONOUN = pattern`${lookBehind(pattern`(?:^|[.,] |and |even )at `)}\d\d(?=,? s?he\b)`;
 
 /** "her 90th birthday". */
 const BIRTHDAY = pattern`${AGE_START}${anyOf(`${DIGITS}${ORDINAL_SUFFIX}`, SPELLED_ORDINAL)}(?= (?:birthday|b-?day))`;
 
 /** "Harold, 84, fell", "her son (16)". */
-const APPOSITIVE = pattern`${lookBehind(pattern`\b(?:[A-Z][a-z]{2,20}|${PERSON})(?:, | \()`)}\d\d(?=\)|, [a-zA-Z]| (?:was|is|has|had|fell|found|c/o)\b)`;
+const APPOSITIVE = pattern`${lookBehind(pattern`\b(?:[A-Z][a-z]{2,20}|${PERSON})(?:, | \()|\b[Pp]t `)}\d\d(?=\)|, [a-zA-Z]| (?:was|is|has|had|fell|found|c/o)\b)`;
 
 export const findAges = createDetector({
   atNumbers: [
@@ -130,7 +133,7 @@ export const findAges = createDetector({
     { source: UNIT_AND_OLD, condition: NO_OBJECT_BEHIND },
     OTHER_SHORTHAND,
     UNIT_AND_SEX_LETTER,
-    { source: BEFORE_SEX_WORD, condition: NO_MEASUREMENT_LABEL_BEHIND },
+    { source: BEFORE_SEX_WORD, condition: NO_MEASUREMENT_LABEL_BEHIND + NO_DURATION_BEHIND },
     { source: UNIT_ALONE, condition: NO_DURATION_BEHIND },
     { source: MALE_SHORTHAND, condition: NO_DURATION_BEHIND },
     { source: FEMALE_SHORTHAND, condition: NO_MEASUREMENT_LABEL_BEHIND + NO_SIZE_BEHIND },
@@ -141,7 +144,8 @@ export const findAges = createDetector({
     LABELLED_LIST,
     STATED,
     STATED_INFANT,
-    AT_CLAUSE_END,
+    { source: AT_CLAUSE_END, condition: NO_MEASUREMENT_LABEL_BEHIND },
+    BEFORE_PRONOUN,
     BIRTHDAY,
     { source: APPOSITIVE, isCaseSensitive: true, condition: NO_MEASUREMENT_LABEL_BEHIND },
   ],

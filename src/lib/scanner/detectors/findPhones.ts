@@ -1,6 +1,5 @@
 import {
   NO_MEASUREMENT_LABEL_BEHIND,
-  NO_UNIT_AHEAD,
   NUMBER_END,
   NUMBER_START,
   SPELLED_DIGIT,
@@ -16,8 +15,8 @@ const AREA_CODE = pattern`(?:\( ?\d{3} ?\)|\d{3}\)?)`;
 /** "(555) 201-3344", "+1 555.201.3344 x12", "5552013344". */
 const NORTH_AMERICAN = pattern`(?<!\d)(?:(?:\+|00)?1${SEPARATOR})?${AREA_CODE}${SEPARATOR}\d{3}${SEPARATOR}\d\d[\s-]?\d\d(?!\d)${EXTENSION}`;
 
-/** "201-3344", but not a range of round numbers such as "500-1000". */
-const LOCAL = pattern`${NUMBER_START}(?!\d\d0.\d\d00)[2-9]\d\d[.-]\d{4}${NUMBER_END}${NO_UNIT_AHEAD}${EXTENSION}`;
+/** "201-3344", but not round numbers such as "500-1000" or "amio 300 0342". */
+const LOCAL = pattern`${NUMBER_START}(?!\d\d0(?:.\d\d[05]0|\s))[2-9]\d\d(?:[.-]|\s(?!\d\d00))\d{4}${NUMBER_END}${EXTENSION}`;
 
 /** "+44 20 7946 0958", "(020) 7946 0958". */
 const INTERNATIONAL = pattern`(?:\+(?<!\w\+)|\((?=\d{2,5}\)))\d(?:[\s.()-]{0,2}\d){7,14}${EXTENSION}`;

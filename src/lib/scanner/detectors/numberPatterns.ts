@@ -57,9 +57,9 @@ export const MEASUREMENT_LABEL = anyTerm(`
   mileage, shock(?:s|ed)?, defib, cardioverted, adenosine, [bc]i?pap, peep, settings, ratio`);
 
 /** Precedes a number that is not the value of a measurement: "HR 88", "temp was 101". */
-export const NO_MEASUREMENT_LABEL_BEHIND = pattern`(?<!\b${MEASUREMENT_LABEL}(?: (?:of|was|were|is|at|to|went|from)){0,2}[\s:=,(]{1,3})`;
+export const NO_MEASUREMENT_LABEL_BEHIND = pattern`(?<!\b${MEASUREMENT_LABEL}(?: (?:of|was|were|is|at|to|went|from|only)){0,2}[\s:=,(]{1,3})`;
 
 /** The end of a sentence or clause, or a word that starts the next one. */
-export const CLAUSE_END_AHEAD = pattern`(?=[^\S\n]{0,3}(?:$|\n|[^\w\s%°+/'-])| ${anyTerm(
+export const CLAUSE_END_AHEAD = pattern`(?=[^\S\n]{0,3}(?:$|\n|[^\w\s%°+/'[-])| ${anyTerm(
   '-, and, but, so, when, with, who, because, then, after, at, for, i, we, he, she, they',
 )}(?!\w))`;

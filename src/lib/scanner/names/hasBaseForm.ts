@@ -33,10 +33,11 @@ function isSuffixed(word: string, baseWords: ReadonlySet<string>): boolean {
   );
 }
 
-/** Whether `word` is one of `baseWords` with a regular suffix or prefix, which the lexicon need not store. */
+/** Whether `word` is one of `baseWords` with regular suffixes or prefixes, which the lexicon need not store. */
 export function hasBaseForm(word: string, baseWords: ReadonlySet<string>): boolean {
-  return (
-    isSuffixed(word, baseWords) ||
-    (PREFIX.test(word) && isBaseOrSuffixed(word.replace(PREFIX, ''), baseWords))
-  );
+  if (isSuffixed(word, baseWords)) {
+    return true;
+  }
+  const unprefixedWord = word.replace(PREFIX, '');
+  return unprefixedWord !== word && (baseWords.has(unprefixedWord) || hasBaseForm(unprefixedWord, baseWords));
 }

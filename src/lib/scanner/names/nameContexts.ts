@@ -5,13 +5,13 @@ import { anyOf, anyTerm, createOffsetTest, pattern } from '../../matching/patter
 const RELATIVE = anyTerm(`
   wife, husband, hubby, spouse, widow, fiancee?, (?:girl|boy)?friend, gf, bf, ex, mom, mum, dad,
   (?:step|grand|god)?(?:mother|father|son|daughter|child), grand(?:ma|pa), dtr, brother, sister, twin, in-law,
-  aunt(?:ie)?, uncle, niece, nephew, cousin, baby, infant, kid, boy, girl, neighbou?r, roommate, landlord,
+  aunt(?:ie)?, uncle, niece, nephew, cousin, baby, kid, boy, girl, neighbou?r, roommate, landlord,
   coworker, caregiver, caretaker, aide, guardian, poa, nok, kin`);
 
 const PATIENT = anyOf(
   anyTerm(`
     pt, patient, resident, client, victim, decedent, deceased, subject, caller, bystander, witness, driver,
-    passenger, (?:fe)?male, (?:wo|gentle)?man, lady, guy, regular, flyer`),
+    passenger, (?:fe)?male, (?:wo|gentle)?man, lady, guy, regular, flyer, infant`),
   // An age, before or after its redaction: "47yoM", "40s M"
   pattern`\d{1,3}[s+]? ?(?:y/?o ?[mf]?|[mf])`,
 );
@@ -43,28 +43,34 @@ export const followsRelative = createOffsetTest(pattern`(?<=\b${RELATIVE}${CUE_E
 /** "pt", "patient is", "47yoM". */
 export const followsPatient = createOffsetTest(pattern`(?<=\b(?:pt\.|${PATIENT}(?: is| was)?)${CUE_END})`);
 
+const CUE_TESTS = [followsHonorific, followsTitle, followsRelative, followsPatient];
+
+export function followsAnyCue(text: string, offset: number): boolean {
+  return CUE_TESTS.some((followsCue) => followsCue(text, offset));
+}
+
 /** "spoke with", "told", "thinking about". */
 export const followsPersonVerb = createOffsetTest(
   pattern`(?<=\b${anyTerm(`
     (?:spoke|speak|talk|talked|talking|apologized) (?:to|with), told, tell, asked, met, thanked, hugged, dear,
-    pronounced, according to, rip, poor`)} )`,
+    pronounced, according to, rip, poor, ran on, picked up, transported`)} )`,
 );
 
 /** "said", "was found", "'s wife": what only a person does or has. */
 export const precedesPersonVerb = createOffsetTest(
-  pattern`(?:'s ${RELATIVE}|,? \d{1,3} ?(?:y/?o[mf]?|[mf]|years? old)|,? (?:dob|mrn)| ${anyTerm(`
+  pattern`(?:'s (?:${RELATIVE}|hands?|face|eyes|voice|name|room|house|chest|funeral)|,? \d{1,3} ?(?:y/?o[mf]?|[mf]|years? old)|,? (?:dob|mrn)| ${anyTerm(`
     said, says, states, stated, told, tells, asked, asks, called, reports, reported, denies, denied, refused,
     refuses, declined, complains, complained, c/o, cried, screamed, yelled, thanked, begged, smiled, laughed,
     wants, wanted, knows, knew, thinks, lives, lived, died, coded, collapsed, fell, woke, drove, signed, answered,
     witnessed, presented, presents, found (?:him|her|pt), met us, let us, passed away, didn'?t make it,
-    (?:was|is) (?:found|crying|sitting|lying|alert|scared|diagnosed|admitted|born|dead), who`)})\b`,
+    (?:was|is) (?:found|crying|sitting|lying|alert|scared|diagnosed|admitted|born|dead), kept (?:asking|saying), who`)})\b`,
 );
 
 /** "is", "gave", a comma: shows that the word before it is a subject, though not that it is a person. */
 export const precedesPredicate = createOffsetTest(
   pattern` ?(?:$|[,.;)])| ${anyTerm(`
     is, was, has, had, will, gave, took, came, went, rode, kept, held, did, does, started, arrived, followed,
-    on scene, at bedside, present, s?he, who`)}\b`,
+    on scene, at bedside, present, s?he, who, again`)}\b`,
 );
 
 /** "the Garcia family": the one place where an article precedes a name. */
@@ -108,7 +114,7 @@ export const precedesEponymNoun = createOffsetTest(
     angina, esophagus, criteria, maneuver, anatomy`)}| ${anyTerm(`
     position, test, score, scale, formula, rule, protocol, method, technique, procedure, fracture, tear, ulcer,
     cyst, waves?, respirations, splint, collar, catheter, tube, drain, blade, forceps, clamps?, lens, valve, lift,
-    basket, strap, days?, shift, schedule, act, study, trial`)}| \d{1,4} ?(?:mg|mcg))\b`,
+    basket, strap, days?, shift, schedule, act, study, trial, risk score, stage, class, acid, infection`)}| \d{1,4} ?(?:mg|mcg))\b`,
 );
 
 /** Brands, idioms and placeholders that are spelled like a person. Takes the start of their first word. */
@@ -118,5 +124,5 @@ export const startsFixedPhrase = createOffsetTest(
     jack daniel, jim beam, johnnie walker, jose cuervo, (?<=captain )morgan, tito'?s, bud light, jimmy john,
     papa john, tim horton, (?<=trader )joe, (?<=(?:at|from|to|got|ate) )(?:wendy|denny|casey)'s,
     ben (?:and|&) jerry, john deere,
-    johns hopkins, mayo\\b, kaiser, mickey mouse, peppa, (?<=good )samaritan`),
+    johns hopkins, mayo\\b, kaiser, mickey mouse, peppa, (?<=good )samaritan, (?<=poison )ivy`),
 );

@@ -1,5 +1,6 @@
-import { findInvertedGivenName } from './findNameEnd';
+import { isFullName } from './isFullName';
 import {
+  followsAnyCue,
   followsArticle,
   followsHonorific,
   followsPatient,
@@ -29,12 +30,6 @@ import {
 const MIN_CAPITALIZED_LENGTH = { given: 2, surname: 2, rare: 3 };
 const MIN_UNCAPITALIZED_LENGTH = { given: 3, surname: 4, rare: 6 };
 const MIN_UNKNOWN_NAME_LENGTH = 4;
-
-const CUE_TESTS = [followsHonorific, followsTitle, followsRelative, followsPatient];
-
-function followsAnyCue(text: string, offset: number): boolean {
-  return CUE_TESTS.some((followsCue) => followsCue(text, offset));
-}
 
 /** "J. Smith", "de la Cruz": an initial or a particle that leads to a name. */
 function leadsToName(word: Word, remainingCount = 2): boolean {
@@ -71,61 +66,11 @@ function isCuedName(word: Word, text: string): boolean {
   ) {
     return true;
   }
-  if (isRelative && (word.nameType === 'given' || isUnknownWord(word))) {
-    return precedesPredicate(text, word.end) || precedesPersonVerb(text, word.end);
-  }
-  return word.nameType === 'given' && word.wordType === 'common' && precedesPersonVerb(text, word.end);
-}
-
-/** "Rose Hill", "mark okafor", "Oluwaseun Adeyemi", "Grace T.", "Brown, Maria". */
-function isFullName(word: Word, text: string): boolean {
-  const nextWord = getAdjacentWord(word);
-  if (!nextWord) {
-    return (
-      word.casing !== 'lower' &&
-      word.wordType !== 'term' &&
-      isPossibleName(word) &&
-      findInvertedGivenName(word) !== undefined
-    );
-  }
-  if (isLetter(nextWord)) {
-    return (
-      word.nameType === 'given' &&
-      word.casing === 'capitalized' &&
-      nextWord.casing === 'upper' &&
-      text[nextWord.end] === '.'
-    );
-  }
-  if (!isPossibleName(nextWord) || followsAnyCue(text, nextWord.start)) {
-    return false;
-  }
-  if (word.casing === 'capitalized' && nextWord.casing === 'capitalized') {
-    return isCapitalizedPair(word, nextWord);
-  }
-  return isPossibleName(word) && isUncapitalizedPair(word, nextWord, text);
-}
-
-function isCapitalizedPair(word: Word, nextWord: Word): boolean {
-  if (word.wordType === 'term' && nextWord.wordType === 'term') {
-    return word.nameType === 'given' && nextWord.nameType === 'surname' && nextWord.separator !== '-';
-  }
-  if (word.nameType === 'given' || word.wordType === null) {
-    return isPossibleName(word);
-  }
-  // Any word can be a given name: "Blessing Adeyemi".
-  return isProperNoun(word) && word.wordType === 'common' && nextWord.wordType === null;
-}
-
-function isUncapitalizedPair(word: Word, nextWord: Word, text: string): boolean {
-  if (word.nameType !== 'given' && word.wordType !== null) {
-    return false;
-  }
-  if (isDistinctName(nextWord) || (isDistinctName(word) && isUnknownWord(nextWord))) {
-    return true;
-  }
-  // Both words have other meanings, as in "bill young", or neither is listed.
-  const isPlausible = word.wordType !== 'term' && (word.wordType === null) === (nextWord.wordType === null);
-  return isPlausible && (followsAnyCue(text, word.start) || precedesPersonVerb(text, nextWord.end));
+  // After "pt", an unknown word or a term is more often a finding: "pt brady,".
+  const isCandidate = isRelative
+    ? word.nameType === 'given' || isUnknownWord(word)
+    : word.nameType === 'given' && word.wordType === 'common';
+  return isCandidate && (precedesPredicate(text, word.end) || precedesPersonVerb(text, word.end));
 }
 
 /** "J. Smith", "De La Cruz", but not the end of one sentence and the start of the next: "on 2 L. Brown vomit". */
@@ -170,7 +115,8 @@ function isSingleName(word: Word, text: string): boolean {
     const minLength = (isCapitalized ? MIN_CAPITALIZED_LENGTH : MIN_UNCAPITALIZED_LENGTH)[word.nameType];
     return word.key.length >= minLength;
   }
-  return word.nameType === 'given' && word.wordType !== 'term' && isProperNoun(word);
+  const isSubject = isCapitalized && word.wordType === 'common' && precedesPredicate(text, word.end);
+  return word.nameType === 'given' && word.wordType !== 'term' && (isProperNoun(word) || isSubject);
 }
 
 export function isUntitledName(word: Word, text: string): boolean {

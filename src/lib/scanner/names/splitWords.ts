@@ -20,6 +20,8 @@ const WORD = /([a-z\d]\w{0,39}(?:'(?!(?:s|d|m|ll|re|ve)\b)[a-z]\w{0,39}){0,2})(?
 const IGNORED_CHARACTERS = new RegExp(`['${ACCENT_FILLER}]`, 'g');
 /** Any separator but spaces and the punctuation that occurs inside a sentence. An emoji ends a sentence. */
 const SENTENCE_BREAK = /[^ \t,;&/'()[\]+-]| - /;
+/** An inner capital after more letters than a name's prefix has: "LifeFlight", but not "DeShawn" or "MacLeod". */
+const BRAND_SPELLING = /^(?!Mac|Van|Del)[A-Za-z]{3,}[A-Z][a-z]|^[A-Z]{3,}[a-z]/;
 
 function getCasing(spelling: string): Word['casing'] {
   if (spelling === spelling.toUpperCase()) {
@@ -59,7 +61,7 @@ export function splitWords(text: string): Word[] {
       end: start + spelling.length,
       key,
       nameType,
-      wordType,
+      wordType: wordType ?? (!nameType && BRAND_SPELLING.test(spelling) ? 'term' : null),
       casing: getCasing(spelling),
       isSentenceStart: !previousWord || SENTENCE_BREAK.test(separator),
       separator,

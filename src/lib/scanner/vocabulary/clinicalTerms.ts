@@ -9,7 +9,7 @@ export const CLINICAL_TERMS = [
   `achilles, addison, alzheimer, apgar, asperger, babinski, barre, barrett, battle, beck, bell, biot, boerhaave,
   braxton, broca, broselow, brudzinski, brugada, burkitt, charcot, cheyne, chiari, chvostek, colles, cormack,
   crohn, cullen, cushing, danlos, doppler, duchenne, ehlers, epley, epstein, fick, fort, fowler, gehrig,
-  glasgow, graves, guillain, hashimoto, heimlich, hicks, hodgkin, holter, homan, horner, huntington, kehr,
+  glasgow, gleason, pugh, graves, guillain, hashimoto, heimlich, hicks, hodgkin, holter, homan, horner, huntington, kehr,
   kernig, korotkoff, korsakoff, kussmaul, lazarus, lefort, lehane, levine, lewy, lisfranc, ludwig, lund, lyme,
   mallampati, marfan, mcburney, mcroberts, meniere, mobitz, munchausen, osborn, paget, parkinson, parkland,
   prinzmetal, purkinje, raynaud, reye, romberg, rovsing, sellick, sgarbossa, sjogren, starling, stokes,
@@ -48,7 +48,7 @@ export const CLINICAL_TERMS = [
   sx, sync, sys, sz, tach, tachy, tbi, tele, tia, tib, tko, tod, tq, trach, trop, tx, txa, unk, uri, uti, va,
   vag, vec, vfib, vitals, vt, vtach, wnl`,
   // Latin and other terms that no ending below covers
-  `abruptio, agonal, alba, aura, aureus, bifida, bigeminy, carina, cava, coli, corona, dura, equina, cauda,
+  `abruptio, agonal, alba, cardia, klebsiella, purpura, spina, aura, aureus, bifida, bigeminy, carina, cava, coli, corona, dura, equina, cauda,
   fentanyl, gravida, gravis, lamina, mellitus, mortis, nare, nares, pectoris, pedis, petechiae, previa, pylori,
   rales, rhonchi, stridor, trismus, vena, vera`,
 ].flatMap(splitTerms);
@@ -61,5 +61,6 @@ export const CLINICAL_ENDING = compilePattern(
     codone, phine, oxone, darone, terol, tropium, onium, amine, osine, azine, apine, azem, pentin, profen, ofol,
     adol, idol, idate, racetam, grel, oxin, mab, nib, vir, itis, osis, [ae]sis, emia, emic, pnea, pneic, cardia,
     cardic, cardial, algia, pathy, plegia, ph?asia, phagia, [ao]xia, oxic, uria, otomy, ectomy, ostomy, plasty,
-    scopy, graphy, gram, thorax, oma, ictal, [eo]tic, tensive, thermic, lytic, genic, vascular, copal, systole`)}$`,
+    scopy, graphy, gram, thorax, oma, ictal, [eo]tic, tensive, thermic, lytic, genic, vascular, copal, systole,
+    coccus, monas, bacter, idium, ococcal`)}$`,
 );

@@ -28,7 +28,7 @@ export const EVERYDAY_TERMS = [
   adventist, mormon, jehovah, muslim, jewish, hindu, buddhist, sikh, amish, heaven, santa, america, american,
   african, asian, caucasian, hispanic, latino, latina, european, mexican, canadian, british, irish, indian,
   haitian, creole, cuban, filipino, tagalog, cantonese, mandarin, farsi, hmong, navajo, midwest, england,
-  london, paris, vegas, angeles, dakota, georgia, virginia, dallas, atlantic, pacific`,
+  london, paris, vegas, angeles, dakota, georgia, virginia, dallas, atlantic, pacific, swiss, mediterranean, sinai`,
   // Shops, products and vehicles
   `walmart, walgreens, costco, kroger, aldi, publix, safeway, lowes, wawa, sheetz, starbucks, dunkin, mcdonald,
   mcdonalds, wendys, arby, arbys, dennys, applebee, chipotle, gatorade, pedialyte, pepsi, redbull, celsius,
@@ -36,7 +36,7 @@ export const EVERYDAY_TERMS = [
   doordash, google, facebook, facetime, instagram, tiktok, youtube, netflix, spotify, reddit, disney, xbox,
   playstation, nintendo, iphone, ipad, fitbit, garmin, alexa, siri, bluetooth, wifi, chevy, ford, harley,
   davidson, camry, corolla, prius, silverado, tahoe, yamaha, kawasaki, deere, elmo, bluey, spiderman, batman,
-  teddy, tailboard`,
+  teddy, tailboard, microsoft, meta, benz`,
   // Radio alphabet
   'alpha, bravo, charlie, delta, echo, omega',
   // Informal spellings
