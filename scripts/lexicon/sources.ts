@@ -76,7 +76,7 @@ export async function readBirthCounts(downloadDirectory: string): Promise<Map<st
   return new Map(result?.values.map(([name, birthCount]) => [String(name), Number(birthCount)]));
 }
 
-/** Returns the frequency rank of each surname in the 1990 US Census. */
+/** Returns the frequency rank of each surname in the US Census. */
 export function readSurnameRanks(downloadDirectory: string): Map<string, number> {
   const directory = downloadPackage('@zxcvbn-ts/language-en@4.1.2', downloadDirectory);
   const surnames = normalizeEntries(readList(directory, 'src/lastnames.json'));

@@ -113,7 +113,9 @@ const STATED = pattern`${lookBehind(pattern`\b${PERSON}${COPULA} `)}(?!one\b)${B
 /** "the baby was 6 weeks", "infant 11 months". */
 const STATED_INFANT = pattern`${lookBehind(pattern`\b(?:(?:baby|infant|toddler),?|(?:baby|infant|kid|child|he)${COPULA}) `)}${NUMBER} ${MONTHS_OR_WEEKS}${CLAUSE_END_AHEAD}`;
 
-const AGE_VERB = anyTerm("i(?:'?m| am| was)(?: only)?, turn(?:s|ed|ing), both, was only, (?:dead|died|widowed|diagnosed) at");
+const AGE_VERB = anyTerm(
+  "i(?:'?m| am| was)(?: only)?, turn(?:s|ed|ing), both, was only, (?:dead|died|widowed|diagnosed) at",
+);
 
 /** "I'm 34", "just turned 90", "dead at 52". */
 const AT_CLAUSE_END = pattern`${lookBehind(pattern`\b${AGE_VERB} `)}(?!one\b)${BARE_AGE}(?! for )(?:${CLAUSE_END_AHEAD}|(?= (?:last|next|this|today|yesterday|tomorrow)))`;

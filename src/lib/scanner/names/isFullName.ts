@@ -1,16 +1,33 @@
 import { findInvertedGivenName } from './findNameEnd';
 import { followsAnyCue, precedesPersonVerb } from './nameContexts';
 import type { Word } from './splitWords';
-import { getAdjacentWord, isDistinctName, isLetter, isPossibleName, isProperNoun, isUnknownWord } from './wordTraits';
+import {
+  getAdjacentWord,
+  isDistinctName,
+  isLetter,
+  isPossibleName,
+  isProperNoun,
+  isUnknownWord,
+} from './wordTraits';
 
 /** "Brown, Maria". */
 function isInvertedName(word: Word): boolean {
-  return word.casing !== 'lower' && word.wordType !== 'term' && isPossibleName(word) && findInvertedGivenName(word) !== undefined;
+  return (
+    word.casing !== 'lower' &&
+    word.wordType !== 'term' &&
+    isPossibleName(word) &&
+    findInvertedGivenName(word) !== undefined
+  );
 }
 
 /** "Grace T.". */
 function isGivenNameAndInitial(word: Word, letter: Word, text: string): boolean {
-  return word.nameType === 'given' && word.casing === 'capitalized' && letter.casing === 'upper' && text[letter.end] === '.';
+  return (
+    word.nameType === 'given' &&
+    word.casing === 'capitalized' &&
+    letter.casing === 'upper' &&
+    text[letter.end] === '.'
+  );
 }
 
 /** "Min-jun Park". */
@@ -61,5 +78,7 @@ export function isFullName(word: Word, text: string): boolean {
   if (word.casing === 'capitalized' && nextWord.casing === 'capitalized') {
     return isCapitalizedPair(word, nextWord);
   }
-  return isTwoPartGivenName(word, nextWord) || (isPossibleName(word) && isUncapitalizedPair(word, nextWord, text));
+  return (
+    isTwoPartGivenName(word, nextWord) || (isPossibleName(word) && isUncapitalizedPair(word, nextWord, text))
+  );
 }
