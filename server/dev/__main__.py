@@ -61,16 +61,25 @@ def _create_ephemeral_config(stack: ExitStack, config: Config) -> Config:
 
 
 def _run_server(config: Config, api_command: list[str]) -> None:
-    environment = build_environment(config)
     # The in-memory scheduler leaves no schedule file behind.
     worker_command = [*build_worker_command("dev"), "--beat", "--scheduler=celery.beat.Scheduler"]
-    with run_smtp_sink(config):
+    with ExitStack() as stack:
+        stack.enter_context(run_smtp_sink(config))
+        worker = _start_child_process(stack, worker_command, config)
         databases.migrate_database(config.database_url)
-        # The API starts last, so a successful health check implies that the test logins exist.
         seed_database(create_app(config, create_dev_services()))
-        with run_process(worker_command, environment) as worker, run_process(api_command, environment) as api:
-            print(f"API: http://localhost:{get_api_port()}\n{format_test_logins()}", flush=True)
-            _monitor_processes({"API": api, "Celery worker": worker})
+        # The API starts last, so a successful health check implies that the test logins exist.
+        api = _start_child_process(stack, api_command, config)
+        print(f"API: http://localhost:{get_api_port()}\n{format_test_logins()}", flush=True)
+        _monitor_processes({"API": api, "Celery worker": worker})
+
+
+def _start_child_process(stack: ExitStack, command: list[str], config: Config) -> subprocess.Popen[bytes]:
+    """The child inherits a blocked SIGINT, so on Ctrl-C it waits for this process to send SIGTERM."""
+    previous_mask = signal.pthread_sigmask(signal.SIG_BLOCK, {signal.SIGINT})
+    process = stack.enter_context(run_process(command, build_environment(config)))
+    signal.pthread_sigmask(signal.SIG_SETMASK, previous_mask)
+    return process
 
 
 def _monitor_processes(processes_by_name: dict[str, subprocess.Popen[bytes]]) -> NoReturn:

@@ -26,6 +26,8 @@ def start_registration(email: str, password: str) -> Challenge:
 
 def start_sign_in(email: str, password: str) -> Challenge:
     user = find_user_by_email(email)
+    # Returns the connection to the pool, which a burst of sign-ins waiting for Argon2 would exhaust.
+    db.session.commit()
     is_password_correct = verify_password(password, user.password_hash if user else None)
     if user is None or not is_password_correct:
         raise UnauthorizedError("That email and password don't match.", code="invalid_credentials")

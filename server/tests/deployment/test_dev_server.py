@@ -1,3 +1,4 @@
+import os
 import signal
 import socket
 import subprocess
@@ -29,7 +30,12 @@ def has_exited(process):
 @pytest.fixture
 def dev_server():
     port = find_free_port()
-    with run_process(COMMAND, {"API_PORT": str(port)}) as process, connect_to_api(process, port) as api:
+    with (
+        run_process(
+            COMMAND, {"API_PORT": str(port)}, stderr=subprocess.PIPE, start_new_session=True
+        ) as process,
+        connect_to_api(process, port) as api,
+    ):
         yield process, api
 
 
@@ -54,6 +60,16 @@ def test_sigterm_leaves_no_process_database_or_redis_key(config, dev_server):
     assert Redis.from_url(config.redis_url).keys(f"{environment['REDIS_KEY_PREFIX']}*") == []
     with pytest.raises(OperationalError, match="does not exist"):
         connect_as_owner(environment["DATABASE_URL"])
+
+
+def test_ctrl_c_stops_server_without_traceback(dev_server):
+    process, _ = dev_server
+
+    os.killpg(process.pid, signal.SIGINT)
+    _, stderr = process.communicate(timeout=WAIT_TIMEOUT_SECONDS)
+
+    assert process.returncode == 0
+    assert b"Traceback" not in stderr
 
 
 @pytest.mark.parametrize(("name", "scheme"), [("DATABASE_URL", "postgresql"), ("REDIS_URL", "redis")])
