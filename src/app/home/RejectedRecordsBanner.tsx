@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import type { Action } from '@/components/action';
 import { Banner } from '@/components/Banner';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { formatCount } from '@/lib/text/formatCount';
@@ -11,6 +12,17 @@ type RejectedRecordsBannerProps = { rejectedCount: number };
 export function RejectedRecordsBanner({ rejectedCount }: RejectedRecordsBannerProps): ReactElement {
   const navigation = useNavigation();
   const callId = useAppSelector((state) => selectFirstRejectedId(state, 'calls'));
+  const shiftId = useAppSelector((state) => selectFirstRejectedId(state, 'shifts'));
+
+  function getOpenAction(): Action | undefined {
+    if (callId !== undefined) {
+      return { label: 'Open the call', onPress: () => navigation.navigate('CallDetail', { callId }) };
+    }
+    if (shiftId !== undefined) {
+      return { label: 'Open the shift', onPress: () => navigation.navigate('ShiftForm', { shiftId }) };
+    }
+    return undefined;
+  }
 
   return (
     <Banner
@@ -18,11 +30,7 @@ export function RejectedRecordsBanner({ rejectedCount }: RejectedRecordsBannerPr
       color="danger"
       title={`${formatCount(rejectedCount, 'entry', 'entries')} couldn't be backed up`}
       message="Nothing is lost. Open each marked entry to see what needs changing."
-      action={
-        callId === undefined
-          ? undefined
-          : { label: 'Open the call', onPress: () => navigation.navigate('CallDetail', { callId }) }
-      }
+      action={getOpenAction()}
     />
   );
 }

@@ -32,7 +32,13 @@ export function ShiftsScreen(): ReactElement {
       layout="sections"
       refresh={refresh}
       actions={
-        <IconButton icon="add" label="Add shifts" variant="primary" onPress={() => setIsAdding(true)} />
+        <IconButton
+          icon="add-circle"
+          iconSize={34}
+          color="primary"
+          label="Add shifts"
+          onPress={() => setIsAdding(true)}
+        />
       }
     >
       {isOffline && (
@@ -45,7 +51,7 @@ export function ShiftsScreen(): ReactElement {
       </Section>
       {shifts.length === 0 && <NoShiftsSection title="No shifts yet" />}
       <WeeklyLoadSections />
-      <Section>
+      <Section icon="notifications" title="Reminder">
         <ShiftReminderSwitch />
       </Section>
       {openDay && <DaySheet day={openDay} onClose={() => setOpenDay(null)} />}

@@ -27,7 +27,8 @@ type WeeklyBarChartProps = {
   emptyMessage: string;
 };
 
-const MAX_BAR_HEIGHT = 96;
+const PLOT_HEIGHT = 96;
+const EMPTY_PLOT_HEIGHT = 28;
 const MIN_BAR_HEIGHT = 2;
 const BAR_RADIUS = 6;
 const BAR_GAP_RATIO = 0.3;
@@ -39,8 +40,8 @@ export function WeeklyBarChart({ weeks, noun, color, emptyMessage }: WeeklyBarCh
   const [selectedIndex, setSelectedIndex] = useState(currentIndex);
   const values = weeks.map((week) => week.value);
   const isEmpty = values.every((value) => value === 0);
-  const plotHeight = isEmpty ? MIN_BAR_HEIGHT : MAX_BAR_HEIGHT;
-  const scaleHeight = scaleLinear([0, Math.max(...values)], [MIN_BAR_HEIGHT, plotHeight]);
+  const plotHeight = isEmpty ? EMPTY_PLOT_HEIGHT : PLOT_HEIGHT;
+  const scaleHeight = scaleLinear([0, Math.max(1, ...values)], [MIN_BAR_HEIGHT, plotHeight]);
   const descriptions = weeks.map(({ weekStart, value }, index) => {
     const weekName = index === currentIndex ? 'This week' : formatWeekRange(weekStart);
     return `${weekName}: ${formatCount(value, noun)}`;

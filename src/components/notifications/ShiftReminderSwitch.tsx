@@ -24,7 +24,7 @@ export function ShiftReminderSwitch(): ReactElement {
     <>
       <SwitchRow
         title="End-of-shift reminder"
-        subtitle="One silent reminder to check in when you get off"
+        subtitle="A silent prompt to check in as your shift ends"
         value={isEnabled}
         onChange={handleChange}
       />

@@ -3,12 +3,9 @@ import { z } from 'zod';
 
 import type { Shift } from '@/api/generated';
 import { ROTATION_CODES, ROTATION_PRESETS } from '@/constants/rotations';
-import { type DayKey, toDayKey } from '@/lib/dates/dayKeys';
-import { formatDayWithYear } from '@/lib/dates/formatting';
-import { formatCount } from '@/lib/text/formatCount';
+import type { DayKey } from '@/lib/dates/dayKeys';
 
 import { agencyLabelSchema } from './agencyLabels';
-import type { RotationPlan } from './rotations';
 import { findLastSavedShift, suggestSchedule } from './suggestions';
 
 const DEFAULT_ROTATION_CODE = '24_48';
@@ -37,19 +34,4 @@ export function suggestRotationFormValues(shifts: readonly Shift[], firstDay: Da
     monthCount: DEFAULT_MONTH_COUNT,
     agencyLabel: findLastSavedShift(shifts)?.agency_label ?? '',
   };
-}
-
-export function describeRotationPlan({ newShifts, duplicateCount }: RotationPlan): string {
-  const [firstDay, lastDay] = [newShifts.at(-1), newShifts.at(0)].map(
-    (shift) => shift && formatDayWithYear(toDayKey(shift.starts_at)),
-  );
-  if (!firstDay) {
-    return duplicateCount > 0
-      ? 'These shifts are already on your calendar.'
-      : 'No work days in the cycle yet.';
-  }
-  const range = `${firstDay} to ${lastDay}`;
-  return duplicateCount > 0
-    ? `${range}. Skips ${formatCount(duplicateCount, 'shift')} you already have.`
-    : range;
 }

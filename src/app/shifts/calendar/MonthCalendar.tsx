@@ -5,7 +5,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Shift } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { ChartLabel } from '@/components/charts/ChartLabel';
-import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import { SPACING } from '@/constants/spacing';
 import { useToday } from '@/hooks/useNow';
@@ -25,6 +24,7 @@ type MonthCalendarProps = {
 };
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+const MAX_TITLE_FONT_SCALE = 1.4;
 const SWIPE_ACTIVATION_DISTANCE = 30;
 const SCROLL_ACTIVATION_DISTANCE = 15;
 
@@ -46,11 +46,22 @@ export function MonthCalendar({ shifts, selectedDay, onDayPress }: MonthCalendar
   return (
     <View>
       <View style={styles.header}>
-        <AppText role="heading" aria-live="polite" variant="subheading" style={styles.column}>
+        <AppText
+          role="heading"
+          aria-live="polite"
+          variant="subheading"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.column}
+        >
           {formatMonth(monthStart)}
         </AppText>
         {monthStart !== getMonthStart(today) && (
-          <Chip label="Today" size="small" onPress={() => setVisibleDay(undefined)} />
+          <IconButton
+            icon="today-outline"
+            color="shifts"
+            label="Current month"
+            onPress={() => setVisibleDay(undefined)}
+          />
         )}
         <IconButton icon="chevron-back" label="Previous month" onPress={() => moveMonth(-1)} />
         <IconButton icon="chevron-forward" label="Next month" onPress={() => moveMonth(1)} />

@@ -16,6 +16,7 @@ import { selectShiftById } from '@/store/records/selectors';
 import { AgencyField } from '../AgencyField';
 import { FormExitGuard } from '../FormExitGuard';
 import { DeleteShiftActions } from './DeleteShiftActions';
+import { RejectedShiftBanner } from './RejectedShiftBanner';
 import { ShiftTimesField } from './ShiftTimesField';
 import { useShiftForm } from './useShiftForm';
 
@@ -39,6 +40,7 @@ export function ShiftFormScreen({ route }: ShiftFormScreenProps): ReactElement {
         <Button label="Save shift" isLoading={formState.isSubmitting} onPress={handleSubmit(submitShift)} />
       }
     >
+      {shift && <RejectedShiftBanner shiftId={shift.id} />}
       {shift?.series_id && (
         <Banner
           icon="swap-horizontal"

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { DateTimeField } from '@/components/DateTimeField';
 import { formatShiftDuration } from '@/lib/shifts/formatShift';
 import { areShiftTimesValid, moveShiftStart } from '@/lib/shifts/shiftForm';
@@ -22,13 +21,9 @@ export function ShiftTimesField({ value, onChange, error }: ShiftTimesFieldProps
         mode="datetime"
         value={new Date(value.ends_at)}
         onChange={(end) => onChange({ ...value, ends_at: end.toISOString() })}
+        hint={areShiftTimesValid(value) ? `Shift length: ${formatShiftDuration(value)}` : undefined}
         error={error}
       />
-      {areShiftTimesValid(value) && (
-        <AppText variant="caption" color="textSecondary">
-          Shift length: {formatShiftDuration(value)}
-        </AppText>
-      )}
     </>
   );
 }

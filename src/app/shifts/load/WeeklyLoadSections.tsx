@@ -23,7 +23,7 @@ export function WeeklyLoadSections(): ReactElement {
           weeks={loads.map(({ weekStart, callCount }) => ({ weekStart, value: callCount }))}
           noun="call"
           color="shifts"
-          emptyMessage="Log your calls and this chart compares each week with the last."
+          emptyMessage="Log your calls to compare each week with the last."
         />
       </Section>
       <Section icon="time" title="Shift hours" detail="Worked and scheduled">
@@ -31,7 +31,7 @@ export function WeeklyLoadSections(): ReactElement {
           weeks={loads.map(({ weekStart, shiftHours }) => ({ weekStart, value: shiftHours }))}
           noun="hour"
           color="shifts"
-          emptyMessage="Add your shifts and this chart totals your hours across every job."
+          emptyMessage="Add your shifts to total your hours across every job."
         />
       </Section>
     </>

@@ -31,7 +31,7 @@ export function CycleEditor({ value, onChange, error }: CycleEditorProps): React
   return (
     <Card borderColor={error ? 'danger' : undefined}>
       <Row isWrapping style={styles.header}>
-        <AppText variant="bodyStrong">Repeats every</AppText>
+        <AppText variant="bodyStrong">Cycle</AppText>
         <Stepper
           label="cycle length"
           valueText={formatCount(value.length, 'day')}

@@ -9,8 +9,10 @@ import { Card } from '@/components/Card';
 import { FieldLabel } from '@/components/FieldLabel';
 import { Screen } from '@/components/Screen';
 import { useToday } from '@/hooks/useNow';
+import { useTimeFormat } from '@/hooks/useTimeFormat';
 import type { DayKey } from '@/lib/dates/dayKeys';
-import { describeRotationPlan, type RotationFormValues } from '@/lib/shifts/rotationForm';
+import { describeRotationPlan } from '@/lib/shifts/describeRotationPlan';
+import type { RotationFormValues } from '@/lib/shifts/rotationForm';
 import { formatCount } from '@/lib/text/formatCount';
 
 import { AgencyField } from '../AgencyField';
@@ -24,6 +26,7 @@ import { useRotationForm } from './useRotationForm';
 
 export function RotationScreen({ route }: StaticScreenProps<{ day: DayKey } | undefined>): ReactElement {
   const today = useToday();
+  const { is24Hour } = useTimeFormat();
   const scrollRef = useRef<ScrollView>(null);
   const { form, isSaved, rotationCode, rotationShifts, plan, changePreset, submitRotation } = useRotationForm(
     route.params?.day ?? today,
@@ -44,8 +47,8 @@ export function RotationScreen({ route }: StaticScreenProps<{ day: DayKey } | un
       scrollRef={scrollRef}
       footer={
         <>
-          <AppText variant="caption" color="textSecondary" align="center" aria-live="polite">
-            {describeRotationPlan(plan)}
+          <AppText variant="caption" color="textSecondary" align="center" numberOfLines={3}>
+            {describeRotationPlan(plan, is24Hour)}
           </AppText>
           <Button
             label={

@@ -34,7 +34,9 @@ export function useRotationForm(initialDay: DayKey): RotationForm {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { runWrite } = useLocalWrite();
-  const shifts = useAppSelector(selectShifts);
+  const storedShifts = useAppSelector(selectShifts);
+  // A snapshot, so that the plan does not report the saved shifts as duplicates while the screen closes.
+  const [shifts] = useState(storedShifts);
   const [isSaved, setIsSaved] = useState(false);
   const [defaultValues] = useState(() => suggestRotationFormValues(shifts, initialDay));
   const form = useForm({ resolver: zodResolver(rotationFormSchema), defaultValues });
