@@ -44,7 +44,7 @@ describe('Android dialogs', () => {
     const platform = jest.replaceProperty(Platform, 'OS', 'android');
     const services = { ...createFakeServices(), dateTimePicker: createDateTimePickerService() };
     platform.restore();
-    const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockClear().mockImplementation();
+    const openDialog = jest.mocked(DateTimePickerAndroid.open).mockClear();
     const onChange = jest.fn();
     await renderWithStore(buildField(mode, onChange), { services });
     await pressButton('Starts');
