@@ -31,7 +31,7 @@ const stepArbitrary = fc.record<Step>({
   deviceIndex: fc.nat(DEVICE_COUNT - 1),
   // Concentrating on one record makes conflicts frequent.
   recordType: chooseByWeight({ journal_entries: 3, calls: 1 }),
-  action: chooseByWeight({ edit: 6, sync: 6, editDuringSync: 2, openDraft: 2, delete: 1, restart: 1 }),
+  action: chooseByWeight({ edit: 10, sync: 3, editDuringSync: 5, openDraft: 3, delete: 1, restart: 1 }),
   isResponseDropped: fc.constantFrom(false, false, true),
 });
 
