@@ -8,9 +8,12 @@ from tailboard.accounts import routes as account_routes
 from tailboard.api import init_api
 from tailboard.auth import routes as auth_routes
 from tailboard.auth.guard import init_authentication
+from tailboard.billing import routes as billing_routes
+from tailboard.billing.commands import entitlement_commands
 from tailboard.chat import routes as chat_routes
 from tailboard.chat.events import CHAT_EVENTS
 from tailboard.communities import routes as community_routes
+from tailboard.companion import routes as companion_routes
 from tailboard.config import Config, init_config
 from tailboard.database import init_database
 from tailboard.error_handlers import init_error_handlers
@@ -23,6 +26,7 @@ from tailboard.push import routes as push_routes
 from tailboard.rate_limits import init_rate_limits
 from tailboard.realtime.protocol import SOCKET_OPERATION, SOCKET_PATH
 from tailboard.realtime.server import init_realtime
+from tailboard.recaps import routes as recap_routes
 from tailboard.redis_client import init_redis
 from tailboard.request_hooks import init_request_hooks
 from tailboard.row_security import init_row_security
@@ -46,6 +50,9 @@ BLUEPRINTS = (
     support_routes.blueprint,
     moderation_routes.blueprint,
     push_routes.blueprint,
+    billing_routes.blueprint,
+    companion_routes.blueprint,
+    recap_routes.blueprint,
 )
 
 
@@ -65,6 +72,7 @@ def create_app(config: Config, services: Services) -> Flask:
     init_api(app, BLUEPRINTS, extra_paths={SOCKET_PATH: {"get": SOCKET_OPERATION}})
     init_error_handlers(app)
     init_realtime(app, config, CHAT_EVENTS)
+    app.cli.add_command(entitlement_commands)
     app.cli.add_command(report_commands)
     app.cli.add_command(supporter_commands)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]

@@ -23,6 +23,14 @@ class MailConfig:
 
 
 @dataclass(frozen=True, kw_only=True)
+class CompanionConfig:
+    url: str = field(repr=False)
+    model: str
+    api_key: str | None = field(default=None, repr=False)
+    timeout_seconds: float = 25
+
+
+@dataclass(frozen=True, kw_only=True)
 class Config:
     secret_key: str = field(repr=False)
     database_url: str = field(repr=False)
@@ -30,6 +38,7 @@ class Config:
     # Starts the name of every Redis key, queue and channel. It includes the trailing separator.
     redis_key_prefix: str
     mail: MailConfig
+    companion: CompanionConfig | None = None
     trusted_proxy_count: int = 0
     rate_limits_enabled: bool = True
     # None allows only the API's own origin, which is the one that React Native sends.

@@ -6,7 +6,7 @@ from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
 
-from tailboard.config import Config, MailConfig, SmtpSecurity
+from tailboard.config import CompanionConfig, Config, MailConfig, SmtpSecurity
 from tailboard.errors import flatten_field_errors
 
 MIN_SECRET_LENGTH = 32
@@ -52,6 +52,9 @@ class EnvironmentSchema(Schema):
     MAIL_SENDER = fields.String(required=True)
     MAIL_USERNAME = fields.String(load_default=None)
     MAIL_PASSWORD = fields.String(load_default=None)
+    COMPANION_URL = fields.Url(load_default=None, schemes={"http", "https"}, require_tld=False)
+    COMPANION_MODEL = fields.String(load_default="default")
+    COMPANION_API_KEY = fields.String(load_default=None)
     # No default: too low makes all clients share one rate limit, and too high lets them forge addresses.
     TRUSTED_PROXY_COUNT = fields.Integer(required=True, validate=validate.Range(min=0))
 
@@ -65,12 +68,18 @@ def load_config(environment: Mapping[str, str]) -> Config:
     except ValidationError as error:
         problems = flatten_field_errors(error.messages).items()
         raise ConfigError("\n".join(f"{name}: {messages[0]}" for name, messages in problems)) from None
+    companion = None
+    if values["COMPANION_URL"]:
+        companion = CompanionConfig(
+            url=values["COMPANION_URL"], model=values["COMPANION_MODEL"], api_key=values["COMPANION_API_KEY"]
+        )
     return Config(
         secret_key=values["SECRET_KEY"],
         database_url=values["DATABASE_URL"],
         redis_url=values["REDIS_URL"],
         redis_key_prefix=values["REDIS_KEY_PREFIX"],
         trusted_proxy_count=values["TRUSTED_PROXY_COUNT"],
+        companion=companion,
         mail=MailConfig(
             host=values["MAIL_SERVER"],
             port=values["MAIL_PORT"],

@@ -19,6 +19,7 @@ TASK_MODULES = (
     "tailboard.auth.tasks",
     "tailboard.mail.tasks",
     "tailboard.push.tasks",
+    "tailboard.recaps.tasks",
     "tailboard.support.tasks",
 )
 
@@ -26,6 +27,7 @@ TASK_MODULES = (
 PERIODIC_TASKS = {
     "tailboard.accounts.tasks.purge_deleted_accounts": timedelta(hours=1),
     "tailboard.auth.tasks.delete_expired_credentials": timedelta(hours=1),
+    "tailboard.recaps.tasks.generate_weekly_recaps": timedelta(minutes=5),
     "tailboard.support.tasks.send_support_reminders": timedelta(minutes=5),
 }
 

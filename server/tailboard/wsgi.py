@@ -18,4 +18,4 @@ except ConfigError as error:
     sys.exit(WORKER_BOOT_ERROR_STATUS)
 
 configure_logging("INFO")
-app = create_app(config, create_production_services())
+app = create_app(config, create_production_services(config))

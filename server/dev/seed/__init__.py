@@ -6,9 +6,11 @@ from sqlalchemy import select
 from dev.seed.accounts import seed_accounts
 from dev.seed.communities import seed_communities
 from dev.seed.logbook import seed_logbook
+from dev.seed.paid_tier import seed_subscription
 from dev.seed.support import seed_support_requests
 from tailboard.accounts.models import User
 from tailboard.database import db
+from tailboard.recaps.tasks import generate_weekly_recaps
 
 
 def seed_database(app: Flask) -> None:
@@ -25,6 +27,8 @@ def _seed_domains() -> None:
     users_by_email = seed_accounts()
     seed_logbook(users_by_email["medic@example.com"])
     seed_logbook(users_by_email["pro@example.com"])
+    seed_subscription(users_by_email["pro@example.com"])
+    generate_weekly_recaps.run()
     user_ids_by_name = {user.display_name: user.id for user in users_by_email.values()}
     seed_communities(user_ids_by_name)
     seed_support_requests(user_ids_by_name)

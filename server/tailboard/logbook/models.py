@@ -2,15 +2,12 @@
 
 `shift_id` and `call_id` between separately synced records have no foreign key, because either record
 may arrive first.
-
-The primary key is each table's only index. Given a second one that starts with `user_id`, PostgreSQL can
-choose it for foreign key checks until statistics exist, which makes a user's first upload quadratic.
 """
 
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Enum, ForeignKey, ForeignKeyConstraint
+from sqlalchemy import ARRAY, Enum, ForeignKey, ForeignKeyConstraint, Index, text
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
 from tailboard.database import Base
@@ -25,6 +22,15 @@ from tailboard.logbook.enums import (
     ShiftType,
 )
 from tailboard.logbook.skills import SkillCategory, SkillCode
+
+
+def _build_time_index(column_name: str) -> Index:
+    """Index every row, but only for queries that give `column_name` a lower bound.
+
+    Without the predicate, PostgreSQL can choose this index for lookups by id until statistics exist, which
+    makes a user's first upload quadratic.
+    """
+    return Index(None, "user_id", column_name, postgresql_where=text(f"{column_name} > '-infinity'"))
 
 
 class LogbookRecord(Base):
@@ -83,6 +89,7 @@ class CallSkillEntry(PerformedSkill, CallChild):
 
 class Call(LogbookRecord):
     __tablename__ = "calls"
+    __table_args__ = (_build_time_index("occurred_at"),)
 
     dispatch_type: Mapped[DispatchType]
     priority: Mapped[int | None]
@@ -116,12 +123,14 @@ class SkillEntry(PerformedSkill, LogbookRecord):
     """A skill that was performed outside a logged call."""
 
     __tablename__ = "skill_entries"
+    __table_args__ = (_build_time_index("performed_at"),)
 
     is_simulated: Mapped[bool]
 
 
 class CheckIn(LogbookRecord):
     __tablename__ = "check_ins"
+    __table_args__ = (_build_time_index("created_at"),)
 
     kind: Mapped[CheckInKind]
     mood: Mapped[int | None]
@@ -146,6 +155,7 @@ class JournalEntry(LogbookRecord):
 
 class Shift(LogbookRecord):
     __tablename__ = "shifts"
+    __table_args__ = (_build_time_index("starts_at"),)
 
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]

@@ -4,8 +4,8 @@ import click
 from flask.cli import AppGroup
 from sqlalchemy import select
 
+from tailboard.accounts.commands import require_user
 from tailboard.accounts.models import User
-from tailboard.accounts.users import find_user_by_email
 from tailboard.database import db
 from tailboard.support import supporters
 from tailboard.support.access import is_available, is_supporter
@@ -25,7 +25,7 @@ def list_supporters() -> None:
 @click.argument("email")
 def add_supporter(email: str) -> None:
     """Make the account EMAIL a supporter."""
-    user = _require_user(email)
+    user = require_user(email)
     supporters.add_supporter(user)
     click.echo(f"Added supporter {user.email}")
 
@@ -34,13 +34,6 @@ def add_supporter(email: str) -> None:
 @click.argument("email")
 def remove_supporter(email: str) -> None:
     """Remove the account EMAIL from the pool and close its threads."""
-    user = _require_user(email)
+    user = require_user(email)
     supporters.remove_supporter(user)
     click.echo(f"Removed supporter {user.email}")
-
-
-def _require_user(email: str) -> User:
-    user = find_user_by_email(email)
-    if user is None:
-        raise click.ClickException(f"No account has email={email!r}")
-    return user

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from tailboard.logbook.definitions import RECORD_DEFINITIONS
 from tailboard.logbook.repository import delete_records, upsert_records
+from tailboard.recaps.invalidation import invalidate_recaps
 from tailboard.sync.changes import Change
 from tailboard.sync.conflict_copies import build_conflict_copies
 from tailboard.sync.cursors import get_latest_cursor, reserve_revisions
@@ -45,6 +46,7 @@ def _remove_duplicates(changes: Iterable[Change]) -> list[Change]:
 def _write_records(user_id: UUID, changes: Sequence[Change]) -> None:
     for record_type, definition in RECORD_DEFINITIONS.items():
         typed_changes = [change for change in changes if change.key.record_type == record_type]
+        invalidate_recaps(definition, typed_changes)
         upsert_records(
             definition.model, user_id, [change.record for change in typed_changes if change.record]
         )

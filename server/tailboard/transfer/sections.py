@@ -5,9 +5,12 @@ from collections.abc import Callable
 from tailboard.accounts.models import User
 from tailboard.accounts.schemas import DeviceSchema, UserSchema
 from tailboard.auth.sessions import list_sessions
+from tailboard.billing.export import export_entitlement
 from tailboard.chat.export import export_messages
 from tailboard.communities.export import export_memberships
+from tailboard.companion.export import export_ai_messages
 from tailboard.moderation.export import export_blocked_users, export_reports
+from tailboard.recaps.export import export_recaps
 from tailboard.sharing.export import export_replies, export_shared_calls
 from tailboard.support.export import export_support_requests
 
@@ -27,4 +30,7 @@ EXPORT_SECTIONS: dict[str, Callable[[User], object]] = {
     "support_requests": export_support_requests,
     "blocked_users": export_blocked_users,
     "reports": export_reports,
+    "entitlement": export_entitlement,
+    "ai_messages": export_ai_messages,
+    "weekly_recaps": export_recaps,
 }

@@ -13,6 +13,7 @@ SHARED_TABLES = {
     "messages",
     "push_tokens",
     "read_markers",
+    "recap_cursors",
     "removed_members",
     "replies",
     "reports",

@@ -5,12 +5,12 @@ from dataclasses import replace
 import pytest
 from sqlalchemy import make_url, text
 from sqlalchemy.exc import ProgrammingError
-from tests.support.instances import create_cluster, run_postgresql
 
 from dev.databases import migrate_database
 from tailboard.database import db
 from tailboard.row_security import bind_user
 from tests.support.apps import create_test_app
+from tests.support.instances import create_cluster, run_postgresql
 from tests.support.records import RECORD_BUILDERS, build_call, build_logbook
 from tests.support.sync import build_deletion, build_edit, pull_logbook, sync_records
 

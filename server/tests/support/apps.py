@@ -1,3 +1,7 @@
+from unittest.mock import Mock
+
+from dev.billing import SandboxReceiptVerifier
+from dev.companion.model import CannedCompanionModel
 from tailboard import create_app
 from tailboard.rate_limits import limiter
 from tailboard.services import Services
@@ -6,7 +10,11 @@ from tests.support.push import RecordingPushSender
 
 
 def create_test_services():
-    return Services(push_sender=RecordingPushSender())
+    return Services(
+        companion_model=Mock(wraps=CannedCompanionModel(delay_seconds=0)),
+        push_sender=RecordingPushSender(),
+        receipt_verifier=SandboxReceiptVerifier(),
+    )
 
 
 def create_test_app(config):

@@ -1,0 +1,58 @@
+"""Creates and recomputes the bound user's recaps."""
+
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+
+from tailboard.accounts.models import User
+from tailboard.clock import get_current_time
+from tailboard.database import db
+from tailboard.recaps.models import RecapCursor, WeeklyRecap
+from tailboard.recaps.records import load_week_records
+from tailboard.recaps.stats import calculate_stats
+from tailboard.recaps.summary import write_summary
+from tailboard.recaps.weeks import BASELINE_PERIOD, WEEK, get_latest_due_week, get_week_start, list_weeks
+from tailboard.sync.cursors import reserve_revisions
+
+_STALE_RECAPS = select(WeeklyRecap).where(WeeklyRecap.is_stale).order_by(WeeklyRecap.week_start)
+
+
+def create_due_recaps(user: User) -> None:
+    """Create one recap for each week that has become due since the last call, or since registration."""
+    _lock_logbook(user)
+    zone = ZoneInfo(user.tz)
+    cursor = db.session.get(RecapCursor, user.id) or RecapCursor(
+        user_id=user.id, week_start=get_week_start(user.created_at, zone) - WEEK
+    )
+    db.session.add(cursor)
+    for week_start in list_weeks(cursor.week_start + WEEK, get_latest_due_week(get_current_time(), zone)):
+        db.session.add(WeeklyRecap(user_id=user.id, week_start=week_start))
+        cursor.week_start = week_start
+    _compute_stale_recaps(zone)
+    db.session.commit()
+
+
+def refresh_recaps(user: User) -> None:
+    if db.session.scalar(select(_STALE_RECAPS.exists())):
+        _lock_logbook(user)
+        _compute_stale_recaps(ZoneInfo(user.tz))
+        db.session.commit()
+
+
+def _lock_logbook(user: User) -> None:
+    """Exclude logbook writers and other generators until commit, so that no invalidation is lost."""
+    reserve_revisions(user.id, revision_count=0)
+
+
+def _compute_stale_recaps(zone: ZoneInfo) -> None:
+    recaps = db.session.scalars(_STALE_RECAPS).all()
+    if not recaps:
+        return
+    records_by_week = load_week_records(recaps[0].week_start - BASELINE_PERIOD, recaps[-1].week_start, zone)
+    for recap in recaps:
+        records = records_by_week.get(recap.week_start)
+        baseline_weeks = list_weeks(recap.week_start - BASELINE_PERIOD, recap.week_start - WEEK)
+        baseline_records = [records_by_week[week] for week in baseline_weeks if week in records_by_week]
+        recap.stats = calculate_stats(records, baseline_records) if records else None
+        recap.summary = write_summary(recap.stats) if recap.stats else ""
+        recap.is_stale = False
