@@ -12,6 +12,9 @@ export const addTagTypes = [
   "support",
   "moderation",
   "push",
+  "billing",
+  "companion",
+  "recaps",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -805,6 +808,91 @@ const injectedRtkApi = api
         query: () => ({ url: `/push-token`, method: "DELETE" }),
         invalidatesTags: ["push"],
       }),
+      getEntitlement: build.query<
+        GetEntitlementApiResponse,
+        GetEntitlementApiArg
+      >({
+        query: () => ({ url: `/entitlement` }),
+        providesTags: ["billing"],
+      }),
+      redeemReceipt: build.mutation<
+        RedeemReceiptApiResponse,
+        RedeemReceiptApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/entitlement/receipts`,
+          method: "POST",
+          body: queryArg.receiptInput,
+        }),
+        invalidatesTags: ["billing"],
+      }),
+      sendAiMessage: build.mutation<
+        SendAiMessageApiResponse,
+        SendAiMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/messages`,
+          method: "POST",
+          body: queryArg.aiMessageInput,
+        }),
+        invalidatesTags: ["companion"],
+      }),
+      listAiMessages: build.query<
+        ListAiMessagesApiResponse,
+        ListAiMessagesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/messages`,
+          params: {
+            call_id: queryArg.callId,
+            before: queryArg.before,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["companion"],
+      }),
+      deleteAiConversation: build.mutation<
+        DeleteAiConversationApiResponse,
+        DeleteAiConversationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ai/messages`,
+          method: "DELETE",
+          params: {
+            call_id: queryArg.callId,
+          },
+        }),
+        invalidatesTags: ["companion"],
+      }),
+      listAiConversations: build.query<
+        ListAiConversationsApiResponse,
+        ListAiConversationsApiArg
+      >({
+        query: () => ({ url: `/ai/conversations` }),
+        providesTags: ["companion"],
+      }),
+      deleteAllAiConversations: build.mutation<
+        DeleteAllAiConversationsApiResponse,
+        DeleteAllAiConversationsApiArg
+      >({
+        query: () => ({ url: `/ai/conversations`, method: "DELETE" }),
+        invalidatesTags: ["companion"],
+      }),
+      listRecaps: build.query<ListRecapsApiResponse, ListRecapsApiArg>({
+        query: () => ({ url: `/recaps` }),
+        providesTags: ["recaps"],
+      }),
+      getRecap: build.query<GetRecapApiResponse, GetRecapApiArg>({
+        query: (queryArg) => ({ url: `/recaps/${queryArg.recapId}` }),
+        providesTags: ["recaps"],
+      }),
+      deleteRecap: build.mutation<DeleteRecapApiResponse, DeleteRecapApiArg>({
+        query: (queryArg) => ({
+          url: `/recaps/${queryArg.recapId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["recaps"],
+      }),
       openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
         query: () => ({ url: `/socket.io/` }),
         providesTags: [],
@@ -1180,6 +1268,43 @@ export type RegisterPushTokenApiArg = {
 };
 export type UnregisterPushTokenApiResponse = unknown;
 export type UnregisterPushTokenApiArg = void;
+export type GetEntitlementApiResponse = /** status 200 OK */ Entitlement;
+export type GetEntitlementApiArg = void;
+export type RedeemReceiptApiResponse = /** status 200 OK */ Entitlement;
+export type RedeemReceiptApiArg = {
+  receiptInput: ReceiptInput;
+};
+export type SendAiMessageApiResponse = /** status 200 OK */ AiExchange;
+export type SendAiMessageApiArg = {
+  aiMessageInput: AiMessageInput;
+};
+export type ListAiMessagesApiResponse = /** status 200 OK */ AiMessagePage;
+export type ListAiMessagesApiArg = {
+  /** Omitted for the general conversation. */
+  callId?: string;
+  /** `created_at` of the previous page's last message. */
+  before?: string;
+  limit?: number;
+};
+export type DeleteAiConversationApiResponse = unknown;
+export type DeleteAiConversationApiArg = {
+  /** Omitted for the general conversation. */
+  callId?: string;
+};
+export type ListAiConversationsApiResponse = /** status 200 OK */ AiMessage[];
+export type ListAiConversationsApiArg = void;
+export type DeleteAllAiConversationsApiResponse = unknown;
+export type DeleteAllAiConversationsApiArg = void;
+export type ListRecapsApiResponse = /** status 200 OK */ RecapPreview[];
+export type ListRecapsApiArg = void;
+export type GetRecapApiResponse = /** status 200 OK */ WeeklyRecap;
+export type GetRecapApiArg = {
+  recapId: string;
+};
+export type DeleteRecapApiResponse = unknown;
+export type DeleteRecapApiArg = {
+  recapId: string;
+};
 export type OpenSocketApiResponse = unknown;
 export type OpenSocketApiArg = void;
 export type Health = {
@@ -1899,6 +2024,111 @@ export type Report = {
 export type PushTokenInput = {
   token: string;
 };
+export type Tier = "free" | "pro";
+export type PlanId = "monthly" | "annual";
+export type Entitlement = {
+  tier: Tier;
+  plan: PlanId | null;
+  trial_ends: string | null;
+  /** Null if the user was never paid. */
+  expires_at: string | null;
+  is_trial_available: boolean;
+};
+export type ReceiptInput = {
+  receipt: string;
+};
+export type AiRole = "user" | "assistant";
+export type AiIntent = "chat" | "question" | "patterns" | "narrative";
+export type AiMessage = {
+  id: string;
+  call_id: string | null;
+  role: AiRole;
+  intent: AiIntent;
+  text: string;
+  created_at: string;
+};
+export type AiExchange = {
+  message: AiMessage;
+  reply: AiMessage;
+};
+export type AggregateMeasure = "mood" | "stress" | "energy" | "sleep";
+export type AggregateMean = {
+  measure: AggregateMeasure;
+  mean: number;
+  day_count: number;
+};
+export type AggregateFactor = "night_shift";
+export type AggregatePattern = {
+  measure: AggregateMeasure;
+  mean: number;
+  day_count: number;
+  factor: AggregateFactor;
+  other_mean: number;
+  other_day_count: number;
+};
+export type Aggregates = {
+  day_count: number;
+  call_count: number;
+  shift_hours: number;
+  means?: AggregateMean[];
+  patterns?: AggregatePattern[];
+};
+export type AiMessageInput = {
+  /** A retry sends the same id. */
+  id: string;
+  intent?: AiIntent;
+  text: string;
+  /** Selects the conversation. */
+  call_id?: string | null;
+  call?: SharePayload | null;
+  aggregates?: Aggregates | null;
+};
+export type AiMessagePage = {
+  items: AiMessage[];
+  has_more: boolean;
+};
+export type RecapPreview = {
+  id: string;
+  week_start: string;
+  call_count: number;
+  /** Null in a free user's teaser. */
+  shift_hours: number | null;
+  /** Null in a teaser, or if unreported. */
+  sleep_hours: number | null;
+};
+export type RecapMeasures = {
+  call_count: number;
+  shift_hours: number;
+  sleep_hours: number | null;
+  mood: number | null;
+  stress: number | null;
+  energy: number | null;
+};
+export type RecapAcuityCount = {
+  acuity: number;
+  count: number;
+};
+export type RecapCallTypeCount = {
+  dispatch_type: DispatchType;
+  count: number;
+};
+export type RecapStats = {
+  week: RecapMeasures;
+  /** The mean of those of the four previous weeks that have records. */
+  baseline: RecapMeasures | null;
+  baseline_week_count: number;
+  shift_count: number;
+  check_in_count: number;
+  skill_count: number;
+  acuity_counts: RecapAcuityCount[];
+  call_type_counts: RecapCallTypeCount[];
+};
+export type WeeklyRecap = {
+  id: string;
+  week_start: string;
+  summary: string;
+  stats: RecapStats;
+};
 export type JoinInput = {
   channel_id: string;
 };
@@ -2050,5 +2280,15 @@ export const {
   useUnblockUserMutation,
   useRegisterPushTokenMutation,
   useUnregisterPushTokenMutation,
+  useGetEntitlementQuery,
+  useRedeemReceiptMutation,
+  useSendAiMessageMutation,
+  useListAiMessagesQuery,
+  useDeleteAiConversationMutation,
+  useListAiConversationsQuery,
+  useDeleteAllAiConversationsMutation,
+  useListRecapsQuery,
+  useGetRecapQuery,
+  useDeleteRecapMutation,
   useOpenSocketQuery,
 } = injectedRtkApi;
