@@ -1,20 +1,17 @@
-"""Who can read a channel, write to it and receive its messages."""
+"""Who can read a channel and write to it."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, false, or_, select
+from sqlalchemy import ColumnElement, or_
 
-from tailboard.accounts.models import User
 from tailboard.chat.models import Channel, Message
 from tailboard.communities.access import require_member
-from tailboard.communities.models import Membership
 from tailboard.database import db
 from tailboard.errors import NotFoundError
 from tailboard.moderation.blocks import is_blocked
-from tailboard.support.access import is_participant, require_participant
-from tailboard.support.models import ACTIVE_STATES, SupportRequest
+from tailboard.support.access import require_participant
+from tailboard.support.models import ACTIVE_STATES
 
 
 @dataclass(frozen=True)
@@ -22,12 +19,6 @@ class ChannelAccess:
     channel: Channel
     can_send: bool
     is_admin: bool
-
-
-@dataclass(frozen=True)
-class Recipient:
-    user_id: UUID
-    is_muted: bool
 
 
 def require_channel_access(user_id: UUID, channel_id: UUID, *, for_update: bool = False) -> ChannelAccess:
@@ -53,20 +44,3 @@ def is_message_visible(user_id: UUID) -> ColumnElement[bool]:
     Blocks apply only in communities: a message missing from a support thread would identify its author.
     """
     return or_(Channel.community_id.is_(None), ~is_blocked(blocker_id=user_id, blocked_id=Message.author_id))
-
-
-def get_recipients(channel: Channel, author_id: UUID) -> Sequence[Recipient]:
-    """Return the users, other than the author, who can see the author's messages now."""
-    if channel.community_id is not None:
-        query = select(Membership.user_id, Membership.is_muted).where(
-            Membership.community_id == channel.id,
-            ~is_blocked(blocker_id=Membership.user_id, blocked_id=author_id),
-        )
-    else:
-        query = (
-            select(User.id, false())
-            .join(SupportRequest, is_participant())
-            .where(SupportRequest.id == channel.id)
-        )
-    rows = db.session.execute(query)
-    return [Recipient(user_id, is_muted) for user_id, is_muted in rows if user_id != author_id]

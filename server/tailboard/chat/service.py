@@ -1,17 +1,12 @@
 from uuid import UUID
 
-from tailboard.chat.access import get_recipients, require_channel_access
+from tailboard.chat.access import require_channel_access
+from tailboard.chat.delivery import deliver_message
 from tailboard.chat.models import Channel, Message, MessageKind
-from tailboard.chat.schemas import MessageSchema
 from tailboard.chat.views import MessageView, build_message_view
 from tailboard.clock import get_current_time
 from tailboard.database import db
 from tailboard.errors import ConflictError, ForbiddenError, NotFoundError
-from tailboard.push.sender import PushType
-from tailboard.push.service import queue_push
-from tailboard.realtime.emitter import emit_to_users
-
-_MESSAGE_SCHEMA = MessageSchema()
 
 
 def send_message(
@@ -25,7 +20,7 @@ def send_message(
             raise ConflictError("This conversation is closed.", code="thread_closed")
         message = append_message(access.channel, user_id, message_id, kind, body)
         db.session.commit()
-        _deliver_message(access.channel, message)
+        deliver_message(access.channel, message)
     elif message.author_id != user_id:
         raise ConflictError("That message could not be sent.", code="message_id_conflict")
     return build_message_view(message, access.channel, user_id)
@@ -72,15 +67,4 @@ def erase_message(message: Message) -> None:
     message.body = ""
     message.is_deleted = True
     db.session.commit()
-    _deliver_message(channel, message)
-
-
-def _deliver_message(channel: Channel, message: Message) -> None:
-    recipients = get_recipients(channel, message.author_id)
-    payload = _MESSAGE_SCHEMA.dump(build_message_view(message, channel, message.author_id))
-    emit_to_users("message", {**payload, "is_own": False}, [recipient.user_id for recipient in recipients])
-    emit_to_users("message", payload, [message.author_id])
-    if not message.is_deleted:
-        push_type = PushType.SUPPORT_MESSAGE if channel.community_id is None else PushType.COMMUNITY_MESSAGE
-        unmuted_ids = [recipient.user_id for recipient in recipients if not recipient.is_muted]
-        queue_push(push_type, channel.id, unmuted_ids)
+    deliver_message(channel, message)

@@ -40,10 +40,14 @@ def queue_push(push_type: PushType, channel_id: UUID, user_ids: Sequence[UUID]) 
         .where(DeviceSession.user_id.in_(user_ids), is_session_active())
         .distinct()
     ).all()
-    if not registered_ids:
+    queue_push_for_registered_users(push_type, channel_id, registered_ids)
+
+
+def queue_push_for_registered_users(push_type: PushType, channel_id: UUID, user_ids: Sequence[UUID]) -> None:
+    if not user_ids:
         return
     try:
-        send_pushes.delay(push_type.value, channel_id, registered_ids)
+        send_pushes.delay(push_type.value, channel_id, user_ids)
     except OperationalError:
         # The change that the push announces has committed, so its request must still succeed.
         logger.warning("Broker unavailable; dropped a push of type %s", push_type.value)

@@ -19,6 +19,10 @@ def emit_to_users(event: str, payload: dict[str, object], user_ids: Sequence[UUI
     session_ids = db.session.scalars(
         select(DeviceSession.id).where(DeviceSession.user_id.in_(user_ids), is_session_active())
     )
+    emit_to_sessions(event, payload, session_ids.all())
+
+
+def emit_to_sessions(event: str, payload: dict[str, object], session_ids: Sequence[UUID]) -> None:
     rooms = [get_session_room(session_id) for session_id in session_ids]
     # Socket.IO treats an empty list as "every connected client".
     if not rooms:
