@@ -1,12 +1,13 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import { createDeviceServices } from './createDeviceServices';
+import { createDatabaseService } from './database';
 import { DecryptionError } from './DecryptionError';
+import { unlockWithSqlCipher } from './sqlCipher';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(), deleteDatabaseAsync: jest.fn() }));
 
 const HEX_KEY = 'ab'.repeat(32);
-const { database } = createDeviceServices({ apiUrl: 'https://api.example.com' });
+const database = createDatabaseService(unlockWithSqlCipher);
 
 function mockConnection({ hasSqlCipher = true, readErrorMessage = '' } = {}) {
   const connection = {
