@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Row } from '@/components/Row';
+import type { ColorName } from '@/constants/colors';
+import { RADII, SPACING } from '@/constants/spacing';
+import { useTheme } from '@/hooks/useTheme';
+import { formatNumber } from '@/lib/text/formatCount';
+
+type Bar = { label: string; value: number; valueText?: string; isMuted?: boolean };
+
+type BarListProps = {
+  bars: readonly Bar[];
+  color: ColorName;
+  /** The value of a full-width bar. Defaults to the largest value. */
+  maxValue?: number;
+};
+
+const BAR_HEIGHT = 10;
+const DIGIT_WIDTH = 9.5;
+
+function getValueText(bar: Bar): string {
+  return bar.valueText ?? formatNumber(bar.value);
+}
+
+/** Horizontal bars on a shared scale that starts at 0, each with its label and value. */
+export function BarList({
+  bars,
+  color,
+  maxValue = Math.max(...bars.map((bar) => bar.value)),
+}: BarListProps): ReactElement {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // Every row reserves the same width for its value, so that all bars have the same scale.
+  const valueWidth = Math.max(...bars.map((bar) => getValueText(bar).length)) * DIGIT_WIDTH * fontScale;
+
+  return (
+    <View style={styles.list}>
+      {bars.map((bar) => (
+        <Row key={bar.label} accessible role="img" aria-label={`${bar.label}: ${getValueText(bar)}`}>
+          <AppText variant="callout" color={bar.isMuted ? 'textSecondary' : 'text'} style={styles.label}>
+            {bar.label}
+          </AppText>
+          <View style={styles.track}>
+            {bar.value > 0 && (
+              <View
+                style={[
+                  styles.bar,
+                  bar.isMuted && styles.mutedBar,
+                  { width: `${(bar.value / maxValue) * 100}%`, backgroundColor: colors[color] },
+                ]}
+              />
+            )}
+          </View>
+          <AppText variant="sectionTitle" align="right" style={{ minWidth: valueWidth }}>
+            {getValueText(bar)}
+          </AppText>
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.sm },
+  label: { width: '38%' },
+  track: { flex: 1 },
+  bar: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT / 2, borderRadius: RADII.pill },
+  mutedBar: { opacity: 0.45 },
+});
