@@ -1,0 +1,94 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { selectShifts } from '@/store/records/selectors';
+import { pickDateTime } from '@test/pickers';
+import { installShiftClock, renderShiftsTab } from '@test/shiftScreens';
+import { buildShiftTimes } from '@test/timestamps';
+import { pressButton } from '@test/userActions';
+
+installShiftClock();
+
+async function openRotation() {
+  await pressButton('Add shifts');
+  await pressButton('A repeating rotation');
+}
+
+async function pressRadio(name) {
+  await userEvent.press(screen.getByRole('radio', { name }));
+}
+
+describe('RotationScreen', () => {
+  it('adds a year of 24/48 from a chosen day in at most 6 taps', async () => {
+    const { store } = await renderShiftsTab();
+    const taps = [
+      ['button', 'Saturday, January 23'],
+      ['button', 'Start a rotation'],
+      ['radio', /^24\/48/],
+      ['button', 'Add 122 shifts'],
+    ];
+
+    for (const [role, name] of taps) {
+      await userEvent.press(await screen.findByRole(role, { name }));
+    }
+
+    await screen.findByText('122 shifts added');
+    expect(taps.length).toBeLessThanOrEqual(6);
+    expect(selectShifts(store.getState())[0]).toMatchObject(
+      buildShiftTimes('2028-01-21T07:00', '2028-01-22T07:00'),
+    );
+  });
+
+  it('previews the pattern from the tapped day', async () => {
+    await renderShiftsTab();
+    await openRotation();
+
+    await pressRadio(/^24\/72/);
+    await pressButton('Sunday, January 24');
+
+    expect(screen.getAllByRole('button', { name: /24 h shift$/ })).toHaveLength(2);
+    expect(screen.getByRole('button', { name: 'Thursday, January 28, 24 h shift' })).toBeOnTheScreen();
+  });
+
+  it('adds no duplicate when applied twice', async () => {
+    const { store } = await renderShiftsTab();
+    await openRotation();
+    await pressButton('Add 122 shifts');
+    await openRotation();
+
+    await pressButton('Nothing to add');
+
+    await screen.findByText('Already on your calendar');
+    expect(selectShifts(store.getState())).toHaveLength(122);
+  });
+
+  it('adds a custom cycle of nights as one series', async () => {
+    const { store } = await renderShiftsTab();
+    await openRotation();
+
+    await pressRadio(/^My own cycle/);
+    await pressButton('Increase cycle length');
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Work on day 8' }));
+    await pressButton('Starts');
+    await pickDateTime(new Date('2027-01-22T18:30'));
+    await pressRadio('1 month');
+    await pressButton('Add 3 shifts');
+
+    await screen.findByText('3 shifts added');
+    const shifts = selectShifts(store.getState());
+    expect(shifts.at(-1)).toMatchObject({
+      ...buildShiftTimes('2027-01-29T18:30', '2027-01-30T06:30'),
+      type: 'night',
+    });
+    expect([...new Set(shifts.map((shift) => shift.series_id))]).toEqual([expect.any(String)]);
+  });
+
+  it('refuses a custom cycle without a work day', async () => {
+    await renderShiftsTab();
+    await openRotation();
+    await pressRadio(/^My own cycle/);
+
+    await pressButton('Nothing to add');
+
+    expect(await screen.findByText('Tap at least one day that you work.')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,32 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import type { Shift } from '@/api/generated';
+import { addDaysToKey } from '@/lib/dates/dayKeys';
+
+import type { TestStoreOptions } from './createTestStore';
+import { buildShift } from './factories';
+import { advanceClock, installFakeClock } from './fakeClock';
+import { renderApp } from './renderApp';
+import { buildShiftTimes } from './timestamps';
+
+const TAB_TRANSITION_MS = 100;
+
+/** Each test of the enclosing block starts on Friday, January 22, 2027 at 21:40. */
+export function installShiftClock() {
+  installFakeClock();
+  beforeEach(() => {
+    jest.setSystemTime(new Date('2027-01-22T21:40'));
+  });
+}
+
+export function build24HourShift(day: string, overrides: Partial<Shift> = {}) {
+  const times = buildShiftTimes(`${day}T07:00`, `${addDaysToKey(day, 1)}T07:00`);
+  return buildShift({ ...times, type: '24h', ...overrides });
+}
+
+export async function renderShiftsTab(records: TestStoreOptions['records'] = {}) {
+  const app = await renderApp({ records });
+  await userEvent.press(await screen.findByRole('tab', { name: 'Shifts' }));
+  await act(() => advanceClock(TAB_TRANSITION_MS));
+  return app;
+}
