@@ -6,6 +6,7 @@ import { createDatabaseService } from '@/services/database';
 import type { Services } from '@/services/Services';
 
 import { createBrowserServices } from './browser/createBrowserServices';
+import { createSandboxBilling } from './fakes/createSandboxBilling';
 import { getDevApiUrl } from './getDevApiUrl';
 
 const IS_BROWSER = Platform.OS === 'web';
@@ -15,6 +16,7 @@ const HAS_SQLCIPHER = !IS_BROWSER && !isRunningInExpoGo();
 export function createDevServices(): Services {
   return {
     ...createDeviceServices({ apiUrl: getDevApiUrl() }),
+    createBilling: createSandboxBilling,
     ...(!HAS_SQLCIPHER && { database: createDatabaseService(async () => {}) }),
     ...(IS_BROWSER && createBrowserServices()),
   };

@@ -12,6 +12,7 @@ import { getPulledRows } from '@/store/sync/resolveSyncResponse';
 import './emitAppState';
 import { buildSyncResponse, buildUser } from './factories';
 import { flushPromises } from './fakeClock';
+import { buildProEntitlement } from './fakes/createFakeBilling';
 import type { FakeServer } from './fakes/createFakeServer';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import { waitForState } from './waitForState';
@@ -20,6 +21,7 @@ export interface TestStoreOptions {
   /** Null starts signed out. On a restart, the default is whatever session the device has stored. */
   user?: User | null;
   token?: string;
+  isPro?: boolean;
   /** Stored on the device as already synced. */
   records?: Partial<SyncResponse['changes']>;
   /** Passing the services of an earlier store terminates that store and restarts on the same storage. */
@@ -54,6 +56,9 @@ export async function createTestStore(options: TestStoreOptions = {}) {
   const stopPreviousStore = stopFunctions.get(services.database);
   const { user = stopPreviousStore ? null : buildUser() } = options;
   await stopPreviousStore?.();
+  if (options.isPro) {
+    services.billing.setEntitlement(buildProEntitlement());
+  }
 
   const store = createAppStore(services);
   const stopApp = store.dispatch(startApp());

@@ -1,4 +1,4 @@
-import { startOfMinute } from 'date-fns';
+import { isFuture, startOfMinute } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
@@ -40,4 +40,9 @@ export function useNow(): Date {
 /** Returns the current local day, and re-renders only when it changes. */
 export function useToday(): DayKey {
   return useSyncExternalStore(subscribeToClock, () => toDayKey(new Date()));
+}
+
+/** Re-renders only when the result changes, within a minute of `timestamp`. Null gives false. */
+export function useIsFuture(timestamp: string | null): boolean {
+  return useSyncExternalStore(subscribeToClock, () => timestamp !== null && isFuture(timestamp));
 }

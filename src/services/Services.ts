@@ -1,5 +1,6 @@
 import type { Appearance } from 'react-native';
 
+import type { BillingServiceFactory } from './billing';
 import type { DatabaseService } from './database';
 import type { DateTimePickerService } from './dateTimePicker';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -12,6 +13,7 @@ export interface Services {
   apiUrl: string;
   fetch: (input: RequestInfo, init?: RequestInit) => Promise<Response>;
   appearance: Pick<typeof Appearance, 'setColorScheme'>;
+  createBilling: BillingServiceFactory;
   database: DatabaseService;
   dateTimePicker: DateTimePickerService;
   keyValueStorage: KeyValueStorage;

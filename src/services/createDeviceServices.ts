@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { Appearance } from 'react-native';
 
+import { createUnavailableBilling } from './billing';
 import { createDatabaseService } from './database';
 import { createDateTimePickerService } from './dateTimePicker';
 import { deviceNetwork } from './network';
@@ -23,6 +24,7 @@ export function createDeviceServices({ apiUrl = getConfiguredApiUrl() } = {}): S
     apiUrl,
     fetch: (input, init) => fetch(input, init),
     appearance: Appearance,
+    createBilling: createUnavailableBilling,
     database: createDatabaseService(unlockWithSqlCipher),
     dateTimePicker: createDateTimePickerService(),
     keyValueStorage: AsyncStorage,

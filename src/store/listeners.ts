@@ -1,3 +1,4 @@
+import { addBillingListeners } from './billing/listeners';
 import { addNotificationListeners } from './notifications/listeners';
 import { addPersistenceListeners } from './persistence/listeners';
 import { addSessionListeners } from './session/listeners';
@@ -6,6 +7,7 @@ import type { AppStartListening } from './types';
 
 /** Registers every side effect that follows an action or a state change. */
 export function addListeners(startListening: AppStartListening): void {
+  addBillingListeners(startListening);
   addNotificationListeners(startListening);
   addPersistenceListeners(startListening);
   addSessionListeners(startListening);

@@ -1,5 +1,6 @@
 import type { Services } from '@/services/Services';
 
+import { createFakeBilling } from './createFakeBilling';
 import { createFakeDatabaseService } from './createFakeDatabaseService';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakeNotifications } from './createFakeNotifications';
@@ -11,10 +12,12 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 
 /** One simulated phone, connected to `server`. Its storage outlives the stores that use it. */
 export function createFakeServices(server = createFakeServer()) {
+  const billing = createFakeBilling();
   const services = {
     apiUrl: 'https://api.example.com',
     fetch: server.fetch,
     appearance: { setColorScheme: jest.fn() },
+    createBilling: () => billing,
     database: createFakeDatabaseService(),
     dateTimePicker: { presentation: 'inline', InlinePicker: FakeDateTimePicker },
     keyValueStorage: createFakeStorage(),
@@ -22,5 +25,5 @@ export function createFakeServices(server = createFakeServer()) {
     notifications: createFakeNotifications(),
     secureStorage: createFakeStorage(),
   } satisfies Services;
-  return { ...services, server };
+  return { ...services, billing, server };
 }

@@ -5,6 +5,7 @@ import { CALLS_SCREENS } from '@/app/calls/screens';
 import { CHECK_IN_SCREENS } from '@/app/checkIn/screens';
 import { CRISIS_SCREENS } from '@/app/crisis/screens';
 import { LOG_CALL_SCREENS } from '@/app/logCall/screens';
+import { PAYWALL_SCREENS } from '@/app/paywall/screens';
 import { SHIFTS_SCREENS } from '@/app/shifts/screens';
 import { STARTUP_SCREENS } from '@/app/startup/screens';
 
@@ -25,6 +26,7 @@ export const RootStack = createNativeStackNavigator({
         ...CALLS_SCREENS,
         ...CHECK_IN_SCREENS,
         ...LOG_CALL_SCREENS,
+        ...PAYWALL_SCREENS,
         ...SHIFTS_SCREENS,
       },
     },

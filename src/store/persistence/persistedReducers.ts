@@ -1,5 +1,6 @@
 import { createAction, type StateFromReducersMapObject } from '@reduxjs/toolkit';
 
+import { billingSlice } from '../billing/slice';
 import { callDraftsSlice } from '../callDrafts/slice';
 import { preferencesSlice } from '../preferences/slice';
 import { syncQueueSlice } from '../sync/queueSlice';
@@ -10,6 +11,7 @@ import { textDraftsSlice } from '../textDrafts/slice';
  * it orphans the stored value. Each state must be an object: stored fields replace its initial fields.
  */
 export const persistedReducers = {
+  billing: billingSlice.reducer,
   callDrafts: callDraftsSlice.reducer,
   preferences: preferencesSlice.reducer,
   syncQueue: syncQueueSlice.reducer,

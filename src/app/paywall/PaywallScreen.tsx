@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { Screen } from '@/components/Screen';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useIsPro } from '@/hooks/useIsPro';
+import { describeEntitlement } from '@/lib/billing/entitlement';
+import { selectEntitlement } from '@/store/billing/slice';
+
+import { BenefitList } from './BenefitList';
+import { PaywallFooter } from './PaywallFooter';
+import { PlanList } from './PlanList';
+import { usePlans } from './usePlans';
+
+const CANCELLATION_HINT = "Change or cancel it any time in your phone's subscription settings.";
+
+export function PaywallScreen(): ReactElement {
+  const entitlement = useAppSelector(selectEntitlement);
+  const isPro = useIsPro();
+  const selection = usePlans();
+  const status = describeEntitlement(entitlement, isPro);
+
+  return (
+    <Screen leading="close" tint="accent" footer={<PaywallFooter plan={selection.selectedPlan} />}>
+      <View>
+        <AppText role="heading" variant="title">
+          Tailboard <AppText color="accent">Pro</AppText>
+        </AppText>
+        <AppText color="textSecondary">See more in what you already log.</AppText>
+      </View>
+      {!isPro && entitlement.expires_at !== null && (
+        <Banner
+          icon="time-outline"
+          color="accent"
+          title={status}
+          message="Nothing was deleted. Everything is still yours to export."
+        />
+      )}
+      <BenefitList />
+      {isPro ? (
+        <Banner
+          icon="checkmark-circle"
+          color="wellness"
+          title={status}
+          message={entitlement.plan === null ? undefined : CANCELLATION_HINT}
+        />
+      ) : (
+        <PlanList selection={selection} />
+      )}
+      <AppText variant="caption" color="textSecondary" align="center">
+        Logging, journal, check-ins, shifts, communities and peer support are always free.
+      </AppText>
+    </Screen>
+  );
+}

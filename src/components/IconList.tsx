@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import type { IconName } from '@/constants/icons';
+import { SPACING } from '@/constants/spacing';
+
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+import { Row } from './Row';
+
+export type IconListItem = { icon: IconName; title: string; description: string; color?: ColorName };
+
+type IconListProps = { items: readonly IconListItem[] };
+
+/** Statements that are read and not tapped, so they sit closer together than ListRows. */
+export function IconList({ items }: IconListProps): ReactElement {
+  return (
+    <View style={styles.list}>
+      {items.map(({ icon, title, description, color }) => (
+        <Row key={title} gap="md" style={styles.item}>
+          <IconTile icon={icon} color={color} />
+          <View accessible style={styles.text}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {description}
+            </AppText>
+          </View>
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.md, paddingVertical: SPACING.xs },
+  item: { alignItems: 'flex-start' },
+  text: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/Card';
+import { DividedList } from '@/components/DividedList';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useIsPro } from '@/hooks/useIsPro';
+import { describeEntitlement } from '@/lib/billing/entitlement';
+import { selectEntitlement } from '@/store/billing/slice';
+
+export function SubscriptionSection(): ReactElement {
+  const navigation = useNavigation();
+  const entitlement = useAppSelector(selectEntitlement);
+  const isPro = useIsPro();
+
+  return (
+    <Card isCompact>
+      <DividedList>
+        <ListRow
+          title="Tailboard Pro"
+          subtitle={describeEntitlement(entitlement, isPro)}
+          leading={<IconTile icon="ribbon" color="accent" />}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      </DividedList>
+    </Card>
+  );
+}

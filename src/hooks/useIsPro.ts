@@ -1,0 +1,10 @@
+import { selectEntitlement } from '@/store/billing/slice';
+
+import { useAppSelector } from './useAppSelector';
+import { useIsFuture } from './useNow';
+
+/** Reads the cached entitlement, so it works offline. Re-renders when the entitlement expires. */
+export function useIsPro(): boolean {
+  const { tier, expires_at } = useAppSelector(selectEntitlement);
+  return useIsFuture(expires_at) && tier === 'pro';
+}
