@@ -99,6 +99,7 @@ def _create_sync_tables() -> None:
         sa.Column("history", JSONB, nullable=False),
         sa.Column("epoch", sa.Uuid, nullable=False),
         sa.Column("revision", sa.BigInteger, nullable=False),
+        sa.Column("record_json", sa.Text),
     )
     op.create_index(None, "record_versions", ["user_id", "revision"])
     _create_private_table("revision_counters", sa.Column("revision", sa.BigInteger, nullable=False))

@@ -5,36 +5,22 @@ that it equals the output of the response schemas.
 """
 
 import json
-from collections.abc import Collection, Mapping
+from collections.abc import Mapping
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, DateTime, Select, Text, func, inspect, select
 
-from tailboard.database import Base, db
-from tailboard.logbook.definitions import RecordDefinition
+from tailboard.database import Base
 from tailboard.logbook.models import CallChild
-from tailboard.logbook.repository import match_ids
 
 # The format of `clock.format_timestamp`. Application connections use UTC.
 TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
-
-def serialize_records(definition: RecordDefinition, record_ids: Collection[UUID]) -> str:
-    """Return the JSON array of the records in `record_ids` that exist, oldest first."""
-    if not record_ids:
-        return "[]"
-    model = definition.model
-    rows = _select_fields(model).where(match_ids(model.id, record_ids)).order_by(definition.sort_column)
-    return db.session.scalars(select(_build_json_array(rows).cast(Text))).one()
+FieldSelect = Select[*tuple[Any, ...]]
 
 
-def join_json_object(members: Mapping[str, str]) -> str:
-    """Return the JSON object of `members`, whose values are already serialized."""
-    return "{" + ",".join(f"{json.dumps(name)}:{value}" for name, value in members.items()) + "}"
-
-
-def _select_fields(model: type[Base]) -> Select[*tuple[Any, ...]]:
+def select_fields(model: type[Base]) -> FieldSelect:
+    """Select one column per field of the response schema, with the field's name and wire format."""
     mapper = inspect(model)
     internal_names = {"user_id", "call_id", "list_index"} if issubclass(model, CallChild) else {"user_id"}
     values: dict[str, ColumnElement[Any]] = {
@@ -44,11 +30,23 @@ def _select_fields(model: type[Base]) -> Select[*tuple[Any, ...]]:
     }
     for name, relationship in mapper.relationships.items():
         child_model = relationship.mapper.class_
-        children = _select_fields(child_model).where(relationship.primaryjoin).correlate(mapper.local_table)
-        values[name] = _build_json_array(children.order_by(child_model.list_index))
+        children = (
+            select_fields(child_model)
+            .where(relationship.primaryjoin)
+            .correlate(model)
+            .order_by(child_model.list_index)
+            .subquery()
+        )
+        # Unlike json_agg, this gives `[]` for no rows and adds no whitespace.
+        values[name] = func.array_to_json(func.array(select(children.table_valued()).scalar_subquery()))
     return select(*(value.label(name) for name, value in values.items()))
 
 
-def _build_json_array(rows: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
-    """Unlike json_agg, array_to_json(ARRAY(...)) gives `[]` for no rows and adds no whitespace."""
-    return func.array_to_json(func.array(select(rows.subquery().table_valued()).scalar_subquery()))
+def select_json(rows: FieldSelect) -> Select[str]:
+    """Select each of `rows` as the text of a JSON object."""
+    return select(func.row_to_json(rows.subquery().table_valued()).cast(Text))
+
+
+def join_json_object(members: Mapping[str, str]) -> str:
+    """Return the JSON object of `members`, whose values are already serialized."""
+    return "{" + ",".join(f"{json.dumps(name)}:{value}" for name, value in members.items()) + "}"

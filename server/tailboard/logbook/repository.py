@@ -27,9 +27,9 @@ from tailboard.logbook.schemas.base import Record
 Row = Mapping[str, Any]
 
 
-def match_ids(column: SQLColumnExpression[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
+def match_ids(column: SQLColumnExpression[UUID], ids: Collection[UUID | str]) -> ColumnElement[bool]:
     """Like `column.in_(ids)`, with one array parameter instead of one parameter per id."""
-    array_literal = "{" + ",".join(value.hex for value in ids) + "}"
+    array_literal = "{" + ",".join(map(str, ids)) + "}"
     return column == any_(literal(array_literal).cast(ARRAY(Uuid)))
 
 
@@ -37,15 +37,18 @@ def upsert_records(model: type[LogbookRecord], user_id: UUID, records: Sequence[
     """Insert or replace `records`, including the elements of a call's lists."""
     if not records:
         return
-    upsert_rows(model, user_id, records)
-    for name, relationship in inspect(model).relationships.items():
+    relationships = inspect(model).relationships
+    record_ids = [str(record["id"]) for record in records]
+    omitted_lists = dict.fromkeys(relationships.keys())
+    upsert_rows(model, user_id, [record | omitted_lists for record in records])
+    for name, relationship in relationships.items():
         child_model = relationship.mapper.class_
         children = [
-            {**child, "call_id": record["id"], "list_index": index}
-            for record in records
+            {**child, "call_id": record_id, "list_index": index}
+            for record_id, record in zip(record_ids, records, strict=True)
             for index, child in enumerate(record[name])
         ]
-        _delete_rows(child_model, match_ids(child_model.call_id, [record["id"] for record in records]))
+        _delete_rows(child_model, match_ids(child_model.call_id, record_ids))
         db.session.execute(_build_insert(child_model, user_id, children))
 
 
@@ -68,9 +71,12 @@ def _delete_rows(model: type[Base], condition: ColumnElement[bool]) -> None:
 
 
 def _build_insert(model: type[Base], user_id: UUID, rows: Sequence[Row]) -> Insert:
-    """Pass `rows` as one JSON parameter, which is much faster to bind than a parameter per value."""
+    """Pass `rows` as one JSON parameter, which is much faster to bind than a parameter per value.
+
+    PostgreSQL ignores the keys that are not columns.
+    """
     names = [column.name for column in inspect(model).columns if column.name != "user_id"]
-    rows_json = json.dumps([{name: row[name] for name in names} for row in rows], default=str)
+    rows_json = json.dumps(rows, default=str, separators=(",", ":"), check_circular=False)
     row_type: ColumnElement[None] = literal_column(f"NULL::{model.__tablename__}")
     source = func.json_populate_recordset(row_type, rows_json).table_valued(*names)
     return insert(model).from_select(["user_id", *names], select(literal(user_id), *source.columns))

@@ -11,7 +11,7 @@ from tailboard.sync.merge import HistoryEntry
 
 
 class RecordVersion(Base):
-    """The sync state of one record. With `is_deleted` it is a permanent tombstone. It holds no content."""
+    """The sync state of one record. With `is_deleted` it is a permanent tombstone without content."""
 
     __tablename__ = "record_versions"
     __table_args__ = (Index(None, "user_id", "revision"),)
@@ -28,6 +28,9 @@ class RecordVersion(Base):
     history: Mapped[list[HistoryEntry]] = mapped_column(JSONB)
     epoch: Mapped[UUID]
     revision: Mapped[int] = mapped_column(BigInteger)
+    # The record as a pull returns it, or null in a tombstone. Serializing at write time halves a full pull.
+    # A migration that changes a record's fields or values must change this text too.
+    record_json: Mapped[str | None]
 
 
 class RevisionCounter(Base):

@@ -1,15 +1,15 @@
 """Reads the bound user's changes after a cursor."""
 
+from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
-from uuid import UUID
+from dataclasses import dataclass, field
+from datetime import datetime
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Text, select
 
 from tailboard.database import db
-from tailboard.logbook.definitions import RECORD_DEFINITIONS
 from tailboard.logbook.enums import RecordType
-from tailboard.logbook.record_json import join_json_object, serialize_records
+from tailboard.logbook.record_json import join_json_object
 from tailboard.sync.changes import RecordKey
 from tailboard.sync.cursors import Cursor, get_latest_cursor
 from tailboard.sync.models import RecordVersion
@@ -19,11 +19,23 @@ MAX_PAGE_SIZE = 500
 
 
 @dataclass(frozen=True)
+class Deletion:
+    record_type: RecordType
+    id: str
+    updated_at: datetime
+
+
+@dataclass(frozen=True)
 class Page:
     cursor: Cursor
     has_more: bool
-    changes_json: str
-    deletions: Sequence[RecordVersion]
+    serialized_records: defaultdict[RecordType, list[str]] = field(default_factory=lambda: defaultdict(list))
+    deletions: list[Deletion] = field(default_factory=list)
+
+    def serialize_changes(self) -> str:
+        return join_json_object(
+            {record_type: f"[{','.join(self.serialized_records[record_type])}]" for record_type in RecordType}
+        )
 
 
 def read_page(start_revision: int, required_keys: Sequence[RecordKey]) -> Page:
@@ -42,24 +54,21 @@ def read_page(start_revision: int, required_keys: Sequence[RecordKey]) -> Page:
     is_in_page: ColumnElement[bool] = RecordVersion.revision.between(start_revision + 1, end_revision)
     if required_revisions:
         is_in_page |= RecordVersion.revision.in_(required_revisions)
-    return Page(
-        cursor=Cursor(latest_cursor.epoch, end_revision),
-        has_more=first_omitted_revision is not None,
-        changes_json=_serialize_changes(is_in_page),
-        deletions=db.session.scalars(select(RecordVersion).where(is_in_page, RecordVersion.is_deleted)).all(),
-    )
-
-
-def _serialize_changes(is_in_page: ColumnElement[bool]) -> str:
-    record_ids: dict[RecordType, list[UUID]] = {record_type: [] for record_type in RecordType}
     rows = db.session.execute(
-        select(RecordVersion.record_type, RecordVersion.id).where(is_in_page, ~RecordVersion.is_deleted)
+        select(
+            RecordVersion.record_type,
+            RecordVersion.id.cast(Text),
+            RecordVersion.updated_at,
+            RecordVersion.record_json,
+        )
+        .where(is_in_page)
+        .order_by(RecordVersion.revision)
     )
-    for record_type, record_id in rows:
-        record_ids[record_type].append(record_id)
-    return join_json_object(
-        {
-            record_type: serialize_records(definition, record_ids[record_type])
-            for record_type, definition in RECORD_DEFINITIONS.items()
-        }
-    )
+
+    page = Page(Cursor(latest_cursor.epoch, end_revision), has_more=first_omitted_revision is not None)
+    for record_type, record_id, updated_at, record_json in rows:
+        if record_json is None:
+            page.deletions.append(Deletion(record_type, record_id, updated_at))
+        else:
+            page.serialized_records[record_type].append(record_json)
+    return page

@@ -27,7 +27,7 @@ def sync_records(body: dict[str, Any]) -> Response:
     """Write a batch of local changes, and return the next page of changes after the cursor."""
     result = service.sync_records(get_current_user().id, **body)
     members = {name: json.dumps(value) for name, value in ENVELOPE_SCHEMA.dump(result).items()}
-    members["changes"] = result.page.changes_json
+    members["changes"] = result.page.serialize_changes()
     return Response(join_json_object(members), mimetype="application/json")
 
 

@@ -3,9 +3,12 @@
 from collections.abc import Collection, Mapping
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from tailboard.database import db
+from tailboard.logbook.definitions import RECORD_DEFINITIONS
+from tailboard.logbook.enums import RecordType
+from tailboard.logbook.record_json import select_fields, select_json
 from tailboard.logbook.repository import match_ids, upsert_rows
 from tailboard.sync.changes import RecordKey
 from tailboard.sync.cursors import reserve_revisions
@@ -36,5 +39,19 @@ def lock_versions(user_id: UUID, keys: Collection[RecordKey]) -> dict[RecordKey,
 
 
 def save_versions(user_id: UUID, versions: Mapping[RecordKey, Version]) -> None:
+    """Call this after the records are written, because it serializes them."""
     rows = [key._asdict() | version._asdict() for key, version in versions.items()]
     upsert_rows(RecordVersion, user_id, rows)
+    for record_type in {key.record_type for key in versions}:
+        _update_record_json(record_type, [key.id for key in versions if key.record_type == record_type])
+
+
+def _update_record_json(record_type: RecordType, record_ids: Collection[UUID]) -> None:
+    model = RECORD_DEFINITIONS[record_type].model
+    record = select_fields(model).where(model.id == RecordVersion.id).correlate(RecordVersion)
+    db.session.execute(
+        update(RecordVersion)
+        .where(RecordVersion.record_type == record_type, match_ids(RecordVersion.id, record_ids))
+        .values(record_json=select_json(record).scalar_subquery())
+        .execution_options(synchronize_session=False)
+    )

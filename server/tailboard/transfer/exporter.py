@@ -3,13 +3,11 @@
 import json
 from collections.abc import Iterator
 
-from sqlalchemy import select
-
 from tailboard.accounts.models import User
 from tailboard.clock import format_timestamp, get_current_time
 from tailboard.database import db
 from tailboard.logbook.definitions import RECORD_DEFINITIONS, RecordDefinition
-from tailboard.logbook.record_json import serialize_records
+from tailboard.logbook.record_json import select_fields, select_json
 from tailboard.transfer.schemas import EXPORT_FORMAT, EXPORT_VERSION
 from tailboard.transfer.sections import EXPORT_SECTIONS
 
@@ -41,13 +39,10 @@ def _generate_document(user: User) -> Iterator[str]:
 
 
 def _generate_record_array(definition: RecordDefinition) -> Iterator[str]:
-    record_ids = db.session.scalars(select(definition.model.id).order_by(definition.sort_column)).all()
+    records = db.session.scalars(
+        select_json(select_fields(definition.model).order_by(definition.sort_column))
+    )
     yield "["
-    separator = ""
-    for start in range(0, len(record_ids), CHUNK_RECORD_COUNT):
-        array_json = serialize_records(definition, record_ids[start : start + CHUNK_RECORD_COUNT])
-        # The array is empty if its records were deleted after the ids were read.
-        if elements := array_json[1:-1]:
-            yield separator + elements
-            separator = ","
+    for index, chunk in enumerate(records.partitions(CHUNK_RECORD_COUNT)):
+        yield ("," if index else "") + ",".join(chunk)
     yield "]"

@@ -109,6 +109,15 @@ def test_deletion_removes_content_from_database(owner_client, owner_connection, 
     assert owner_connection.scalar(text(f"SELECT count(*) FROM {table_name}")) == 0
 
 
+def test_tombstone_holds_no_text(owner_client, owner_connection):
+    entry = build_journal_entry(body="Private")
+    sync_records(owner_client, journal_entries=[entry])
+
+    sync_records(owner_client, deletions=[build_deletion("journal_entries", entry, 1)])
+
+    assert "Private" not in owner_connection.scalar(text("SELECT record_versions::text FROM record_versions"))
+
+
 def test_tombstone_beats_creation_that_arrives_late(owner_client):
     call = build_call()
     cursor = sync_records(owner_client, deletions=[build_deletion("calls", call, 1)])["cursor"]

@@ -13,7 +13,7 @@ from tailboard.logbook.schemas.base import (
     RecordInputSchema,
     StoredRecordSchema,
 )
-from tailboard.logbook.schemas.fields import BoundedList, MultipleOf
+from tailboard.logbook.schemas.fields import BoundedList, MultipleOf, OptionalInteger
 from tailboard.logbook.schemas.skill_entries import CallSkillEntryInputSchema, CallSkillEntrySchema
 from tailboard.schemas import ResponseSchema
 
@@ -28,14 +28,14 @@ class VitalSetInputSchema(LogbookSchema):
     implied_fields = frozenset({"user_id", "call_id"})
 
     id = fields.UUID(required=True)
-    offset_min = StrictInteger(minimum=0, maximum=1440, load_default=None)
-    hr = StrictInteger(minimum=0, maximum=300, load_default=None)
-    sbp = StrictInteger(minimum=0, maximum=300, load_default=None)
-    dbp = StrictInteger(minimum=0, maximum=250, load_default=None)
-    rr = StrictInteger(minimum=0, maximum=80, load_default=None)
-    spo2 = StrictInteger(minimum=0, maximum=100, load_default=None)
-    gcs = StrictInteger(minimum=3, maximum=15, load_default=None)
-    glucose = StrictInteger(minimum=10, maximum=1000, load_default=None)
+    offset_min = OptionalInteger(minimum=0, maximum=1440)
+    hr = OptionalInteger(minimum=0, maximum=300)
+    sbp = OptionalInteger(minimum=0, maximum=300)
+    dbp = OptionalInteger(minimum=0, maximum=250)
+    rr = OptionalInteger(minimum=0, maximum=80)
+    spo2 = OptionalInteger(minimum=0, maximum=100)
+    gcs = OptionalInteger(minimum=3, maximum=15)
+    glucose = OptionalInteger(minimum=10, maximum=1000)
 
     @validates_schema
     def validate_blood_pressure(self, vital_set: Record, **kwargs: Any) -> None:
@@ -50,7 +50,7 @@ class VitalSetSchema(ResponseSchema, VitalSetInputSchema):
 
 class CallInputSchema(RecordInputSchema):
     dispatch_type = StringEnum(DispatchType, required=True)
-    priority = StrictInteger(minimum=1, maximum=4, load_default=None)
+    priority = OptionalInteger(minimum=1, maximum=4)
     setting = StringEnum(Setting, load_default=None)
     safety_flags = BoundedList(StringEnum(SafetyFlag), max_length=len(SafetyFlag))
     age_band = StrictInteger(
@@ -62,7 +62,7 @@ class CallInputSchema(RecordInputSchema):
     )
     sex = StringEnum(Sex, load_default=None)
     disposition = StringEnum(Disposition, required=True)
-    acuity = StrictInteger(minimum=1, maximum=5, load_default=None)
+    acuity = OptionalInteger(minimum=1, maximum=5)
     notes = Text(max_length=10_000, load_default="")
     reflection = Text(max_length=50_000, load_default="")
     occurred_at = Timestamp(required=True)

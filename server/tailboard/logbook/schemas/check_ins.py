@@ -2,10 +2,10 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
-from tailboard.fields import StrictInteger, StringEnum, Text, Timestamp
+from tailboard.fields import StringEnum, Text, Timestamp
 from tailboard.logbook.enums import CheckInKind
 from tailboard.logbook.schemas.base import Record, RecordChangeSchema, RecordInputSchema, StoredRecordSchema
-from tailboard.logbook.schemas.fields import MultipleOf
+from tailboard.logbook.schemas.fields import MultipleOf, OptionalInteger
 
 SLEEP_HOURS_STEP = 0.5
 VALUE_FIELDS = ("mood", "stress", "energy", "alertness", "sleep_hours", "note")
@@ -13,10 +13,10 @@ VALUE_FIELDS = ("mood", "stress", "energy", "alertness", "sleep_hours", "note")
 
 class CheckInInputSchema(RecordInputSchema):
     kind = StringEnum(CheckInKind, load_default=CheckInKind.GENERAL)
-    mood = StrictInteger(minimum=1, maximum=5, load_default=None)
-    stress = StrictInteger(minimum=1, maximum=5, load_default=None)
-    energy = StrictInteger(minimum=1, maximum=5, load_default=None)
-    alertness = StrictInteger(minimum=1, maximum=5, load_default=None)
+    mood = OptionalInteger(minimum=1, maximum=5)
+    stress = OptionalInteger(minimum=1, maximum=5)
+    energy = OptionalInteger(minimum=1, maximum=5)
+    alertness = OptionalInteger(minimum=1, maximum=5)
     sleep_hours = fields.Float(
         validate=[
             validate.Range(0, 24, error="Must be between {min} and {max}."),

@@ -1,8 +1,23 @@
-"""Validation that marshmallow lacks."""
+"""Fields and validators that only the logbook records use."""
 
 from typing import Any
 
 from marshmallow import ValidationError, fields, validate
+
+from tailboard.fields import StrictInteger
+
+
+class OptionalInteger(StrictInteger):
+    """Null when omitted. A full batch holds thousands of these, so a valid one skips the generic checks."""
+
+    def __init__(self, *, minimum: int, maximum: int) -> None:
+        super().__init__(minimum=minimum, maximum=maximum, load_default=None)
+        self.valid_values = range(minimum, maximum + 1)
+
+    def deserialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:
+        if type(value) is int and value in self.valid_values:
+            return value
+        return super().deserialize(value, *args, **kwargs)
 
 
 class BoundedList(fields.List[Any]):

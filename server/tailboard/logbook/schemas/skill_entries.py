@@ -2,7 +2,7 @@ from typing import Any
 
 from marshmallow import fields, post_load
 
-from tailboard.fields import StrictBoolean, StrictInteger, StringEnum, Timestamp
+from tailboard.fields import StrictBoolean, StringEnum, Timestamp
 from tailboard.logbook.schemas.base import (
     LogbookSchema,
     Record,
@@ -10,6 +10,7 @@ from tailboard.logbook.schemas.base import (
     RecordInputSchema,
     StoredRecordSchema,
 )
+from tailboard.logbook.schemas.fields import OptionalInteger
 from tailboard.logbook.skills import SKILL_CATEGORIES, SkillCategory, SkillCode
 from tailboard.schemas import ResponseSchema
 
@@ -20,7 +21,7 @@ class PerformedSkillSchema(LogbookSchema):
     skill_code = StringEnum(SkillCode, required=True)
     category = StringEnum(SkillCategory)
     success = StrictBoolean(load_default=None)
-    attempt_count = StrictInteger(minimum=1, maximum=10, load_default=None)
+    attempt_count = OptionalInteger(minimum=1, maximum=10)
     performed_at = Timestamp(required=True)
 
     @post_load
