@@ -1,0 +1,58 @@
+import pytest
+
+from tests.support.sync import sync_records
+
+EDIT_TIME = "2100-01-02T00:00:00Z"
+
+
+@pytest.fixture
+def calls(account):
+    """Two calls in the week of 2027-01-04, whose recap has been generated."""
+    logged_calls = account.log_calls("2027-01-05T12:00Z", "2027-01-06T12:00Z")
+    account.run_job("2027-01-11T12:00Z")
+    return logged_calls
+
+
+def delete_call(account, call):
+    sync_records(
+        account.client, deletions=[{"record_type": "calls", "id": call["id"], "updated_at": EDIT_TIME}]
+    )
+
+
+def test_late_sync_updates_recap(account, calls):
+    account.log_calls("2027-01-10T23:59-05:00")
+
+    assert account.get_call_counts() == {"2027-01-04": 3}
+
+
+def test_late_sync_fills_week_that_had_no_recap(account, calls):
+    account.log_calls("2026-12-02T12:00Z")
+
+    assert account.get_call_counts() == {"2027-01-04": 2, "2026-11-30": 1}
+
+
+def test_late_sync_updates_baseline_of_later_recap(account, calls):
+    account.log_calls("2026-12-07T00:00-05:00")
+
+    assert account.get_latest_recap()["stats"]["baseline"]["call_count"] == 1
+
+
+def test_deleted_call_leaves_summary(account, calls):
+    delete_call(account, calls[0])
+
+    assert account.get_latest_recap()["summary"] == "You logged 1 call."
+
+
+def test_recap_disappears_with_last_record_of_its_week(account, calls):
+    for call in calls:
+        delete_call(account, call)
+
+    assert account.list_previews() == []
+
+
+def test_call_moved_to_another_week_updates_both_recaps(account, calls):
+    sync_records(
+        account.client, calls=[calls[0] | {"occurred_at": "2026-12-01T12:00Z", "updated_at": EDIT_TIME}]
+    )
+
+    assert account.get_call_counts() == {"2027-01-04": 1, "2026-11-30": 1}
