@@ -3,6 +3,9 @@ import which from 'which';
 
 import { PHONE_VIEWPORT } from './e2e/support/viewports';
 
+// The tests, the browser and the server's seed data share one time zone.
+process.env.TZ = 'America/New_York';
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
@@ -16,7 +19,7 @@ export default defineConfig({
     viewport: PHONE_VIEWPORT,
     hasTouch: true,
     locale: 'en-US',
-    timezoneId: 'America/New_York',
+    timezoneId: process.env.TZ,
     colorScheme: 'dark',
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
