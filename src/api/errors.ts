@@ -7,12 +7,12 @@ export type FieldErrors = Record<string, string>;
 
 /** The error of every endpoint. `message` is written for the user. */
 export interface RequestError extends Omit<ApiError, 'errors'> {
-  /** The HTTP status, or null when no response arrived. */
+  /** The HTTP status. Null for a socket request, and when no response arrived. */
   status: number | null;
   fieldErrors: FieldErrors;
 }
 
-const OFFLINE_ERROR: RequestError = {
+export const OFFLINE_ERROR: RequestError = {
   status: null,
   code: 'offline',
   message: "You're offline. Check your connection and try again.",
@@ -40,6 +40,10 @@ export function toFieldErrors(messagesByField: Record<string, string[]>): FieldE
   );
 }
 
+export function convertApiError({ errors = {}, ...details }: ApiError): RequestError {
+  return { ...details, status: null, fieldErrors: toFieldErrors(errors) };
+}
+
 export function convertFetchError(error: FetchBaseQueryError): RequestError {
   if (error.status === 'PARSING_ERROR') {
     return { ...UNEXPECTED_ERROR, status: error.originalStatus };
@@ -50,8 +54,7 @@ export function convertFetchError(error: FetchBaseQueryError): RequestError {
   if (!isApiError(error.data)) {
     return { ...UNEXPECTED_ERROR, status: error.status };
   }
-  const { errors = {}, ...details } = error.data;
-  return { ...details, status: error.status, fieldErrors: toFieldErrors(errors) };
+  return { ...convertApiError(error.data), status: error.status };
 }
 
 /** Narrows a hook's `error` or a caught value. Any other exception becomes a generic error. */
@@ -61,6 +64,11 @@ export function toRequestError(error: unknown): RequestError {
 
 export function isOfflineError(error: unknown): boolean {
   return toRequestError(error).code === OFFLINE_ERROR.code;
+}
+
+/** The server gives the same answer for a deleted resource and for one that the user may not access. */
+export function isNotFoundError(error: unknown): boolean {
+  return toRequestError(error).code === 'not_found';
 }
 
 export function getErrorMessage(error: unknown): string {

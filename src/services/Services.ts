@@ -1,5 +1,7 @@
 import type { Appearance } from 'react-native';
 
+import type { SocketClient } from '@/api/socket';
+
 import type { BillingServiceFactory } from './billing';
 import type { DatabaseService } from './database';
 import type { DateTimePickerService } from './dateTimePicker';
@@ -20,4 +22,7 @@ export interface Services {
   network: NetworkService;
   notifications: NotificationService;
   secureStorage: SecureStorage;
+  /** Opens the system share sheet. */
+  shareText: (text: string) => Promise<unknown>;
+  socket: SocketClient;
 }

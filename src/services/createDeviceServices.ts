@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { Appearance } from 'react-native';
+import { Appearance, Share } from 'react-native';
+
+import { createSocketClient } from '@/api/socket';
 
 import { createUnavailableBilling } from './billing';
 import { createDatabaseService } from './database';
@@ -31,5 +33,7 @@ export function createDeviceServices({ apiUrl = getConfiguredApiUrl() } = {}): S
     network: deviceNetwork,
     notifications: createNotificationService(),
     secureStorage: deviceSecureStorage,
+    shareText: (message) => Share.share({ message }),
+    socket: createSocketClient(apiUrl),
   };
 }

@@ -2,6 +2,7 @@ import { addBillingListeners } from './billing/listeners';
 import { addNotificationListeners } from './notifications/listeners';
 import { addPersistenceListeners } from './persistence/listeners';
 import { addSessionListeners } from './session/listeners';
+import { addSocketListeners } from './socket/listeners';
 import { addSyncListeners } from './sync/listeners';
 import type { AppStartListening } from './types';
 
@@ -11,5 +12,6 @@ export function addListeners(startListening: AppStartListening): void {
   addNotificationListeners(startListening);
   addPersistenceListeners(startListening);
   addSessionListeners(startListening);
+  addSocketListeners(startListening);
   addSyncListeners(startListening);
 }

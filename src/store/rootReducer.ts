@@ -1,6 +1,6 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
-import { baseApi } from '@/api/baseApi';
+import { api } from '@/api/generated';
 
 import { connectivitySlice } from './connectivity/slice';
 import { notificationsSlice } from './notifications/slice';
@@ -9,16 +9,18 @@ import { persistenceSlice } from './persistence/slice';
 import { recordsReducer } from './records/reducer';
 import { accountClosed } from './session/actions';
 import { sessionSlice } from './session/slice';
+import { socketSlice } from './socket/slice';
 import { syncSlice } from './sync/slice';
 
 const combinedReducer = combineReducers({
   ...persistedReducers,
-  api: baseApi.reducer,
+  api: api.reducer,
   connectivity: connectivitySlice.reducer,
   notifications: notificationsSlice.reducer,
   persistence: persistenceSlice.reducer,
   records: recordsReducer,
   session: sessionSlice.reducer,
+  socket: socketSlice.reducer,
   sync: syncSlice.reducer,
 });
 

@@ -5,6 +5,7 @@ import { createFakeDatabaseService } from './createFakeDatabaseService';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakeNotifications } from './createFakeNotifications';
 import { createFakeServer } from './createFakeServer';
+import { createFakeSocket } from './createFakeSocket';
 import { createFakeStorage } from './createFakeStorage';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 
@@ -24,6 +25,8 @@ export function createFakeServices(server = createFakeServer()) {
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
     secureStorage: createFakeStorage(),
+    shareText: jest.fn(),
+    socket: createFakeSocket(),
   } satisfies Services;
   return { ...services, billing, server };
 }

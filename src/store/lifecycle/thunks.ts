@@ -6,6 +6,7 @@ import { appActivated, appDeactivated } from './actions';
 import { closeAccount } from '../account/thunks';
 import { networkChanged } from '../connectivity/slice';
 import { restoreSession } from '../session/thunks';
+import { closeSocket } from '../socket/thunks';
 import type { AppThunk } from '../types';
 
 const { onFocus, onFocusLost, onOnline } = baseApi.internalActions;
@@ -29,6 +30,7 @@ export function startApp(): AppThunk<() => Promise<void>> {
     return () => {
       appStateSubscription.remove();
       unsubscribeFromNetwork();
+      dispatch(closeSocket());
       return sessionMutex.runExclusive(() => dispatch(closeAccount()));
     };
   };

@@ -2,6 +2,7 @@ import { createAction, type StateFromReducersMapObject } from '@reduxjs/toolkit'
 
 import { billingSlice } from '../billing/slice';
 import { callDraftsSlice } from '../callDrafts/slice';
+import { outboxSlice } from '../chat/outboxSlice';
 import { preferencesSlice } from '../preferences/slice';
 import { syncQueueSlice } from '../sync/queueSlice';
 import { textDraftsSlice } from '../textDrafts/slice';
@@ -13,6 +14,7 @@ import { textDraftsSlice } from '../textDrafts/slice';
 export const persistedReducers = {
   billing: billingSlice.reducer,
   callDrafts: callDraftsSlice.reducer,
+  outbox: outboxSlice.reducer,
   preferences: preferencesSlice.reducer,
   syncQueue: syncQueueSlice.reducer,
   textDrafts: textDraftsSlice.reducer,

@@ -4,6 +4,7 @@ import type { User } from '@/api/generated';
 
 import type { SessionStatus } from './slice';
 import { selectCallDraftCount } from '../callDrafts/slice';
+import { selectOutgoingMessageCount } from '../chat/outboxSlice';
 import { selectQueueEntries } from '../sync/selectors';
 import { selectTextDraftCount } from '../textDrafts/slice';
 import type { RootState } from '../types';
@@ -14,7 +15,11 @@ export const selectToken = (state: RootState): string | null => state.session.to
 export const selectExpiredEmail = (state: RootState): string | null => state.session.expiredEmail;
 
 /** One selector for each slice that holds drafts. */
-const DRAFT_COUNT_SELECTORS: ((state: RootState) => number)[] = [selectCallDraftCount, selectTextDraftCount];
+const DRAFT_COUNT_SELECTORS: ((state: RootState) => number)[] = [
+  selectCallDraftCount,
+  selectOutgoingMessageCount,
+  selectTextDraftCount,
+];
 
 function selectDraftCount(state: RootState): number {
   return DRAFT_COUNT_SELECTORS.reduce((total, selectCount) => total + selectCount(state), 0);

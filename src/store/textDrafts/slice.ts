@@ -4,7 +4,7 @@ import type { ReviewedText } from '@/lib/flagReview/flags';
 import type { RootState } from '@/store/types';
 
 /** A kind of text, followed by the id of the record that it belongs to. */
-export type TextDraftKey = `${'reflection' | 'checkInNote'}:${string}`;
+export type TextDraftKey = `${'reflection' | 'checkInNote' | 'message'}:${string}`;
 
 export type TextDraft = ReviewedText & {
   /** What selectEditBase returned when the edit began, or null for a new record. */

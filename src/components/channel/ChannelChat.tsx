@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isNotFoundError } from '@/api/errors';
+import { MessageComposer } from '@/components/chat/MessageComposer';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { SPACING } from '@/constants/spacing';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useNotFoundEffect } from '@/hooks/useNotFoundEffect';
+import { useGetChannelHistoryQuery } from '@/store/chat/chatApi';
+import { discardUnsentText, sendMessage } from '@/store/chat/sending';
+import { selectIsSocketConnected } from '@/store/socket/slice';
+
+import { ChannelMessages, type ChannelMessagesProps } from './ChannelMessages';
+import { ChannelStatusBanner } from './ChannelStatusBanner';
+
+type ChannelChatProps = Omit<ChannelMessagesProps, 'history'> & {
+  /** Shown above the composer. */
+  composerAccessory?: ReactNode;
+  /** Replaces the composer. */
+  readOnlyNotice?: ReactNode;
+  /** The user has no access to the channel. The caller closes the screen with a message. */
+  onRefused: () => void;
+};
+
+/** The live chat of a community or a support thread. It fills a fixed Screen, which avoids the keyboard. */
+export function ChannelChat({
+  composerAccessory,
+  readOnlyNotice,
+  onRefused,
+  ...messagesProps
+}: ChannelChatProps): ReactElement {
+  const { channelId } = messagesProps;
+  const dispatch = useAppDispatch();
+  const isConnected = useAppSelector(selectIsSocketConnected);
+  const historyQuery = useGetChannelHistoryQuery(channelId, { refetchOnMountOrArgChange: true });
+
+  useNotFoundEffect(historyQuery, () => {
+    dispatch(discardUnsentText(channelId));
+    onRefused();
+  });
+
+  return (
+    <>
+      <View style={styles.messages}>
+        <QueryBoundary
+          query={historyQuery}
+          subject="messages"
+          offlineMessage="Messages need a connection. Anything you type stays here until you can send it."
+        >
+          {(history) => <ChannelMessages {...messagesProps} history={history} />}
+        </QueryBoundary>
+      </View>
+      <View style={styles.footer}>
+        {historyQuery.data && (
+          <ChannelStatusBanner
+            hasCatchUpFailed={historyQuery.isError && !isNotFoundError(historyQuery.error)}
+            onRetry={historyQuery.refetch}
+          />
+        )}
+        {readOnlyNotice || (
+          <>
+            {composerAccessory}
+            <MessageComposer
+              draftKey={`message:${channelId}`}
+              placeholder="Write a message"
+              isSendDisabled={!isConnected || !historyQuery.data}
+              onSend={(body) => void dispatch(sendMessage({ channelId, body }))}
+            />
+          </>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  messages: { flex: 1, overflow: 'hidden' },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 10 },
+});

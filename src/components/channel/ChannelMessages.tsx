@@ -1,0 +1,94 @@
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Centered } from '@/components/Centered';
+import { MessageList } from '@/components/chat/MessageList';
+import { EmptyState } from '@/components/EmptyState';
+import { SPACING } from '@/constants/spacing';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useServerWrite } from '@/hooks/useServerWrite';
+import { buildChatItems } from '@/lib/chat/chatItems';
+import { loadOlderMessages } from '@/store/chat/paging';
+import type { ChannelHistory } from '@/store/chat/historyRequests';
+import { selectOutgoingMessages } from '@/store/chat/outboxSlice';
+
+import { MessageActions } from './MessageActions';
+import { MessageRow } from './MessageRow';
+import type { ChannelOptions } from './types';
+import { useReadMarker } from './useReadMarker';
+
+export type ChannelMessagesProps = ChannelOptions & {
+  history: ChannelHistory;
+  emptyState: { title: string; message: string };
+  /** Scrolls above the first message of the channel. */
+  header?: ReactNode;
+};
+
+export function ChannelMessages({
+  history,
+  emptyState,
+  header,
+  ...options
+}: ChannelMessagesProps): ReactElement {
+  const { channelId, peerName } = options;
+  const dispatch = useAppDispatch();
+  const outgoingMessages = useAppSelector((state) => selectOutgoingMessages(state, channelId));
+  const items = useMemo(
+    () => buildChatItems(history.messages, outgoingMessages),
+    [history.messages, outgoingMessages],
+  );
+  // The list owns this state, because FlashList recycles a row and its state for another message.
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const { isWriting: isLoadingPage, runWrite: runRequest } = useServerWrite();
+  useReadMarker(channelId, history.messages);
+
+  function loadOlderPage(): void {
+    if (history.hasOlderMessages) {
+      void runRequest(() => dispatch(loadOlderMessages(channelId)));
+    }
+  }
+
+  if (items.length === 0 && !history.hasOlderMessages) {
+    return (
+      <ScrollView contentContainerStyle={styles.empty}>
+        {header}
+        <Centered>
+          <EmptyState icon="chatbubbles-outline" {...emptyState} />
+        </Centered>
+      </ScrollView>
+    );
+  }
+
+  const olderPageButton = (
+    <Button
+      label="Earlier messages"
+      variant="text"
+      size="medium"
+      isLoading={isLoadingPage}
+      onPress={loadOlderPage}
+    />
+  );
+  return (
+    <>
+      <MessageList
+        items={items}
+        itemGap={SPACING.xs}
+        renderItem={(item) => <MessageRow item={item} peerName={peerName} onSelect={setSelectedId} />}
+        header={history.hasOlderMessages ? olderPageButton : header}
+        onStartReached={loadOlderPage}
+        scrollKey={outgoingMessages.at(-1)?.id}
+      />
+      <MessageActions
+        {...options}
+        item={items.find(({ id }) => id === selectedId)}
+        onClose={() => setSelectedId(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,91 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FieldError } from '@/components/FieldError';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Row';
+import { MAX_TEXT_LENGTHS } from '@/constants/limits';
+import { SPACING } from '@/constants/spacing';
+import { useFlagReview } from '@/hooks/useFlagReview';
+import { useTextDraft } from '@/hooks/useTextDraft';
+import { createReviewedText } from '@/lib/flagReview/flags';
+import { getLengthError } from '@/lib/text/getLengthError';
+import type { TextDraftKey } from '@/store/textDrafts/slice';
+
+import { ComposerInput } from './ComposerInput';
+import { MessageReviewSheet } from './MessageReviewSheet';
+
+type MessageComposerProps = {
+  /** Must not change while the composer is mounted. */
+  draftKey: TextDraftKey;
+  placeholder: string;
+  /** Receives trimmed text without unresolved flags. Resolving with false keeps the text in the input. */
+  onSend: (text: string) => void | Promise<boolean>;
+  /** Dates, clock times and ages can only be redacted. */
+  isStrict?: boolean;
+  isSendDisabled?: boolean;
+};
+
+/** Owns and autosaves its text, so that typing renders nothing outside the composer. */
+export function MessageComposer({
+  draftKey,
+  placeholder,
+  onSend,
+  isStrict,
+  isSendDisabled = false,
+}: MessageComposerProps): ReactElement {
+  const { draft, changeDraft } = useTextDraft({ draftKey });
+  const review = useFlagReview(draft, changeDraft, { isStrict });
+  const [isReviewing, setIsReviewing] = useState(false);
+  const [isSending, setIsSending] = useState(false);
+  const isEditedSinceSendRef = useRef(false);
+  const text = draft.text.trim();
+  const lengthError = getLengthError(text, MAX_TEXT_LENGTHS.message);
+  const canSend = text !== '' && !lengthError && !isSending && !isSendDisabled;
+
+  function changeText(changedText: string): void {
+    isEditedSinceSendRef.current = true;
+    changeDraft({ text: changedText });
+  }
+
+  async function sendText(): Promise<void> {
+    const hasFlags = !review.checkText();
+    setIsReviewing(hasFlags);
+    if (hasFlags || !canSend) {
+      return;
+    }
+    isEditedSinceSendRef.current = false;
+    setIsSending(true);
+    const isAccepted = (await onSend(text)) !== false;
+    setIsSending(false);
+    if (isAccepted && !isEditedSinceSendRef.current) {
+      changeDraft(createReviewedText());
+    }
+  }
+
+  return (
+    <View style={styles.composer}>
+      <FieldError message={lengthError} />
+      <Row style={styles.inputRow}>
+        <ComposerInput
+          value={draft.text}
+          placeholder={placeholder}
+          error={lengthError}
+          onChangeText={changeText}
+        />
+        <IconButton icon="arrow-up" label="Send" variant="primary" isDisabled={!canSend} onPress={sendText} />
+      </Row>
+      <MessageReviewSheet
+        isVisible={isReviewing}
+        review={review}
+        onSend={sendText}
+        onClose={() => setIsReviewing(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { gap: SPACING.sm },
+  inputRow: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,62 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/spacing';
+
+type MessageListProps<Item> = {
+  /** Oldest first. */
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactNode;
+  itemGap?: number;
+  header?: ReactNode;
+  footer?: ReactNode;
+  onStartReached?: () => void;
+  /** A change scrolls to the newest item from any position. */
+  scrollKey?: string | number;
+};
+
+/** Opens at the newest item, follows new items near the end, and holds still when older ones are added. */
+const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25 };
+
+export function MessageList<Item extends { id: string }>({
+  items,
+  renderItem,
+  itemGap = SPACING.md,
+  header,
+  footer,
+  onStartReached,
+  scrollKey,
+}: MessageListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const scrollKeyRef = useRef(scrollKey);
+
+  useEffect(() => {
+    if (scrollKeyRef.current !== scrollKey) {
+      scrollKeyRef.current = scrollKey;
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }, [scrollKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => (
+        <View style={[styles.item, { paddingTop: itemGap }]}>{renderItem(item)}</View>
+      )}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onStartReached={onStartReached}
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: SPACING.lg },
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  footer: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+});
