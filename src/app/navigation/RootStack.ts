@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AUTH_SCREENS, LOCKOUT_SCREENS, ONBOARDING_SCREENS } from '@/app/auth/screens';
 import { CALLS_SCREENS } from '@/app/calls/screens';
 import { CHECK_IN_SCREENS } from '@/app/checkIn/screens';
+import { COMMUNITIES_SCREENS } from '@/app/communities/screens';
 import { CRISIS_SCREENS } from '@/app/crisis/screens';
 import { LOG_CALL_SCREENS } from '@/app/logCall/screens';
 import { PAYWALL_SCREENS } from '@/app/paywall/screens';
@@ -25,6 +26,7 @@ export const RootStack = createNativeStackNavigator({
         Tabs,
         ...CALLS_SCREENS,
         ...CHECK_IN_SCREENS,
+        ...COMMUNITIES_SCREENS,
         ...LOG_CALL_SCREENS,
         ...PAYWALL_SCREENS,
         ...SHIFTS_SCREENS,

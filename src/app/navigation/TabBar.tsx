@@ -2,14 +2,18 @@ import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@reac
 import { type ReactElement, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useCrewUnreadCount } from '@/app/crew/useCrewUnreadCount';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { RADII, SPACING } from '@/constants/spacing';
 import { type TabName, TABS } from '@/constants/tabs';
 import { useTheme } from '@/hooks/useTheme';
+import { formatUnreadCount } from '@/lib/communities/unreadCounts';
 
-type TabBarItemProps = { name: TabName; isSelected: boolean; onPress: () => void };
+import { TabBadge } from './TabBadge';
+
+type TabBarItemProps = { name: TabName; isSelected: boolean; unreadCount: number; onPress: () => void };
 
 /** The largest font scale at which five labels fit in 320 dp. */
 const MAX_LABEL_FONT_SCALE = 1.15;
@@ -17,6 +21,7 @@ const MAX_LABEL_FONT_SCALE = 1.15;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const crewUnreadCount = useCrewUnreadCount();
 
   function selectTab(key: string, name: string): void {
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
@@ -43,6 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           key={key}
           name={name as TabName}
           isSelected={index === state.index}
+          unreadCount={name === 'Crew' ? crewUnreadCount : 0}
           onPress={() => selectTab(key, name)}
         />
       ))}
@@ -50,13 +56,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   );
 }
 
-function TabBarItem({ name, isSelected, onPress }: TabBarItemProps): ReactElement {
+function TabBarItem({ name, isSelected, unreadCount, onPress }: TabBarItemProps): ReactElement {
   const { tints } = useTheme();
   const tab = TABS[name];
   const color = isSelected ? tab.color : 'textSecondary';
+  const badgeLabel = unreadCount > 0 ? formatUnreadCount(unreadCount) : null;
 
   return (
-    <Touchable role="tab" aria-label={name} aria-selected={isSelected} onPress={onPress} style={styles.item}>
+    <Touchable
+      role="tab"
+      aria-label={badgeLabel === null ? name : `${name}, ${badgeLabel} unread`}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.item}
+    >
       <View style={[styles.indicator, isSelected && { backgroundColor: tints[tab.color] }]}>
         <Icon name={isSelected ? tab.selectedIcon : tab.icon} size={22} color={color} />
       </View>
@@ -69,6 +82,7 @@ function TabBarItem({ name, isSelected, onPress }: TabBarItemProps): ReactElemen
       >
         {name}
       </AppText>
+      {badgeLabel !== null && <TabBadge label={badgeLabel} color={tab.color} />}
     </Touchable>
   );
 }

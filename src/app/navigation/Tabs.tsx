@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { CallsScreen } from '@/app/calls/CallsScreen';
+import { CrewScreen } from '@/app/crew/CrewScreen';
 import { HomeScreen } from '@/app/home/HomeScreen';
 import { ShiftsScreen } from '@/app/shifts/ShiftsScreen';
 
@@ -15,5 +16,6 @@ export const Tabs = createBottomTabNavigator({
     Home: HomeScreen,
     Calls: CallsScreen,
     Shifts: ShiftsScreen,
+    Crew: CrewScreen,
   },
 });

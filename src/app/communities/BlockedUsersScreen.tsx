@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+
+import { type PublicProfile, useListBlockedUsersQuery, useUnblockUserMutation } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Centered } from '@/components/Centered';
+import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { DividedList } from '@/components/DividedList';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { Screen } from '@/components/Screen';
+import { useQueryRefresh } from '@/hooks/useQueryRefresh';
+import { getDisplayName } from '@/lib/communities/formatting';
+
+import { ProfileRequestRow } from './ProfileRequestRow';
+
+export function BlockedUsersScreen(): ReactElement {
+  const blockedUsersQuery = useListBlockedUsersQuery();
+  const refresh = useQueryRefresh(blockedUsersQuery);
+
+  return (
+    <Screen title="Blocked users" leading="back" tint="crew" refresh={refresh}>
+      <QueryBoundary query={blockedUsersQuery} subject="blocked users">
+        {(profiles) => <BlockedUserList profiles={profiles} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+function BlockedUserList({ profiles }: { profiles: PublicProfile[] }): ReactElement {
+  const [unblockUser] = useUnblockUserMutation();
+
+  if (profiles.length === 0) {
+    return (
+      <Centered>
+        <EmptyState
+          icon="ban-outline"
+          title="Nobody is blocked"
+          message="To block someone, tap one of their messages, or their name under Members."
+        />
+      </Centered>
+    );
+  }
+  return (
+    <>
+      <ConnectionBanner message="Unblocking needs a connection." />
+      <AppText variant="callout" color="textSecondary">
+        Their messages, shared calls and replies are hidden from you in every community. Nobody is told about
+        a block.
+      </AppText>
+      <Card isCompact>
+        <DividedList>
+          {profiles.map((profile) => (
+            <ProfileRequestRow
+              key={profile.id}
+              profile={profile}
+              buttonLabel="Unblock"
+              sendRequest={() => unblockUser({ userId: profile.id }).unwrap()}
+              successMessage={`${getDisplayName(profile)} is unblocked`}
+            />
+          ))}
+        </DividedList>
+      </Card>
+    </>
+  );
+}

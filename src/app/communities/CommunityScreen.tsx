@@ -1,0 +1,64 @@
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ComponentType, ReactElement } from 'react';
+
+import type { Community } from '@/api/generated';
+import { IconButton } from '@/components/IconButton';
+import type { Option } from '@/components/option';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { summarizeCommunity } from '@/lib/communities/formatting';
+
+import { ChatTab } from './ChatTab';
+import { MembersTab } from './members/MembersTab';
+import { ReportsBanner } from './reports/ReportsBanner';
+import { useCommunityQuery } from './useCommunityQuery';
+
+type CommunityTab = 'chat' | 'sharedCalls' | 'members';
+type CommunityScreenProps = StaticScreenProps<{ communityId: string; tab?: CommunityTab }>;
+
+const TABS: readonly (Option<CommunityTab> & { Component: ComponentType<{ community: Community }> })[] = [
+  { value: 'chat', label: 'Chat', Component: ChatTab },
+  { value: 'members', label: 'Members', Component: MembersTab },
+];
+
+export function CommunityScreen({ route }: CommunityScreenProps): ReactElement {
+  const { communityId, tab = 'chat' } = route.params;
+  const navigation = useNavigation();
+  const communityQuery = useCommunityQuery(communityId);
+  const community = communityQuery.data;
+  const Tab = TABS.find(({ value }) => value === tab)?.Component ?? ChatTab;
+
+  return (
+    <Screen
+      title={community?.name ?? 'Community'}
+      subtitle={community && summarizeCommunity(community)}
+      leading="back"
+      tint="crew"
+      layout="fixed"
+      actions={
+        <IconButton
+          icon="ellipsis-vertical"
+          iconSize={20}
+          label="Community settings"
+          onPress={() => navigation.navigate('CommunitySettings', { communityId })}
+        />
+      }
+      subheader={
+        <>
+          <SegmentedControl
+            label="Community sections"
+            options={TABS}
+            value={tab}
+            onChange={(value) => navigation.dispatch(CommonActions.setParams({ tab: value }))}
+          />
+          {community?.is_admin && <ReportsBanner communityId={communityId} />}
+        </>
+      }
+    >
+      <QueryBoundary query={communityQuery} subject="this community">
+        {(loadedCommunity) => <Tab key={communityId} community={loadedCommunity} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import type { Member } from '@/api/generated';
+import { Divider } from '@/components/Divider';
+import { SectionBand } from '@/components/SectionBand';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { joinDetails } from '@/lib/calls/formatting';
+import { selectUser } from '@/store/session/selectors';
+
+import { ProfileRow } from '../ProfileRow';
+
+type MemberRowProps = { member: Member; hasDivider: boolean; onSelect: (member: Member) => void };
+
+export function MemberRow({ member, hasDivider, onSelect }: MemberRowProps): ReactElement {
+  const isCurrentUser = useAppSelector((state) => selectUser(state)?.id === member.profile.id);
+
+  return (
+    <SectionBand>
+      {hasDivider && <Divider />}
+      <ProfileRow
+        profile={member.profile}
+        detail={joinDetails([
+          member.is_admin && 'Admin',
+          member.is_blocked && 'Blocked',
+          isCurrentUser && 'You',
+        ])}
+        onPress={isCurrentUser ? undefined : () => onSelect(member)}
+      />
+    </SectionBand>
+  );
+}

@@ -1,0 +1,33 @@
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ComponentType, ReactElement } from 'react';
+
+import type { SegmentProps } from '@/app/calls/segment';
+import { CommunitiesSegment } from '@/app/communities/list/CommunitiesSegment';
+import type { Option } from '@/components/option';
+import { SegmentedControl } from '@/components/SegmentedControl';
+
+type CrewSection = 'communities' | 'support';
+type CrewScreenProps = StaticScreenProps<{ section?: CrewSection } | undefined>;
+
+const SEGMENTS: readonly (Option<CrewSection> & { Component: ComponentType<SegmentProps> })[] = [
+  { value: 'communities', label: 'Communities', Component: CommunitiesSegment },
+];
+
+export function CrewScreen({ route }: CrewScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const section = route.params?.section ?? 'communities';
+  const Segment = SEGMENTS.find(({ value }) => value === section)?.Component ?? CommunitiesSegment;
+
+  return (
+    <Segment
+      segmentControl={
+        <SegmentedControl
+          label="Crew sections"
+          options={SEGMENTS}
+          value={section}
+          onChange={(value) => navigation.dispatch(CommonActions.setParams({ section: value }))}
+        />
+      }
+    />
+  );
+}
