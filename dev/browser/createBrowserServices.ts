@@ -1,6 +1,8 @@
 import type { Services } from '@/services/Services';
 
+import { browserAuthentication } from './browserAuthentication';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFiles } from './browserFiles';
 import { browserSecureStorage } from './browserSecureStorage';
 import { createBrowserNotifications } from './createBrowserNotifications';
 
@@ -9,7 +11,10 @@ export function createBrowserServices(): Partial<Services> {
   return {
     // A browser has no native keyboards or dialogs to restyle.
     appearance: { setColorScheme: () => {} },
+    appSwitcher: { hidePreview: async () => {}, showPreview: async () => {} },
     dateTimePicker: { presentation: 'inline', InlinePicker: BrowserDateTimePicker },
+    deviceAuthentication: browserAuthentication,
+    files: browserFiles,
     notifications: createBrowserNotifications(),
     secureStorage: browserSecureStorage,
   };

@@ -31,6 +31,7 @@ export async function signIn(page: Page, api: TestApi, email: string, password =
 
 /** Starts on Home. */
 export async function openSignOutSheet(page: Page) {
+  await page.getByRole('button', { name: 'Settings', exact: true }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
   return page.getByRole('dialog', { name: 'Sign out?' });
 }

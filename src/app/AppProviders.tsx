@@ -11,6 +11,8 @@ import { usePreferredTheme } from '@/hooks/usePreferredTheme';
 import { ThemeContext } from '@/hooks/useTheme';
 import type { Theme } from '@/lib/color/themes';
 
+import { AppLockBoundary } from './appLock/AppLockBoundary';
+import { LockNavigator } from './appLock/LockNavigator';
 import { ErrorBoundary } from './ErrorBoundary';
 
 type AppProvidersProps = { children: ReactNode };
@@ -27,6 +29,11 @@ function buildNavigationTheme({ name, colors }: Theme): NavigationTheme {
 export function AppProviders({ children }: AppProvidersProps): ReactElement {
   const theme = usePreferredTheme();
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
+  const lockScreen = (
+    <NavigationContainer theme={navigationTheme}>
+      <LockNavigator />
+    </NavigationContainer>
+  );
 
   return (
     <GestureHandlerRootView>
@@ -35,11 +42,13 @@ export function AppProviders({ children }: AppProvidersProps): ReactElement {
           <ThemeContext value={theme}>
             <StatusBar style={theme.name === 'dark' ? 'light' : 'dark'} />
             <ErrorBoundary>
-              <NavigationContainer theme={navigationTheme}>
-                <ToastHost>
-                  <SheetHost>{children}</SheetHost>
-                </ToastHost>
-              </NavigationContainer>
+              <AppLockBoundary lockScreen={lockScreen}>
+                <NavigationContainer theme={navigationTheme}>
+                  <ToastHost>
+                    <SheetHost>{children}</SheetHost>
+                  </ToastHost>
+                </NavigationContainer>
+              </AppLockBoundary>
             </ErrorBoundary>
           </ThemeContext>
         </KeyboardProvider>

@@ -7,6 +7,9 @@ import { createSocketClient } from '@/api/socket';
 import { createUnavailableBilling } from './billing';
 import { createDatabaseService } from './database';
 import { createDateTimePickerService } from './dateTimePicker';
+import { deviceAppSwitcher } from './appSwitcher';
+import { deviceAuthentication } from './deviceAuthentication';
+import { deviceFiles } from './files';
 import { deviceNetwork } from './network';
 import { createNotificationService } from './notifications';
 import { deviceSecureStorage } from './secureStorage';
@@ -26,9 +29,12 @@ export function createDeviceServices({ apiUrl = getConfiguredApiUrl() } = {}): S
     apiUrl,
     fetch: (input, init) => fetch(input, init),
     appearance: Appearance,
+    appSwitcher: deviceAppSwitcher,
     createBilling: createUnavailableBilling,
     database: createDatabaseService(unlockWithSqlCipher),
     dateTimePicker: createDateTimePickerService(),
+    deviceAuthentication,
+    files: deviceFiles,
     keyValueStorage: AsyncStorage,
     network: deviceNetwork,
     notifications: createNotificationService(),

@@ -1,4 +1,6 @@
+import { addAppLockListeners } from './appLock/listeners';
 import { addBillingListeners } from './billing/listeners';
+import { addFileListeners } from './files/listeners';
 import { addNotificationListeners } from './notifications/listeners';
 import { addPersistenceListeners } from './persistence/listeners';
 import { addSessionListeners } from './session/listeners';
@@ -8,7 +10,9 @@ import type { AppStartListening } from './types';
 
 /** Registers every side effect that follows an action or a state change. */
 export function addListeners(startListening: AppStartListening): void {
+  addAppLockListeners(startListening);
   addBillingListeners(startListening);
+  addFileListeners(startListening);
   addNotificationListeners(startListening);
   addPersistenceListeners(startListening);
   addSessionListeners(startListening);

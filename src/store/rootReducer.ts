@@ -2,6 +2,7 @@ import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
 import { api } from '@/api/generated';
 
+import { appLockSlice } from './appLock/slice';
 import { connectivitySlice } from './connectivity/slice';
 import { notificationsSlice } from './notifications/slice';
 import { persistedReducers, persistedStateRestored } from './persistence/persistedReducers';
@@ -15,6 +16,7 @@ import { syncSlice } from './sync/slice';
 const combinedReducer = combineReducers({
   ...persistedReducers,
   api: api.reducer,
+  appLock: appLockSlice.reducer,
   connectivity: connectivitySlice.reducer,
   notifications: notificationsSlice.reducer,
   persistence: persistenceSlice.reducer,

@@ -1,7 +1,9 @@
+import type { AuthenticationResult } from '@/services/deviceAuthentication';
 import type { Services } from '@/services/Services';
 
 import { createFakeBilling } from './createFakeBilling';
 import { createFakeDatabaseService } from './createFakeDatabaseService';
+import { createFakeFiles } from './createFakeFiles';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakeNotifications } from './createFakeNotifications';
 import { createFakeServer } from './createFakeServer';
@@ -18,9 +20,14 @@ export function createFakeServices(server = createFakeServer()) {
     apiUrl: 'https://api.example.com',
     fetch: server.fetch,
     appearance: { setColorScheme: jest.fn() },
+    appSwitcher: { hidePreview: jest.fn(), showPreview: jest.fn() },
     createBilling: () => billing,
     database: createFakeDatabaseService(),
     dateTimePicker: { presentation: 'inline', InlinePicker: FakeDateTimePicker },
+    deviceAuthentication: {
+      authenticateOwner: jest.fn(async (): Promise<AuthenticationResult> => 'success'),
+    },
+    files: createFakeFiles(),
     keyValueStorage: createFakeStorage(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),

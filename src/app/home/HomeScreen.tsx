@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { SignOutButton } from '@/app/auth/SignOutButton';
 import { HomeShiftSections } from '@/app/shifts/home/HomeShiftSections';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { CallDraftList } from '@/components/calls/CallDraftList';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useNow } from '@/hooks/useNow';
@@ -29,7 +29,13 @@ export function HomeScreen(): ReactElement {
     <Screen
       overline={formatLongDay(toDayKey(now))}
       title={formatGreeting(user?.display_name, now)}
-      actions={<SignOutButton />}
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
       tint="home"
       layout="sections"
       refresh={refresh}

@@ -5,8 +5,10 @@ import { CALLS_SCREENS } from '@/app/calls/screens';
 import { CHECK_IN_SCREENS } from '@/app/checkIn/screens';
 import { COMMUNITIES_SCREENS } from '@/app/communities/screens';
 import { CRISIS_SCREENS } from '@/app/crisis/screens';
+import { LEGAL_SCREENS } from '@/app/legal/screens';
 import { LOG_CALL_SCREENS } from '@/app/logCall/screens';
 import { PAYWALL_SCREENS } from '@/app/paywall/screens';
+import { SETTINGS_SCREENS } from '@/app/settings/screens';
 import { SHIFTS_SCREENS } from '@/app/shifts/screens';
 import { STARTUP_SCREENS } from '@/app/startup/screens';
 
@@ -29,10 +31,11 @@ export const RootStack = createNativeStackNavigator({
         ...COMMUNITIES_SCREENS,
         ...LOG_CALL_SCREENS,
         ...PAYWALL_SCREENS,
+        ...SETTINGS_SCREENS,
         ...SHIFTS_SCREENS,
       },
     },
-    Public: { screens: { ...CRISIS_SCREENS, ...LOCKOUT_SCREENS } },
+    Public: { screens: { ...CRISIS_SCREENS, ...LEGAL_SCREENS, ...LOCKOUT_SCREENS } },
   },
 });
 

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import { baseApi } from '@/api/baseApi';
 
-import { appActivated, appDeactivated } from './actions';
+import { appActivated, appBackgrounded, appDeactivated } from './actions';
 import { closeAccount } from '../account/thunks';
 import { networkChanged } from '../connectivity/slice';
 import { restoreSession } from '../session/thunks';
@@ -18,6 +18,9 @@ export function startApp(): AppThunk<() => Promise<void>> {
       const isActive = appState === 'active';
       dispatch(isActive ? appActivated() : appDeactivated());
       dispatch(isActive ? onFocus() : onFocusLost());
+      if (appState === 'background') {
+        dispatch(appBackgrounded());
+      }
     });
     const unsubscribeFromNetwork = services.network.subscribe((isConnected) => {
       dispatch(networkChanged({ isConnected }));

@@ -6,11 +6,19 @@ import type { RootState } from '../types';
 export interface Preferences {
   theme: 'system' | 'light' | 'dark';
   isShiftReminderEnabled: boolean;
+  isAppLockEnabled: boolean;
+  /** How long the app can be in the background before it locks. */
+  appLockTimeoutMs: number;
+  /** The device time zone that the user chose not to copy to their profile. */
+  declinedTimeZone: string | null;
 }
 
 const initialState: Preferences = {
   theme: 'system',
   isShiftReminderEnabled: false,
+  isAppLockEnabled: false,
+  appLockTimeoutMs: 0,
+  declinedTimeZone: null,
 };
 
 export const preferencesSlice = createSlice({

@@ -1,0 +1,64 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Centered } from '@/components/Centered';
+import { EmptyState } from '@/components/EmptyState';
+import { FieldError } from '@/components/FieldError';
+import { Screen } from '@/components/Screen';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import type { AuthenticationResult } from '@/services/deviceAuthentication';
+import { disableAppLock, unlockApp } from '@/store/appLock/thunks';
+
+import { getAuthenticationError } from './getAuthenticationError';
+
+export function LockScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const [result, setResult] = useState<AuthenticationResult>();
+
+  // An unhandled back action would reach the covered navigator.
+  useAndroidBack(true, () => BackHandler.exitApp());
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    void dispatch(unlockApp()).then(setResult);
+  }, [dispatch]);
+
+  if (result === 'noPasscode') {
+    return (
+      <Screen
+        tint="warning"
+        footer={
+          <Button label="Turn off app lock" onPress={() => dispatch(disableAppLock()).then(setResult)} />
+        }
+      >
+        <Centered>
+          <EmptyState
+            icon="lock-open"
+            title="This phone has no passcode"
+            message="App lock needs one. Your logbook is intact, and you can turn the lock on again after you set a passcode."
+          />
+        </Centered>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      footer={
+        <>
+          <FieldError message={getAuthenticationError(result)} />
+          <Button label="Unlock" onPress={() => dispatch(unlockApp()).then(setResult)} />
+        </>
+      }
+    >
+      <Centered>
+        <EmptyState
+          icon="lock-closed"
+          title="Tailboard is locked"
+          message="Use your face, fingerprint or phone passcode."
+        />
+      </Centered>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+import { AppLockScreen } from './AppLockScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+export const SETTINGS_SCREENS = { Settings: SettingsScreen, AppLock: AppLockScreen };
