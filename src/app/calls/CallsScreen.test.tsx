@@ -71,7 +71,7 @@ it('filters by a custom range of days', async () => {
 
   await pressButton(/^From/);
   await pickDateTime(new Date('2025-06-11T00:00'));
-  await pressButton('Show calls');
+  await pressButton('Use these dates');
 
   expect(listVisibleTypes()).toEqual(['Fall']);
 });

@@ -1,7 +1,6 @@
 import type { Call, DispatchType } from '@/api/generated';
-import { getDayWindow, sliceByWindow } from '@/lib/dates/timeWindows';
 
-import type { DayRange } from './dayRanges';
+import { type DayRange, sliceByDayRange } from './dayRanges';
 import { searchCalls } from './searchCalls';
 
 export type CallFilter = {
@@ -17,15 +16,10 @@ export function isFilterActive({ dispatchType, acuity, dayRange, query }: CallFi
   return dispatchType !== null || acuity !== null || dayRange !== null || query.trim() !== '';
 }
 
-function sliceByDayRange(calls: readonly Call[], { firstDay, lastDay }: DayRange): Call[] {
-  const window = { start: getDayWindow(firstDay).start, end: getDayWindow(lastDay).end };
-  return sliceByWindow(calls, 'occurred_at', window);
-}
-
 /** calls must be sorted newest first; the result keeps that order. */
 export function filterCalls(calls: readonly Call[], filter: CallFilter): readonly Call[] {
   const { dispatchType, acuity, dayRange, query } = filter;
-  const candidates = (dayRange ? sliceByDayRange(calls, dayRange) : calls).filter(
+  const candidates = sliceByDayRange(calls, 'occurred_at', dayRange).filter(
     (call) =>
       (dispatchType === null || call.dispatch_type === dispatchType) &&
       (acuity === null || call.acuity === acuity),

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Chip } from '@/components/Chip';
+import { DayRangeSheet } from '@/components/DayRangeSheet';
 import { OptionSheet } from '@/components/OptionSheet';
 import { Row } from '@/components/Row';
 import { ACUITY_LEVELS } from '@/constants/callFields';
@@ -11,8 +12,6 @@ import { formatDayRange } from '@/lib/calls/dayRanges';
 import type { CallFilter } from '@/lib/calls/filterCalls';
 import { formatAcuity } from '@/lib/calls/formatting';
 import { selectLoggedDispatchTypes } from '@/store/calls/selectors';
-
-import { DayRangeSheet } from './DayRangeSheet';
 
 type CallFilterChipsProps = { filter: CallFilter; onChange: (changes: Partial<CallFilter>) => void };
 

@@ -4,6 +4,7 @@ import { Controller } from 'react-hook-form';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { FormExitGuard } from '@/components/FormExitGuard';
 import { Screen } from '@/components/Screen';
 import { Tile } from '@/components/Tile';
 import { TileGrid } from '@/components/TileGrid';
@@ -14,7 +15,6 @@ import type { DayKey } from '@/lib/dates/dayKeys';
 import { selectShiftById } from '@/store/records/selectors';
 
 import { AgencyField } from '../AgencyField';
-import { FormExitGuard } from '../FormExitGuard';
 import { DeleteShiftActions } from './DeleteShiftActions';
 import { RejectedShiftBanner } from './RejectedShiftBanner';
 import { ShiftTimesField } from './ShiftTimesField';

@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FieldLabel } from '@/components/FieldLabel';
+import { FormExitGuard } from '@/components/FormExitGuard';
 import { Screen } from '@/components/Screen';
 import { useToday } from '@/hooks/useNow';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
@@ -16,13 +17,12 @@ import type { RotationFormValues } from '@/lib/shifts/rotationForm';
 import { formatCount } from '@/lib/text/formatCount';
 
 import { AgencyField } from '../AgencyField';
-import { MonthCalendar } from '../calendar/MonthCalendar';
-import { FormExitGuard } from '../FormExitGuard';
 import { CycleEditor } from './CycleEditor';
 import { MonthCountField } from './MonthCountField';
 import { RotationPresetField } from './RotationPresetField';
 import { ScheduleField } from './ScheduleField';
 import { useRotationForm } from './useRotationForm';
+import { MonthCalendar } from '../calendar/MonthCalendar';
 
 export function RotationScreen({ route }: StaticScreenProps<{ day: DayKey } | undefined>): ReactElement {
   const today = useToday();

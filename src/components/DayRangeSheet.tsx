@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { DateTimeField } from '@/components/DateTimeField';
-import { DividedList } from '@/components/DividedList';
-import { OptionRow } from '@/components/OptionRow';
-import { Sheet } from '@/components/Sheet';
 import { useToday } from '@/hooks/useNow';
 import { createDayRange, type DayRange, findPresetLabel, listDayRangePresets } from '@/lib/calls/dayRanges';
 import { parseDayKey, toDayKey } from '@/lib/dates/dayKeys';
+
+import { Button } from './Button';
+import { DateTimeField } from './DateTimeField';
+import { DividedList } from './DividedList';
+import { OptionRow } from './OptionRow';
+import { Sheet } from './Sheet';
 
 type DayRangeSheetProps = {
   value: DayRange | null;
@@ -32,7 +33,9 @@ export function DayRangeSheet({ value, onChange, onClose }: DayRangeSheetProps):
       <Sheet
         isVisible
         title="Choose dates"
-        footer={<Button label="Show calls" onPress={() => applyRange(createDayRange(firstDay, lastDay))} />}
+        footer={
+          <Button label="Use these dates" onPress={() => applyRange(createDayRange(firstDay, lastDay))} />
+        }
         onClose={onClose}
       >
         <DateTimeField
@@ -51,9 +54,9 @@ export function DayRangeSheet({ value, onChange, onClose }: DayRangeSheetProps):
     );
   }
   return (
-    <Sheet isVisible title="Date" onClose={onClose}>
+    <Sheet isVisible title="Period" onClose={onClose}>
       <DividedList>
-        <OptionRow title="Any date" isSelected={value === null} onPress={() => applyRange(null)} />
+        <OptionRow title="All time" isSelected={value === null} onPress={() => applyRange(null)} />
         {listDayRangePresets(today).map(({ label, range }) => (
           <OptionRow
             key={label}

@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ConfirmSheet } from './ConfirmSheet';
 
 type FormExitGuardProps = { isDirty: boolean; isComplete: boolean };
 
@@ -30,7 +30,7 @@ export function FormExitGuard({ isDirty, isComplete }: FormExitGuardProps): Reac
       isVisible={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
       title="Discard your changes?"
-      message="They are not on your calendar yet."
+      message="They haven't been saved yet."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={discardChanges}
