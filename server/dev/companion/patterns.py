@@ -1,9 +1,13 @@
 from typing import Any
 
-from tailboard.companion.aggregates import AggregateFactor, AggregateMeasure
+from tailboard.companion.aggregates import AggregateCondition, AggregateMeasure
 
-FACTOR_PHRASES = {
-    AggregateFactor.NIGHT_SHIFT: "after night shifts",
+CONDITION_PHRASES = {
+    AggregateCondition.NIGHT_SHIFT: "after night shifts",
+    AggregateCondition.TWENTY_FOUR_HOUR_SHIFT: "after 24-hour shifts",
+    AggregateCondition.SHORT_SLEEP: "on short sleep",
+    AggregateCondition.CRITICAL_CALL: "after critical calls",
+    AggregateCondition.HIGH_VOLUME: "on your busier days",
 }
 
 
@@ -27,6 +31,6 @@ def _describe_mean(values: dict[str, Any]) -> str:
 
 def _describe_pattern(pattern: dict[str, Any]) -> str:
     return (
-        f"Your {pattern['measure']} averaged {pattern['mean']:.1f} {FACTOR_PHRASES[pattern['factor']]}, "
+        f"Your {pattern['measure']} averaged {pattern['mean']:.1f} {CONDITION_PHRASES[pattern['condition']]}, "
         f"against {pattern['other_mean']:.1f} on other days."
     )

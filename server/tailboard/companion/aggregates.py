@@ -21,8 +21,12 @@ class AggregateMeasure(StrEnum):
     SLEEP = "sleep"
 
 
-class AggregateFactor(StrEnum):
+class AggregateCondition(StrEnum):
     NIGHT_SHIFT = "night_shift"
+    TWENTY_FOUR_HOUR_SHIFT = "twenty_four_hour_shift"
+    SHORT_SLEEP = "short_sleep"
+    CRITICAL_CALL = "critical_call"
+    HIGH_VOLUME = "high_volume"
 
 
 class AggregateMeanSchema(BaseSchema):
@@ -32,9 +36,9 @@ class AggregateMeanSchema(BaseSchema):
 
 
 class AggregatePatternSchema(AggregateMeanSchema):
-    """The mean on days with `factor`, against the mean on other days."""
+    """The mean on days with `condition`, against the mean on other days."""
 
-    factor = StringEnum(AggregateFactor, required=True)
+    condition = StringEnum(AggregateCondition, required=True)
     other_mean = fields.Float(required=True, validate=MEAN_RANGE)
     other_day_count = StrictInteger(minimum=1, maximum=MAX_DAY_COUNT, required=True)
 
@@ -45,5 +49,5 @@ class AggregatesSchema(BaseSchema):
     shift_hours = StrictInteger(minimum=0, maximum=24 * MAX_DAY_COUNT, required=True)
     means = BoundedList(fields.Nested(AggregateMeanSchema), max_length=len(AggregateMeasure))
     patterns = BoundedList(
-        fields.Nested(AggregatePatternSchema), max_length=len(AggregateMeasure) * len(AggregateFactor)
+        fields.Nested(AggregatePatternSchema), max_length=len(AggregateMeasure) * len(AggregateCondition)
     )

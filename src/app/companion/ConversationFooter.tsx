@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { MessageComposer } from '@/components/chat/MessageComposer';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useIsPro } from '@/hooks/useIsPro';
+import { selectHasPendingReply } from '@/store/companion/selectors';
+import { selectCallById } from '@/store/records/selectors';
+
+import { ShortcutChips } from './ShortcutChips';
+import { useMessageActions } from './useMessageActions';
+
+type ConversationFooterProps = { callId: string | null };
+
+export function ConversationFooter({ callId }: ConversationFooterProps): ReactElement {
+  const navigation = useNavigation();
+  const isPro = useIsPro();
+  const hasCall = useAppSelector((state) => selectCallById(state, callId) !== undefined);
+  const hasPendingReply = useAppSelector((state) => selectHasPendingReply(state, callId));
+  const { sendMessage } = useMessageActions(callId);
+
+  if (!isPro) {
+    return (
+      <Banner
+        icon="lock-closed"
+        color="accent"
+        title="New messages need Pro"
+        message="Your conversations are kept. You can still read, export and delete them."
+        action={{ label: 'See plans', onPress: () => navigation.navigate('Paywall') }}
+      />
+    );
+  }
+  return (
+    <>
+      <ShortcutChips hasCall={hasCall} isDisabled={hasPendingReply} onSend={sendMessage} />
+      <MessageComposer
+        draftKey={`companion:${callId ?? 'general'}`}
+        placeholder="In your own words…"
+        isStrict
+        isSendDisabled={hasPendingReply}
+        onSend={(text) => sendMessage('chat', text)}
+      />
+    </>
+  );
+}

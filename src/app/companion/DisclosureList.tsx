@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { IconList, type IconListItem } from '@/components/IconList';
+import { HISTORY_DAY_COUNT } from '@/constants/patterns';
+
+const DISCLOSURES: IconListItem[] = [
+  {
+    icon: 'chatbubble',
+    title: 'What you write to it',
+    description: 'Checked on this phone for patient info before it goes.',
+  },
+  {
+    icon: 'pulse',
+    title: 'The outline of a call you pick',
+    description: 'Type, setting, age by decade, sex, vitals, interventions and outcome.',
+  },
+  {
+    icon: 'analytics',
+    title: 'Totals, when you tap Patterns',
+    description: `Calls, hours and check-in averages over ${HISTORY_DAY_COUNT} days.`,
+  },
+  {
+    icon: 'shield-checkmark',
+    color: 'wellness',
+    title: 'Nothing else',
+    description: 'No dates, notes, reflections or journal, and never your name or agency.',
+  },
+];
+
+export function DisclosureList(): ReactElement {
+  return <IconList items={DISCLOSURES} />;
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import type { Call } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { FieldLabel } from '@/components/FieldLabel';
+import { SharePayloadCard } from '@/components/sharing/SharePayloadCard';
+import { Sheet } from '@/components/Sheet';
+import { buildSharePayload } from '@/lib/sharing/buildSharePayload';
+
+import { DisclosureList } from './DisclosureList';
+
+type DisclosureSheetProps = { call: Call | undefined; isVisible: boolean; onClose: () => void };
+
+export function DisclosureSheet({ call, isVisible, onClose }: DisclosureSheetProps): ReactElement {
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title="What it sees"
+      description="Nothing is sent until you ask."
+      footer={<Button label="Done" variant="secondary" onPress={onClose} />}
+    >
+      <DisclosureList />
+      {call && (
+        <>
+          <FieldLabel>From this call</FieldLabel>
+          <SharePayloadCard payload={buildSharePayload(call)} />
+        </>
+      )}
+    </Sheet>
+  );
+}

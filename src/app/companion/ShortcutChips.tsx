@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { AiIntent } from '@/api/generated';
+import { Chip } from '@/components/Chip';
+import type { IconName } from '@/constants/icons';
+import { SPACING } from '@/constants/spacing';
+
+type Shortcut = { intent: AiIntent; label: string; icon: IconName; text: string };
+
+type ShortcutChipsProps = {
+  hasCall: boolean;
+  isDisabled: boolean;
+  onSend: (intent: AiIntent, text: string) => void;
+};
+
+const GENERAL_SHORTCUTS: Shortcut[] = [
+  { intent: 'question', label: 'Ask me', icon: 'help-circle-outline', text: 'Ask me a question.' },
+  { intent: 'patterns', label: 'Patterns', icon: 'analytics-outline', text: 'What patterns do you see?' },
+];
+
+const CALL_SHORTCUTS: Shortcut[] = [
+  { intent: 'narrative', label: 'Draft narrative', icon: 'create-outline', text: 'Draft a narrative in my words.' },
+  ...GENERAL_SHORTCUTS,
+];
+
+export function ShortcutChips({ hasCall, isDisabled, onSend }: ShortcutChipsProps): ReactElement {
+  function sendShortcut({ intent, text }: Shortcut): void {
+    if (!isDisabled) {
+      onSend(intent, text);
+    }
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.chips}
+    >
+      {(hasCall ? CALL_SHORTCUTS : GENERAL_SHORTCUTS).map((shortcut) => (
+        <Chip key={shortcut.intent} label={shortcut.label} icon={shortcut.icon} size="small" onPress={() => sendShortcut(shortcut)} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const HIT_SLOP = 6;
+
+const styles = StyleSheet.create({
+  // The row reaches the screen's edges, and includes the chips' hitSlop, which a ScrollView would clip.
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -HIT_SLOP },
+  chips: { gap: 6, paddingHorizontal: SPACING.lg, paddingVertical: HIT_SLOP },
+});
