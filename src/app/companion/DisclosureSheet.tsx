@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { FieldLabel } from '@/components/FieldLabel';
-import { SharePayloadCard } from '@/components/sharing/SharePayloadCard';
+import { SharePayloadView } from '@/components/sharing/SharePayloadView';
 import { Sheet } from '@/components/Sheet';
 import { buildSharePayload } from '@/lib/sharing/buildSharePayload';
 
@@ -24,7 +25,7 @@ export function DisclosureSheet({ call, isVisible, onClose }: DisclosureSheetPro
       {call && (
         <>
           <FieldLabel>From this call</FieldLabel>
-          <SharePayloadCard payload={buildSharePayload(call)} />
+          <Card><SharePayloadView payload={buildSharePayload(call)} /></Card>
         </>
       )}
     </Sheet>

@@ -111,7 +111,7 @@ describe('Paywall', () => {
     const { server, network } = await openPaywall();
     server.setReachable(false);
 
-    await act(async () => network.setConnected(false));
+    await act(async () => network.emitChange(false));
 
     expect(screen.getByText('Buying or restoring a plan needs a connection.')).toBeVisible();
   });
