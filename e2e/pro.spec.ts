@@ -11,7 +11,10 @@ test('acceptance 4: a free user who taps the companion gets the Paywall', async 
   await expectPaywall(page);
 });
 
-test('acceptance 5: the annual trial starts, and a drafted narrative is edited before it is saved', async ({ api, openDevice }) => {
+test('acceptance 5: the annual trial starts, and a drafted narrative is edited before it is saved', async ({
+  api,
+  openDevice,
+}) => {
   const { email, token } = await api.createAccount();
   const page = await openDevice(email);
   await tapCompanionOfNewCall(page);

@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { CallCompanionRow } from '@/app/companion/CallCompanionRow';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { DividedList } from '@/components/DividedList';
@@ -54,6 +55,7 @@ export function CallDetailScreen({ route }: StaticScreenProps<{ callId: string }
       <Section color="wellness" isCompact>
         <DividedList>
           <CheckInRow callId={callId} />
+          <CallCompanionRow callId={callId} />
         </DividedList>
       </Section>
       <CallOptionsSection call={call} />

@@ -14,6 +14,7 @@ import { Row } from '@/components/Row';
 import { ReviewedSaveButtons } from '@/components/scanner/ReviewedSaveButtons';
 import { SheetPanel } from '@/components/SheetPanel';
 import type { IconName } from '@/constants/icons';
+import { useIsPro } from '@/hooks/useIsPro';
 
 import { CheckInFields } from './CheckInFields';
 import { DeleteCheckInButton } from './DeleteCheckInButton';
@@ -26,6 +27,7 @@ type CheckInScreenProps = StaticScreenProps<
 export function CheckInScreen({ route }: CheckInScreenProps): ReactElement {
   const { callId, checkInId, isAfterSave = false } = route.params ?? {};
   const navigation = useNavigation();
+  const isPro = useIsPro();
   const form = useCheckInForm({ callId, checkInId });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const question = form.isPostCall ? 'How are you after that one?' : 'How are you doing?';
@@ -85,7 +87,11 @@ export function CheckInScreen({ route }: CheckInScreenProps): ReactElement {
     >
       <CheckInFields form={form} canBackdate={!isAfterSave} />
       {isAfterSave && (
-        <Row isWrapping>{renderLink('Log another', 'add', StackActions.replace('LogCall'))}</Row>
+        <Row isWrapping>
+          {isPro &&
+            renderLink('Talk it through', 'sparkles-outline', StackActions.replace('Companion', { callId }))}
+          {renderLink('Log another', 'add', StackActions.replace('LogCall'))}
+        </Row>
       )}
       {form.savedCheckIn && <DeleteCheckInButton checkIn={form.savedCheckIn} onDeleted={discardAndClose} />}
       <ConfirmSheet

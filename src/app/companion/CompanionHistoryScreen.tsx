@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
-import { type AiMessage, useDeleteAllAiConversationsMutation, useListAiConversationsQuery } from '@/api/generated';
+import {
+  type AiMessage,
+  useDeleteAllAiConversationsMutation,
+  useListAiConversationsQuery,
+} from '@/api/generated';
 import { AppRefreshControl } from '@/components/AppRefreshControl';
 import { Button } from '@/components/Button';
 import { Centered } from '@/components/Centered';
@@ -40,7 +44,9 @@ export function CompanionHistoryScreen(): ReactElement {
           subtitle={item.text}
           value={formatRelativeDay(toDayKey(item.created_at), today)}
           numberOfLines={2}
-          onPress={() => navigation.navigate('Companion', { callId: item.call_id ?? undefined }, { pop: true })}
+          onPress={() =>
+            navigation.navigate('Companion', { callId: item.call_id ?? undefined }, { pop: true })
+          }
         />
       </SectionBand>
     );
@@ -54,7 +60,12 @@ export function CompanionHistoryScreen(): ReactElement {
       layout="fixed"
       footer={
         hasConversations && (
-          <Button label="Delete all" variant="tonal" color="danger" onPress={() => setIsConfirmingDeletion(true)} />
+          <Button
+            label="Delete all"
+            variant="tonal"
+            color="danger"
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
         )
       }
     >
@@ -73,7 +84,10 @@ export function CompanionHistoryScreen(): ReactElement {
                 icon="chatbubbles-outline"
                 title="No conversations yet"
                 message="What you talk through with the companion is kept here until you delete it."
-                action={{ label: 'Open the companion', onPress: () => openPaidFeature(() => navigation.navigate('Companion')) }}
+                action={{
+                  label: 'Open the companion',
+                  onPress: () => openPaidFeature(() => navigation.navigate('Companion')),
+                }}
               />
             </Centered>
           )

@@ -53,7 +53,14 @@ describe('Companion', () => {
 
     await screen.findByText(REPLY_TEXT);
     expect(server.getRequests(SEND_ROUTE).map(({ body }) => body)).toEqual([
-      { id: expect.any(String), call_id: call.id, intent: 'chat', text: 'Long night', call: buildSharePayload(call), aggregates: null },
+      {
+        id: expect.any(String),
+        call_id: call.id,
+        intent: 'chat',
+        text: 'Long night',
+        call: buildSharePayload(call),
+        aggregates: null,
+      },
     ]);
   });
 
@@ -151,7 +158,9 @@ describe('Companion', () => {
 
     await pressButton('Draft narrative');
 
-    expect(await screen.findByLabelText('Your reflection')).toHaveDisplayValue(`My own words\n\n${REPLY_TEXT}`);
+    expect(await screen.findByLabelText('Your reflection')).toHaveDisplayValue(
+      `My own words\n\n${REPLY_TEXT}`,
+    );
   });
 
   it('leaves the reflection unchanged when a drafted narrative is closed', async () => {

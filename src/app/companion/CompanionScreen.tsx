@@ -31,7 +31,9 @@ export function CompanionScreen({ route }: CompanionScreenProps): ReactElement {
       tint="accent"
       layout="fixed"
       actions={<ConversationMenu callId={callId} />}
-      subheader={<Banner icon="information-circle" color="accent" title="Wellness support, not clinical advice" />}
+      subheader={
+        <Banner icon="information-circle" color="accent" title="Wellness support, not clinical advice" />
+      }
       footer={<ConversationFooter callId={callId} />}
     >
       <ConversationMessages callId={callId} />

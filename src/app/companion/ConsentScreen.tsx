@@ -42,7 +42,9 @@ export function ConsentScreen(): ReactElement {
         <DisclosureList />
       </Card>
       <AppText variant="caption" color="textSecondary">
-        {"Conversations are stored on Tailboard's server until you delete them. No other user or agency can read them."}
+        {
+          "Conversations are stored on Tailboard's server until you delete them. No other user or agency can read them."
+        }
       </AppText>
     </Screen>
   );

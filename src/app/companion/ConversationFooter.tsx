@@ -35,7 +35,7 @@ export function ConversationFooter({ callId }: ConversationFooterProps): ReactEl
     <>
       <ShortcutChips hasCall={hasCall} isDisabled={hasPendingReply} onSend={sendMessage} />
       <MessageComposer
-        draftKey={`companion:${callId ?? 'general'}`}
+        draftKey={`message:companion:${callId ?? 'general'}`}
         placeholder="In your own words…"
         isStrict
         isSendDisabled={hasPendingReply}

@@ -47,8 +47,17 @@ export function ConversationMenu({ callId }: ConversationMenuProps): ReactElemen
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label="Conversation options" onPress={() => setVisibleSheet('actions')} />
-      <ActionSheet title="Companion" actions={actions} isVisible={visibleSheet === 'actions'} onClose={() => setVisibleSheet(null)} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Conversation options"
+        onPress={() => setVisibleSheet('actions')}
+      />
+      <ActionSheet
+        title="Companion"
+        actions={actions}
+        isVisible={visibleSheet === 'actions'}
+        onClose={() => setVisibleSheet(null)}
+      />
       <ConfirmRequestSheet
         title="Delete this conversation?"
         message="Your messages and the companion's replies will be gone for good. Saved reflections stay."

@@ -25,7 +25,9 @@ export function DisclosureSheet({ call, isVisible, onClose }: DisclosureSheetPro
       {call && (
         <>
           <FieldLabel>From this call</FieldLabel>
-          <Card><SharePayloadView payload={buildSharePayload(call)} /></Card>
+          <Card>
+            <SharePayloadView payload={buildSharePayload(call)} />
+          </Card>
         </>
       )}
     </Sheet>

@@ -35,8 +35,19 @@ function FailureCard({ message }: OutgoingMessageRowProps): ReactElement {
     <Card>
       <FieldError message={error ? getErrorMessage(error) : "This message didn't get an answer."} />
       <ButtonRow isEven>
-        <Button label="Discard" variant="secondary" size="medium" onPress={() => dispatch(messageDequeued(message.id))} />
-        <Button label="Retry" icon="refresh" variant="tonal" size="medium" onPress={() => retryMessage(message)} />
+        <Button
+          label="Discard"
+          variant="secondary"
+          size="medium"
+          onPress={() => dispatch(messageDequeued(message.id))}
+        />
+        <Button
+          label="Retry"
+          icon="refresh"
+          variant="tonal"
+          size="medium"
+          onPress={() => retryMessage(message)}
+        />
       </ButtonRow>
     </Card>
   );

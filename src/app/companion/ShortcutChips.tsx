@@ -20,7 +20,12 @@ const GENERAL_SHORTCUTS: Shortcut[] = [
 ];
 
 const CALL_SHORTCUTS: Shortcut[] = [
-  { intent: 'narrative', label: 'Draft narrative', icon: 'create-outline', text: 'Draft a narrative in my words.' },
+  {
+    intent: 'narrative',
+    label: 'Draft narrative',
+    icon: 'create-outline',
+    text: 'Draft a narrative in my words.',
+  },
   ...GENERAL_SHORTCUTS,
 ];
 
@@ -40,7 +45,13 @@ export function ShortcutChips({ hasCall, isDisabled, onSend }: ShortcutChipsProp
       contentContainerStyle={styles.chips}
     >
       {(hasCall ? CALL_SHORTCUTS : GENERAL_SHORTCUTS).map((shortcut) => (
-        <Chip key={shortcut.intent} label={shortcut.label} icon={shortcut.icon} size="small" onPress={() => sendShortcut(shortcut)} />
+        <Chip
+          key={shortcut.intent}
+          label={shortcut.label}
+          icon={shortcut.icon}
+          size="small"
+          onPress={() => sendShortcut(shortcut)}
+        />
       ))}
     </ScrollView>
   );

@@ -17,9 +17,15 @@ export function TopicRow({ callId, ...rowProps }: TopicRowProps): ReactElement {
     return <ListRow {...rowProps} title="On your mind" leading={<IconTile icon="sparkles" />} />;
   }
   if (!call) {
-    return <ListRow {...rowProps} title="Deleted call" leading={<IconTile icon="pulse" color="textSecondary" />} />;
+    return (
+      <ListRow {...rowProps} title="Deleted call" leading={<IconTile icon="pulse" color="textSecondary" />} />
+    );
   }
   return (
-    <ListRow {...rowProps} title={CALL_TYPES[call.dispatch_type].label} leading={<AcuityBadge acuity={call.acuity} />} />
+    <ListRow
+      {...rowProps}
+      title={CALL_TYPES[call.dispatch_type].label}
+      leading={<AcuityBadge acuity={call.acuity} />}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { HomeCompanionSection } from '@/app/companion/HomeCompanionSection';
 import { HomeShiftSections } from '@/app/shifts/home/HomeShiftSections';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
@@ -55,6 +56,7 @@ export function HomeScreen(): ReactElement {
       <HomeShiftSections />
       <CallDraftList />
       <RecentCallsSection />
+      <HomeCompanionSection />
       <SyncStatusLine />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { AUTH_SCREENS, LOCKOUT_SCREENS, ONBOARDING_SCREENS } from '@/app/auth/sc
 import { CALLS_SCREENS } from '@/app/calls/screens';
 import { CHECK_IN_SCREENS } from '@/app/checkIn/screens';
 import { COMMUNITIES_SCREENS } from '@/app/communities/screens';
+import { COMPANION_SCREENS } from '@/app/companion/screens';
 import { CRISIS_SCREENS } from '@/app/crisis/screens';
 import { LEGAL_SCREENS } from '@/app/legal/screens';
 import { LOG_CALL_SCREENS } from '@/app/logCall/screens';
@@ -29,6 +30,7 @@ export const RootStack = createNativeStackNavigator({
         ...CALLS_SCREENS,
         ...CHECK_IN_SCREENS,
         ...COMMUNITIES_SCREENS,
+        ...COMPANION_SCREENS,
         ...LOG_CALL_SCREENS,
         ...PAYWALL_SCREENS,
         ...SETTINGS_SCREENS,

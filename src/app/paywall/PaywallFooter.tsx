@@ -59,6 +59,18 @@ export function PaywallFooter({ plan }: PaywallFooterProps): ReactElement {
           label={pendingOperation === 'restore' ? 'Restoring…' : 'Restore purchase'}
           onPress={startRestore}
         />
+        <TextLink
+          label="Terms"
+          variant="callout"
+          color="textSecondary"
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <TextLink
+          label="Privacy"
+          variant="callout"
+          color="textSecondary"
+          onPress={() => navigation.navigate('PrivacyStatement')}
+        />
       </Row>
     </>
   );

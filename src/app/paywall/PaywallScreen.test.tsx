@@ -89,7 +89,9 @@ describe('Paywall', () => {
 
   it('names the expiry date and offers no second trial', async () => {
     const services = createFakeServices();
-    services.billing.setEntitlement(buildProEntitlement({ tier: 'free', expires_at: '2020-03-05T17:00:00.000Z' }));
+    services.billing.setEntitlement(
+      buildProEntitlement({ tier: 'free', expires_at: '2020-03-05T17:00:00.000Z' }),
+    );
 
     await openPaywall(services);
 

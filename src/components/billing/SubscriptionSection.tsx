@@ -24,7 +24,12 @@ export function SubscriptionSection(): ReactElement {
           leading={<IconTile icon="ribbon" color="accent" />}
           onPress={() => navigation.navigate('Paywall')}
         />
-<ListRow title="Companion conversations" subtitle="Read or delete them, with or without Pro" leading={<IconTile icon="sparkles" color="accent" />} onPress={() => navigation.navigate('CompanionHistory')} />
+        <ListRow
+          title="Companion conversations"
+          subtitle="Read or delete them, with or without Pro"
+          leading={<IconTile icon="sparkles" color="accent" />}
+          onPress={() => navigation.navigate('CompanionHistory')}
+        />
       </DividedList>
     </Card>
   );

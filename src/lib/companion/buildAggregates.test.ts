@@ -9,8 +9,17 @@ const TODAY = '2027-01-22';
 describe('buildAggregates', () => {
   it('holds only undated figures from the last 90 days', () => {
     const timestamp = toTimestamp('2027-01-20T09:00');
-    const checkIn = buildCheckIn({ created_at: timestamp, mood: 4, stress: null, energy: null, sleep_hours: null, note: 'Private' });
-    const calls = [timestamp, toTimestamp('2026-06-01T09:00')].map((occurred_at) => buildCall({ occurred_at }));
+    const checkIn = buildCheckIn({
+      created_at: timestamp,
+      mood: 4,
+      stress: null,
+      energy: null,
+      sleep_hours: null,
+      note: 'Private',
+    });
+    const calls = [timestamp, toTimestamp('2026-06-01T09:00')].map((occurred_at) =>
+      buildCall({ occurred_at }),
+    );
     const shift = buildShift(buildShiftTimes('2027-01-20T07:00', '2027-01-20T19:00'));
 
     const aggregates = buildAggregates([checkIn], calls, [shift], TODAY);
@@ -36,7 +45,14 @@ describe('buildAggregates', () => {
     const { patterns } = buildAggregates(checkIns.reverse(), [], [], TODAY);
 
     expect(patterns).toEqual([
-      { condition: 'short_sleep', measure: 'stress', mean: 4.5, day_count: 20, other_mean: 1.5, other_day_count: 20 },
+      {
+        condition: 'short_sleep',
+        measure: 'stress',
+        mean: 4.5,
+        day_count: 20,
+        other_mean: 1.5,
+        other_day_count: 20,
+      },
     ]);
   });
 });

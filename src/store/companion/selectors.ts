@@ -12,6 +12,10 @@ export function selectHasCompanionConsent(state: RootState): boolean {
   return state.companion.hasConsent;
 }
 
+export function selectCompanionOutboxCount(state: RootState): number {
+  return state.companion.outbox.length;
+}
+
 export const selectOutgoingMessages = createSelector(
   [(state: RootState) => state.companion.outbox, (_state: RootState, callId: string | null) => callId],
   (outbox, callId): OutgoingMessage[] => outbox.filter((message) => message.call_id === callId),

@@ -11,7 +11,11 @@ import { selectCallById } from '../records/selectors';
 import type { AppThunk } from '../types';
 
 /** Builds everything that the companion receives. `text` must have passed the strict identifier review. */
-export function queueMessage(callId: string | null, intent: AiIntent, text: string): AppThunk<OutgoingMessage> {
+export function queueMessage(
+  callId: string | null,
+  intent: AiIntent,
+  text: string,
+): AppThunk<OutgoingMessage> {
   return (dispatch, getState) => {
     const call = selectCallById(getState(), callId);
     const message = {
@@ -39,7 +43,10 @@ function cacheExchange({ message, reply }: AiExchange): AppThunk {
 export function deliverMessage(message: OutgoingMessage): AppThunk<Promise<AiMessage | null>> {
   return async (dispatch, getState) => {
     const request = dispatch(
-      companionApi.endpoints.sendAiMessage.initiate({ aiMessageInput: message }, { fixedCacheKey: message.id }),
+      companionApi.endpoints.sendAiMessage.initiate(
+        { aiMessageInput: message },
+        { fixedCacheKey: message.id },
+      ),
     );
     const { data: exchange } = await request;
     // A sign-out clears the request's state, so a late reply never reaches the next account.

@@ -3,6 +3,7 @@ import { createAction, type StateFromReducersMapObject } from '@reduxjs/toolkit'
 import { billingSlice } from '../billing/slice';
 import { callDraftsSlice } from '../callDrafts/slice';
 import { outboxSlice } from '../chat/outboxSlice';
+import { companionSlice } from '../companion/slice';
 import { preferencesSlice } from '../preferences/slice';
 import { syncQueueSlice } from '../sync/queueSlice';
 import { textDraftsSlice } from '../textDrafts/slice';
@@ -15,6 +16,7 @@ export const persistedReducers = {
   billing: billingSlice.reducer,
   callDrafts: callDraftsSlice.reducer,
   outbox: outboxSlice.reducer,
+  companion: companionSlice.reducer,
   preferences: preferencesSlice.reducer,
   syncQueue: syncQueueSlice.reducer,
   textDrafts: textDraftsSlice.reducer,

@@ -5,6 +5,7 @@ import type { User } from '@/api/generated';
 import type { SessionStatus } from './slice';
 import { selectCallDraftCount } from '../callDrafts/slice';
 import { selectOutgoingMessageCount } from '../chat/outboxSlice';
+import { selectCompanionOutboxCount } from '../companion/selectors';
 import { selectQueueEntries } from '../sync/selectors';
 import { selectTextDraftCount } from '../textDrafts/slice';
 import type { RootState } from '../types';
@@ -17,6 +18,7 @@ export const selectExpiredEmail = (state: RootState): string | null => state.ses
 /** One selector for each slice that holds drafts. */
 const DRAFT_COUNT_SELECTORS: ((state: RootState) => number)[] = [
   selectCallDraftCount,
+  selectCompanionOutboxCount,
   selectOutgoingMessageCount,
   selectTextDraftCount,
 ];
