@@ -2057,12 +2057,17 @@ export type AggregateMean = {
   mean: number;
   day_count: number;
 };
-export type AggregateFactor = "night_shift";
+export type AggregateCondition =
+  | "night_shift"
+  | "twenty_four_hour_shift"
+  | "short_sleep"
+  | "critical_call"
+  | "high_volume";
 export type AggregatePattern = {
   measure: AggregateMeasure;
   mean: number;
   day_count: number;
-  factor: AggregateFactor;
+  condition: AggregateCondition;
   other_mean: number;
   other_day_count: number;
 };
