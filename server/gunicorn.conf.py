@@ -3,6 +3,7 @@
 Do not import `tailboard` here or set `preload_app`: gevent must patch the standard library first.
 """
 
+import gc
 from functools import partial
 
 from psycogreen.gevent import gevent_wait_callback
@@ -23,5 +24,7 @@ control_socket_disable = True
 
 
 def post_worker_init(_worker: object) -> None:
-    """Make psycopg2 yield to other requests while it waits for PostgreSQL."""
+    # Makes psycopg2 yield to other requests while it waits for PostgreSQL.
     set_wait_callback(partial(gevent_wait_callback, timeout=DATABASE_WAIT_TIMEOUT_SECONDS))
+    # Otherwise each full collection scans every imported object, and pauses all requests meanwhile.
+    gc.freeze()

@@ -11,6 +11,7 @@ from sqlalchemy.orm import DeclarativeBase, registry
 from tailboard.config import Config
 
 CONNECT_TIMEOUT_SECONDS = 3
+POOL_SIZE = 15
 POOL_TIMEOUT_SECONDS = 10
 UNACKNOWLEDGED_DATA_TIMEOUT_MS = 10_000
 
@@ -49,6 +50,9 @@ def init_database(app: Flask, config: Config) -> None:
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "hide_parameters": True,
         "pool_pre_ping": True,
+        "pool_size": POOL_SIZE,
+        # An overflow connection is closed after use, so a busy process would keep paying to connect.
+        "max_overflow": 0,
         "pool_timeout": POOL_TIMEOUT_SECONDS,
         "connect_args": {
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
