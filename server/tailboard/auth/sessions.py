@@ -8,7 +8,7 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.exc import StaleDataError
 
@@ -29,7 +29,15 @@ class SessionGrant:
 
 def is_session_active() -> ColumnElement[bool]:
     """The query condition for a session that has not expired. A revoked session has no row."""
-    return DeviceSession.expires_at > get_current_time()
+    # The time is read at each execution, so a module-level statement can contain this condition.
+    return DeviceSession.expires_at > bindparam(None, callable_=get_current_time)
+
+
+_ACTIVE_SESSION = (
+    select(DeviceSession)
+    .where(DeviceSession.id == bindparam("session_id"), is_session_active())
+    .options(joinedload(DeviceSession.user, innerjoin=True))
+)
 
 
 def create_session(user_id: UUID, device_name: str | None) -> SessionGrant:
@@ -59,11 +67,7 @@ def find_session(token: str) -> DeviceSession | None:
         session_id = decode_token(token).get("sid")
     except (PyJWTError, JWTExtendedException, UnicodeError):
         return None
-    return db.session.scalar(
-        select(DeviceSession)
-        .where(DeviceSession.id == session_id, is_session_active())
-        .options(joinedload(DeviceSession.user, innerjoin=True))
-    )
+    return db.session.scalar(_ACTIVE_SESSION, {"session_id": session_id})
 
 
 def list_sessions(user_id: UUID) -> Sequence[DeviceSession]:

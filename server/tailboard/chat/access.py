@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_
+from sqlalchemy import ColumnElement, bindparam, or_, select
 
 from tailboard.chat.models import Channel, Message
 from tailboard.communities.access import require_member
@@ -13,6 +13,9 @@ from tailboard.moderation.blocks import is_blocked
 from tailboard.support.access import require_participant
 from tailboard.support.models import ACTIVE_STATES
 
+_CHANNEL = select(Channel).filter_by(id=bindparam("channel_id")).execution_options(populate_existing=True)
+_LOCKED_CHANNEL = _CHANNEL.with_for_update(key_share=True)
+
 
 @dataclass(frozen=True)
 class ChannelAccess:
@@ -21,16 +24,17 @@ class ChannelAccess:
     is_admin: bool
 
 
-def require_channel_access(user_id: UUID, channel_id: UUID, *, for_update: bool = False) -> ChannelAccess:
-    """Raise NotFoundError unless the user can read the channel. for_update locks Channel.revision."""
-    channel = db.session.get(
-        Channel,
-        channel_id,
-        populate_existing=True,
-        with_for_update={"key_share": True} if for_update else None,
-    )
+def get_channel(channel_id: UUID, *, for_update: bool = False) -> Channel:
+    """The caller authorizes channel_id. for_update locks Channel.revision."""
+    channel = db.session.scalar(_LOCKED_CHANNEL if for_update else _CHANNEL, {"channel_id": channel_id})
     if channel is None:
         raise NotFoundError()
+    return channel
+
+
+def require_channel_access(user_id: UUID, channel_id: UUID, *, for_update: bool = False) -> ChannelAccess:
+    """Raise NotFoundError unless the user can read the channel."""
+    channel = get_channel(channel_id, for_update=for_update)
     if channel.community_id is not None:
         community = require_member(user_id, channel_id)
         return ChannelAccess(channel, can_send=True, is_admin=community.admin_id == user_id)

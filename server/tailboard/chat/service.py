@@ -1,7 +1,7 @@
 from uuid import UUID
 
-from tailboard.chat.access import require_channel_access
-from tailboard.chat.delivery import deliver_message
+from tailboard.chat.access import get_channel, require_channel_access
+from tailboard.chat.delivery import commit_and_deliver_message
 from tailboard.chat.models import Channel, Message, MessageKind
 from tailboard.chat.views import MessageView, build_message_view
 from tailboard.clock import get_current_time
@@ -12,17 +12,20 @@ from tailboard.errors import ConflictError, ForbiddenError, NotFoundError
 def send_message(
     user_id: UUID, channel_id: UUID, message_id: UUID, kind: MessageKind, body: str
 ) -> MessageView:
-    """A repeated message_id returns the stored message and delivers nothing, so a resend is safe."""
+    """A repeated message_id stores nothing, so a resend is safe.
+
+    The stored message is emitted again, because the first attempt may have failed after its commit.
+    """
     access = require_channel_access(user_id, channel_id, for_update=True)
     message = db.session.get(Message, (channel_id, message_id))
+    is_new = message is None
     if message is None:
         if not access.can_send:
             raise ConflictError("This conversation is closed.", code="thread_closed")
         message = append_message(access.channel, user_id, message_id, kind, body)
-        db.session.commit()
-        deliver_message(access.channel, message)
     elif message.author_id != user_id:
         raise ConflictError("That message could not be sent.", code="message_id_conflict")
+    commit_and_deliver_message(access.channel, message, with_push=is_new)
     return build_message_view(message, access.channel, user_id)
 
 
@@ -57,14 +60,10 @@ def delete_message(user_id: UUID, channel_id: UUID, message_id: UUID) -> None:
 
 def erase_message(message: Message) -> None:
     """Leave a row without text, from which a client that was offline learns of the deletion."""
-    if message.is_deleted:
-        return
-    channel = db.session.get_one(
-        Channel, message.channel_id, populate_existing=True, with_for_update={"key_share": True}
-    )
-    channel.revision += 1
-    message.revision = channel.revision
-    message.body = ""
-    message.is_deleted = True
-    db.session.commit()
-    deliver_message(channel, message)
+    channel = get_channel(message.channel_id, for_update=True)
+    if not message.is_deleted:
+        channel.revision += 1
+        message.revision = channel.revision
+        message.body = ""
+        message.is_deleted = True
+    commit_and_deliver_message(channel, message, with_push=False)

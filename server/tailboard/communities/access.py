@@ -2,17 +2,21 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from tailboard.communities.models import Community, Membership
 from tailboard.database import db
 from tailboard.errors import ForbiddenError, NotFoundError
 
+_COMMUNITY_OF_MEMBER = (
+    select(Community)
+    .join(Membership)
+    .where(Community.id == bindparam("community_id"), Membership.user_id == bindparam("user_id"))
+)
+
 
 def require_member(user_id: UUID, community_id: UUID) -> Community:
-    community = db.session.scalar(
-        select(Community).join(Membership).where(Community.id == community_id, Membership.user_id == user_id)
-    )
+    community = db.session.scalar(_COMMUNITY_OF_MEMBER, {"community_id": community_id, "user_id": user_id})
     if community is None:
         raise NotFoundError()
     return community

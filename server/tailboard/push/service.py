@@ -47,7 +47,7 @@ def queue_push_for_registered_users(push_type: PushType, channel_id: UUID, user_
     if not user_ids:
         return
     try:
-        send_pushes.delay(push_type.value, channel_id, user_ids)
+        send_pushes.delay(push_type.value, str(channel_id), [str(user_id) for user_id in user_ids])
     except OperationalError:
         # The change that the push announces has committed, so its request must still succeed.
         logger.warning("Broker unavailable; dropped a push of type %s", push_type.value)

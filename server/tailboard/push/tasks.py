@@ -17,8 +17,8 @@ PUSH_BODIES = {
 
 
 @shared_task
-def send_pushes(type_name: str, channel_id: UUID, user_ids: Sequence[UUID]) -> None:
+def send_pushes(type_name: str, channel_id: str, user_ids: Sequence[str]) -> None:
     push_type = PushType(type_name)
-    payload = PushPayload(push_type, channel_id, PUSH_BODIES[push_type])
+    payload = PushPayload(push_type, UUID(channel_id), PUSH_BODIES[push_type])
     for user_id in user_ids:
-        get_services().push_sender.send(user_id, payload)
+        get_services().push_sender.send(UUID(user_id), payload)

@@ -1,7 +1,10 @@
+from unittest.mock import Mock, patch
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import event
 
+from tailboard.database import db
 from tests.support.communities import delete_message, get_bodies, list_messages, send_message
 from tests.support.devices import Device
 from tests.support.tables import find_tables_containing
@@ -28,14 +31,34 @@ def test_message_without_recipients_is_not_broadcast(open_request, requester, no
     assert non_member.drain_events() == []
 
 
-def test_resend_stores_and_delivers_one_message(community, admin, member):
+def test_resend_stores_and_pushes_one_message(community, admin, member):
     message_id = str(uuid4())
 
     acknowledgements = [send_message(member, community, id=message_id) for _ in range(2)]
 
     assert acknowledgements[0] == acknowledgements[1]
-    assert len(admin.drain_payloads("message")) == 1
+    assert len(admin.drain_pushes()) == 1
     assert len(list_messages(admin, community).json["items"]) == 1
+
+
+def test_resend_delivers_message_that_failed_after_commit(community, admin, member):
+    message_id = str(uuid4())
+    with patch("tailboard.chat.delivery.emit_to_sessions", side_effect=ConnectionError):
+        send_message(member, community, id=message_id)
+
+    send_message(member, community, id=message_id)
+
+    assert [message["id"] for message in admin.drain_payloads("message")] == [message_id]
+
+
+def test_send_needs_no_database_connection_after_commit(community, member):
+    on_checkout = Mock()
+    event.listen(db.engine, "checkout", on_checkout)
+
+    send_message(member, community)
+
+    event.remove(db.engine, "checkout", on_checkout)
+    assert on_checkout.call_count == 1
 
 
 def test_id_of_another_users_message_is_refused(community, admin, member):
@@ -83,3 +106,13 @@ def test_delete_reaches_other_members_as_a_newer_revision(community, admin, memb
 
     assert (deleted_message["id"], deleted_message["is_deleted"]) == (sent_message["id"], True)
     assert deleted_message["revision"] > sent_message["revision"]
+
+
+def test_repeated_delete_delivers_deletion_that_failed_after_commit(community, admin, member):
+    message = send_message(member, community)["data"]
+    with patch("tailboard.chat.delivery.emit_to_sessions", side_effect=ConnectionError):
+        delete_message(member, message)
+
+    delete_message(member, message)
+
+    assert [payload["is_deleted"] for payload in admin.drain_payloads("message")] == [False, True]
