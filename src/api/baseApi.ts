@@ -9,7 +9,7 @@ const DEFAULT_TIMEOUT_MS = 15_000;
 const EXTENDED_TIMEOUT_MS = 60_000;
 
 /** Endpoints that can need more than DEFAULT_TIMEOUT_MS on a working but slow connection. */
-const EXTENDED_TIMEOUT_ENDPOINTS = new Set(['syncRecords', 'exportData', 'importData', 'sendAiMessage']);
+const EXTENDED_TIMEOUT_ENDPOINTS = new Set(['syncRecords', 'sendAiMessage']);
 
 const sendRequest: BaseQueryFn<string | FetchArgs, unknown, RequestError> = async (args, api, options) => {
   // RTK Query types both values as unknown, and this layer cannot import the store's types.

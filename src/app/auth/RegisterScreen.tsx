@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useStartRegistrationMutation } from '@/api/generated';
+import { ConsentNotice } from '@/app/legal/ConsentNotice';
 import { FormTextField } from '@/components/FormTextField';
 import { registrationSchema } from '@/lib/auth/schemas';
 
 import { AuthScreen } from './AuthScreen';
-import { EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps';
+import { NEW_EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps';
 import { useAuthForm } from './useAuthForm';
 
 export function RegisterScreen(): ReactElement {
@@ -34,12 +35,11 @@ export function RegisterScreen(): ReactElement {
       form={form}
     >
       <FormTextField
-        {...EMAIL_FIELD_PROPS}
+        {...NEW_EMAIL_FIELD_PROPS}
         {...NEXT_KEY_PROPS}
         control={form.control}
         name="email"
         label="Email"
-        hint="Use a personal address. An employer can read or close a work one."
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
@@ -50,6 +50,7 @@ export function RegisterScreen(): ReactElement {
         returnKeyType="go"
         onSubmitEditing={form.submitForm}
       />
+      <ConsentNotice />
     </AuthScreen>
   );
 }

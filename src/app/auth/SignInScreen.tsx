@@ -10,7 +10,7 @@ import { signInSchema } from '@/lib/auth/schemas';
 import { selectExpiredEmail } from '@/store/session/selectors';
 
 import { AuthScreen } from './AuthScreen';
-import { EMAIL_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps';
+import { CURRENT_PASSWORD_FIELD_PROPS, EMAIL_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps';
 import { LinkPrompt } from './LinkPrompt';
 import { useAuthForm } from './useAuthForm';
 
@@ -53,11 +53,10 @@ export function SignInScreen(): ReactElement {
         onSubmitEditing={() => form.setFocus('password')}
       />
       <FormTextField
+        {...CURRENT_PASSWORD_FIELD_PROPS}
         control={form.control}
         name="password"
         label="Password"
-        isPassword
-        autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={form.submitForm}
       />

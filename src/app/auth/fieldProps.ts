@@ -10,6 +10,16 @@ export const EMAIL_FIELD_PROPS = {
   autoCorrect: false,
 } satisfies Partial<TextFieldProps>;
 
+export const NEW_EMAIL_FIELD_PROPS = {
+  ...EMAIL_FIELD_PROPS,
+  hint: 'Use a personal address. An employer can read or close a work one.',
+} satisfies Partial<TextFieldProps>;
+
+export const CURRENT_PASSWORD_FIELD_PROPS = {
+  isPassword: true,
+  autoComplete: 'current-password',
+} satisfies Partial<TextFieldProps>;
+
 export const NEW_PASSWORD_FIELD_PROPS = {
   isPassword: true,
   autoComplete: 'new-password',

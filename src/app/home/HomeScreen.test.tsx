@@ -64,7 +64,8 @@ it('opens a rejected call from the banner', async () => {
   server.stub('POST /sync', { body: buildSyncResponse({ rejected_records: [rejection] }) });
   await saveAndSync(store, call);
 
-  await pressButton('Open the call');
+  await pressButton('See what to correct');
+  await pressButton(/^Call · /);
 
   expect(screen.getByText("This call couldn't be backed up")).toBeOnTheScreen();
 });

@@ -19,6 +19,7 @@ import { selectUser } from '@/store/session/selectors';
 import { RecentCallsSection } from './RecentCallsSection';
 import { SyncBanner } from './SyncBanner';
 import { SyncStatusLine } from './SyncStatusLine';
+import { TimeZoneOffer } from './TimeZoneOffer';
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
@@ -53,6 +54,7 @@ export function HomeScreen(): ReactElement {
       }
     >
       <SyncBanner />
+      <TimeZoneOffer />
       <HomeShiftSections />
       <CallDraftList />
       <RecentCallsSection />

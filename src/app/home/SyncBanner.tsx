@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
@@ -5,13 +6,13 @@ import { Inset } from '@/components/Inset';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { formatCount } from '@/lib/text/formatCount';
 import { selectSyncSummary } from '@/store/sync/selectors';
 import { syncNow } from '@/store/sync/thunks';
 
-import { RejectedRecordsBanner } from './RejectedRecordsBanner';
-
 /** Explains why entries are not being backed up. Renders nothing while sync works. */
 export function SyncBanner(): ReactElement | null {
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { status, rejectedCount } = useAppSelector(selectSyncSummary);
 
@@ -37,7 +38,13 @@ export function SyncBanner(): ReactElement | null {
   }
   return rejectedCount > 0 ? (
     <Inset>
-      <RejectedRecordsBanner rejectedCount={rejectedCount} />
+      <Banner
+        icon="alert-circle"
+        color="danger"
+        title={`${formatCount(rejectedCount, 'entry', 'entries')} couldn't be backed up`}
+        message="Nothing is lost. A correction is needed first."
+        action={{ label: 'See what to correct', onPress: () => navigation.navigate('SyncStatus') }}
+      />
     </Inset>
   ) : null;
 }

@@ -39,6 +39,19 @@ export const passwordResetSchema = z.object({
   new_password: newPasswordSchema,
 });
 
+export const passwordChangeSchema = z.object({
+  password: currentPasswordSchema,
+  new_password: newPasswordSchema,
+});
+
+export const accountDeletionSchema = z.object({ password: currentPasswordSchema });
+
+export function createEmailChangeSchema(currentEmail: string): typeof signInSchema {
+  return signInSchema.extend({
+    email: emailSchema.refine((email) => email !== currentEmail, "That's already your address."),
+  });
+}
+
 export const profileSchema = z.object({
   display_name: z
     .string()

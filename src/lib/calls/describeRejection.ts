@@ -19,9 +19,13 @@ function describeFieldPath(fieldPath: string): string | undefined {
   return step && `the ${WIZARD_STEP_LABELS[step]} step`;
 }
 
-/** Words the server's field errors for the user. fieldPaths are dotted, such as `vital_sets.0.spo2`. */
-export function describeRejection(fieldPaths: readonly string[]): string {
-  const descriptions = new Set(fieldPaths.map(describeFieldPath).filter(Boolean));
+export function formatRejectionMessage(fieldDescriptions: readonly (string | undefined)[]): string {
+  const descriptions = new Set(fieldDescriptions.filter(Boolean));
   const subject = descriptions.size > 0 ? [...descriptions].join(' and ') : 'the details';
   return `It's safe on this phone. Check ${subject}, then save it again.`;
+}
+
+/** Words the server's field errors for the user. fieldPaths are dotted, such as `vital_sets.0.spo2`. */
+export function describeRejection(fieldPaths: readonly string[]): string {
+  return formatRejectionMessage(fieldPaths.map(describeFieldPath));
 }

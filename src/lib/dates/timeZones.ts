@@ -42,6 +42,11 @@ export function formatTimeZone(timeZoneId: string): string {
   return zone ? `${zone.alternativeName} (${city})` : timeZoneId;
 }
 
+/** True for aliases, and for two zones of one country that have the same clock. */
+export function isSameTimeZone(timeZoneId: string, otherTimeZoneId: string): boolean {
+  return (findZone(timeZoneId) ?? timeZoneId) === (findZone(otherTimeZoneId) ?? otherTimeZoneId);
+}
+
 /** Returns the zones that match query, those in the country of nearbyTimeZoneId first. */
 export function searchTimeZones(query: string, nearbyTimeZoneId: string | null): TimeZoneOption[] {
   const queryWords = splitWords(query);

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { Call, CheckIn, JournalEntry, Shift, SkillEntry } from '@/api/generated';
+import type { Call, CheckIn, JournalEntry, RecordType, Shift, SkillEntry } from '@/api/generated';
 
 import type { AnyRecord } from './types';
 import type { RootState } from '../types';
@@ -29,3 +29,27 @@ export const selectCheckInById = createByIdSelector(selectCheckIns);
 export const selectJournalEntryById = createByIdSelector(selectJournalEntries);
 export const selectShiftById = createByIdSelector(selectShifts);
 export const selectSkillEntryById = createByIdSelector(selectSkillEntries);
+
+export function selectRecordCount(state: RootState, recordType: RecordType): number {
+  return state.records[recordType].length;
+}
+
+/** The time under which the record is listed. */
+export function selectRecordTimestamp(
+  state: RootState,
+  recordType: RecordType,
+  id: string,
+): string | undefined {
+  switch (recordType) {
+    case 'calls':
+      return selectCallById(state, id)?.occurred_at;
+    case 'check_ins':
+      return selectCheckInById(state, id)?.created_at;
+    case 'journal_entries':
+      return selectJournalEntryById(state, id)?.created_at;
+    case 'shifts':
+      return selectShiftById(state, id)?.starts_at;
+    case 'skill_entries':
+      return selectSkillEntryById(state, id)?.performed_at;
+  }
+}

@@ -1,4 +1,4 @@
-import { api, type Session, type User } from '@/api/generated';
+import { type AccountDeletion, api, type Session, type User } from '@/api/generated';
 
 import { accountClosed, type CloseReason } from './actions';
 import { selectToken, selectUser } from './selectors';
@@ -117,6 +117,27 @@ export function signOut(): SessionThunk {
       await dispatch(endSession(user, 'signedOut'));
     }
   });
+}
+
+/** Rejects with a RequestError, and erases nothing, when the server does not confirm the deletion. */
+export function deleteAccount(
+  accountDeletion: AccountDeletion,
+): AppThunk<Promise<{ isDeviceErased: boolean }>> {
+  return (dispatch, getState, { sessionMutex }) =>
+    // Without the mutex, a concurrent request's 401 could expire the session first, which keeps local data.
+    sessionMutex.runExclusive(async () => {
+      const user = selectUser(getState());
+      if (user === null) {
+        throw new Error('Cannot delete the account: no user is signed in');
+      }
+      await dispatch(api.endpoints.deleteAccount.initiate({ accountDeletion }, { track: false })).unwrap();
+      try {
+        await dispatch(endSession(user, 'signedOut'));
+        return { isDeviceErased: true };
+      } catch {
+        return { isDeviceErased: false };
+      }
+    });
 }
 
 /** Returns to sign-in and keeps all local data. Does nothing when `rejectedToken` has been replaced. */

@@ -31,6 +31,10 @@ export const selectPendingEntries = createSelector([selectQueueEntries], (entrie
   entries.filter((entry) => entry.errors === undefined),
 );
 
+export const selectRejectedEntries = createSelector([selectQueueEntries], (entries) =>
+  entries.filter((entry) => entry.errors !== undefined),
+);
+
 export function selectRecordErrors(
   state: RootState,
   recordType: RecordType,
@@ -49,10 +53,6 @@ export function selectRecordSyncStatus(
     return 'synced';
   }
   return entry.errors === undefined ? 'pending' : 'rejected';
-}
-
-export function selectFirstRejectedId(state: RootState, recordType: RecordType): string | undefined {
-  return selectQueueEntries(state).find((entry) => entry.recordType === recordType && entry.errors)?.id;
 }
 
 /**

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { formatCount } from '@/lib/text/formatCount';
+import { selectUnsyncedCounts } from '@/store/session/selectors';
+import { selectSyncSummary, type SyncStatus } from '@/store/sync/selectors';
+import { syncNow } from '@/store/sync/thunks';
+
+const UNSYNCED_REASONS: Partial<Record<SyncStatus, string>> = {
+  syncing: 'Backing up now…',
+  offline: "You're offline. Stay signed in until you have signal to keep everything.",
+  failed: "The last backup didn't finish.",
+  rejected: 'An entry needs a correction before it can be backed up.',
+};
+
+/** Counts the records and the drafts that exist only on this device. */
+export function UnsyncedDataBanners(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { recordCount, draftCount } = useAppSelector(selectUnsyncedCounts);
+  const syncStatus = useAppSelector((state) => selectSyncSummary(state).status);
+
+  return (
+    <>
+      {recordCount > 0 && (
+        <Banner
+          icon="cloud-upload-outline"
+          color="warning"
+          title={`${formatCount(recordCount, 'entry', 'entries')} not backed up`}
+          message={UNSYNCED_REASONS[syncStatus]}
+          action={{ label: 'Back up now', onPress: () => dispatch(syncNow()) }}
+        />
+      )}
+      {draftCount > 0 && (
+        <Banner
+          icon="create-outline"
+          color="warning"
+          title={formatCount(draftCount, 'unfinished draft')}
+          message="A draft stays on this phone until you save it."
+        />
+      )}
+    </>
+  );
+}

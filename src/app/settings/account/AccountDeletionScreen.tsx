@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { Heading } from '@/components/Heading';
+import { Screen } from '@/components/Screen';
+import { useIsPro } from '@/hooks/useIsPro';
+
+import { AccountDeletionSheet } from './AccountDeletionSheet';
+import { SettingsGroup } from '../SettingsGroup';
+import { SettingsRow } from '../SettingsRow';
+
+export function AccountDeletionScreen(): ReactElement {
+  const navigation = useNavigation();
+  const isPro = useIsPro();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <Screen
+      title="Delete account"
+      leading="back"
+      tint="danger"
+      footer={
+        <ButtonRow isEven>
+          <Button label="Export first" variant="secondary" onPress={() => navigation.navigate('Export')} />
+          <Button label="Continue" variant="tonal" color="danger" onPress={() => setIsConfirming(true)} />
+        </ButtonRow>
+      }
+    >
+      <Heading title="This can't be undone" description="Export first if you may want your logbook later." />
+      <ConnectionBanner message="Deleting your account needs a connection." />
+      {isPro && (
+        <Banner
+          icon="card"
+          color="warning"
+          title="This doesn't cancel Tailboard Pro"
+          message="Cancel it in your app store, or it will keep renewing."
+        />
+      )}
+      <SettingsGroup title="Deleted">
+        <SettingsRow
+          icon="phone-portrait"
+          title="Right away"
+          subtitle="Your logbook and drafts on this phone. Every device is signed out."
+        />
+        <SettingsRow
+          icon="server"
+          title="Within 30 days"
+          subtitle="Your profile, calls, check-ins, journal, shifts, skills and conversations on the server"
+        />
+      </SettingsGroup>
+      <SettingsGroup title="Kept" color="textSecondary">
+        <SettingsRow
+          icon="chatbubbles"
+          title="Calls you shared"
+          subtitle="They show as from “Deleted user”"
+        />
+        <SettingsRow
+          icon="people"
+          title="Communities you run"
+          subtitle="The longest-standing member becomes admin"
+        />
+      </SettingsGroup>
+      {isConfirming && <AccountDeletionSheet onClose={() => setIsConfirming(false)} />}
+    </Screen>
+  );
+}

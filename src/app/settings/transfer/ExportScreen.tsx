@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import type { RecordType } from '@/api/generated';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { FieldError } from '@/components/FieldError';
+import { Heading } from '@/components/Heading';
+import { Screen } from '@/components/Screen';
+import { RECORD_TYPE_DISPLAY, RECORD_TYPES } from '@/constants/recordTypes';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { formatNumber } from '@/lib/text/formatCount';
+import { selectRecordCount } from '@/store/records/selectors';
+
+import { IncompleteExportSheet } from './IncompleteExportSheet';
+import { useExport } from './useExport';
+import { SettingsGroup } from '../SettingsGroup';
+import { SettingsRow } from '../SettingsRow';
+
+export function ExportScreen(): ReactElement {
+  const { phase, errorMessage, startExport, acceptIncompleteExport, cancelExport } = useExport();
+
+  return (
+    <Screen
+      title="Export"
+      leading="back"
+      footer={
+        <>
+          <FieldError message={errorMessage} />
+          <Button label="Export" icon="share-outline" isLoading={phase === 'running'} onPress={startExport} />
+        </>
+      }
+    >
+      <Heading
+        title="Your logbook goes with you"
+        description="One JSON file to keep, or to restore into any Tailboard account."
+      />
+      <ConnectionBanner message="Exporting needs a connection." />
+      <SettingsGroup title="In the file" footnote="Drafts stay on this phone and are not included.">
+        {RECORD_TYPES.map((recordType) => (
+          <RecordCountRow key={recordType} recordType={recordType} />
+        ))}
+        <SettingsRow
+          icon="person"
+          color="crew"
+          title="Your account"
+          subtitle="Profile, recaps, and your own posts and messages"
+        />
+      </SettingsGroup>
+      <Banner
+        icon="lock-open"
+        color="warning"
+        title="The file isn't encrypted"
+        message="Anyone who has it can read your journal. Keep it off work email and work drives."
+      />
+      <IncompleteExportSheet
+        isVisible={phase === 'incomplete'}
+        onClose={cancelExport}
+        onConfirm={acceptIncompleteExport}
+      />
+    </Screen>
+  );
+}
+
+function RecordCountRow({ recordType }: { recordType: RecordType }): ReactElement {
+  const recordCount = useAppSelector((state) => selectRecordCount(state, recordType));
+  const { icon, color, pluralLabel } = RECORD_TYPE_DISPLAY[recordType];
+
+  return <SettingsRow icon={icon} color={color} title={pluralLabel} value={formatNumber(recordCount)} />;
+}

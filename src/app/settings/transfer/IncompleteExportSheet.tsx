@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { UnsyncedDataBanners } from '@/app/auth/UnsyncedDataBanners';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Sheet } from '@/components/Sheet';
+
+type IncompleteExportSheetProps = { isVisible: boolean; onClose: () => void; onConfirm: () => void };
+
+export function IncompleteExportSheet({
+  onConfirm,
+  ...sheetProps
+}: IncompleteExportSheetProps): ReactElement {
+  return (
+    <Sheet
+      {...sheetProps}
+      title="Not in this export"
+      description="These are only on this phone, so the file won't have them."
+      footer={
+        <ButtonRow>
+          <Button label="Cancel" variant="secondary" onPress={sheetProps.onClose} />
+          <Button label="Export the rest" onPress={onConfirm} />
+        </ButtonRow>
+      }
+    >
+      <UnsyncedDataBanners />
+    </Sheet>
+  );
+}
