@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
@@ -16,6 +16,8 @@ type StepperProps = {
   onIncrement: () => void;
   canDecrement?: boolean;
   canIncrement?: boolean;
+  /** Drawn between the buttons in place of valueText. */
+  children?: ReactNode;
 };
 
 function applyStep(onStep: () => void): void {
@@ -30,6 +32,7 @@ export function Stepper({
   onIncrement,
   canDecrement = true,
   canIncrement = true,
+  children,
 }: StepperProps): ReactElement {
   return (
     <Row>
@@ -42,7 +45,8 @@ export function Stepper({
         isDisabled={!canDecrement}
         onPress={() => applyStep(onDecrement)}
       />
-      {valueText !== undefined && (
+      {children}
+      {children === undefined && valueText !== undefined && (
         <AppText
           variant="subheading"
           align="center"

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 
-import { createReviewedText, type ReviewedText } from '@/lib/flagReview/flags';
+import { createReviewedText } from '@/lib/flagReview/flags';
 import {
   selectHasTextDraft,
   selectTextDraft,
@@ -23,12 +23,15 @@ export type TextDraftOptions = {
   baseUpdatedAt?: string | null;
   /** Added below the initial text. It is not stored until the user makes a change. */
   appendedText?: string;
+  /** Blank text then counts as no change, so clearing the field never erases the saved text. */
+  isRequired?: boolean;
+  entryHeader?: TextDraft['entryHeader'];
 };
 
 type TextDraftControls = {
   draft: TextDraft;
   isStored: boolean;
-  changeDraft: (changes: Partial<ReviewedText>) => void;
+  changeDraft: (changes: Partial<TextDraft>) => void;
   /** Call after the record is saved, or to discard the changes. */
   removeDraft: () => void;
 };
@@ -39,6 +42,8 @@ export function useTextDraft({
   savedText = '',
   baseUpdatedAt = null,
   appendedText,
+  isRequired = false,
+  entryHeader,
 }: TextDraftOptions): TextDraftControls {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
@@ -47,6 +52,7 @@ export function useTextDraft({
     const initialDraft = selectTextDraft(store.getState(), draftKey) ?? {
       ...createReviewedText(savedText),
       baseUpdatedAt,
+      entryHeader,
     };
     return { ...initialDraft, text: [initialDraft.text, appendedText].filter(Boolean).join('\n\n') };
   });
@@ -55,10 +61,11 @@ export function useTextDraft({
     dispatch(textDraftRemoved(draftKey));
   }
 
-  function changeDraft(changes: Partial<ReviewedText>): void {
+  function changeDraft(changes: Partial<TextDraft>): void {
     const changedDraft = { ...draft, ...changes };
     setDraft(changedDraft);
-    if (changedDraft.text.trim() === savedText.trim()) {
+    const trimmedText = changedDraft.text.trim();
+    if (trimmedText === savedText.trim() || (isRequired && trimmedText === '')) {
       removeDraft();
     } else {
       dispatch(textDraftChanged({ key: draftKey, draft: changedDraft }));

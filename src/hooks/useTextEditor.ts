@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { findUnresolvedFlags } from '@/lib/flagReview/flags';
 import { getLengthError } from '@/lib/text/getLengthError';
+import type { TextDraft } from '@/store/textDrafts/slice';
 
 import { type FlagReview, useFlagReview } from './useFlagReview';
+import { useHasCrisisLanguage } from './useHasCrisisLanguage';
 import { useLocalWrite } from './useLocalWrite';
 import { type TextDraftOptions, useTextDraft } from './useTextDraft';
 import { useToast } from './useToast';
@@ -17,12 +19,17 @@ type TextEditorOptions = TextDraftOptions & {
   saveText: (text: string, baseUpdatedAt: string | null) => Promise<unknown>;
 };
 
-type TextEditor = {
-  text: string;
+export type TextEditor = {
+  draft: TextDraft;
   review: FlagReview;
   hasDraft: boolean;
+  hasCrisisLanguage: boolean;
+  isScanned: boolean;
+  /** False while the text is too long, or required and blank. */
+  isValid: boolean;
   isSaving: boolean;
-  changeText: (text: string) => void;
+  error: string | undefined;
+  changeDraft: (changes: Partial<TextDraft>) => void;
   /** Resolves with false, and leaves the screen open, if the text cannot be saved yet. */
   saveAndClose: () => Promise<boolean>;
   discardAndClose: () => void;
@@ -45,7 +52,11 @@ export function useTextEditor({
   const { draft, isStored, changeDraft, removeDraft } = useTextDraft(draftOptions);
   const review = useFlagReview(draft, changeDraft);
   const isFinishedRef = useRef(false);
-  const isWithinLimit = getLengthError(draft.text, characterLimit) === undefined;
+  const hasCrisisLanguage = useHasCrisisLanguage(draft.text);
+  const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
+  const lengthError = getLengthError(draft.text, characterLimit);
+  const isTextMissing = draftOptions.isRequired === true && draft.text.trim() === '';
+  const isValid = lengthError === undefined && !isTextMissing;
 
   function saveDraft(): Promise<boolean> {
     return runWrite(async () => {
@@ -61,10 +72,10 @@ export function useTextEditor({
   }
 
   async function saveAndClose(): Promise<boolean> {
+    setHasAttemptedSave(true);
     // Writing unchanged text would advance updated_at and overwrite a newer edit from another device.
     const isUnchanged = !isStored && draftOptions.appendedText === undefined;
-    const isSaved =
-      isUnchanged || (isWithinLimit && (!isScanned || review.checkText()) && (await saveDraft()));
+    const isSaved = isValid && (isUnchanged || ((!isScanned || review.checkText()) && (await saveDraft())));
     if (isSaved) {
       closeScreen();
     }
@@ -77,19 +88,27 @@ export function useTextEditor({
   }
 
   const handleLeave = useEffectEvent(() => {
-    const hasChanges = isStored && !isFinishedRef.current;
-    if (hasChanges && isWithinLimit && (!isScanned || findUnresolvedFlags(draft).length === 0)) {
+    if (!isStored || isFinishedRef.current) {
+      return;
+    }
+    if (isValid && (!isScanned || findUnresolvedFlags(draft).length === 0)) {
       void saveDraft();
+    } else {
+      showToast('Kept as a draft on this phone');
     }
   });
   useEffect(() => navigation.addListener('beforeRemove', () => handleLeave()), [navigation]);
 
   return {
-    text: draft.text,
+    draft,
     review,
     hasDraft: isStored,
+    hasCrisisLanguage,
+    isScanned,
+    isValid,
     isSaving: isWriting,
-    changeText: (text) => changeDraft({ text }),
+    error: hasAttemptedSave && isTextMissing ? 'Write a few words first.' : lengthError,
+    changeDraft,
     saveAndClose,
     discardAndClose,
   };

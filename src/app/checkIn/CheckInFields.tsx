@@ -33,7 +33,7 @@ export function CheckInFields({ form, canBackdate }: CheckInFieldsProps): ReactE
               onChange={(value) => changeValues({ [name]: value })}
             />
           ))}
-          <SleepField value={values.sleep_hours} onChange={(hours) => changeValues({ sleep_hours: hours })} />
+          <SleepField text={form.sleepText} onChangeText={form.changeSleepText} />
         </>
       )}
       <TextField

@@ -1,41 +1,80 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { FieldError } from '@/components/FieldError';
+import { NumberInput } from '@/components/NumberInput';
 import { Row } from '@/components/Row';
 import { Stepper } from '@/components/Stepper';
 import { TextLink } from '@/components/TextLink';
 import { SLEEP_HOURS_LIMITS } from '@/constants/limits';
+import { MIN_TOUCH_SIZE } from '@/constants/spacing';
+import { CONSTRAINED_FONT_SCALE, TYPOGRAPHY } from '@/constants/typography';
 import { stepSleepHours } from '@/lib/checkIns/checkInValues';
+import { parseSleepHours } from '@/lib/checkIns/parseSleepHours';
 
-type SleepFieldProps = { value: number | null; onChange: (sleepHours: number | null) => void };
+type SleepFieldProps = { text: string; onChangeText: (text: string) => void };
 
-export function SleepField({ value, onChange }: SleepFieldProps): ReactElement {
+export function SleepField({ text, onChangeText }: SleepFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  const { hours, error } = parseSleepHours(text);
+
   return (
-    <Row>
-      <View style={styles.text}>
-        <Row isWrapping>
-          <AppText variant="bodyStrong">Sleep</AppText>
-          {value !== null && (
-            <TextLink label="Clear" aria-label="Clear sleep" variant="label" onPress={() => onChange(null)} />
-          )}
-        </Row>
-        <AppText variant="caption" color="textSecondary">
-          Last 24 hours, naps too
-        </AppText>
-      </View>
-      <Stepper
-        label="sleep"
-        valueText={value === null ? 'Not set' : `${value} h`}
-        canDecrement={value !== SLEEP_HOURS_LIMITS.min}
-        canIncrement={value !== SLEEP_HOURS_LIMITS.max}
-        onDecrement={() => onChange(stepSleepHours(value, -1))}
-        onIncrement={() => onChange(stepSleepHours(value, 1))}
-      />
-    </Row>
+    <>
+      <Row>
+        <View style={styles.text}>
+          <Row isWrapping>
+            <AppText variant="bodyStrong">Sleep</AppText>
+            {text !== '' && (
+              <TextLink
+                label="Clear"
+                aria-label="Clear sleep"
+                variant="label"
+                onPress={() => onChangeText('')}
+              />
+            )}
+          </Row>
+          <AppText variant="caption" color="textSecondary">
+            Last 24 hours, naps too
+          </AppText>
+        </View>
+        <Stepper
+          label="sleep"
+          valueText={hours === null ? 'Not set' : `${hours} h`}
+          canDecrement={hours !== SLEEP_HOURS_LIMITS.min}
+          canIncrement={hours !== SLEEP_HOURS_LIMITS.max}
+          onDecrement={() => onChangeText(String(stepSleepHours(hours, -1)))}
+          onIncrement={() => onChangeText(String(stepSleepHours(hours, 1)))}
+        >
+          <NumberInput
+            aria-label="Hours of sleep"
+            keyboardType="decimal-pad"
+            returnKeyType="done"
+            placeholder="Hours"
+            selectTextOnFocus
+            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+            value={text}
+            isFocused={isFocused}
+            hasError={error !== undefined}
+            onChangeText={onChangeText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={styles.input}
+          />
+        </Stepper>
+      </Row>
+      <FieldError message={error} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   text: { flex: 1 },
+  input: {
+    width: 68,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    textAlign: 'center',
+  },
 });

@@ -12,6 +12,7 @@ import { useTextDraft } from '@/hooks/useTextDraft';
 import { useToast } from '@/hooks/useToast';
 import { getFutureTimeError } from '@/lib/calls/validation';
 import { type CheckInValues, createCheckInValues, isCheckInEmpty } from '@/lib/checkIns/checkInValues';
+import { parseSleepHours } from '@/lib/checkIns/parseSleepHours';
 import { getLengthError } from '@/lib/text/getLengthError';
 import { playErrorHaptic } from '@/services/haptics';
 import { selectCheckInById } from '@/store/records/selectors';
@@ -23,6 +24,7 @@ export type CheckInForm = {
   savedCheckIn: CheckIn | undefined;
   isPostCall: boolean;
   values: CheckInValues;
+  sleepText: string;
   note: string;
   review: FlagReview;
   isEmpty: boolean;
@@ -31,6 +33,7 @@ export type CheckInForm = {
   emptyError: string | undefined;
   timeError: string | undefined;
   changeValues: (changes: Partial<CheckInValues>) => void;
+  changeSleepText: (text: string) => void;
   changeNote: (text: string) => void;
   discardNote: () => void;
   /** Resolves with true after the check-in has committed. */
@@ -43,6 +46,7 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
   const { isWriting, runWrite } = useLocalWrite();
   const [savedCheckIn] = useState(useAppSelector((state) => selectCheckInById(state, params.checkInId)));
   const [values, setValues] = useState<CheckInValues>(() => savedCheckIn ?? createCheckInValues(new Date()));
+  const [sleepText, setSleepText] = useState(String(values.sleep_hours ?? ''));
   const [wasBlocked, setWasBlocked] = useState(false);
   const editBase = useAppSelector(
     (state) => savedCheckIn && selectEditBase(state, 'check_ins', savedCheckIn),
@@ -55,8 +59,18 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
   const review = useFlagReview(draft, changeDraft);
   const kind = savedCheckIn?.kind ?? (params.callId ? 'post_call' : 'general');
   const isPostCall = kind === 'post_call';
-  const isEmpty = isCheckInEmpty(values, draft.text);
+  const sleepError = parseSleepHours(sleepText).error;
+  const isEmpty = !sleepError && isCheckInEmpty(values, draft.text);
   const timeError = getFutureTimeError(values.created_at, useNow());
+
+  function changeValues(changes: Partial<CheckInValues>): void {
+    setValues((current) => ({ ...current, ...changes }));
+  }
+
+  function changeSleepText(text: string): void {
+    setSleepText(text);
+    changeValues({ sleep_hours: parseSleepHours(text).hours });
+  }
 
   async function writeCheckIn(): Promise<void> {
     const checkIn = {
@@ -72,7 +86,7 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
   }
 
   async function saveCheckIn(): Promise<boolean> {
-    if (isEmpty || timeError || getLengthError(draft.text, MAX_TEXT_LENGTHS.checkInNote)) {
+    if (isEmpty || sleepError || timeError || getLengthError(draft.text, MAX_TEXT_LENGTHS.checkInNote)) {
       playErrorHaptic();
       setWasBlocked(true);
       return false;
@@ -85,6 +99,7 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
     savedCheckIn,
     isPostCall,
     values,
+    sleepText,
     note: draft.text,
     review,
     isEmpty,
@@ -92,7 +107,8 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
     isSaving: isWriting,
     emptyError: wasBlocked && isEmpty ? 'Answer at least one, and skip the rest.' : undefined,
     timeError,
-    changeValues: (changes) => setValues((current) => ({ ...current, ...changes })),
+    changeValues,
+    changeSleepText,
     changeNote: (text) => changeDraft({ text }),
     discardNote: removeDraft,
     saveCheckIn,

@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Row';
 import { CALL_TYPES } from '@/constants/callTypes';
+import { SYNC_MARKS } from '@/constants/syncMarks';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { joinDetails, summarizeCall } from '@/lib/calls/formatting';
@@ -22,12 +23,6 @@ type CallRowProps = {
   onPress: () => void;
   onLongPress?: () => void;
 };
-
-const SYNC_MARKS = {
-  synced: null,
-  pending: { icon: 'cloud-upload-outline', color: 'textSecondary', label: 'Waiting to back up' },
-  rejected: { icon: 'alert-circle', color: 'danger', label: "Couldn't be backed up" },
-} as const;
 
 /** Holds no state, so a virtualized list can recycle it. */
 export function CallRow({ call, dayLabel, ...pressHandlers }: CallRowProps): ReactElement {

@@ -9,15 +9,10 @@ import {
 } from '@/constants/callFields';
 import { CALL_TYPES, DISPATCH_TYPES } from '@/constants/callTypes';
 import { SKILL_CODES, SKILLS } from '@/constants/skills';
-
-/** Matches term literally, ignoring case and the apostrophe style (iOS keyboards type U+2019). */
-function createTermPattern(term: string): RegExp {
-  return new RegExp(term.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&').replace(/['’]/g, "['’]"), 'i');
-}
+import { createSearchPatterns } from '@/lib/text/createSearchPatterns';
 
 /** Tests each catalog label once, so that the work per call is a few lookups and two text scans. */
-function createTermMatcher(term: string): (call: Call) => boolean {
-  const pattern = createTermPattern(term);
+function createTermMatcher(pattern: RegExp): (call: Call) => boolean {
   const types = new Set(DISPATCH_TYPES.filter((type) => pattern.test(CALL_TYPES[type].label)));
   const dispositions = new Set(DISPOSITIONS.filter((value) => pattern.test(DISPOSITION_LABELS[value])));
   const settings = new Set(SETTING_VALUES.filter((setting) => pattern.test(SETTINGS[setting].label)));
@@ -35,6 +30,8 @@ function createTermMatcher(term: string): (call: Call) => boolean {
 
 /** Returns the calls that contain every word of query in their labels, notes or reflection. */
 export function searchCalls(calls: readonly Call[], query: string): readonly Call[] {
-  const terms = query.split(/\s+/).filter(Boolean);
-  return terms.reduce((matchingCalls, term) => matchingCalls.filter(createTermMatcher(term)), calls);
+  return createSearchPatterns(query).reduce(
+    (matchingCalls, pattern) => matchingCalls.filter(createTermMatcher(pattern)),
+    calls,
+  );
 }

@@ -20,6 +20,16 @@ export function formatDayWithYear(day: DayKey): string {
   return format(parseDayKey(day), 'MMM d, yyyy');
 }
 
+/** `Jan 22` */
+export function formatShortDay(day: DayKey): string {
+  return format(parseDayKey(day), 'MMM d');
+}
+
+/** `Fri`, for chart axes. */
+export function formatWeekday(day: DayKey): string {
+  return format(parseDayKey(day), 'EEE');
+}
+
 /** `1/22`, for chart axes. */
 export function formatNumericDay(day: DayKey): string {
   return format(parseDayKey(day), 'M/d');

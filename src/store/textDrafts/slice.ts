@@ -1,14 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ReviewedText } from '@/lib/flagReview/flags';
+import type { JournalEntryHeader } from '@/lib/journal/entryHeader';
 import type { RootState } from '@/store/types';
 
 /** A kind of text, followed by the id of the record that it belongs to. */
-export type TextDraftKey = `${'reflection' | 'checkInNote' | 'message'}:${string}`;
+export type TextDraftKey = `${'reflection' | 'checkInNote' | 'journal' | 'message'}:${string}`;
 
 export type TextDraft = ReviewedText & {
   /** What selectEditBase returned when the edit began, or null for a new record. */
   baseUpdatedAt: string | null;
+  /** Set for a journal draft only. */
+  entryHeader?: JournalEntryHeader;
 };
 
 type TextDraftsState = { draftsByKey: Record<TextDraftKey, TextDraft> };

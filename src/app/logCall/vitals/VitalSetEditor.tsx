@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FieldError } from '@/components/FieldError';
 import { IconTile } from '@/components/IconTile';
+import { NumberInput } from '@/components/NumberInput';
 import { Row } from '@/components/Row';
 import { Stepper } from '@/components/Stepper';
 import { TileGrid } from '@/components/TileGrid';
@@ -14,7 +15,6 @@ import { CONSTRAINED_FONT_SCALE, TYPOGRAPHY } from '@/constants/typography';
 import { VITAL_FIELD_LABELS, VITAL_SIGNS } from '@/constants/vitals';
 import { addOffsetMinutes, getVitalError, OFFSET_STEP_MINUTES } from '@/lib/calls/vitalSetDraft';
 
-import { NumberInput } from './NumberInput';
 import { useVitalInputs, type VitalInputsOptions } from './useVitalInputs';
 import { VitalSignInput } from './VitalSignInput';
 

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { NumberInput, type NumberInputProps } from '@/components/NumberInput';
 import { SPACING } from '@/constants/spacing';
 import { TYPOGRAPHY } from '@/constants/typography';
-
-import { NumberInput, type NumberInputProps } from './NumberInput';
 
 type VitalSignInputProps = NumberInputProps & { label: string; unit?: string };
 

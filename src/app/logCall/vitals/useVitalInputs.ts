@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { TextInput } from 'react-native';
 
+import type { NumberInputProps } from '@/components/NumberInput';
 import { VITAL_FIELD_LABELS, VITAL_FIELDS, type VitalField } from '@/constants/vitals';
 import {
   getVitalError,
@@ -8,8 +9,6 @@ import {
   listInvalidFieldsWhileTyping,
   type VitalSetDraft,
 } from '@/lib/calls/vitalSetDraft';
-
-import type { NumberInputProps } from './NumberInput';
 
 export type VitalInputsOptions = {
   vitalSet: VitalSetDraft;

@@ -6,7 +6,7 @@ import { FONT_FAMILIES } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
 export type NumberInputProps = TextInputProps & {
-  ref: Ref<TextInput>;
+  ref?: Ref<TextInput>;
   isFocused: boolean;
   hasError: boolean;
 };
@@ -16,8 +16,8 @@ export function NumberInput({ isFocused, hasError, style, ...inputProps }: Numbe
 
   return (
     <TextInput
-      {...inputProps}
       keyboardType="number-pad"
+      {...inputProps}
       keyboardAppearance={themeName}
       autoComplete="off"
       placeholderTextColor={colors.textSecondary}

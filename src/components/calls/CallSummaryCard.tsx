@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import type { Call } from '@/api/generated';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { CALL_TYPES } from '@/constants/callTypes';
+import { useDayAndTime } from '@/hooks/useDayAndTime';
+
+import { AcuityBadge } from './AcuityBadge';
+
+type CallSummaryCardProps = { call: Call };
+
+export function CallSummaryCard({ call }: CallSummaryCardProps): ReactElement {
+  const dayAndTime = useDayAndTime(call.occurred_at);
+
+  return (
+    <Card isCompact>
+      <ListRow
+        title={CALL_TYPES[call.dispatch_type].label}
+        subtitle={dayAndTime}
+        leading={<AcuityBadge acuity={call.acuity} />}
+      />
+    </Card>
+  );
+}
