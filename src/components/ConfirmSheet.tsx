@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -16,6 +16,8 @@ type ConfirmSheetProps = {
   onConfirm: () => void;
   isDestructive?: boolean;
   isLoading?: boolean;
+  /** Options that apply to the confirmed action, shown below message. */
+  children?: ReactNode;
 };
 
 export function ConfirmSheet({
@@ -25,6 +27,7 @@ export function ConfirmSheet({
   onConfirm,
   isDestructive = true,
   isLoading,
+  children,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   return (
@@ -43,6 +46,7 @@ export function ConfirmSheet({
       }
     >
       <AppText color="textSecondary">{message}</AppText>
+      {children}
     </Sheet>
   );
 }

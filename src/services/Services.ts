@@ -11,6 +11,7 @@ import type { FileService } from './files';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
+import type { PushService } from './push';
 import type { SecureStorage } from './secureStorage';
 
 /** The capabilities that an entry point injects into the app. */
@@ -27,6 +28,7 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   network: NetworkService;
   notifications: NotificationService;
+  push: PushService;
   secureStorage: SecureStorage;
   /** Opens the system share sheet. */
   shareText: (text: string) => Promise<unknown>;

@@ -4,14 +4,15 @@ import { Appearance, Share } from 'react-native';
 
 import { createSocketClient } from '@/api/socket';
 
+import { deviceAppSwitcher } from './appSwitcher';
 import { createUnavailableBilling } from './billing';
 import { createDatabaseService } from './database';
 import { createDateTimePickerService } from './dateTimePicker';
-import { deviceAppSwitcher } from './appSwitcher';
 import { deviceAuthentication } from './deviceAuthentication';
 import { deviceFiles } from './files';
 import { deviceNetwork } from './network';
 import { createNotificationService } from './notifications';
+import { unavailablePush } from './push';
 import { deviceSecureStorage } from './secureStorage';
 import type { Services } from './Services';
 import { unlockWithSqlCipher } from './sqlCipher';
@@ -38,6 +39,7 @@ export function createDeviceServices({ apiUrl = getConfiguredApiUrl() } = {}): S
     keyValueStorage: AsyncStorage,
     network: deviceNetwork,
     notifications: createNotificationService(),
+    push: unavailablePush,
     secureStorage: deviceSecureStorage,
     shareText: (message) => Share.share({ message }),
     socket: createSocketClient(apiUrl),

@@ -3,7 +3,9 @@ import { addBillingListeners } from './billing/listeners';
 import { addFileListeners } from './files/listeners';
 import { addNotificationListeners } from './notifications/listeners';
 import { addPersistenceListeners } from './persistence/listeners';
+import { addPushListeners } from './push/listeners';
 import { addSessionListeners } from './session/listeners';
+import { addSharingListeners } from './sharing/listeners';
 import { addSocketListeners } from './socket/listeners';
 import { addSyncListeners } from './sync/listeners';
 import type { AppStartListening } from './types';
@@ -15,7 +17,9 @@ export function addListeners(startListening: AppStartListening): void {
   addFileListeners(startListening);
   addNotificationListeners(startListening);
   addPersistenceListeners(startListening);
+  addPushListeners(startListening);
   addSessionListeners(startListening);
+  addSharingListeners(startListening);
   addSocketListeners(startListening);
   addSyncListeners(startListening);
 }

@@ -7,6 +7,7 @@ import { connectivitySlice } from './connectivity/slice';
 import { notificationsSlice } from './notifications/slice';
 import { persistedReducers, persistedStateRestored } from './persistence/persistedReducers';
 import { persistenceSlice } from './persistence/slice';
+import { pushSlice } from './push/slice';
 import { recordsReducer } from './records/reducer';
 import { accountClosed } from './session/actions';
 import { sessionSlice } from './session/slice';
@@ -20,6 +21,7 @@ const combinedReducer = combineReducers({
   connectivity: connectivitySlice.reducer,
   notifications: notificationsSlice.reducer,
   persistence: persistenceSlice.reducer,
+  push: pushSlice.reducer,
   records: recordsReducer,
   session: sessionSlice.reducer,
   socket: socketSlice.reducer,

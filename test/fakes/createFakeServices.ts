@@ -1,4 +1,5 @@
 import type { AuthenticationResult } from '@/services/deviceAuthentication';
+import { unavailablePush } from '@/services/push';
 import type { Services } from '@/services/Services';
 
 import { createFakeBilling } from './createFakeBilling';
@@ -31,6 +32,7 @@ export function createFakeServices(server = createFakeServer()) {
     keyValueStorage: createFakeStorage(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
+    push: unavailablePush,
     secureStorage: createFakeStorage(),
     shareText: jest.fn(),
     socket: createFakeSocket(),

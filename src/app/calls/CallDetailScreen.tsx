@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 
 import { CallCompanionRow } from '@/app/companion/CallCompanionRow';
+import { ShareCallSection } from '@/app/sharing/ShareCallSection';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { DividedList } from '@/components/DividedList';
@@ -58,6 +59,7 @@ export function CallDetailScreen({ route }: StaticScreenProps<{ callId: string }
           <CallCompanionRow callId={callId} />
         </DividedList>
       </Section>
+      <ShareCallSection callId={callId} />
       <CallOptionsSection call={call} />
     </Screen>
   );

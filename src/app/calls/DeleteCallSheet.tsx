@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
+import { useWithdrawalOffer } from '@/app/sharing/useWithdrawalOffer';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { SwitchRow } from '@/components/SwitchRow';
 import { CALL_TYPES } from '@/constants/callTypes';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useDayAndTime } from '@/hooks/useDayAndTime';
@@ -15,11 +17,13 @@ export function DeleteCallSheet({ call, onClose, onDeleted }: DeleteCallSheetPro
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { isWriting, runWrite } = useLocalWrite();
+  const withdrawalOffer = useWithdrawalOffer(call.id);
   const dayAndTime = useDayAndTime(call.occurred_at);
   const callName = `${CALL_TYPES[call.dispatch_type].label} (${dayAndTime})`;
 
   async function deleteAndClose(): Promise<void> {
     await dispatch(deleteCall(call.id));
+    void withdrawalOffer.applyChoice();
     showToast('Call deleted');
     onClose();
     onDeleted?.();
@@ -34,6 +38,8 @@ export function DeleteCallSheet({ call, onClose, onDeleted }: DeleteCallSheetPro
       isLoading={isWriting}
       onConfirm={() => runWrite(deleteAndClose, "Couldn't delete the call. Try again.")}
       onClose={onClose}
-    />
+    >
+      {withdrawalOffer.switchProps && <SwitchRow {...withdrawalOffer.switchProps} />}
+    </ConfirmSheet>
   );
 }

@@ -24,6 +24,8 @@ type CheckInScreenProps = StaticScreenProps<
   { callId?: string; checkInId?: string; isAfterSave?: boolean } | undefined
 >;
 
+const OPEN_PEER_SUPPORT = StackActions.popTo('Tabs', { screen: 'Crew', params: { section: 'support' } });
+
 export function CheckInScreen({ route }: CheckInScreenProps): ReactElement {
   const { callId, checkInId, isAfterSave = false } = route.params ?? {};
   const navigation = useNavigation();
@@ -90,6 +92,7 @@ export function CheckInScreen({ route }: CheckInScreenProps): ReactElement {
         <Row isWrapping>
           {isPro &&
             renderLink('Talk it through', 'sparkles-outline', StackActions.replace('Companion', { callId }))}
+          {renderLink('Peer support', 'heart-outline', OPEN_PEER_SUPPORT)}
           {renderLink('Log another', 'add', StackActions.replace('LogCall'))}
         </Row>
       )}

@@ -2,6 +2,7 @@ import { CommonActions, type StaticScreenProps, useNavigation } from '@react-nav
 import type { ComponentType, ReactElement } from 'react';
 
 import type { Community } from '@/api/generated';
+import { SharedCallsTab } from '@/app/sharing/feed/SharedCallsTab';
 import { IconButton } from '@/components/IconButton';
 import type { Option } from '@/components/option';
 import { QueryBoundary } from '@/components/QueryBoundary';
@@ -19,6 +20,7 @@ type CommunityScreenProps = StaticScreenProps<{ communityId: string; tab?: Commu
 
 const TABS: readonly (Option<CommunityTab> & { Component: ComponentType<{ community: Community }> })[] = [
   { value: 'chat', label: 'Chat', Component: ChatTab },
+  { value: 'sharedCalls', label: 'Shared calls', Component: SharedCallsTab },
   { value: 'members', label: 'Members', Component: MembersTab },
 ];
 

@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 
 import type { SegmentProps } from '@/app/calls/segment';
 import { CommunitiesSegment } from '@/app/communities/list/CommunitiesSegment';
+import { PeerSupportSegment } from '@/app/support/overview/PeerSupportSegment';
 import type { Option } from '@/components/option';
 import { SegmentedControl } from '@/components/SegmentedControl';
 
@@ -11,6 +12,7 @@ type CrewScreenProps = StaticScreenProps<{ section?: CrewSection } | undefined>;
 
 const SEGMENTS: readonly (Option<CrewSection> & { Component: ComponentType<SegmentProps> })[] = [
   { value: 'communities', label: 'Communities', Component: CommunitiesSegment },
+  { value: 'support', label: 'Peer support', Component: PeerSupportSegment },
 ];
 
 export function CrewScreen({ route }: CrewScreenProps): ReactElement {

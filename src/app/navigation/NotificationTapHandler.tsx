@@ -4,12 +4,15 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useServices } from '@/hooks/useServices';
 import type { NotificationTarget } from '@/lib/notifications/localNotifications';
 
+import { usePushNavigation } from './usePushNavigation';
+
 type NotificationTapHandlerProps = { children: ReactNode };
 
 /** Opens the screen of a tapped notification. It wraps the tabs, so a tap waits until an account is open. */
 export function NotificationTapHandler({ children }: NotificationTapHandlerProps): ReactElement {
   const navigation = useNavigation();
   const { notifications } = useServices();
+  usePushNavigation();
 
   useEffect(() => {
     function openTarget(target: NotificationTarget): void {

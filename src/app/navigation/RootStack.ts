@@ -10,8 +10,10 @@ import { LEGAL_SCREENS } from '@/app/legal/screens';
 import { LOG_CALL_SCREENS } from '@/app/logCall/screens';
 import { PAYWALL_SCREENS } from '@/app/paywall/screens';
 import { SETTINGS_SCREENS } from '@/app/settings/screens';
+import { SHARING_SCREENS } from '@/app/sharing/screens';
 import { SHIFTS_SCREENS } from '@/app/shifts/screens';
 import { STARTUP_SCREENS } from '@/app/startup/screens';
+import { SUPPORT_SCREENS } from '@/app/support/screens';
 
 import { createGroupCondition } from './screenGroups';
 import { Tabs } from './Tabs';
@@ -34,7 +36,9 @@ export const RootStack = createNativeStackNavigator({
         ...LOG_CALL_SCREENS,
         ...PAYWALL_SCREENS,
         ...SETTINGS_SCREENS,
+        ...SHARING_SCREENS,
         ...SHIFTS_SCREENS,
+        ...SUPPORT_SCREENS,
       },
     },
     Public: { screens: { ...CRISIS_SCREENS, ...LEGAL_SCREENS, ...LOCKOUT_SCREENS } },

@@ -5,6 +5,7 @@ import { callDraftsSlice } from '../callDrafts/slice';
 import { outboxSlice } from '../chat/outboxSlice';
 import { companionSlice } from '../companion/slice';
 import { preferencesSlice } from '../preferences/slice';
+import { withdrawalQueueSlice } from '../sharing/withdrawalQueueSlice';
 import { syncQueueSlice } from '../sync/queueSlice';
 import { textDraftsSlice } from '../textDrafts/slice';
 
@@ -20,6 +21,7 @@ export const persistedReducers = {
   preferences: preferencesSlice.reducer,
   syncQueue: syncQueueSlice.reducer,
   textDrafts: textDraftsSlice.reducer,
+  withdrawalQueue: withdrawalQueueSlice.reducer,
 };
 
 export type PersistedState = StateFromReducersMapObject<typeof persistedReducers>;

@@ -6,6 +6,7 @@ import type { RootState } from '../types';
 export interface Preferences {
   theme: 'system' | 'light' | 'dark';
   isShiftReminderEnabled: boolean;
+  isPushEnabled: boolean;
   isAppLockEnabled: boolean;
   /** How long the app can be in the background before it locks. */
   appLockTimeoutMs: number;
@@ -16,6 +17,7 @@ export interface Preferences {
 const initialState: Preferences = {
   theme: 'system',
   isShiftReminderEnabled: false,
+  isPushEnabled: true,
   isAppLockEnabled: false,
   appLockTimeoutMs: 0,
   declinedTimeZone: null,

@@ -27,6 +27,11 @@ export function CallActionSheet({ selectedCall, onClose }: CallActionSheetProps)
         onPress: () => navigation.navigate('Reflection', { callId: call.id }),
       },
       {
+        label: 'Share with a community',
+        icon: 'people-outline',
+        onPress: () => navigation.navigate('SharePreview', { callId: call.id }),
+      },
+      {
         label: 'Delete call',
         icon: 'trash-outline',
         isDestructive: true,

@@ -1,0 +1,80 @@
+import { getButton } from '../support/calls';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { getVisibleText } from '../support/getVisibleText';
+import { openPeerSupport, selectThreadAction } from '../support/peerSupport';
+
+test('conversation', async ({ openDevice }) => {
+  const page = await openDevice('medic@example.com');
+
+  await openPeerSupport(page);
+  await expect(getButton(page, /^Priya/)).toBeVisible();
+  await captureScreen(page, 'overview');
+
+  await getButton(page, /You are anonymous in this thread/).click();
+  await expect(getVisibleText(page, 'Did you get any rest?')).toBeVisible();
+  await captureScreen(page, 'thread');
+
+  await page.context().setOffline(true);
+  await expect(getVisibleText(page, "You're offline")).toBeVisible();
+  await captureScreen(page, 'thread-offline');
+
+  await getButton(page, 'Go back').click();
+  await captureScreen(page, 'overview-offline');
+
+  await getButton(page, /^Luis/).click();
+  await captureScreen(page, 'request-offline');
+});
+
+test('new request', async ({ api, openDevice }) => {
+  const page = await openDevice((await api.createAccount()).email);
+
+  await openPeerSupport(page);
+  await getButton(page, 'Request support').click();
+  await captureScreen(page, 'request');
+
+  await getButton(page, 'Send request').click();
+  await expect(getVisibleText(page, 'You can write now')).toBeVisible();
+  await captureScreen(page, 'thread-waiting');
+
+  await selectThreadAction(page, 'Cancel request');
+  await page.route('**/support/supporters', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: [] }),
+  );
+  await getButton(page, 'Yes, cancel').click();
+  await expect(getVisibleText(page, 'You canceled this request')).toBeVisible();
+  await captureScreen(page, 'thread-canceled');
+
+  await getButton(page, 'Go back').click();
+  await captureScreen(page, 'overview-no-supporters');
+
+  await getButton(page, 'Ask for a check-in').click();
+  await captureScreen(page, 'request-no-supporters');
+});
+
+test('supporter', async ({ openDevice }) => {
+  const page = await openDevice('supporter@example.com');
+  const openRequest = getButton(page, /Wants a check-in/);
+
+  await openPeerSupport(page);
+  await expect(openRequest).toBeVisible();
+  await captureScreen(page, 'inbox');
+
+  await openRequest.click();
+  await expect(getButton(page, 'Accept')).toBeVisible();
+  await captureScreen(page, 'offer');
+
+  await getButton(page, 'Accept').click();
+  await getButton(page, 'Send crisis resources').click();
+  await expect(getVisibleText(page, 'Call 988')).toBeVisible();
+  await captureScreen(page, 'thread-supporter');
+
+  await getButton(page, 'Conversation options').click();
+  await captureScreen(page, 'thread-menu');
+
+  await getButton(page, 'Close conversation').click();
+  await getButton(page, 'Yes, close').click();
+  await getButton(page, 'Go back').click();
+  await page.getByRole('switch', { name: 'Taking requests' }).click();
+  await captureScreen(page, 'inbox-paused');
+});

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+
+type ShareCallSectionProps = { callId: string };
+
+export function ShareCallSection({ callId }: ShareCallSectionProps): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <Section color="crew" isCompact>
+      <ListRow
+        title="Share with a community"
+        subtitle="No date, time or notes. You preview it first."
+        leading={<IconTile icon="people-outline" />}
+        onPress={() => navigation.navigate('SharePreview', { callId })}
+      />
+    </Section>
+  );
+}

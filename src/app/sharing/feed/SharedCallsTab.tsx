@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Community } from '@/api/generated';
+import { useGetSharedCallFeedInfiniteQuery } from '@/api/sharedCallFeed';
+import { AppRefreshControl } from '@/components/AppRefreshControl';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { SPACING } from '@/constants/spacing';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useQueryRefresh } from '@/hooks/useQueryRefresh';
+import { selectIsOffline } from '@/store/connectivity/slice';
+
+import { FeedRow } from './FeedRow';
+
+type SharedCallsTabProps = { community: Community };
+
+export function SharedCallsTab({ community }: SharedCallsTabProps): ReactElement {
+  const navigation = useNavigation();
+  const isOffline = useAppSelector(selectIsOffline);
+  // The server announces no post, because the time of an event would date the call.
+  const feedQuery = useGetSharedCallFeedInfiniteQuery(community.id, { refetchOnMountOrArgChange: true });
+  const { isRefreshing, onRefresh } = useQueryRefresh(feedQuery);
+
+  function loadNextPage(): void {
+    if (feedQuery.hasNextPage) {
+      void feedQuery.fetchNextPage();
+    }
+  }
+
+  const offlineBanner = (
+    <View style={styles.banner}>
+      <OfflineBanner message="These posts may be out of date." />
+    </View>
+  );
+  const emptyState = (
+    <EmptyState
+      title="No shared calls yet"
+      message="Open one of your calls and share it to talk it through. Dates, times and notes are always left out."
+      action={{
+        label: 'Go to my calls',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Calls' }, { pop: true }),
+      }}
+    />
+  );
+  const nextPageButton = (
+    <Button
+      label="Earlier posts"
+      variant="text"
+      isLoading={feedQuery.isFetchingNextPage}
+      onPress={loadNextPage}
+    />
+  );
+
+  return (
+    <QueryBoundary query={feedQuery} subject="shared calls">
+      {({ pages }) => (
+        <FlashList
+          data={pages.flatMap((page) => page.items)}
+          keyExtractor={(post) => post.id}
+          renderItem={({ item }) => <FeedRow post={item} />}
+          ListHeaderComponent={isOffline ? offlineBanner : null}
+          ListEmptyComponent={emptyState}
+          ListFooterComponent={feedQuery.hasNextPage ? nextPageButton : null}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={loadNextPage}
+          refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
+        />
+      )}
+    </QueryBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

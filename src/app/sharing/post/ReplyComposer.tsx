@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { useCreateReplyMutation } from '@/api/generated';
+import { MessageComposer } from '@/components/chat/MessageComposer';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useServerWrite } from '@/hooks/useServerWrite';
+import { selectIsOffline } from '@/store/connectivity/slice';
+
+type ReplyComposerProps = { sharedCallId: string; onSent: () => void };
+
+export function ReplyComposer({ sharedCallId, onSent }: ReplyComposerProps): ReactElement {
+  const isOffline = useAppSelector(selectIsOffline);
+  const [createReply] = useCreateReplyMutation();
+  const { runWrite } = useServerWrite();
+
+  async function sendReply(body: string): Promise<void> {
+    await createReply({ sharedCallId, replyInput: { body } }).unwrap();
+    onSent();
+  }
+
+  return (
+    <>
+      {isOffline && <OfflineBanner message="Anything you type stays here until you can send it." />}
+      <MessageComposer
+        draftKey={`message:${sharedCallId}`}
+        placeholder="Write a reply"
+        isStrict
+        isSendDisabled={isOffline}
+        onSend={(body) => runWrite(() => sendReply(body))}
+      />
+    </>
+  );
+}

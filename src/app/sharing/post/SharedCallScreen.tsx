@@ -1,0 +1,101 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useRef, useState } from 'react';
+import { type ScrollView, View } from 'react-native';
+
+import { useGetSharedCallQuery, useListCommunitiesQuery, useListRepliesQuery } from '@/api/generated';
+import { IconButton } from '@/components/IconButton';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useNotFoundEffect } from '@/hooks/useNotFoundEffect';
+import { useQueryRefresh } from '@/hooks/useQueryRefresh';
+import { useToast } from '@/hooks/useToast';
+import type { SharedContent } from '@/lib/sharing/sharedContent';
+import { textDraftRemoved } from '@/store/textDrafts/slice';
+
+import { ContentMenu } from './ContentMenu';
+import { RepliesSection } from './RepliesSection';
+import { ReplyComposer } from './ReplyComposer';
+import { PostContent } from '../PostContent';
+
+export function SharedCallScreen({ route }: StaticScreenProps<{ sharedCallId: string }>): ReactElement {
+  const { sharedCallId } = route.params;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const scrollRef = useRef<ScrollView>(null);
+  const hasSentReplyRef = useRef(false);
+  const [selectedContent, setSelectedContent] = useState<SharedContent | null>(null);
+  const postQuery = useGetSharedCallQuery({ sharedCallId }, { refetchOnMountOrArgChange: true });
+  const repliesQuery = useListRepliesQuery({ sharedCallId }, { refetchOnMountOrArgChange: true });
+  const refresh = useQueryRefresh(postQuery, repliesQuery);
+  const post = postQuery.data;
+  const community = useListCommunitiesQuery().data?.find(({ id }) => id === post?.community_id);
+
+  function closeRemovedPost(): void {
+    dispatch(textDraftRemoved(`message:${sharedCallId}`));
+    navigation.goBack();
+  }
+
+  function revealSentReply(): void {
+    if (hasSentReplyRef.current) {
+      hasSentReplyRef.current = false;
+      scrollRef.current?.scrollToEnd();
+    }
+  }
+
+  useNotFoundEffect(postQuery, () => {
+    showToast('This post is no longer available.', 'error');
+    closeRemovedPost();
+  });
+
+  return (
+    <Screen
+      title="Shared call"
+      subtitle={community?.name}
+      leading="back"
+      tint="crew"
+      layout="sections"
+      refresh={refresh}
+      scrollRef={scrollRef}
+      actions={
+        post && (
+          <IconButton
+            icon="ellipsis-vertical"
+            iconSize={20}
+            label="Post options"
+            onPress={() => setSelectedContent(post)}
+          />
+        )
+      }
+      footer={
+        post && <ReplyComposer sharedCallId={sharedCallId} onSent={() => (hasSentReplyRef.current = true)} />
+      }
+    >
+      <QueryBoundary query={postQuery} subject="this post">
+        {(loadedPost) => (
+          <>
+            <Section>
+              <PostContent post={loadedPost} />
+            </Section>
+            <QueryBoundary query={repliesQuery} subject="replies">
+              {(replies) => (
+                <View onLayout={revealSentReply}>
+                  <RepliesSection replies={replies} onSelect={setSelectedContent} />
+                </View>
+              )}
+            </QueryBoundary>
+            <ContentMenu
+              post={loadedPost}
+              content={selectedContent}
+              canModerate={community?.is_admin ?? false}
+              onPostRemoved={closeRemovedPost}
+              onClose={() => setSelectedContent(null)}
+            />
+          </>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+
+import { getErrorMessage, isOfflineError } from '@/api/errors';
+import { useListCommunitiesQuery } from '@/api/generated';
+import { Avatar } from '@/components/Avatar';
+import { Banner } from '@/components/Banner';
+import { LoadingState } from '@/components/LoadingState';
+import { OptionSheet } from '@/components/OptionSheet';
+import { RecipientField } from '@/components/RecipientField';
+
+import type { ShareForm } from './useShareForm';
+
+type CommunityPickerProps = { form: ShareForm };
+
+export function CommunityPicker({ form }: CommunityPickerProps): ReactElement {
+  const { community, communities = [] } = form;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  if (!community) {
+    return <MissingCommunityNotice />;
+  }
+  return (
+    <>
+      <RecipientField
+        label="Posting to"
+        name={community.name}
+        avatar={<Avatar id={community.id} name={community.name} shape="square" />}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {form.isShared && (
+        <Banner
+          icon="checkmark-circle"
+          color="crew"
+          title="Already shared here"
+          message="To change your post, withdraw it and share the call again."
+        />
+      )}
+      <OptionSheet
+        isVisible={isPickerOpen}
+        title="Post to"
+        options={communities.map((option) => ({ value: option, label: option.name }))}
+        value={communities.find(({ id }) => id === community.id) ?? community}
+        onChange={form.selectCommunity}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}
+
+/** Renders nothing while offline, which the screen's own banner explains. */
+function MissingCommunityNotice(): ReactElement | null {
+  const { data: communities, error, isFetching, refetch } = useListCommunitiesQuery();
+
+  if (communities) {
+    return (
+      <Banner
+        icon="people"
+        color="crew"
+        title="You're not in a community yet"
+        message="Join your crew, class or agency with their code, or create one. Then you can post this call."
+      />
+    );
+  }
+  if (isOfflineError(error)) {
+    return null;
+  }
+  if (isFetching) {
+    return <LoadingState label="Loading your communities" />;
+  }
+  return (
+    <Banner
+      icon="alert-circle"
+      color="danger"
+      title="Couldn't load your communities"
+      message={getErrorMessage(error)}
+      action={{ label: 'Retry', onPress: refetch }}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import {
+  type Call,
+  type Community,
+  type SharePayload,
+  useListCallSharesQuery,
+  useListCommunitiesQuery,
+  useShareCallMutation,
+} from '@/api/generated';
+import { type MessageDraft, useMessageDraft } from '@/hooks/useMessageDraft';
+import { useToast } from '@/hooks/useToast';
+import { buildSharePayload, type OmittableField } from '@/lib/sharing/buildSharePayload';
+
+export type ShareForm = {
+  /** Undefined until the list has loaded. */
+  communities: Community[] | undefined;
+  community: Community | undefined;
+  selectCommunity: (community: Community) => void;
+  /** Whether the call already has a post in community. */
+  isShared: boolean;
+  omittedFields: OmittableField[];
+  toggleField: (field: OmittableField) => void;
+  payload: SharePayload;
+  comment: MessageDraft;
+  /** Opens the post, after creating it unless isShared. */
+  submitForm: () => Promise<void>;
+};
+
+export function useShareForm(call: Call): ShareForm {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [shareCall] = useShareCallMutation();
+  const { data: communities } = useListCommunitiesQuery();
+  const { data: shares } = useListCallSharesQuery({ callId: call.id }, { refetchOnMountOrArgChange: true });
+  const [community, selectCommunity] = useState<Community>();
+  const [omittedFields, setOmittedFields] = useState<OmittableField[]>([]);
+  const comment = useMessageDraft(`message:${call.id}`, { isStrict: true });
+  const payload = buildSharePayload(call, omittedFields);
+  const existingShare = shares?.find((share) => share.community_id === community?.id);
+
+  // The default is stored, so that a refetch in another order never changes the audience.
+  if (!community && communities?.[0]) {
+    selectCommunity(communities[0]);
+  }
+
+  function toggleField(field: OmittableField): void {
+    setOmittedFields((fields) =>
+      fields.includes(field) ? fields.filter((other) => other !== field) : [...fields, field],
+    );
+  }
+
+  function openPost(sharedCallId: string): void {
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace('SharedCall', { sharedCallId }));
+    }
+  }
+
+  async function submitForm(): Promise<void> {
+    if (existingShare) {
+      openPost(existingShare.shared_call_id);
+    } else if (community) {
+      await comment.sendDraft(async (text) => {
+        const sharedCallInput = { call_id: call.id, payload, comment: text };
+        const post = await shareCall({ communityId: community.id, sharedCallInput }).unwrap();
+        showToast(`Posted to ${community.name}`);
+        openPost(post.id);
+      });
+    } else {
+      showToast("Your communities haven't loaded yet.", 'error');
+    }
+  }
+
+  return {
+    communities,
+    community,
+    selectCommunity,
+    isShared: existingShare !== undefined,
+    omittedFields,
+    toggleField,
+    payload,
+    comment,
+    submitForm,
+  };
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+
+import type { SupportInbox } from '@/api/generated';
+import { DividedList } from '@/components/DividedList';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+import { SwitchRow } from '@/components/SwitchRow';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useServerWrite } from '@/hooks/useServerWrite';
+import { canAccept, listCurrentRequests } from '@/lib/support/requestStates';
+import { updateAvailability } from '@/store/support/thunks';
+
+import { RequestRow } from './RequestRow';
+import { RequestsSection } from './RequestsSection';
+
+type InboxSectionsProps = { inbox: SupportInbox };
+
+export function InboxSections({ inbox }: InboxSectionsProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { runWrite } = useServerWrite();
+  const requests = listCurrentRequests(inbox.requests);
+  const openRequests = requests.filter(canAccept);
+
+  return (
+    <>
+      <Section
+        icon="file-tray"
+        title="Supporter inbox"
+        detail={openRequests.length > 0 ? `${openRequests.length} waiting` : undefined}
+        isCompact
+      >
+        <DividedList>
+          <SwitchRow
+            title="Taking requests"
+            subtitle={
+              inbox.is_paused
+                ? "Paused. You're off the list, and your conversations stay open."
+                : 'Pause whenever you need to.'
+            }
+            value={!inbox.is_paused}
+            onChange={(isAvailable) =>
+              void runWrite(() => dispatch(updateAvailability({ is_paused: !isAvailable })))
+            }
+          />
+          {openRequests.map((request) => (
+            <RequestRow key={request.id} request={request} />
+          ))}
+          {openRequests.length === 0 && !inbox.is_paused && (
+            <ListRow
+              title="No one is waiting"
+              subtitle="New requests appear here as they come in."
+              leading={<IconTile icon="checkmark" color="wellness" shape="circle" />}
+            />
+          )}
+        </DividedList>
+      </Section>
+      <RequestsSection
+        icon="chatbubbles"
+        title="You're supporting"
+        requests={requests.filter((request) => !canAccept(request))}
+      />
+    </>
+  );
+}

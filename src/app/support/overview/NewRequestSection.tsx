@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { SupportRequestKind } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Section } from '@/components/Section';
+import { SPACING } from '@/constants/spacing';
+import { REQUEST_KINDS } from '@/constants/support';
+
+import { AnonymitySwitch } from '../AnonymitySwitch';
+
+type NewRequestSectionProps = {
+  isAnonymous: boolean;
+  onChangeAnonymity: (isAnonymous: boolean) => void;
+  onSelectKind: (kind: SupportRequestKind) => void;
+};
+
+export function NewRequestSection({
+  isAnonymous,
+  onChangeAnonymity,
+  onSelectKind,
+}: NewRequestSectionProps): ReactElement {
+  return (
+    <Section>
+      <View>
+        <AppText role="heading" weight="extraBold" style={styles.title}>
+          Talk to someone who gets it
+        </AppText>
+        <AppText variant="callout" color="textSecondary">
+          {"Private between you and one supporter. If it can't wait, use Crisis help."}
+        </AppText>
+        <AnonymitySwitch isAnonymous={isAnonymous} onChange={onChangeAnonymity} />
+        <ButtonRow isEven>
+          <Button
+            label={REQUEST_KINDS.check_in.actionLabel}
+            variant="secondary"
+            size="medium"
+            onPress={() => onSelectKind('check_in')}
+          />
+          <Button label={REQUEST_KINDS.talk.actionLabel} size="medium" onPress={() => onSelectKind('talk')} />
+        </ButtonRow>
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { fontSize: 20, lineHeight: 26, marginBottom: SPACING.xxs },
+});

@@ -1,0 +1,93 @@
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import {
+  type PublicProfile,
+  type SupportRequestKind,
+  useCreateSupportRequestMutation,
+} from '@/api/generated';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { CrisisCard } from '@/components/crisis/CrisisCard';
+import { FlagReviewCard } from '@/components/scanner/FlagReviewCard';
+import { ReviewedSaveButtons } from '@/components/scanner/ReviewedSaveButtons';
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { TextField } from '@/components/TextField';
+import { REQUEST_KIND_VALUES, REQUEST_KINDS } from '@/constants/support';
+import { useMessageDraft } from '@/hooks/useMessageDraft';
+import { useScrollToFlags } from '@/hooks/useScrollToFlags';
+import { useToast } from '@/hooks/useToast';
+import { detectCrisisLanguage } from '@/lib/crisis/detectCrisisLanguage';
+
+import { SupporterPicker } from './SupporterPicker';
+import { AnonymitySwitch } from '../AnonymitySwitch';
+
+/** The params are the form's initial values. */
+type SupportRequestScreenProps = StaticScreenProps<{
+  kind: SupportRequestKind;
+  isAnonymous: boolean;
+  supporter?: PublicProfile;
+}>;
+
+const KIND_OPTIONS = REQUEST_KIND_VALUES.map((value) => ({ value, label: REQUEST_KINDS[value].optionLabel }));
+
+export function SupportRequestScreen({ route }: SupportRequestScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [createRequest] = useCreateSupportRequestMutation();
+  const [kind, setKind] = useState(route.params.kind);
+  const [isAnonymous, setIsAnonymous] = useState(route.params.isAnonymous);
+  const [supporter, setSupporter] = useState(route.params.supporter ?? null);
+  const { fieldProps, buttonProps, review, sendDraft } = useMessageDraft('message:newSupportRequest');
+  const scrollRef = useScrollToFlags(review);
+
+  async function sendRequest(message: string): Promise<void> {
+    const supportRequestInput = {
+      kind,
+      anonymous: isAnonymous,
+      preferred_supporter_id: supporter?.id,
+      message,
+    };
+    const request = await createRequest({ supportRequestInput }).unwrap();
+    showToast('Request sent');
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace('SupportThread', { requestId: request.id }));
+    }
+  }
+
+  return (
+    <Screen
+      title={REQUEST_KINDS[kind].actionLabel}
+      leading="close"
+      tint="crew"
+      scrollRef={scrollRef}
+      footer={
+        <ReviewedSaveButtons {...buttonProps} label="Send request" onPress={() => sendDraft(sendRequest)} />
+      }
+    >
+      <FlagReviewCard review={review} />
+      <ConnectionBanner message="Sending needs a connection. Your message stays on this phone until then." />
+      <Banner
+        icon="help-buoy"
+        color="danger"
+        title="This is not an emergency service"
+        message="Supporters are peers, and a reply can take hours. If it can't wait, use Crisis help."
+      />
+      <SegmentedControl label="Kind of request" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+      <SupporterPicker supporter={supporter} onChange={setSupporter} />
+      <Card isCompact>
+        <AnonymitySwitch isAnonymous={isAnonymous} onChange={setIsAnonymous} />
+      </Card>
+      {detectCrisisLanguage(fieldProps.value) && <CrisisCard />}
+      <TextField
+        {...fieldProps}
+        label="First message (optional)"
+        multiline
+        placeholder={REQUEST_KINDS[kind].placeholder}
+        hint="Only the supporter who accepts can read it. Wording can identify a person, so leave out stations, partners and well-known calls."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,151 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+import { syncNow } from '@/store/sync/thunks';
+import { buildProfile } from '@test/communityFactories';
+import { buildErrorResponse } from '@test/fakes/createFakeServer';
+import { buildSupportRequest } from '@test/supportFactories';
+import { renderPeerSupport, stubRequestChange } from '@test/supportScreens';
+import { pressButton } from '@test/userActions';
+
+const CREATE_ROUTE = 'POST /support/requests';
+
+function getMessageInput() {
+  return screen.getByLabelText('First message (optional)');
+}
+
+describe('the request form', () => {
+  it.each([/not an emergency service/, /Wording can identify a person/, /still open after 24 hours/])(
+    'shows the notice %s before sending',
+    async (notice) => {
+      await renderPeerSupport();
+
+      await pressButton('Request support');
+
+      expect(screen.getByText(notice)).toBeOnTheScreen();
+    },
+  );
+
+  it('says when no supporter is available', async () => {
+    await renderPeerSupport({ supporters: [] });
+
+    await pressButton('Request support');
+
+    expect(await screen.findByText('No supporter is available right now')).toBeOnTheScreen();
+  });
+
+  it('is anonymous by default and opens the thread', async () => {
+    const { server } = await renderPeerSupport();
+    stubRequestChange(server, CREATE_ROUTE, buildSupportRequest());
+
+    await pressButton('Ask for a check-in');
+    await pressButton('Send request');
+
+    expect(await screen.findByText('You are anonymous in this thread')).toBeOnTheScreen();
+    expect(server.getRequests(CREATE_ROUTE).map(({ body }) => body)).toEqual([
+      { kind: 'check_in', anonymous: true, message: '' },
+    ]);
+  });
+
+  it('sends a named request to the picked supporter', async () => {
+    const supporter = buildProfile({ display_name: 'Luis' });
+    const { server } = await renderPeerSupport({ supporters: [supporter] });
+
+    await fireEventAsync(await screen.findByLabelText('Stay anonymous'), 'valueChange', false);
+    await pressButton(/Luis/);
+    await pressButton('Send request');
+
+    expect(server.getRequests(CREATE_ROUTE)).toMatchObject([
+      { body: { anonymous: false, preferred_supporter_id: supporter.id } },
+    ]);
+  });
+
+  it('sends nothing while the message has an unresolved flag', async () => {
+    const { server } = await renderPeerSupport();
+    await pressButton('Request support');
+
+    await fireEventAsync.changeText(getMessageInput(), 'pt John Smith');
+    await pressButton('Send request');
+
+    expect(screen.getByText('Possible patient info')).toBeOnTheScreen();
+    expect(server.getRequests(CREATE_ROUTE)).toEqual([]);
+  });
+
+  it('keeps the message when the server refuses the request', async () => {
+    const { server } = await renderPeerSupport();
+    server.stub(CREATE_ROUTE, buildErrorResponse(409, 'supporter_unavailable'));
+    await pressButton('Request support');
+
+    await fireEventAsync.changeText(getMessageInput(), 'Rough week.');
+    await pressButton('Send request');
+
+    expect(await screen.findByText('Error supporter_unavailable')).toBeOnTheScreen();
+    expect(getMessageInput()).toHaveDisplayValue('Rough week.');
+  });
+
+  it('says that the device is offline', async () => {
+    const { server, store } = await renderPeerSupport();
+    await pressButton('Request support');
+
+    server.setReachable(false);
+    await act(() => store.dispatch(syncNow()));
+
+    expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  });
+});
+
+describe('an own request', () => {
+  it('can be canceled while it is open', async () => {
+    const request = buildSupportRequest();
+    const { server } = await renderPeerSupport({ requests: [request] });
+    stubRequestChange(server, `POST /support/requests/${request.id}/cancel`, {
+      ...request,
+      state: 'cancelled',
+    });
+    await pressButton(/Waiting for a supporter/);
+
+    await pressButton('Conversation options');
+    await pressButton('Cancel request');
+    await pressButton('Yes, cancel');
+
+    expect(await screen.findByText('You canceled this request')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Message')).toBeNull();
+  });
+
+  it('is closed by blocking, which adds nobody to the block list', async () => {
+    const request = buildSupportRequest({ state: 'accepted' });
+    const { server } = await renderPeerSupport({ requests: [request] });
+    stubRequestChange(server, `POST /support/requests/${request.id}/close`, { ...request, state: 'closed' });
+    await pressButton(/Talking with Dana/);
+
+    await pressButton('Conversation options');
+    await pressButton('Block Dana');
+    await pressButton('Block');
+
+    expect(await screen.findByText('This conversation is closed')).toBeOnTheScreen();
+    expect(server.getRequests(`PUT /blocks/${request.supporter?.id}`)).toEqual([]);
+  });
+
+  it('returns to the list after its deletion', async () => {
+    const request = buildSupportRequest({ state: 'closed' });
+    const { server } = await renderPeerSupport({ requests: [request] });
+    server.stub(`DELETE /support/requests/${request.id}`, { status: 204 });
+    await pressButton(/You asked/);
+
+    await pressButton('Conversation options');
+    await pressButton('Delete request');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Request deleted')).toBeOnTheScreen();
+    expect(screen.getByText('Talk to someone who gets it')).toBeOnTheScreen();
+  });
+
+  it('closes its thread with a message when join is refused', async () => {
+    const { services } = await renderPeerSupport({ requests: [buildSupportRequest({ state: 'accepted' })] });
+    services.socket.stub('join', () => ({ data: null, error: { code: 'not_found', message: 'Not found' } }));
+
+    await pressButton(/Talking with Dana/);
+
+    expect(await screen.findByText('This conversation is no longer available.')).toBeOnTheScreen();
+    expect(screen.getByText('Talk to someone who gets it')).toBeOnTheScreen();
+  });
+});

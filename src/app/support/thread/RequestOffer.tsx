@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+
+import { type SupportRequest, useAcceptSupportRequestMutation } from '@/api/generated';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { EmptyState } from '@/components/EmptyState';
+import { IconList, type IconListItem } from '@/components/IconList';
+import { Screen } from '@/components/Screen';
+import { ESCALATION_HOURS } from '@/constants/support';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useDayAndTime } from '@/hooks/useDayAndTime';
+import { useNow } from '@/hooks/useNow';
+import { useServerWrite } from '@/hooks/useServerWrite';
+import { joinDetails } from '@/lib/calls/formatting';
+import { getPeerRoleLabel, summarizeRequest } from '@/lib/support/formatting';
+import { isOverdue } from '@/lib/support/requestStates';
+import { selectIsOffline } from '@/store/connectivity/slice';
+
+type RequestOfferProps = { request: SupportRequest };
+
+const ACCEPTANCE_TERMS: IconListItem[] = [
+  {
+    icon: 'lock-closed',
+    title: 'Private between the two of you',
+    description: 'You can read what they wrote once you accept.',
+  },
+  {
+    icon: 'hand-left',
+    title: 'Accept only if you have time',
+    description: "It leaves every other supporter's inbox.",
+  },
+  {
+    icon: 'help-buoy',
+    title: "You're a peer, not a crisis line",
+    description: 'You can send the crisis resources with one tap.',
+  },
+];
+
+/** An open request as a supporter sees it. Its thread is unreadable until the supporter accepts. */
+export function RequestOffer({ request }: RequestOfferProps): ReactElement {
+  const now = useNow();
+  const isOffline = useAppSelector(selectIsOffline);
+  const [acceptRequest, { isSuccess: isAccepted }] = useAcceptSupportRequestMutation();
+  const { isWriting, runWrite } = useServerWrite();
+  const { title, subtitle } = summarizeRequest(request, useDayAndTime(request.created_at));
+  const isEscalated = isOverdue(request, now);
+
+  return (
+    <Screen
+      title="Support request"
+      leading="back"
+      tint="crew"
+      footer={
+        <Button
+          label="Accept"
+          isBlocked={isOffline}
+          isLoading={isWriting || isAccepted}
+          onPress={() => runWrite(() => acceptRequest({ requestId: request.id }).unwrap())}
+        />
+      }
+    >
+      <ConnectionBanner message="Accepting a request needs a connection." />
+      <EmptyState
+        icon={request.anonymous ? 'eye-off-outline' : 'person-outline'}
+        title={joinDetails([title, getPeerRoleLabel(request)])}
+        message={subtitle}
+      />
+      {isEscalated && (
+        <Banner
+          icon="time"
+          color="warning"
+          title={`Waiting for over ${ESCALATION_HOURS} hours`}
+          message="Every available supporter can see it now."
+        />
+      )}
+      {!isEscalated && request.preferred_supporter && (
+        <Banner
+          icon="heart"
+          color="crew"
+          title="They asked for you"
+          message={`If it's still open after ${ESCALATION_HOURS} hours, it goes to every supporter.`}
+        />
+      )}
+      <Card>
+        <IconList items={ACCEPTANCE_TERMS} />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { Chip } from '@/components/Chip';
+import { Row } from '@/components/Row';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useServerWrite } from '@/hooks/useServerWrite';
+import { sendMessage } from '@/store/chat/sending';
+import { selectIsSocketConnected } from '@/store/socket/slice';
+
+type SendCrisisResourcesChipProps = { channelId: string };
+
+/** Renders nothing while sending is disabled. */
+export function SendCrisisResourcesChip({ channelId }: SendCrisisResourcesChipProps): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const isConnected = useAppSelector(selectIsSocketConnected);
+  const { runWrite } = useServerWrite();
+
+  if (!isConnected) {
+    return null;
+  }
+  return (
+    <Row>
+      <Chip
+        label="Send crisis resources"
+        icon="help-buoy"
+        color="danger"
+        size="small"
+        onPress={() => runWrite(() => dispatch(sendMessage({ channelId, kind: 'crisis_resources' })))}
+      />
+    </Row>
+  );
+}
