@@ -47,14 +47,14 @@ export function SheetPanel({
 
   return (
     <View role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={styles.overlay}>
-      <Animated.View style={[styles.backdrop, backdropStyle]}>
-        <Pressable role="button" aria-label="Dismiss" onPress={() => onClose()} style={styles.fill} />
-      </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
       >
+        <Animated.View style={[styles.backdrop, backdropStyle]}>
+          <Pressable role="button" aria-label="Dismiss" onPress={() => onClose()} style={styles.fill} />
+        </Animated.View>
         <Animated.View
           style={[
             styles.panel,
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: BACKDROP_COLOR },
   fill: { flex: 1 },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,
