@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, type Page } from '@playwright/test';
+import { io } from 'socket.io-client';
 
 import type { Community } from '@/api/generated';
 import type { TestAccount, TestApi } from '@test/server/testApi';
@@ -12,6 +15,34 @@ export async function createCommunity(api: TestApi, admin: TestAccount, ...membe
     await api.sendRequest('POST', '/communities/join', { token, body: { join_code: community.join_code } });
   }
   return community;
+}
+
+/** Sends messages as `author` without a browser. */
+export async function postMessages(api: TestApi, author: TestAccount, channelId: string, bodies: string[]) {
+  const socket = io(api.apiUrl, { transports: ['websocket'], forceNew: true, auth: { token: author.token } });
+  try {
+    for (const body of bodies) {
+      const { error } = await socket.emitWithAck('message', {
+        channel_id: channelId,
+        id: randomUUID(),
+        body,
+      });
+      expect(error).toBeNull();
+    }
+  } finally {
+    socket.disconnect();
+  }
+}
+
+/** Returns the rendered messages of one author from top to bottom. FlashList's DOM order is arbitrary. */
+export function listMessageTexts(page: Page, authorName: string) {
+  return page
+    .getByRole('button', { name: new RegExp(`^${authorName}: `) })
+    .evaluateAll((bubbles) =>
+      bubbles
+        .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
+        .map((bubble) => bubble.textContent),
+    );
 }
 
 /** Starts on any tab. */
