@@ -3,6 +3,7 @@ import type { Services } from '@/services/Services';
 import { browserAuthentication } from './browserAuthentication';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
+import { browserPrinting } from './browserPrinting';
 import { browserSecureStorage } from './browserSecureStorage';
 import { createBrowserNotifications } from './createBrowserNotifications';
 
@@ -16,6 +17,7 @@ export function createBrowserServices(): Partial<Services> {
     deviceAuthentication: browserAuthentication,
     files: browserFiles,
     notifications: createBrowserNotifications(),
+    printing: browserPrinting,
     secureStorage: browserSecureStorage,
   };
 }

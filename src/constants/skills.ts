@@ -21,6 +21,14 @@ export const SKILL_CATEGORY_LABELS: Record<SkillCategory, string> = {
   assessment_behavioral: 'Assessment and behavioral',
 };
 
+/** For grids, where a label has one short line. */
+export const SKILL_CATEGORY_SHORT_LABELS: Record<SkillCategory, string> = {
+  ...SKILL_CATEGORY_LABELS,
+  vascular_access: 'Access',
+  obstetric_neonatal: 'Childbirth',
+  assessment_behavioral: 'Assessment',
+};
+
 export const SKILL_CATEGORIES = Object.keys(SKILL_CATEGORY_LABELS) as SkillCategory[];
 
 /**

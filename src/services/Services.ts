@@ -2,15 +2,16 @@ import type { Appearance } from 'react-native';
 
 import type { SocketClient } from '@/api/socket';
 
+import type { AppSwitcherService } from './appSwitcher';
 import type { BillingServiceFactory } from './billing';
 import type { DatabaseService } from './database';
 import type { DateTimePickerService } from './dateTimePicker';
-import type { AppSwitcherService } from './appSwitcher';
 import type { DeviceAuthenticationService } from './deviceAuthentication';
 import type { FileService } from './files';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
+import type { PrintService } from './printing';
 import type { PushService } from './push';
 import type { SecureStorage } from './secureStorage';
 
@@ -28,6 +29,7 @@ export interface Services {
   keyValueStorage: KeyValueStorage;
   network: NetworkService;
   notifications: NotificationService;
+  printing: PrintService;
   push: PushService;
   secureStorage: SecureStorage;
   /** Opens the system share sheet. */

@@ -12,6 +12,7 @@ import { deviceAuthentication } from './deviceAuthentication';
 import { deviceFiles } from './files';
 import { deviceNetwork } from './network';
 import { createNotificationService } from './notifications';
+import { devicePrinting } from './printing';
 import { unavailablePush } from './push';
 import { deviceSecureStorage } from './secureStorage';
 import type { Services } from './Services';
@@ -39,6 +40,7 @@ export function createDeviceServices({ apiUrl = getConfiguredApiUrl() } = {}): S
     keyValueStorage: AsyncStorage,
     network: deviceNetwork,
     notifications: createNotificationService(),
+    printing: devicePrinting,
     push: unavailablePush,
     secureStorage: deviceSecureStorage,
     shareText: (message) => Share.share({ message }),

@@ -7,6 +7,7 @@ import { createFakeDatabaseService } from './createFakeDatabaseService';
 import { createFakeFiles } from './createFakeFiles';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakeNotifications } from './createFakeNotifications';
+import { createFakePrinting } from './createFakePrinting';
 import { createFakeServer } from './createFakeServer';
 import { createFakeSocket } from './createFakeSocket';
 import { createFakeStorage } from './createFakeStorage';
@@ -32,6 +33,7 @@ export function createFakeServices(server = createFakeServer()) {
     keyValueStorage: createFakeStorage(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
+    printing: createFakePrinting(),
     push: unavailablePush,
     secureStorage: createFakeStorage(),
     shareText: jest.fn(),

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { ANALYTICS_SCREENS } from '@/app/analytics/screens';
 import { AUTH_SCREENS, LOCKOUT_SCREENS, ONBOARDING_SCREENS } from '@/app/auth/screens';
 import { CALLS_SCREENS } from '@/app/calls/screens';
 import { CHECK_IN_SCREENS } from '@/app/checkIn/screens';
@@ -9,9 +10,11 @@ import { CRISIS_SCREENS } from '@/app/crisis/screens';
 import { LEGAL_SCREENS } from '@/app/legal/screens';
 import { LOG_CALL_SCREENS } from '@/app/logCall/screens';
 import { PAYWALL_SCREENS } from '@/app/paywall/screens';
+import { RECAP_SCREENS } from '@/app/recaps/screens';
 import { SETTINGS_SCREENS } from '@/app/settings/screens';
 import { SHARING_SCREENS } from '@/app/sharing/screens';
 import { SHIFTS_SCREENS } from '@/app/shifts/screens';
+import { SKILLS_SCREENS } from '@/app/skills/screens';
 import { STARTUP_SCREENS } from '@/app/startup/screens';
 import { SUPPORT_SCREENS } from '@/app/support/screens';
 
@@ -29,15 +32,18 @@ export const RootStack = createNativeStackNavigator({
       if: createGroupCondition('SignedIn'),
       screens: {
         Tabs,
+        ...ANALYTICS_SCREENS,
         ...CALLS_SCREENS,
         ...CHECK_IN_SCREENS,
         ...COMMUNITIES_SCREENS,
         ...COMPANION_SCREENS,
         ...LOG_CALL_SCREENS,
         ...PAYWALL_SCREENS,
+        ...RECAP_SCREENS,
         ...SETTINGS_SCREENS,
         ...SHARING_SCREENS,
         ...SHIFTS_SCREENS,
+        ...SKILLS_SCREENS,
         ...SUPPORT_SCREENS,
       },
     },

@@ -6,6 +6,7 @@ import type { RootState } from '../types';
 export interface Preferences {
   theme: 'system' | 'light' | 'dark';
   isShiftReminderEnabled: boolean;
+  isEarlyAccessEnabled: boolean;
   isPushEnabled: boolean;
   isAppLockEnabled: boolean;
   /** How long the app can be in the background before it locks. */
@@ -17,6 +18,7 @@ export interface Preferences {
 const initialState: Preferences = {
   theme: 'system',
   isShiftReminderEnabled: false,
+  isEarlyAccessEnabled: false,
   isPushEnabled: true,
   isAppLockEnabled: false,
   appLockTimeoutMs: 0,

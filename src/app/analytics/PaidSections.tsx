@@ -1,0 +1,65 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { AcuitySection } from '@/components/analytics/AcuitySection';
+import { CallTypesSection } from '@/components/analytics/CallTypesSection';
+import { Chip } from '@/components/Chip';
+import { DayRangeSheet } from '@/components/DayRangeSheet';
+import { EmptyState } from '@/components/EmptyState';
+import { Inset } from '@/components/Inset';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useDayRange } from '@/hooks/useDayRange';
+import { joinDetails } from '@/lib/calls/formatting';
+import { selectCallCounts } from '@/store/analytics/selectors';
+
+import { AgencyChip } from './AgencyChip';
+import { SkillExposureSection } from './SkillExposureSection';
+
+export function PaidSections(): ReactElement {
+  const { range, rangeLabel, setRange } = useDayRange('Last 90 days');
+  const [isChoosingRange, setIsChoosingRange] = useState(false);
+  const [agencyLabel, setAgencyLabel] = useState<string | null>(null);
+  const filter = useMemo(() => ({ range, agencyLabel }), [range, agencyLabel]);
+  const { callCount, acuityCounts, callTypeCounts } = useAppSelector((state) =>
+    selectCallCounts(state, filter),
+  );
+
+  return (
+    <>
+      <Inset>
+        <Row isWrapping>
+          <Chip
+            label={rangeLabel}
+            aria-label={`Period: ${rangeLabel}`}
+            trailingIcon="chevron-down"
+            size="small"
+            onPress={() => setIsChoosingRange(true)}
+          />
+          <AgencyChip value={agencyLabel} onChange={setAgencyLabel} />
+        </Row>
+      </Inset>
+      {callCount > 0 ? (
+        <>
+          <AcuitySection acuityCounts={acuityCounts} callCount={callCount} />
+          <CallTypesSection
+            callTypeCounts={callTypeCounts}
+            scopeLabel={joinDetails([rangeLabel, agencyLabel])}
+          />
+        </>
+      ) : (
+        <Section>
+          <EmptyState
+            icon="speedometer-outline"
+            title="No calls to chart"
+            message="Log a call or widen the filters to see acuity and call types."
+          />
+        </Section>
+      )}
+      <SkillExposureSection filter={filter} />
+      {isChoosingRange && (
+        <DayRangeSheet value={range} onChange={setRange} onClose={() => setIsChoosingRange(false)} />
+      )}
+    </>
+  );
+}

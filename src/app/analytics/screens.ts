@@ -1,0 +1,3 @@
+import { YearViewScreen } from './year/YearViewScreen';
+
+export const ANALYTICS_SCREENS = { YearView: YearViewScreen };

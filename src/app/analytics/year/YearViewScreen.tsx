@@ -1,0 +1,44 @@
+import { type ReactElement, useState } from 'react';
+
+import { LockedSection } from '@/components/billing/LockedSection';
+import { Screen } from '@/components/Screen';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useIsPro } from '@/hooks/useIsPro';
+import { useToday } from '@/hooks/useNow';
+import { getYearPageStart } from '@/lib/analytics/yearGrid';
+import { selectYearGrid } from '@/store/analytics/selectors';
+
+import { CareerTotalsSection } from './CareerTotalsSection';
+import { DayReadout } from './DayReadout';
+import { YearGridSection } from './YearGridSection';
+
+export function YearViewScreen(): ReactElement {
+  const isPro = useIsPro();
+  const today = useToday();
+  const [selectedDay, setSelectedDay] = useState(today);
+  const grid = useAppSelector((state) => selectYearGrid(state, getYearPageStart(selectedDay, today)));
+
+  return (
+    <Screen
+      title="Your year"
+      subtitle="Early access"
+      leading="back"
+      tint="calls"
+      layout="sections"
+      footer={isPro && <DayReadout grid={grid} day={selectedDay} onChange={setSelectedDay} />}
+    >
+      {isPro ? (
+        <>
+          <YearGridSection grid={grid} selectedDay={selectedDay} onSelectDay={setSelectedDay} />
+          <CareerTotalsSection />
+        </>
+      ) : (
+        <LockedSection
+          icon="calendar"
+          title="Year view"
+          message="See your calls per day and your career totals."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { isNotFoundError } from '@/api/errors';
+import { useGetRecapQuery } from '@/api/generated';
+import { LockedSection } from '@/components/billing/LockedSection';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { Screen } from '@/components/Screen';
+import { useIsPro } from '@/hooks/useIsPro';
+import { useQueryRefresh } from '@/hooks/useQueryRefresh';
+import { formatRecapWeek } from '@/lib/recaps/formatting';
+
+import { DeleteRecapSheet } from './DeleteRecapSheet';
+import { RecapSections } from './RecapSections';
+
+export function RecapScreen({ route }: StaticScreenProps<{ recapId: string }>): ReactElement {
+  const navigation = useNavigation();
+  const isPro = useIsPro();
+  const query = useGetRecapQuery(route.params, { skip: !isPro, refetchOnMountOrArgChange: true });
+  const refresh = useQueryRefresh(query);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  function renderContent(): ReactElement {
+    if (!isPro) {
+      return (
+        <LockedSection
+          icon="newspaper"
+          title="Full recap"
+          message="See your week beside the weeks before it."
+        />
+      );
+    }
+    if (isNotFoundError(query.error)) {
+      return (
+        <EmptyState
+          icon="newspaper-outline"
+          title="This recap was deleted"
+          message="Go back to see your other weeks."
+        />
+      );
+    }
+    return (
+      <QueryBoundary query={query} subject="your recap">
+        {(recap) => <RecapSections recap={recap} onDeletePress={() => setIsConfirmingDelete(true)} />}
+      </QueryBoundary>
+    );
+  }
+
+  return (
+    <Screen
+      title="Weekly recap"
+      subtitle={query.data && formatRecapWeek(query.data.week_start)}
+      leading="back"
+      tint="accent"
+      layout="sections"
+      refresh={refresh}
+    >
+      {renderContent()}
+      {isConfirmingDelete && query.data && (
+        <DeleteRecapSheet
+          recap={query.data}
+          onClose={() => setIsConfirmingDelete(false)}
+          onDeleted={navigation.goBack}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { SkillCategory } from '@/api/generated';
+import { DividedList } from '@/components/DividedList';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { SKILL_CATEGORY_LABELS } from '@/constants/skills';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useIsPro } from '@/hooks/useIsPro';
+import { useToday } from '@/hooks/useNow';
+import { type DayRange, formatDayRange } from '@/lib/calls/dayRanges';
+import { selectCategorySkills } from '@/store/skills/selectors';
+
+import { LockedSkillsSection } from './LockedSkillsSection';
+import { SkillSummaryRow } from './SkillSummaryRow';
+import { SkillTotalsRow } from './SkillTotalsRow';
+
+type SkillCategoryScreenProps = StaticScreenProps<{ category: SkillCategory; range: DayRange | null }>;
+
+export function SkillCategoryScreen({ route }: SkillCategoryScreenProps): ReactElement {
+  const { category, range } = route.params;
+  const isPro = useIsPro();
+  const today = useToday();
+  const summaries = useAppSelector((state) => selectCategorySkills(state, range, category));
+
+  return (
+    <Screen
+      title={SKILL_CATEGORY_LABELS[category]}
+      subtitle={formatDayRange(range, today)}
+      leading="back"
+      tint="calls"
+      layout="sections"
+    >
+      {isPro ? (
+        <>
+          <Section>
+            <SkillTotalsRow summaries={summaries} />
+          </Section>
+          <Section isCompact>
+            <DividedList>
+              {summaries.map((summary) => (
+                <SkillSummaryRow key={summary.code} summary={summary} />
+              ))}
+            </DividedList>
+          </Section>
+        </>
+      ) : (
+        <LockedSkillsSection />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { DayRangeSheet } from '@/components/DayRangeSheet';
+import { Field } from '@/components/Field';
+import { FieldValue } from '@/components/FieldValue';
+import { FormTextField } from '@/components/FormTextField';
+import { Heading } from '@/components/Heading';
+import { Screen } from '@/components/Screen';
+import { Touchable } from '@/components/Touchable';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useDayRange } from '@/hooks/useDayRange';
+import { useLocalWrite } from '@/hooks/useLocalWrite';
+import { usePaidFeature } from '@/hooks/usePaidFeature';
+import { reportFormSchema } from '@/lib/skills/schemas';
+import { selectUser } from '@/store/session/selectors';
+import { selectSkillSummaries } from '@/store/skills/selectors';
+import { shareSkillsReport } from '@/store/skills/thunks';
+
+import { SkillTotalsRow } from './SkillTotalsRow';
+
+export function SkillsReportScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const openPaidFeature = usePaidFeature();
+  const user = useAppSelector(selectUser);
+  const { isWriting, runWrite } = useLocalWrite();
+  const { range, rangeLabel, setRange } = useDayRange('Last 12 months');
+  const [isChoosingRange, setIsChoosingRange] = useState(false);
+  const summaries = useAppSelector((state) => selectSkillSummaries(state, range));
+  const isEmpty = summaries.every(({ count }) => count === 0);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(reportFormSchema),
+    defaultValues: { providerName: user?.display_name ?? '' },
+  });
+
+  const shareReport = handleSubmit(({ providerName }) =>
+    runWrite(
+      () => dispatch(shareSkillsReport(providerName, range)),
+      "Couldn't create the report. Try again.",
+    ),
+  );
+
+  return (
+    <Screen
+      title="Skills report"
+      leading="close"
+      tint="calls"
+      footer={
+        <Button
+          label="Share PDF"
+          icon="share-outline"
+          isBlocked={isEmpty}
+          isLoading={isWriting}
+          onPress={() => (isEmpty ? setIsChoosingRange(true) : openPaidFeature(shareReport))}
+        />
+      }
+    >
+      <Heading
+        title="For a preceptor or a new job"
+        description="Counts and success rates for each skill, marked as self-reported."
+      />
+      <FormTextField
+        control={control}
+        name="providerName"
+        label="Name on the report"
+        autoCapitalize="words"
+        autoComplete="name"
+        returnKeyType="done"
+      />
+      <Field
+        label="Period"
+        error={isEmpty ? 'No skills in this period. Choose other dates or log a skill.' : undefined}
+      >
+        <Touchable aria-label={`Period: ${rangeLabel}`} onPress={() => setIsChoosingRange(true)}>
+          <FieldValue text={rangeLabel} icon="calendar-outline" hasError={isEmpty} />
+        </Touchable>
+      </Field>
+      <SkillTotalsRow summaries={summaries} />
+      <Banner
+        icon="shield-checkmark"
+        color="wellness"
+        title="Totals only"
+        message="Calls, their dates, your agencies, your journal and your check-ins are left out. The PDF is made on this phone."
+      />
+      {isChoosingRange && (
+        <DayRangeSheet value={range} onChange={setRange} onClose={() => setIsChoosingRange(false)} />
+      )}
+    </Screen>
+  );
+}

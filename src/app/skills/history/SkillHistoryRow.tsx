@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { SectionBand } from '@/components/SectionBand';
+import type { IconName } from '@/constants/icons';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useToday } from '@/hooks/useNow';
+import { formatSkillEntry, joinDetails } from '@/lib/calls/formatting';
+import { describeLoggedSkill } from '@/lib/skills/formatting';
+import type { LoggedSkill } from '@/lib/skills/skillLog';
+import { selectRecordSyncStatus } from '@/store/sync/selectors';
+
+type SkillHistoryRowProps = { skill: LoggedSkill; onPress: (skill: LoggedSkill) => void };
+
+function getIcon({ call, isSimulated }: LoggedSkill): IconName {
+  if (call) {
+    return 'pulse';
+  }
+  return isSimulated ? 'school' : 'person';
+}
+
+export function SkillHistoryRow({ skill, onPress }: SkillHistoryRowProps): ReactElement {
+  const today = useToday();
+  const isRejected = useAppSelector(
+    (state) => selectRecordSyncStatus(state, 'skill_entries', skill.id) === 'rejected',
+  );
+  const title = formatSkillEntry(skill.entry);
+  const subtitle = joinDetails([describeLoggedSkill(skill, today), isRejected && "Couldn't be backed up"]);
+
+  return (
+    <SectionBand>
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        aria-label={joinDetails([title, subtitle])}
+        leading={
+          isRejected ? (
+            <IconTile icon="alert-circle" color="danger" />
+          ) : (
+            <IconTile icon={getIcon(skill)} color={skill.isSimulated ? 'accent' : 'calls'} />
+          )
+        }
+        trailing={<Icon name="ellipsis-horizontal" size={18} color="textSecondary" />}
+        onPress={() => onPress(skill)}
+      />
+    </SectionBand>
+  );
+}

@@ -1,0 +1,38 @@
+import type { SkillCategory } from '@/api/generated';
+import { SKILLS } from '@/constants/skills';
+import { createDayRange, type DayRange, sliceByDayRange } from '@/lib/calls/dayRanges';
+import { toDayKey } from '@/lib/dates/dayKeys';
+import type { LoggedSkill } from '@/lib/skills/skillLog';
+
+import { splitDayRange, type TimeBucket } from './timeBuckets';
+
+export type ExposureBucket = TimeBucket & { counts: Partial<Record<SkillCategory, number>> };
+
+function countByCategory(skills: readonly LoggedSkill[]): ExposureBucket['counts'] {
+  const counts: ExposureBucket['counts'] = {};
+  for (const { entry } of skills) {
+    const { category } = SKILLS[entry.skill_code];
+    counts[category] = (counts[category] ?? 0) + 1;
+  }
+  return counts;
+}
+
+/**
+ * Counts skills (newest first, all inside range) by category and time bucket. A null range spans the oldest
+ * to the newest skill. Returns no buckets without skills.
+ */
+export function calculateSkillExposure(
+  skills: readonly LoggedSkill[],
+  range: DayRange | null,
+): ExposureBucket[] {
+  const newestSkill = skills[0];
+  const oldestSkill = skills.at(-1);
+  if (!newestSkill || !oldestSkill) {
+    return [];
+  }
+  const loggedRange = createDayRange(toDayKey(oldestSkill.performedAt), toDayKey(newestSkill.performedAt));
+  return splitDayRange(range ?? loggedRange).map((bucket) => ({
+    ...bucket,
+    counts: countByCategory(sliceByDayRange(skills, 'performedAt', bucket.range)),
+  }));
+}

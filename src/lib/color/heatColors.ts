@@ -1,0 +1,34 @@
+import type { ColorName, ThemeName } from '@/constants/colors';
+
+import type { Theme } from './themes';
+import { withOpacity } from './withOpacity';
+
+type HeatColors = { backgroundColor: string; textColor: ColorName };
+
+type HeatLevel = { opacity: number; textColors: Record<ThemeName, ColorName> };
+
+/** The opacities skip the range in which neither text color of a theme has 4.5:1 contrast. */
+const HEAT_LEVELS: readonly HeatLevel[] = [
+  { opacity: 0.12, textColors: { dark: 'text', light: 'text' } },
+  { opacity: 0.24, textColors: { dark: 'text', light: 'text' } },
+  { opacity: 0.38, textColors: { dark: 'text', light: 'text' } },
+  { opacity: 0.68, textColors: { dark: 'onPrimary', light: 'text' } },
+  { opacity: 1, textColors: { dark: 'onPrimary', light: 'onPrimary' } },
+];
+
+/** The fills of the scale, from the lowest count to the highest. */
+export function listHeatFills(theme: Theme): string[] {
+  return HEAT_LEVELS.map(({ opacity }) => withOpacity(theme.colors.calls, opacity));
+}
+
+/** A count of 0 has no fill. The scale is a square root, so that small counts differ beside a large maxCount. */
+export function getHeatColors(count: number, maxCount: number, theme: Theme): HeatColors {
+  const level = count > 0 && HEAT_LEVELS[Math.ceil(Math.sqrt(count / maxCount) * HEAT_LEVELS.length) - 1];
+  if (!level) {
+    return { backgroundColor: 'transparent', textColor: 'textSecondary' };
+  }
+  return {
+    backgroundColor: withOpacity(theme.colors.calls, level.opacity),
+    textColor: level.textColors[theme.name],
+  };
+}
