@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildCall } from '@test/factories';
 import type { TestAccount, TestApi } from '@test/server/testApi';
 
+import { grantPro } from './support/billing';
 import {
   fillRequiredFields,
   fillVitals,
@@ -12,6 +13,7 @@ import {
   logRoutineCall,
   saveRoutineCall,
 } from './support/calls';
+import { getChartValue, openCallsSegment } from './support/callsTab';
 import { expect, test } from './support/fixtures';
 
 function pollRecords(api: TestApi, { token }: TestAccount, path: string) {
@@ -129,12 +131,19 @@ test('acceptance 10: an SpO2 of 140 shows a field error and blocks the step', as
   await expect(page.getByText('Step 4 of 8')).toBeVisible();
 });
 
-test('acceptance 12: a deleted call disappears from the list', async ({ api, openDevice }) => {
+test('acceptance 12: a deleted call disappears from the list and the analytics counts', async ({
+  api,
+  openDevice,
+}) => {
   const account = await api.createAccount();
+  await grantPro(api, account);
   const page = await openDevice(account.email);
   await logRoutineCall(page, 'Fall');
   await logRoutineCall(page, 'Seizure');
-  await page.getByRole('tab', { name: 'Calls' }).click();
+  await openCallsSegment(page, 'Analytics');
+  await expect(getChartValue(page, 'Urgent: 2 calls')).toBeVisible();
+  await expect(getChartValue(page, 'Fall: 1')).toBeVisible();
+  await openCallsSegment(page, 'My calls');
 
   await getCallRow(page, 'Fall').click();
   await getButton(page, 'Delete call').click();
@@ -142,6 +151,10 @@ test('acceptance 12: a deleted call disappears from the list', async ({ api, ope
 
   await expect(getCallRow(page, 'Seizure')).toBeVisible();
   await expect(getCallRow(page, 'Fall')).toHaveCount(0);
+  await openCallsSegment(page, 'Analytics');
+  await expect(getChartValue(page, /from 0 to 1 call a week/)).toBeVisible();
+  await expect(getChartValue(page, 'Urgent: 1 call')).toBeVisible();
+  await expect(getChartValue(page, 'Fall: 1')).toHaveCount(0);
   await pollRecords(api, account, '/calls').toMatchObject([{ dispatch_type: 'seizure' }]);
 });
 

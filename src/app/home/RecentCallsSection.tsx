@@ -30,7 +30,7 @@ export function RecentCallsSection(): ReactElement | null {
       action={{
         label: 'See all',
         'aria-label': 'See all calls',
-        onPress: () => navigation.navigate('Tabs', { screen: 'Calls' }),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Calls', params: { segment: 'myCalls' } }),
       }}
       isCompact
     >

@@ -10,6 +10,8 @@ import { useIsPro } from '@/hooks/useIsPro';
 import { describeEntitlement } from '@/lib/billing/entitlement';
 import { selectEntitlement } from '@/store/billing/slice';
 
+import { EarlyAccessSwitch } from './EarlyAccessSwitch';
+
 export function SubscriptionSection(): ReactElement {
   const navigation = useNavigation();
   const entitlement = useAppSelector(selectEntitlement);
@@ -30,6 +32,7 @@ export function SubscriptionSection(): ReactElement {
           leading={<IconTile icon="sparkles" color="accent" />}
           onPress={() => navigation.navigate('CompanionHistory')}
         />
+        <EarlyAccessSwitch />
       </DividedList>
     </Card>
   );

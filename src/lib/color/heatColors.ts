@@ -25,7 +25,7 @@ export function listHeatFills(theme: Theme): string[] {
 export function getHeatColors(count: number, maxCount: number, theme: Theme): HeatColors {
   const level = count > 0 && HEAT_LEVELS[Math.ceil(Math.sqrt(count / maxCount) * HEAT_LEVELS.length) - 1];
   if (!level) {
-    return { backgroundColor: 'transparent', textColor: 'textSecondary' };
+    return { backgroundColor: withOpacity(theme.colors.calls, 0), textColor: 'textSecondary' };
   }
   return {
     backgroundColor: withOpacity(theme.colors.calls, level.opacity),

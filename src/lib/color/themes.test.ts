@@ -1,3 +1,4 @@
+import { getHeatColors } from './heatColors';
 import { THEMES } from './themes';
 
 const MIN_TEXT_CONTRAST = 4.5;
@@ -29,7 +30,9 @@ function hasLowContrast(textColor, backgroundChannels) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05) < MIN_TEXT_CONTRAST;
 }
 
-describe.each(Object.values(THEMES))('$name theme', ({ colors, tints }) => {
+describe.each(Object.values(THEMES))('$name theme', (theme) => {
+  const { colors, tints } = theme;
+
   it.each(SURFACES)('gives every text color WCAG AA contrast on %s', (surface) => {
     const failures = TEXT_COLORS.filter((name) =>
       hasLowContrast(colors[name], parseChannels(colors[surface])),
@@ -48,6 +51,17 @@ describe.each(Object.values(THEMES))('$name theme', ({ colors, tints }) => {
       expect(failures).toEqual([]);
     },
   );
+
+  it('gives the text of every heat level WCAG AA contrast', () => {
+    const counts = Array.from({ length: 101 }, (_, count) => count);
+
+    const failures = counts.filter((count) => {
+      const { textColor, backgroundColor } = getHeatColors(count, 100, theme);
+      return hasLowContrast(colors[textColor], blendChannels(backgroundColor, colors.surface));
+    });
+
+    expect(failures).toEqual([]);
+  });
 
   it('gives onPrimary WCAG AA contrast on every color', () => {
     const failures = TEXT_COLORS.filter((name) =>
