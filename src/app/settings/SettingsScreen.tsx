@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
 import { SubscriptionSection } from '@/components/billing/SubscriptionSection';
+import { PushSwitch } from '@/components/notifications/PushSwitch';
 import { ShiftReminderSwitch } from '@/components/notifications/ShiftReminderSwitch';
 import { Screen } from '@/components/Screen';
 import { useAppSelector } from '@/hooks/useAppSelector';
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactElement {
       </SettingsGroup>
       <SettingsGroup title="Notifications">
         <ShiftReminderSwitch />
+        <PushSwitch />
       </SettingsGroup>
       <SettingsGroup title="Your data" color="calls">
         <SettingsRow

@@ -37,6 +37,6 @@ export function deleteCall(callId: string): AppThunk<Promise<void>> {
     dispatch(callDraftRemoved(callId));
     dispatch(textDraftRemoved(`reflection:${callId}`));
     dispatch(textDraftRemoved(`checkInNote:${callId}`));
-    dispatch(textDraftRemoved(`message:${callId}`));
+    dispatch(textDraftRemoved(`shareComment:${callId}`));
   };
 }

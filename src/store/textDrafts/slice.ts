@@ -5,7 +5,8 @@ import type { JournalEntryHeader } from '@/lib/journal/entryHeader';
 import type { RootState } from '@/store/types';
 
 /** A kind of text, followed by the id of the record that it belongs to. */
-export type TextDraftKey = `${'reflection' | 'checkInNote' | 'journal' | 'message'}:${string}`;
+export type TextDraftKey =
+  `${'reflection' | 'checkInNote' | 'journal' | 'message' | 'shareComment' | 'reply' | 'supportRequest'}:${string}`;
 
 export type TextDraft = ReviewedText & {
   /** What selectEditBase returned when the edit began, or null for a new record. */

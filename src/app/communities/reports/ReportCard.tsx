@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +10,7 @@ import { Card } from '@/components/Card';
 import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
+import { TextLink } from '@/components/TextLink';
 import { REPORT_REASON_LABELS, REPORTED_CONTENT_NOUNS } from '@/constants/communities';
 import { RADII, SPACING } from '@/constants/spacing';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
@@ -73,7 +75,9 @@ export function ReportCard({ communityId, report }: ReportCardProps): ReactEleme
 }
 
 function ReportedContent({ report }: { report: Report }): ReactElement {
+  const navigation = useNavigation();
   const { colors } = useTheme();
+  const sharedCallId = report.shared_call_id;
   const missingTextLabel = report.text === null ? 'Already deleted' : 'Shared without a comment';
 
   return (
@@ -82,6 +86,11 @@ function ReportedContent({ report }: { report: Report }): ReactElement {
         A {REPORTED_CONTENT_NOUNS[report.content_type]} from {getDisplayName(report.author)}
       </AppText>
       <AppText color={report.text ? 'text' : 'textSecondary'}>{report.text || missingTextLabel}</AppText>
+      {sharedCallId !== null && report.text !== null && (
+        <Row>
+          <TextLink label="View post" onPress={() => navigation.navigate('SharedCall', { sharedCallId })} />
+        </Row>
+      )}
     </View>
   );
 }

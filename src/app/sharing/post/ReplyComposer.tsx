@@ -23,7 +23,7 @@ export function ReplyComposer({ sharedCallId, onSent }: ReplyComposerProps): Rea
     <>
       {isOffline && <OfflineBanner message="Anything you type stays here until you can send it." />}
       <MessageComposer
-        draftKey={`message:${sharedCallId}`}
+        draftKey={`reply:${sharedCallId}`}
         placeholder="Write a reply"
         isStrict
         isSendDisabled={isOffline}

@@ -34,7 +34,7 @@ export function SharedCallScreen({ route }: StaticScreenProps<{ sharedCallId: st
   const community = useListCommunitiesQuery().data?.find(({ id }) => id === post?.community_id);
 
   function closeRemovedPost(): void {
-    dispatch(textDraftRemoved(`message:${sharedCallId}`));
+    dispatch(textDraftRemoved(`reply:${sharedCallId}`));
     navigation.goBack();
   }
 

@@ -36,7 +36,7 @@ export function useShareForm(call: Call): ShareForm {
   const { data: shares } = useListCallSharesQuery({ callId: call.id }, { refetchOnMountOrArgChange: true });
   const [community, selectCommunity] = useState<Community>();
   const [omittedFields, setOmittedFields] = useState<OmittableField[]>([]);
-  const comment = useMessageDraft(`message:${call.id}`, { isStrict: true });
+  const comment = useMessageDraft(`shareComment:${call.id}`, { isStrict: true });
   const payload = buildSharePayload(call, omittedFields);
   const existingShare = shares?.find((share) => share.community_id === community?.id);
 

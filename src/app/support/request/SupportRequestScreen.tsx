@@ -40,7 +40,7 @@ export function SupportRequestScreen({ route }: SupportRequestScreenProps): Reac
   const [kind, setKind] = useState(route.params.kind);
   const [isAnonymous, setIsAnonymous] = useState(route.params.isAnonymous);
   const [supporter, setSupporter] = useState(route.params.supporter ?? null);
-  const { fieldProps, buttonProps, review, sendDraft } = useMessageDraft('message:newSupportRequest');
+  const { fieldProps, buttonProps, review, sendDraft } = useMessageDraft('supportRequest:new');
   const scrollRef = useScrollToFlags(review);
 
   async function sendRequest(message: string): Promise<void> {
