@@ -2,6 +2,8 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 
 import { CallCompanionRow } from '@/app/companion/CallCompanionRow';
+import { FollowUpSwitchSection } from '@/app/followUps/FollowUpSwitchSection';
+import { CallJournalSection } from '@/app/journal/CallJournalSection';
 import { ShareCallSection } from '@/app/sharing/ShareCallSection';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
@@ -60,6 +62,8 @@ export function CallDetailScreen({ route }: StaticScreenProps<{ callId: string }
         </DividedList>
       </Section>
       <ShareCallSection callId={callId} />
+      <CallJournalSection callId={callId} />
+      <FollowUpSwitchSection call={call} />
       <CallOptionsSection call={call} />
     </Screen>
   );

@@ -14,6 +14,7 @@ import { Row } from '@/components/Row';
 import { ReviewedSaveButtons } from '@/components/scanner/ReviewedSaveButtons';
 import { SheetPanel } from '@/components/SheetPanel';
 import type { IconName } from '@/constants/icons';
+import { AFTER_CALL_PROMPT_ID } from '@/constants/prompts';
 import { useIsPro } from '@/hooks/useIsPro';
 
 import { CheckInFields } from './CheckInFields';
@@ -90,8 +91,13 @@ export function CheckInScreen({ route }: CheckInScreenProps): ReactElement {
       <CheckInFields form={form} canBackdate={!isAfterSave} />
       {isAfterSave && (
         <Row isWrapping>
-          {isPro &&
-            renderLink('Talk it through', 'sparkles-outline', StackActions.replace('Companion', { callId }))}
+          {isPro
+            ? renderLink('Talk it through', 'sparkles-outline', StackActions.replace('Companion', { callId }))
+            : renderLink(
+                'Journal',
+                'book-outline',
+                StackActions.replace('JournalEditor', { callId, promptId: AFTER_CALL_PROMPT_ID }),
+              )}
           {renderLink('Peer support', 'heart-outline', OPEN_PEER_SUPPORT)}
           {renderLink('Log another', 'add', StackActions.replace('LogCall'))}
         </Row>

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { HomeCompanionSection } from '@/app/companion/HomeCompanionSection';
+import { DueFollowUpSections } from '@/app/followUps/DueFollowUpSections';
 import { HomeShiftSections } from '@/app/shifts/home/HomeShiftSections';
+import { ThisWeekSection } from '@/app/wellness/ThisWeekSection';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { CallDraftList } from '@/components/calls/CallDraftList';
@@ -57,7 +59,9 @@ export function HomeScreen(): ReactElement {
       <TimeZoneOffer />
       <HomeShiftSections />
       <CallDraftList />
+      <DueFollowUpSections />
       <RecentCallsSection />
+      <ThisWeekSection />
       <HomeCompanionSection />
       <SyncStatusLine />
     </Screen>

@@ -19,6 +19,8 @@ export function NotificationTapHandler({ children }: NotificationTapHandlerProps
       if (target.kind === 'endOfShift') {
         // merge preserves the params of a check-in that is already open.
         navigation.navigate('CheckIn', undefined, { merge: true });
+      } else {
+        navigation.navigate('FollowUp', { callId: target.callId });
       }
     }
 

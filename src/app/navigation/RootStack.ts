@@ -7,6 +7,8 @@ import { CHECK_IN_SCREENS } from '@/app/checkIn/screens';
 import { COMMUNITIES_SCREENS } from '@/app/communities/screens';
 import { COMPANION_SCREENS } from '@/app/companion/screens';
 import { CRISIS_SCREENS } from '@/app/crisis/screens';
+import { FOLLOW_UP_SCREENS } from '@/app/followUps/screens';
+import { JOURNAL_SCREENS } from '@/app/journal/screens';
 import { LEGAL_SCREENS } from '@/app/legal/screens';
 import { LOG_CALL_SCREENS } from '@/app/logCall/screens';
 import { PAYWALL_SCREENS } from '@/app/paywall/screens';
@@ -17,6 +19,7 @@ import { SHIFTS_SCREENS } from '@/app/shifts/screens';
 import { SKILLS_SCREENS } from '@/app/skills/screens';
 import { STARTUP_SCREENS } from '@/app/startup/screens';
 import { SUPPORT_SCREENS } from '@/app/support/screens';
+import { WELLNESS_SCREENS } from '@/app/wellness/screens';
 
 import { createGroupCondition } from './screenGroups';
 import { Tabs } from './Tabs';
@@ -37,6 +40,8 @@ export const RootStack = createNativeStackNavigator({
         ...CHECK_IN_SCREENS,
         ...COMMUNITIES_SCREENS,
         ...COMPANION_SCREENS,
+        ...FOLLOW_UP_SCREENS,
+        ...JOURNAL_SCREENS,
         ...LOG_CALL_SCREENS,
         ...PAYWALL_SCREENS,
         ...RECAP_SCREENS,
@@ -45,6 +50,7 @@ export const RootStack = createNativeStackNavigator({
         ...SHIFTS_SCREENS,
         ...SKILLS_SCREENS,
         ...SUPPORT_SCREENS,
+        ...WELLNESS_SCREENS,
       },
     },
     Public: { screens: { ...CRISIS_SCREENS, ...LEGAL_SCREENS, ...LOCKOUT_SCREENS } },

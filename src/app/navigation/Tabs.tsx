@@ -4,6 +4,7 @@ import { CallsScreen } from '@/app/calls/CallsScreen';
 import { CrewScreen } from '@/app/crew/CrewScreen';
 import { HomeScreen } from '@/app/home/HomeScreen';
 import { ShiftsScreen } from '@/app/shifts/ShiftsScreen';
+import { WellnessScreen } from '@/app/wellness/WellnessScreen';
 
 import { NotificationTapHandler } from './NotificationTapHandler';
 import { TabBar } from './TabBar';
@@ -15,6 +16,7 @@ export const Tabs = createBottomTabNavigator({
   screens: {
     Home: HomeScreen,
     Calls: CallsScreen,
+    Wellness: WellnessScreen,
     Shifts: ShiftsScreen,
     Crew: CrewScreen,
   },

@@ -4,19 +4,20 @@ import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
 import { Section } from '@/components/Section';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { selectIsFirstDownload, selectSyncSummary } from '@/store/sync/selectors';
+import { useIsDownloading } from '@/hooks/useIsDownloading';
+import { selectIsFirstDownload } from '@/store/sync/selectors';
 
 /** Before this device's first sync, an empty logbook does not mean that the account has no calls. */
 export function NoCallsState(): ReactElement {
   const isFirstDownload = useAppSelector(selectIsFirstDownload);
-  const { status } = useAppSelector(selectSyncSummary);
+  const isDownloading = useIsDownloading();
   const message = isFirstDownload
     ? 'Calls from your other devices appear once this phone connects.'
     : 'Your agency never sees what you log here.';
 
   return (
     <Section color="calls">
-      {isFirstDownload && status === 'syncing' ? (
+      {isDownloading ? (
         <LoadingState label="Loading your calls" />
       ) : (
         <EmptyState title="No calls yet — log your first" message={message} />

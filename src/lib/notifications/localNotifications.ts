@@ -3,6 +3,7 @@ import { z } from 'zod';
 /** The payload that the operating system stores with a notification and returns when the user taps it. */
 export const notificationTargetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('endOfShift') }),
+  z.object({ kind: z.literal('followUp'), callId: z.string() }),
 ]);
 
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;

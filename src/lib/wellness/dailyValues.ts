@@ -2,10 +2,9 @@ import { group, mean } from 'd3-array';
 
 import type { CheckIn } from '@/api/generated';
 import type { RatingName } from '@/constants/ratings';
+import type { Measure } from '@/constants/trends';
 import { addDaysToKey, type DayKey, listDays, toDayKey } from '@/lib/dates/dayKeys';
 import { getDayWindow, sliceByWindow, type TimeWindow } from '@/lib/dates/timeWindows';
-
-export type Measure = RatingName | 'sleep';
 
 /** One local day. A rating is the day's mean, sleep is its last reported value, and null is a gap. */
 export type DailyValues = Record<Measure, number | null> & {

@@ -1,7 +1,9 @@
 import { sum } from 'd3-array';
 import { studentt } from 'jstat';
 
-import { type DailyValues, listMeasuredValues, type Measure } from './dailyValues';
+import type { Measure } from '@/constants/trends';
+
+import { type DailyValues, listMeasuredValues } from './dailyValues';
 
 export type Sample = {
   mean: number;

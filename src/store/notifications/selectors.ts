@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { LocalNotification } from '@/lib/notifications/localNotifications';
 import { listEndOfShiftReminders } from '@/lib/shifts/reminderSchedule';
 
+import { selectFollowUpNotifications } from '../followUps/selectors';
 import { selectPreferences } from '../preferences/slice';
 import { selectShifts } from '../records/selectors';
 import type { RootState } from '../types';
@@ -13,7 +14,9 @@ export function selectIsShiftReminderEnabled(state: RootState): boolean {
 
 /** Every notification that the user has asked for, in any order and including past ones. */
 export const selectRequestedNotifications = createSelector(
-  [selectShifts, selectIsShiftReminderEnabled],
-  (shifts, isShiftReminderEnabled): LocalNotification[] =>
-    isShiftReminderEnabled ? listEndOfShiftReminders(shifts) : [],
+  [selectShifts, selectIsShiftReminderEnabled, selectFollowUpNotifications],
+  (shifts, isShiftReminderEnabled, followUpNotifications): LocalNotification[] => [
+    ...(isShiftReminderEnabled ? listEndOfShiftReminders(shifts) : []),
+    ...followUpNotifications,
+  ],
 );

@@ -4,6 +4,7 @@ import { billingSlice } from '../billing/slice';
 import { callDraftsSlice } from '../callDrafts/slice';
 import { outboxSlice } from '../chat/outboxSlice';
 import { companionSlice } from '../companion/slice';
+import { followUpsSlice } from '../followUps/slice';
 import { preferencesSlice } from '../preferences/slice';
 import { withdrawalQueueSlice } from '../sharing/withdrawalQueueSlice';
 import { syncQueueSlice } from '../sync/queueSlice';
@@ -18,6 +19,7 @@ export const persistedReducers = {
   callDrafts: callDraftsSlice.reducer,
   outbox: outboxSlice.reducer,
   companion: companionSlice.reducer,
+  followUps: followUpsSlice.reducer,
   preferences: preferencesSlice.reducer,
   syncQueue: syncQueueSlice.reducer,
   textDrafts: textDraftsSlice.reducer,

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
   type ReactElement,
   useCallback,
@@ -12,16 +12,15 @@ import {
 import { StyleSheet } from 'react-native';
 
 import type { Call } from '@/api/generated';
-import { AppRefreshControl } from '@/components/AppRefreshControl';
 import { AppText } from '@/components/AppText';
 import { CallDraftList } from '@/components/calls/CallDraftList';
 import { NoCallsState } from '@/components/calls/NoCallsState';
 import { EmptyState } from '@/components/EmptyState';
+import { RecordList } from '@/components/RecordList';
 import { Row } from '@/components/Row';
 import { TextLink } from '@/components/TextLink';
 import { SPACING } from '@/constants/spacing';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { type CallFilter, filterCalls, isFilterActive } from '@/lib/calls/filterCalls';
 import { type CallListItem, groupCalls, isGroupHeader } from '@/lib/calls/groupCalls';
 import { formatCount } from '@/lib/text/formatCount';
@@ -37,7 +36,6 @@ export function CallList({ filter, onClearFilter }: CallListProps): ReactElement
   const listRef = useRef<FlashListRef<CallListItem>>(null);
   const calls = useAppSelector(selectCalls);
   const shifts = useAppSelector(selectShifts);
-  const { isRefreshing, onRefresh } = useSyncRefresh();
   // The list owns this state, because FlashList recycles a row and its state for another call.
   const [selectedCall, setSelectedCall] = useState<Call | null>(null);
   const appliedFilter = useDeferredValue(filter);
@@ -78,20 +76,14 @@ export function CallList({ filter, onClearFilter }: CallListProps): ReactElement
 
   return (
     <>
-      <FlashList
+      <RecordList
         ref={listRef}
         data={items}
         renderItem={renderItem}
-        keyExtractor={(item) => item.id}
         getItemType={(item) => (isGroupHeader(item) ? 'header' : 'call')}
         ItemSeparatorComponent={CallListSeparator}
         ListHeaderComponent={isFiltered ? resultSummary : <CallDraftList />}
         ListEmptyComponent={isFiltered ? noMatches : <NoCallsState />}
-        // By default FlashList keeps the first visible row in place, which hides a call added above it.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
       />
       <CallActionSheet selectedCall={selectedCall} onClose={() => setSelectedCall(null)} />
     </>

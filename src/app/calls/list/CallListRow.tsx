@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
 import { CallRow } from '@/components/calls/CallRow';
-import { Divider } from '@/components/Divider';
+import { RecordListSeparator } from '@/components/RecordList';
 import { SectionBand } from '@/components/SectionBand';
 import { type CallListItem, isGroupHeader } from '@/lib/calls/groupCalls';
 
@@ -29,12 +29,5 @@ export function CallListSeparator({
   leadingItem,
   trailingItem,
 }: CallListSeparatorProps): ReactElement | null {
-  if (isGroupHeader(leadingItem) || isGroupHeader(trailingItem)) {
-    return null;
-  }
-  return (
-    <SectionBand>
-      <Divider />
-    </SectionBand>
-  );
+  return isGroupHeader(leadingItem) || isGroupHeader(trailingItem) ? null : <RecordListSeparator />;
 }

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { TextField } from '@/components/TextField';
+import { SearchField } from '@/components/SearchField';
 import { type CallFilter, EMPTY_CALL_FILTER } from '@/lib/calls/filterCalls';
 
 import type { SegmentProps } from '../segment';
@@ -40,15 +40,9 @@ export function MyCallsSegment({ segmentControl }: SegmentProps): ReactElement {
       subheader={
         <>
           {isSearching ? (
-            <TextField
-              label="Search"
-              isLabelHidden
-              icon="search-outline"
+            <SearchField
               placeholder="Types, skills, notes, reflections"
               autoFocus
-              autoCapitalize="none"
-              autoCorrect={false}
-              returnKeyType="search"
               value={filter.query}
               onChangeText={(query) => changeFilter({ query })}
             />

@@ -21,6 +21,7 @@ export function RejectedRecordRow({ entry }: { entry: QueueEntry }): ReactElemen
   const openEditorByType: Partial<Record<RecordType, () => void>> = {
     calls: () => navigate('CallDetail', { callId: id }),
     check_ins: () => navigate('CheckIn', { checkInId: id }),
+    journal_entries: () => navigate('JournalEditor', { entryId: id }),
     shifts: () => navigate('ShiftForm', { shiftId: id }),
   };
 

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { RecordRow } from '@/components/RecordRow';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useToday } from '@/hooks/useNow';
+import { joinDetails } from '@/lib/calls/formatting';
+import { toDayKey } from '@/lib/dates/dayKeys';
+import { formatRelativeDay } from '@/lib/dates/formatting';
+import type { JournalEntryHeader } from '@/lib/journal/entryHeader';
+import { getEntryTitle } from '@/lib/journal/entryList';
+import { selectEntryPreview } from '@/store/journal/selectors';
+import { selectRecordSyncStatus } from '@/store/sync/selectors';
+import { selectHasTextDraft } from '@/store/textDrafts/slice';
+
+import { CONFLICT_COPY_NOTICE } from './conflictCopyNotice';
+
+type JournalEntryRowProps = { header: JournalEntryHeader };
+
+export function JournalEntryRow({ header }: JournalEntryRowProps): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const preview = useAppSelector((state) => selectEntryPreview(state, header.id));
+  const hasDraft = useAppSelector((state) => selectHasTextDraft(state, `journal:${header.id}`));
+  const syncStatus = useAppSelector((state) => selectRecordSyncStatus(state, 'journal_entries', header.id));
+
+  return (
+    <RecordRow
+      title={getEntryTitle(header)}
+      details={[joinDetails([formatRelativeDay(toDayKey(header.created_at), today), preview])]}
+      syncStatus={syncStatus}
+      hasDraft={hasDraft}
+      notice={header.is_conflict_copy ? CONFLICT_COPY_NOTICE : undefined}
+      onPress={() => navigation.navigate('JournalEditor', { entryId: header.id })}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { RecordList } from '@/components/RecordList';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { SectionBand } from '@/components/SectionBand';
+import type { JournalEntryHeader } from '@/lib/journal/entryHeader';
+import { formatCount } from '@/lib/text/formatCount';
+
+import { JournalEntryRow } from './JournalEntryRow';
+import { NoEntriesState } from './NoEntriesState';
+import { useJournalHeaders } from './useJournalHeaders';
+
+function renderRow({ item }: ListRenderItemInfo<JournalEntryHeader>): ReactElement {
+  return (
+    <SectionBand>
+      <JournalEntryRow header={item} />
+    </SectionBand>
+  );
+}
+
+export function JournalScreen(): ReactElement {
+  const navigation = useNavigation();
+  const listRef = useRef<FlashListRef<JournalEntryHeader>>(null);
+  const [query, setQuery] = useState('');
+  const appliedQuery = useDeferredValue(query.trim());
+  const headers = useJournalHeaders(appliedQuery);
+  const isSearching = appliedQuery !== '';
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToTop({ animated: false });
+  }
+
+  return (
+    <Screen
+      title="Journal"
+      subtitle={isSearching ? formatCount(headers.length, 'match', 'matches') : 'Private to you'}
+      leading="back"
+      tint="wellness"
+      layout="fixed"
+      subheader={
+        <SearchField placeholder="Search entries and prompts" value={query} onChangeText={changeQuery} />
+      }
+      footer={
+        !isSearching && (
+          <Button label="New entry" icon="add" onPress={() => navigation.navigate('JournalEditor')} />
+        )
+      }
+    >
+      <RecordList
+        ref={listRef}
+        data={headers}
+        renderItem={renderRow}
+        ListEmptyComponent={<NoEntriesState isSearching={isSearching} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { LoadingState } from '@/components/LoadingState';
+import { useIsDownloading } from '@/hooks/useIsDownloading';
+
+type NoEntriesStateProps = { isSearching: boolean };
+
+export function NoEntriesState({ isSearching }: NoEntriesStateProps): ReactElement {
+  const isDownloading = useIsDownloading();
+
+  if (isDownloading) {
+    return <LoadingState label="Loading your journal" />;
+  }
+  return isSearching ? (
+    <EmptyState icon="search-outline" title="No entries match" message="Try fewer or shorter words." />
+  ) : (
+    <EmptyState icon="book-outline" title="No entries yet" message="Start from a prompt or a blank page." />
+  );
+}

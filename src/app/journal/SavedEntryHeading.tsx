@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { Heading } from '@/components/Heading';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useDayAndTime } from '@/hooks/useDayAndTime';
+import type { JournalEntryHeader } from '@/lib/journal/entryHeader';
+import { getEntryTitle } from '@/lib/journal/entryList';
+import { selectRecordSyncStatus } from '@/store/sync/selectors';
+
+import { CONFLICT_COPY_NOTICE } from './conflictCopyNotice';
+
+type SavedEntryHeadingProps = { header: JournalEntryHeader };
+
+export function SavedEntryHeading({ header }: SavedEntryHeadingProps): ReactElement {
+  const dayAndTime = useDayAndTime(header.created_at);
+  const syncStatus = useAppSelector((state) => selectRecordSyncStatus(state, 'journal_entries', header.id));
+
+  return (
+    <>
+      {syncStatus === 'rejected' && (
+        <Banner
+          icon="alert-circle"
+          color="danger"
+          title="This entry couldn't be backed up"
+          message="It's safe on this phone. Edit the text, then save it again."
+        />
+      )}
+      {header.is_conflict_copy && (
+        <Banner
+          icon={CONFLICT_COPY_NOTICE.icon}
+          color={CONFLICT_COPY_NOTICE.color}
+          title={CONFLICT_COPY_NOTICE.label}
+          message="Two devices changed the same text, so this version was kept too. Delete it if you don't need it."
+        />
+      )}
+      <Heading title={getEntryTitle(header)} description={dayAndTime} />
+    </>
+  );
+}

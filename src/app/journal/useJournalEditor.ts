@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { MAX_TEXT_LENGTHS } from '@/constants/limits';
+import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { type TextEditor, useTextEditor } from '@/hooks/useTextEditor';
+import type { JournalEntryHeader } from '@/lib/journal/entryHeader';
+import { isScanRequired } from '@/lib/journal/prompts';
+import { type JournalEntryParams, openJournalEntry } from '@/store/journal/thunks';
+import { selectJournalEntryById } from '@/store/records/selectors';
+import { saveRecord } from '@/store/records/thunks';
+import { selectEditBase } from '@/store/sync/selectors';
+
+type JournalEditor = {
+  editor: TextEditor;
+  header: JournalEntryHeader;
+  /** Whether the entry had no saved record when the editor opened. */
+  isNew: boolean;
+  /** For a new entry only: saved text counts as reviewed, although its prompt may not have required a scan. */
+  changePrompt: (promptId: string | null) => void;
+};
+
+export function useJournalEditor(params: JournalEntryParams): JournalEditor {
+  const dispatch = useAppDispatch();
+  const [header, setHeader] = useState(() => dispatch(openJournalEntry(params)));
+  // If another device edits or deletes the entry meanwhile, saving keeps this text and sync keeps the other.
+  const [openedEntry] = useState(useAppSelector((state) => selectJournalEntryById(state, header.id)));
+  const editBase = useAppSelector(
+    (state) => openedEntry && selectEditBase(state, 'journal_entries', openedEntry),
+  );
+  const editor = useTextEditor({
+    draftKey: `journal:${header.id}`,
+    entryHeader: header,
+    savedText: openedEntry?.body,
+    baseUpdatedAt: editBase,
+    characterLimit: MAX_TEXT_LENGTHS.journalBody,
+    isRequired: true,
+    isScanned: isScanRequired(header),
+    savedMessage: 'Entry saved',
+    saveText: (body, baseUpdatedAt) =>
+      dispatch(saveRecord('journal_entries', { ...header, body }, { baseUpdatedAt })),
+  });
+
+  function changePrompt(promptId: string | null): void {
+    const entryHeader = { ...header, prompt_id: promptId };
+    setHeader(entryHeader);
+    editor.changeDraft({ entryHeader });
+  }
+
+  return { editor, header, isNew: openedEntry === undefined, changePrompt };
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { CheckIn } from '@/api/generated';
+import { RecordRow } from '@/components/RecordRow';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useDayAndTime } from '@/hooks/useDayAndTime';
+import { joinDetails } from '@/lib/calls/formatting';
+import { summarizeCheckIn } from '@/lib/checkIns/summarizeCheckIn';
+import { selectRecordSyncStatus } from '@/store/sync/selectors';
+import { selectHasTextDraft } from '@/store/textDrafts/slice';
+
+type CheckInHistoryRowProps = { checkIn: CheckIn };
+
+export function CheckInHistoryRow({ checkIn }: CheckInHistoryRowProps): ReactElement {
+  const navigation = useNavigation();
+  const dayAndTime = useDayAndTime(checkIn.created_at);
+  const syncStatus = useAppSelector((state) => selectRecordSyncStatus(state, 'check_ins', checkIn.id));
+  const hasDraft = useAppSelector((state) => selectHasTextDraft(state, `checkInNote:${checkIn.id}`));
+
+  return (
+    <RecordRow
+      title={joinDetails([dayAndTime, checkIn.kind === 'post_call' && 'After a call'])}
+      details={[summarizeCheckIn(checkIn), checkIn.note && `“${checkIn.note}”`]}
+      syncStatus={syncStatus}
+      hasDraft={hasDraft}
+      onPress={() => navigation.navigate('CheckIn', { checkInId: checkIn.id })}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+
+import type { CheckIn } from '@/api/generated';
+import { RecordList } from '@/components/RecordList';
+import { Screen } from '@/components/Screen';
+import { SectionBand } from '@/components/SectionBand';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { selectCheckIns } from '@/store/records/selectors';
+
+import { CheckInHistoryRow } from './CheckInHistoryRow';
+import { NoCheckInsSection } from './NoCheckInsSection';
+
+function renderRow({ item }: ListRenderItemInfo<CheckIn>): ReactElement {
+  return (
+    <SectionBand>
+      <CheckInHistoryRow checkIn={item} />
+    </SectionBand>
+  );
+}
+
+export function CheckInHistoryScreen(): ReactElement {
+  const checkIns = useAppSelector(selectCheckIns);
+
+  return (
+    <Screen
+      title="Check-ins"
+      subtitle={checkIns.length > 0 ? 'Tap to edit or delete' : undefined}
+      leading="back"
+      tint="wellness"
+      layout="fixed"
+    >
+      <RecordList data={checkIns} renderItem={renderRow} ListEmptyComponent={NoCheckInsSection} />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { LoadingState } from '@/components/LoadingState';
+import { Section } from '@/components/Section';
+import { useIsDownloading } from '@/hooks/useIsDownloading';
+
+export function NoCheckInsSection(): ReactElement {
+  const navigation = useNavigation();
+  const isDownloading = useIsDownloading();
+
+  return (
+    <Section isCompact>
+      {isDownloading ? (
+        <LoadingState label="Loading your check-ins" />
+      ) : (
+        <EmptyState
+          icon="leaf-outline"
+          title="No check-ins yet"
+          message="Each one takes a few seconds. Your mood, stress, energy and sleep are charted here, next to your shifts."
+          action={{ label: 'Check in now', onPress: () => navigation.navigate('CheckIn') }}
+        />
+      )}
+    </Section>
+  );
+}

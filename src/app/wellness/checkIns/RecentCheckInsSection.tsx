@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { DividedList } from '@/components/DividedList';
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { selectCheckIns } from '@/store/records/selectors';
+
+import { CheckInHistoryRow } from './CheckInHistoryRow';
+
+const RECENT_CHECK_IN_COUNT = 3;
+
+export function RecentCheckInsSection(): ReactElement {
+  const navigation = useNavigation();
+  const checkIns = useAppSelector(selectCheckIns);
+
+  return (
+    <Section
+      icon="happy"
+      title="Check-ins"
+      action={{
+        label: '+ Check in',
+        'aria-label': 'Check in now',
+        color: 'primary',
+        onPress: () => navigation.navigate('CheckIn'),
+      }}
+      isCompact
+    >
+      <DividedList>
+        {checkIns.slice(0, RECENT_CHECK_IN_COUNT).map((checkIn) => (
+          <CheckInHistoryRow key={checkIn.id} checkIn={checkIn} />
+        ))}
+        <ListRow
+          title="All check-ins"
+          titleColor="primary"
+          onPress={() => navigation.navigate('CheckInHistory')}
+        />
+      </DividedList>
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+import { useAppSelector } from '@/hooks/useAppSelector';
+import { useToday } from '@/hooks/useNow';
+import { describeMissingData } from '@/lib/wellness/describeFindings';
+import { selectPatternReport } from '@/store/wellness/selectors';
+
+import { PatternSection } from './PatternSection';
+
+export function TopPatternSection(): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { patterns, inconclusiveConditions } = useAppSelector((state) => selectPatternReport(state, today));
+  const [topPattern] = patterns;
+
+  function openPatterns(): void {
+    navigation.navigate('Patterns');
+  }
+
+  if (!topPattern) {
+    return (
+      <Section icon="analytics" title="Patterns" isCompact>
+        <ListRow
+          title="No clear pattern yet"
+          subtitle={describeMissingData(inconclusiveConditions)}
+          onPress={openPatterns}
+        />
+      </Section>
+    );
+  }
+  const label = `1 of ${patterns.length} · See all`;
+  return (
+    <PatternSection
+      pattern={topPattern}
+      title="Pattern"
+      action={{ label, 'aria-label': `${label} patterns`, onPress: openPatterns }}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+
+import { useSyncRefresh } from '@/hooks/useSyncRefresh';
+
+import { AppRefreshControl } from './AppRefreshControl';
+import { Divider } from './Divider';
+import { SectionBand } from './SectionBand';
+
+type RecordListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+
+export function RecordListSeparator(): ReactElement {
+  return (
+    <SectionBand>
+      <Divider />
+    </SectionBand>
+  );
+}
+
+/** A virtualized list of synced records with pull to refresh. Each row should be a SectionBand. */
+export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactElement {
+  const { isRefreshing, onRefresh } = useSyncRefresh();
+
+  return (
+    <FlashList
+      keyExtractor={(item) => item.id}
+      ItemSeparatorComponent={RecordListSeparator}
+      // By default FlashList keeps the first visible row in place, which hides a record added above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
+      {...props}
+    />
+  );
+}

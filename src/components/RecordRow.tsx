@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import type { IconName } from '@/constants/icons';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/spacing';
+import { SYNC_MARKS } from '@/constants/syncMarks';
+import { joinDetails } from '@/lib/calls/formatting';
+import type { RecordSyncStatus } from '@/store/sync/selectors';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Touchable } from './Touchable';
+
+type Notice = { icon: IconName; color: ColorName; label: string };
+
+type RecordRowProps = {
+  title: string;
+  /** Each non-empty item gets up to two lines. */
+  details: readonly (string | null)[];
+  syncStatus: RecordSyncStatus;
+  hasDraft: boolean;
+  notice?: Notice;
+  onPress: () => void;
+};
+
+const DRAFT_NOTICE: Notice = {
+  icon: 'phone-portrait-outline',
+  color: 'warning',
+  label: 'Draft, not backed up yet',
+};
+
+/** A list row for a record with text. It holds no state, so a virtualized list can recycle it. */
+export function RecordRow({
+  title,
+  details,
+  syncStatus,
+  hasDraft,
+  notice,
+  onPress,
+}: RecordRowProps): ReactElement {
+  const notices = [notice, hasDraft && DRAFT_NOTICE, syncStatus === 'rejected' && SYNC_MARKS.rejected].filter(
+    (candidate) => typeof candidate === 'object',
+  );
+  // A pending record gets only an icon, so that the row keeps its height when the sync ends.
+  const pendingMark = syncStatus === 'pending' ? SYNC_MARKS.pending : undefined;
+
+  return (
+    <Touchable
+      aria-label={joinDetails([title, ...details, ...notices.map(({ label }) => label), pendingMark?.label])}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </AppText>
+        {details.filter(Boolean).map((detail, index) => (
+          <AppText key={index} variant="caption" color="textSecondary" numberOfLines={2}>
+            {detail}
+          </AppText>
+        ))}
+        {notices.map(({ icon, color, label }) => (
+          <Row key={label} gap="xs">
+            <Icon name={icon} size={14} color={color} />
+            <AppText variant="label" color={color} style={styles.text}>
+              {label}
+            </AppText>
+          </Row>
+        ))}
+      </View>
+      {pendingMark && <Icon name={pendingMark.icon} size={16} color={pendingMark.color} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 10,
+  },
+  text: { flex: 1, gap: SPACING.xxs },
+});

@@ -1,0 +1,27 @@
+import { AFTER_CALL_PROMPT_ID, FOLLOW_UP_PROMPT_ID, PROMPT_THEME_NAMES } from '@/constants/prompts';
+import { buildJournalEntry } from '@test/factories';
+
+import { findPrompt, isScanRequired, listThemePrompts } from './prompts';
+
+it.each(PROMPT_THEME_NAMES)('has 5 free and 7 paid prompts for %s', (theme) => {
+  const { prompts, lockedCount } = listThemePrompts(theme, false);
+
+  expect(prompts.map(({ id }) => id)).toEqual([1, 2, 3, 4, 5].map((number) => `${theme}_${number}`));
+  expect(lockedCount).toBe(7);
+});
+
+it.each([AFTER_CALL_PROMPT_ID, FOLLOW_UP_PROMPT_ID])('keeps the suggested prompt %s free', (promptId) => {
+  expect(findPrompt(promptId)).toMatchObject({ pro_only: false });
+});
+
+it.each([
+  [{ prompt_id: 'tough_call_9' }, true],
+  [{ prompt_id: 'end_of_shift_1' }, true],
+  [{ prompt_id: 'week_1', call_id: 'call' }, true],
+  [{ prompt_id: 'unknown_1' }, true],
+  [{ prompt_id: 'team_1' }, false],
+  [{ prompt_id: 'week_1' }, false],
+  [{ prompt_id: null }, false],
+])('decides whether to scan an entry with %j', (fields, expectedResult) => {
+  expect(isScanRequired(buildJournalEntry(fields))).toBe(expectedResult);
+});

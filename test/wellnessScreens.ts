@@ -1,0 +1,28 @@
+import { act } from '@testing-library/react-native';
+
+import type { TestStoreOptions } from './createTestStore';
+import { advanceClock, installFakeClock } from './fakeClock';
+import { renderApp } from './renderApp';
+import { pressControl } from './userActions';
+import { getPastTimestamp } from './wellness';
+
+const TRANSITION_MS = 500;
+
+/** Each test of the enclosing block starts on TODAY at noon. */
+export function installWellnessClock() {
+  installFakeClock();
+  beforeEach(() => {
+    jest.setSystemTime(new Date(getPastTimestamp(0, '12:00')));
+  });
+}
+
+export async function finishTransitions() {
+  await act(() => advanceClock(TRANSITION_MS));
+}
+
+export async function renderWellnessTab(options: TestStoreOptions = {}) {
+  const app = await renderApp(options);
+  await pressControl('tab', 'Wellness');
+  await finishTransitions();
+  return app;
+}
