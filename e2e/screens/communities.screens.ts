@@ -108,7 +108,7 @@ test('an admin moderates a community', async ({ api, openDevice }) => {
 
   await clickButton(page, /^Alex: /);
   await clickButton(page, 'Report message');
-  await page.getByRole('radio', { name: 'Could identify a patient' }).click();
+  await page.getByRole('radio', { name: 'Patient info' }).click();
   await page.getByRole('textbox', { name: 'Details' }).fill('Everyone in town knows who that is.');
   await captureScreen(page, 'report');
   await clickButton(page, 'Send report');

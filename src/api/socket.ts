@@ -87,6 +87,10 @@ export function createSocketClient(apiUrl: string): SocketClient {
       throw OFFLINE_ERROR;
     }
     const { data, error } = await socket.emitWithAck<string>(name, payload).catch(() => {
+      // A timeout usually means a dead connection, which the ping timeout would detect much later.
+      if (socket.connected) {
+        socket.io.engine.close();
+      }
       throw OFFLINE_ERROR;
     });
     if (error?.code === UNAUTHORIZED_CODE) {

@@ -1,22 +1,28 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { ConfirmSheet } from './ConfirmSheet';
 
-type FormExitGuardProps = { isDirty: boolean; isComplete: boolean };
+type FormExitGuardProps = {
+  isDirty: boolean;
+  isComplete: boolean;
+  /** Closes the screen. Defaults to navigating back. */
+  onComplete?: () => void;
+};
 
 /** Closes the screen once isComplete is true. Until then, leaving a dirty form requires confirmation. */
-export function FormExitGuard({ isDirty, isComplete }: FormExitGuardProps): ReactElement {
+export function FormExitGuard({ isDirty, isComplete, onComplete }: FormExitGuardProps): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty && !isComplete, ({ data }) => setBlockedAction(data.action));
 
+  const closeScreen = useEffectEvent(onComplete ?? navigation.goBack);
   useEffect(() => {
     if (isComplete) {
-      navigation.goBack();
+      closeScreen();
     }
-  }, [isComplete, navigation]);
+  }, [isComplete]);
 
   function discardChanges(): void {
     setBlockedAction(null);

@@ -28,8 +28,8 @@ export const COMMUNITY_KINDS: Record<CommunityKind, CommunityKindDetails> = {
 export const COMMUNITY_KIND_VALUES = Object.keys(COMMUNITY_KINDS) as CommunityKind[];
 
 export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
-  patient_information: 'Could identify a patient',
-  harassment: 'Harassment or abuse',
+  patient_information: 'Patient info',
+  harassment: 'Harassment',
   spam: 'Spam',
   other: 'Something else',
 };

@@ -17,7 +17,7 @@ export function ChatTab({ community }: ChatTabProps): ReactElement {
       canModerate={community.is_admin}
       header={
         <AppText variant="caption" color="textSecondary" align="center">
-          Every member can read this chat, including people who join later.
+          Current and future members can read this.
         </AppText>
       }
       emptyState={{

@@ -8,7 +8,7 @@ import type { Option } from '@/components/option';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { summarizeCommunity } from '@/lib/communities/formatting';
+import { formatCount } from '@/lib/text/formatCount';
 
 import { ChatTab } from './ChatTab';
 import { MembersTab } from './members/MembersTab';
@@ -34,7 +34,7 @@ export function CommunityScreen({ route }: CommunityScreenProps): ReactElement {
   return (
     <Screen
       title={community?.name ?? 'Community'}
-      subtitle={community && summarizeCommunity(community)}
+      subtitle={community && formatCount(community.member_count, 'member')}
       leading="back"
       tint="crew"
       layout="fixed"

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -8,6 +8,7 @@ import { type CommunityInput, useCreateCommunityMutation } from '@/api/generated
 import { Button } from '@/components/Button';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { FieldError } from '@/components/FieldError';
+import { FormExitGuard } from '@/components/FormExitGuard';
 import { Heading } from '@/components/Heading';
 import { Screen } from '@/components/Screen';
 import { communitySchema } from '@/lib/communities/schemas';
@@ -16,18 +17,18 @@ import { CommunityFields } from './CommunityFields';
 
 export function CreateCommunityScreen(): ReactElement {
   const navigation = useNavigation();
-  const [createCommunity, { error }] = useCreateCommunityMutation();
+  const isFocused = useIsFocused();
+  const [createCommunity, { data: community, error }] = useCreateCommunityMutation();
   const form = useForm<CommunityInput>({
     resolver: zodResolver(communitySchema),
     defaultValues: { name: '', kind: 'crew' },
   });
 
-  const submitForm = form.handleSubmit(async (communityInput) => {
-    const { data: community } = await createCommunity({ communityInput });
-    if (community && navigation.isFocused()) {
-      navigation.dispatch(StackActions.replace('Community', { communityId: community.id, tab: 'members' }));
-    }
-  });
+  const submitForm = form.handleSubmit((communityInput) => createCommunity({ communityInput }));
+
+  function openJoinCode(): void {
+    navigation.dispatch(StackActions.replace('Community', { communityId: community?.id, tab: 'members' }));
+  }
 
   return (
     <Screen
@@ -42,11 +43,13 @@ export function CreateCommunityScreen(): ReactElement {
       }
     >
       <ConnectionBanner message="Creating a community needs a connection." />
-      <Heading
-        title="A place for your people"
-        description="You'll be the admin. Only people with your code can join."
-      />
+      <Heading title="A place for your people" description="You'll be the admin, and get a code to share." />
       <CommunityFields control={form.control} />
+      <FormExitGuard
+        isDirty={Boolean(form.formState.dirtyFields.name)}
+        isComplete={community !== undefined && isFocused}
+        onComplete={openJoinCode}
+      />
     </Screen>
   );
 }

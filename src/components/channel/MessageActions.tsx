@@ -6,7 +6,7 @@ import { BlockSheet } from '@/components/moderation/BlockSheet';
 import { ReportSheet, type ReportTarget } from '@/components/moderation/ReportSheet';
 import { useCopyText } from '@/hooks/useCopyText';
 import type { ChatItem } from '@/lib/chat/chatItems';
-import { getDisplayName, quoteMessage } from '@/lib/communities/formatting';
+import { getDisplayName, getMessageText, quoteMessage } from '@/lib/communities/formatting';
 
 import { DeleteMessageSheet } from './DeleteMessageSheet';
 import type { ChannelOptions } from './types';
@@ -33,10 +33,14 @@ export function MessageActions({
   const authorName = peerName ?? getDisplayName(item?.author ?? null);
 
   function listActions(message: ChatItem): SheetAction[] {
-    const { id, author, body } = message;
+    const { id, author } = message;
     const blockAuthor = author ? () => setProfileToBlock(author) : onBlockPeer;
     const actions: SheetAction[] = [
-      { label: 'Copy text', icon: 'copy-outline', onPress: () => copyText(body, 'Message copied') },
+      {
+        label: 'Copy text',
+        icon: 'copy-outline',
+        onPress: () => copyText(getMessageText(message), 'Message copied'),
+      },
     ];
     if (!message.is_own) {
       const target: ReportTarget = { channel_id: channelId, content_type: 'message', content_id: id };
