@@ -6,6 +6,7 @@ import { browserFiles } from './browserFiles';
 import { browserPrinting } from './browserPrinting';
 import { browserSecureStorage } from './browserSecureStorage';
 import { createBrowserNotifications } from './createBrowserNotifications';
+import { shareTextInBrowser } from './shareTextInBrowser';
 
 /** Stand-ins for the device capabilities that a browser lacks. */
 export function createBrowserServices(): Partial<Services> {
@@ -19,5 +20,6 @@ export function createBrowserServices(): Partial<Services> {
     notifications: createBrowserNotifications(),
     printing: browserPrinting,
     secureStorage: browserSecureStorage,
+    shareText: shareTextInBrowser,
   };
 }
