@@ -23,9 +23,12 @@ export const transferApi = baseApi.injectEndpoints({
 });
 
 /** On Android, expo/fetch's arrayBuffer() never settles when the connection fails during the body. */
-async function readBytes(response: Response): Promise<Uint8Array<ArrayBuffer>> {
+async function readBytes(body: ReadableStream<Uint8Array>): Promise<Uint8Array<ArrayBuffer>> {
   const chunks: Uint8Array[] = [];
-  await response.body?.pipeTo(new WritableStream({ write: (chunk) => void chunks.push(chunk) }));
+  const reader = body.getReader();
+  for (let result = await reader.read(); !result.done; result = await reader.read()) {
+    chunks.push(result.value);
+  }
   return concatBytes(...chunks);
 }
 
@@ -43,8 +46,8 @@ export async function downloadExport(
   let response: Response;
   try {
     response = await fetch(new Request(`${apiUrl}/export`, { headers, signal: controller.signal }));
-    if (response.ok) {
-      return await readBytes(response);
+    if (response.ok && response.body) {
+      return await readBytes(response.body);
     }
   } catch (error) {
     throw convertFetchError({ status: 'FETCH_ERROR', error: String(error) });

@@ -18,11 +18,13 @@ export function RejectedRecordRow({ entry }: { entry: QueueEntry }): ReactElemen
   const dayAndTime = useDayAndTime(timestamp ?? updatedAt);
   const { label, icon, color } = RECORD_TYPE_DISPLAY[recordType];
 
-  const openEditorByType: Partial<Record<RecordType, () => void>> = {
+  const openEditorByType: Record<RecordType, () => void> = {
     calls: () => navigate('CallDetail', { callId: id }),
     check_ins: () => navigate('CheckIn', { checkInId: id }),
     journal_entries: () => navigate('JournalEditor', { entryId: id }),
+    journal_entries: () => navigate('JournalEditor', { entryId: id }),
     shifts: () => navigate('ShiftForm', { shiftId: id }),
+    skill_entries: () => navigate('SkillForm', { entryId: id }),
   };
 
   return (

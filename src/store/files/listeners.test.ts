@@ -1,0 +1,11 @@
+import { createTestStore } from '@test/createTestStore';
+
+import { signOut } from '../session/thunks';
+
+it('deletes temporary files when the account opens and again when it closes', async () => {
+  const { store, services } = await createTestStore();
+
+  await store.dispatch(signOut());
+
+  expect(services.files.deleteTemporaryFiles).toHaveBeenCalledTimes(2);
+});

@@ -1,0 +1,7 @@
+import { pressButton } from './userActions';
+
+/** Starts on Home. */
+export async function openSettingsRow(rowTitle: string) {
+  await pressButton('Settings');
+  await pressButton(new RegExp(`^${rowTitle}`));
+}
