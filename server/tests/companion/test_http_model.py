@@ -7,7 +7,7 @@ from threading import Event, Thread
 
 import pytest
 
-from dev.settings import LOOPBACK_HOST
+from dev.settings import LOOPBACK_HOST, build_environment
 from tailboard.companion.http_model import MAX_RESPONSE_BYTES, HttpCompanionModel
 from tailboard.companion.language_model import (
     CompanionFailedError,
@@ -17,6 +17,9 @@ from tailboard.companion.language_model import (
 )
 from tailboard.companion.models import AiIntent, AiRole
 from tailboard.config import CompanionConfig
+from tailboard.environment import load_config
+from tailboard.services import create_production_services, init_services
+from tests.support.companion import send_ai_message
 
 PROMPT = CompanionPrompt(
     intent=AiIntent.CHAT,
@@ -56,10 +59,12 @@ def build_completion(content):
     return json.dumps({"choices": [{"message": {"role": "assistant", "content": content}}]}).encode()
 
 
-def generate_reply(port, **options):
-    config = CompanionConfig(
-        url=f"http://{LOOPBACK_HOST}:{port}/v1/chat/completions", model="local", **options
-    )
+def build_url(endpoint):
+    return f"http://{LOOPBACK_HOST}:{endpoint.server_port}/v1/chat/completions"
+
+
+def request_reply(endpoint, **options):
+    config = CompanionConfig(url=build_url(endpoint), model="local", **options)
     return HttpCompanionModel(config).generate_reply(PROMPT)
 
 
@@ -68,14 +73,23 @@ def generate_spaces(stop_event, interval_seconds):
         yield b" "
 
 
+def test_companion_url_connects_route_to_endpoint(app, config, paid_client, endpoint):
+    environment = build_environment(config) | {"COMPANION_URL": build_url(endpoint)}
+    init_services(app, create_production_services(load_config(environment)))
+
+    response = send_ai_message(paid_client)
+
+    assert response.json["reply"]["text"] == "Go on."
+
+
 def test_reply_is_trimmed_and_storable(endpoint):
     endpoint.chunks = [build_completion("  Go\x00 on.\n")]
 
-    assert generate_reply(endpoint.server_port) == "Go on."
+    assert request_reply(endpoint) == "Go on."
 
 
 def test_request_holds_call_history_and_text(endpoint):
-    generate_reply(endpoint.server_port)
+    request_reply(endpoint)
 
     system_message, *messages = endpoint.request_body["messages"]
     assert "cardiac_arrest" in system_message["content"]
@@ -86,7 +100,7 @@ def test_request_holds_call_history_and_text(endpoint):
 
 
 def test_api_key_is_sent_as_bearer_token(endpoint):
-    generate_reply(endpoint.server_port, api_key="test-key")
+    request_reply(endpoint, api_key="test-key")
 
     assert endpoint.request_headers["Authorization"] == "Bearer test-key"
 
@@ -96,7 +110,7 @@ def test_slow_endpoint_times_out(endpoint, interval_seconds):
     endpoint.chunks = generate_spaces(endpoint.stop_event, interval_seconds)
 
     with pytest.raises(CompanionTimeoutError):
-        generate_reply(endpoint.server_port, timeout_seconds=0.2)
+        request_reply(endpoint, timeout_seconds=0.2)
 
 
 @pytest.mark.parametrize("status", [307, 401, 429, 500])
@@ -104,14 +118,14 @@ def test_unsuccessful_status_fails(endpoint, status):
     endpoint.status = status
 
     with pytest.raises(CompanionFailedError):
-        generate_reply(endpoint.server_port)
+        request_reply(endpoint)
 
 
 def test_connection_closed_without_response_fails(endpoint):
     endpoint.chunks = []
 
     with pytest.raises(CompanionFailedError):
-        generate_reply(endpoint.server_port)
+        request_reply(endpoint)
 
 
 @pytest.mark.parametrize(
@@ -130,6 +144,6 @@ def test_malformed_response_fails_without_logging_text(endpoint, caplog, body):
     endpoint.chunks = [body]
 
     with pytest.raises(CompanionFailedError):
-        generate_reply(endpoint.server_port)
+        request_reply(endpoint)
 
     assert PROMPT.text not in caplog.text

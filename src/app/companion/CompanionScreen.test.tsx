@@ -129,6 +129,32 @@ describe('Companion', () => {
     expect(server.getRequests(SEND_ROUTE)).toHaveLength(1);
   });
 
+  it('discards an unanswered message after confirmation', async () => {
+    const { server } = await openConversation();
+    server.stubOnce(SEND_ROUTE, FAILURE);
+    await sendCompanionText('Long night');
+
+    await pressButton('Discard');
+    await pressButton('Discard message');
+
+    expect(screen.queryByText(/Long night|Discard this message/)).toBeNull();
+  });
+
+  it('switches from the Home conversation to a recent call', async () => {
+    await renderApp({
+      isPro: true,
+      server: createCompanionServer([buildAiMessage()]),
+      records: { calls: [call] },
+    });
+    await pressButton(/Want to talk one through/);
+    await pressButton('I agree');
+
+    await pressButton('Pick a call');
+    await pressButton(/Fall/);
+
+    expect(await screen.findByRole('button', { name: 'Draft narrative' })).toBeVisible();
+  });
+
   it('shows crisis resources above the reply', async () => {
     await openConversation();
 

@@ -43,7 +43,7 @@ export function ConsentScreen(): ReactElement {
       </Card>
       <AppText variant="caption" color="textSecondary">
         {
-          "Conversations are stored on Tailboard's server until you delete them. No other user or agency can read them."
+          "Conversations are stored on Tailboard's server until you delete them. No other user or agency can read them; the server's operator technically can."
         }
       </AppText>
     </Screen>

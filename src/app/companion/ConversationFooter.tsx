@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { MessageComposer } from '@/components/chat/MessageComposer';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useIsPro } from '@/hooks/useIsPro';
+import { detectCrisisLanguage } from '@/lib/crisis/detectCrisisLanguage';
 import { selectHasPendingReply } from '@/store/companion/selectors';
 import { selectCallById } from '@/store/records/selectors';
 
@@ -19,6 +21,14 @@ export function ConversationFooter({ callId }: ConversationFooterProps): ReactEl
   const hasCall = useAppSelector((state) => selectCallById(state, callId) !== undefined);
   const hasPendingReply = useAppSelector((state) => selectHasPendingReply(state, callId));
   const { sendMessage } = useMessageActions(callId);
+
+  function sendText(text: string): void {
+    // On a small phone, the keyboard leaves no room for the crisis resources.
+    if (detectCrisisLanguage(text)) {
+      Keyboard.dismiss();
+    }
+    sendMessage('chat', text);
+  }
 
   if (!isPro) {
     return (
@@ -39,7 +49,7 @@ export function ConversationFooter({ callId }: ConversationFooterProps): ReactEl
         placeholder="In your own words…"
         isStrict
         isSendDisabled={hasPendingReply}
-        onSend={(text) => sendMessage('chat', text)}
+        onSend={sendText}
       />
     </>
   );

@@ -7,7 +7,7 @@ const DISCLOSURES: IconListItem[] = [
   {
     icon: 'chatbubble',
     title: 'What you write to it',
-    description: 'Checked on this phone for patient info before it goes.',
+    description: 'Checked for patient info on this phone first.',
   },
   {
     icon: 'pulse',

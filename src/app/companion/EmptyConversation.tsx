@@ -1,21 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
 import { Centered } from '@/components/Centered';
-import { DividedList } from '@/components/DividedList';
 import { EmptyState } from '@/components/EmptyState';
 import { FieldLabel } from '@/components/FieldLabel';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { summarizeCall } from '@/lib/calls/formatting';
 import { selectHomeCalls } from '@/store/calls/selectors';
 
-import { TopicRow } from './TopicRow';
+import { RecentCallList } from './RecentCallList';
 
 type EmptyConversationProps = { callId: string | null };
 
 export function EmptyConversation({ callId }: EmptyConversationProps): ReactElement {
-  const navigation = useNavigation();
   const recentCalls = useAppSelector(selectHomeCalls);
 
   return (
@@ -29,18 +25,9 @@ export function EmptyConversation({ callId }: EmptyConversationProps): ReactElem
       </Centered>
       {callId === null && recentCalls.length > 0 && (
         <>
-          <FieldLabel>Or pick a recent call</FieldLabel>
+          <FieldLabel>Or start from a recent call</FieldLabel>
           <Card isCompact>
-            <DividedList>
-              {recentCalls.map((call) => (
-                <TopicRow
-                  key={call.id}
-                  callId={call.id}
-                  subtitle={summarizeCall(call)}
-                  onPress={() => navigation.navigate('Companion', { callId: call.id })}
-                />
-              ))}
-            </DividedList>
+            <RecentCallList calls={recentCalls} />
           </Card>
         </>
       )}

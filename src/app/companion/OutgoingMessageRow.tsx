@@ -1,17 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '@/api/errors';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Card } from '@/components/Card';
-import { FieldError } from '@/components/FieldError';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { selectIsAwaitingReply, selectSendError } from '@/store/companion/selectors';
-import { messageDequeued, type OutgoingMessage } from '@/store/companion/slice';
+import { selectIsAwaitingReply } from '@/store/companion/selectors';
+import type { OutgoingMessage } from '@/store/companion/slice';
 
+import { SendFailureCard } from './SendFailureCard';
 import { TypingIndicator } from './TypingIndicator';
-import { useMessageActions } from './useMessageActions';
 import { UserMessage } from './UserMessage';
 
 type OutgoingMessageRowProps = { message: OutgoingMessage };
@@ -21,34 +15,8 @@ export function OutgoingMessageRow({ message }: OutgoingMessageRowProps): ReactE
 
   return (
     <UserMessage text={message.text}>
-      {isAwaitingReply ? <TypingIndicator /> : <FailureCard message={message} />}
+      {/* The key resets the card's state when the list recycles this row. */}
+      {isAwaitingReply ? <TypingIndicator /> : <SendFailureCard key={message.id} message={message} />}
     </UserMessage>
-  );
-}
-
-function FailureCard({ message }: OutgoingMessageRowProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const error = useAppSelector((state) => selectSendError(state, message.id));
-  const { retryMessage } = useMessageActions(message.call_id);
-
-  return (
-    <Card>
-      <FieldError message={error ? getErrorMessage(error) : "This message didn't get an answer."} />
-      <ButtonRow isEven>
-        <Button
-          label="Discard"
-          variant="secondary"
-          size="medium"
-          onPress={() => dispatch(messageDequeued(message.id))}
-        />
-        <Button
-          label="Retry"
-          icon="refresh"
-          variant="tonal"
-          size="medium"
-          onPress={() => retryMessage(message)}
-        />
-      </ButtonRow>
-    </Card>
   );
 }

@@ -6,6 +6,8 @@ import { Chip } from '@/components/Chip';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/spacing';
 
+import { CallPickerChip } from './CallPickerChip';
+
 type Shortcut = { intent: AiIntent; label: string; icon: IconName; text: string };
 
 type ShortcutChipsProps = {
@@ -44,6 +46,7 @@ export function ShortcutChips({ hasCall, isDisabled, onSend }: ShortcutChipsProp
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
+      {!hasCall && <CallPickerChip />}
       {(hasCall ? CALL_SHORTCUTS : GENERAL_SHORTCUTS).map((shortcut) => (
         <Chip
           key={shortcut.intent}

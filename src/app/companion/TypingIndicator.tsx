@@ -28,11 +28,11 @@ export function TypingIndicator(): ReactElement {
 
 function Dot({ delayMs }: { delayMs: number }): ReactElement {
   const { colors } = useTheme();
-  const opacity = useSharedValue(0.3);
+  const opacity = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withDelay(delayMs, withRepeat(withTiming(1, { duration: FADE_DURATION_MS }), -1, true)));
+    opacity.set(withDelay(delayMs, withRepeat(withTiming(0.3, { duration: FADE_DURATION_MS }), -1, true)));
   }, [delayMs, opacity]);
 
   return <Animated.View style={[styles.dot, { backgroundColor: colors.textSecondary }, animatedStyle]} />;

@@ -35,7 +35,7 @@ export function PaywallScreen(): ReactElement {
           icon="time-outline"
           color="accent"
           title={status}
-          message="Nothing was deleted. Everything is still yours to export."
+          message="Nothing was deleted. It's all still yours."
         />
       )}
       <BenefitList />
