@@ -21,7 +21,8 @@ export async function startTestServer(): Promise<TestServer> {
   const apiUrl = `http://127.0.0.1:${port}`;
   const serverProcess = spawn('poetry', ['run', 'python', '-m', 'dev', '--ephemeral'], {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, API_PORT: String(port) },
+    // The seeded accounts take the server's time zone, which must match the test devices'.
+    env: { ...process.env, API_PORT: String(port), TZ: 'America/New_York' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const exitEvent = once(serverProcess, 'exit');
