@@ -9,7 +9,7 @@ from tailboard.chat.models import Channel, Message
 from tailboard.communities.access import require_member
 from tailboard.database import db
 from tailboard.errors import NotFoundError
-from tailboard.moderation.blocks import is_blocked
+from tailboard.moderation.blocks import UserIdExpression, is_blocked
 from tailboard.support.access import require_participant
 from tailboard.support.models import ACTIVE_STATES
 
@@ -42,7 +42,7 @@ def require_channel_access(user_id: UUID, channel_id: UUID, *, for_update: bool 
     return ChannelAccess(channel, can_send=request.state in ACTIVE_STATES, is_admin=False)
 
 
-def is_message_visible(user_id: UUID) -> ColumnElement[bool]:
+def is_message_visible(user_id: UserIdExpression) -> ColumnElement[bool]:
     """SQL condition on Channel and Message.
 
     Blocks apply only in communities: a message missing from a support thread would identify its author.

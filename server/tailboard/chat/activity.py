@@ -3,9 +3,10 @@
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import BindParameter, Select, and_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
@@ -26,27 +27,8 @@ class ChannelActivity:
 
 def get_channel_activity(user_id: UUID, channel_ids: Sequence[UUID]) -> Mapping[UUID, ChannelActivity]:
     """The caller authorizes channel_ids. Any other id maps to an empty ChannelActivity."""
-    newest_sequences = (
-        select(Message.sequence)
-        .where(Message.channel_id == Channel.id, ~Message.is_deleted, is_message_visible(user_id))
-        .order_by(Message.sequence.desc())
-        .correlate(Channel, ReadMarker)
-    )
-    unread_sequences = newest_sequences.where(
-        Message.author_id != user_id, Message.sequence > func.coalesce(ReadMarker.sequence, 0)
-    ).limit(MAX_UNREAD_COUNT)
-    unread_count_query = select(func.count()).select_from(unread_sequences.subquery()).scalar_subquery()
-    last_sequence = newest_sequences.limit(1).scalar_subquery()
-    last_message = aliased(Message)
-    rows = db.session.execute(
-        select(Channel, unread_count_query, last_message)
-        .select_from(Channel)
-        .outerjoin(ReadMarker, and_(ReadMarker.channel_id == Channel.id, ReadMarker.user_id == user_id))
-        .outerjoin(
-            last_message, and_(last_message.channel_id == Channel.id, last_message.sequence == last_sequence)
-        )
-        .where(Channel.id.in_(channel_ids))
-    )
+    parameters = {"user_id": user_id, "channel_ids": channel_ids, "max_unread_count": MAX_UNREAD_COUNT}
+    rows = db.session.execute(_build_activity_query(), parameters)
     activity: dict[UUID, ChannelActivity] = defaultdict(ChannelActivity)
     for channel, unread_count, message in rows:
         message_view = build_message_view(message, channel, user_id) if message else None
@@ -69,4 +51,30 @@ def advance_read_marker(user_id: UUID, channel_id: UUID, sequence: int) -> None:
             index_elements=[ReadMarker.channel_id, ReadMarker.user_id],
             set_={"sequence": func.greatest(ReadMarker.sequence, sequence)},
         )
+    )
+
+
+@cache
+def _build_activity_query() -> Select[Channel, int, Message]:
+    user_id: BindParameter[UUID | None] = bindparam("user_id")
+    newest_sequences = (
+        select(Message.sequence)
+        .where(Message.channel_id == Channel.id, ~Message.is_deleted, is_message_visible(user_id))
+        .order_by(Message.sequence.desc())
+        .correlate(Channel, ReadMarker)
+    )
+    unread_sequences = newest_sequences.where(
+        Message.author_id != user_id, Message.sequence > func.coalesce(ReadMarker.sequence, 0)
+    ).limit(bindparam("max_unread_count"))
+    unread_count_query = select(func.count()).select_from(unread_sequences.subquery()).scalar_subquery()
+    last_sequence = newest_sequences.limit(1).scalar_subquery()
+    last_message = aliased(Message)
+    return (
+        select(Channel, unread_count_query, last_message)
+        .select_from(Channel)
+        .outerjoin(ReadMarker, and_(ReadMarker.channel_id == Channel.id, ReadMarker.user_id == user_id))
+        .outerjoin(
+            last_message, and_(last_message.channel_id == Channel.id, last_message.sequence == last_sequence)
+        )
+        .where(Channel.id.in_(bindparam("channel_ids")))
     )

@@ -15,6 +15,13 @@ from tailboard.communities.notifications import get_member_ids, notify_community
 from tailboard.database import db
 from tailboard.errors import NotFoundError
 
+_MEMBER_COUNT = select(func.count()).where(aliased(Membership).community_id == Community.id).scalar_subquery()
+_COMMUNITIES = (
+    select(Community, Membership.is_muted, _MEMBER_COUNT)
+    .join_from(Community, Membership)
+    .order_by(func.lower(Community.name), Community.id)
+)
+
 
 @dataclass(frozen=True)
 class CommunityView:
@@ -89,14 +96,7 @@ def _generate_unused_code() -> str:
 
 
 def _load_views(user_id: UUID, *conditions: ColumnElement[bool]) -> list[CommunityView]:
-    member = aliased(Membership)
-    member_count_query = select(func.count()).where(member.community_id == Community.id).scalar_subquery()
-    rows = db.session.execute(
-        select(Community, Membership.is_muted, member_count_query)
-        .join_from(Community, Membership)
-        .where(Membership.user_id == user_id, *conditions)
-        .order_by(func.lower(Community.name), Community.id)
-    ).all()
+    rows = db.session.execute(_COMMUNITIES.where(Membership.user_id == user_id, *conditions)).all()
     activity = get_channel_activity(user_id, [community.id for community, _, _ in rows])
     return [
         CommunityView(

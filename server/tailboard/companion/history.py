@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from tailboard.companion.models import AiMessage
 from tailboard.database import db
@@ -26,10 +27,9 @@ def list_messages(call_id: UUID | None, limit: int, before: datetime | None = No
 
 
 def list_last_messages() -> Sequence[AiMessage]:
-    position = func.row_number().over(partition_by=AiMessage.call_id, order_by=AiMessage.created_at.desc())
-    positions = select(AiMessage.id, position.label("position")).subquery()
-    is_last = AiMessage.id.in_(select(positions.c.id).where(positions.c.position == 1))
-    return db.session.scalars(select(AiMessage).where(is_last).order_by(AiMessage.created_at.desc())).all()
+    query = select(AiMessage).ext(distinct_on(AiMessage.call_id))
+    messages = db.session.scalars(query.order_by(AiMessage.call_id, AiMessage.created_at.desc()))
+    return sorted(messages, key=lambda message: message.created_at, reverse=True)
 
 
 def delete_conversation(call_id: UUID | None) -> None:

@@ -11,6 +11,9 @@ def export_recaps(user: User) -> list[object]:
     return [
         recap_schema.dump(recap)
         if expires_at and recap.created_at <= expires_at
-        else preview_schema.dump(build_preview(recap, is_teaser=True))
+        else preview_schema.dump(
+            build_preview(recap.id, recap.week_start, recap.stats["week"], is_teaser=True)
+        )
         for recap in load_recaps(user)
+        if recap.stats
     ]

@@ -13,8 +13,11 @@ from tailboard.database import db
 from tailboard.errors import NotFoundError
 from tailboard.recaps.generation import refresh_recaps
 from tailboard.recaps.models import WeeklyRecap
+from tailboard.recaps.stats import Measures
 
-_VISIBLE_RECAPS = select(WeeklyRecap).where(WeeklyRecap.stats.is_not(None))
+_VISIBLE_RECAPS = (
+    select(WeeklyRecap).where(WeeklyRecap.stats.is_not(None)).order_by(WeeklyRecap.week_start.desc())
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -28,14 +31,13 @@ class RecapPreview:
 
 def load_recaps(user: User) -> Sequence[WeeklyRecap]:
     refresh_recaps(user)
-    return db.session.scalars(_VISIBLE_RECAPS.order_by(WeeklyRecap.week_start.desc())).all()
+    return db.session.scalars(_VISIBLE_RECAPS).all()
 
 
-def build_preview(recap: WeeklyRecap, *, is_teaser: bool) -> RecapPreview:
-    measures = recap.stats["week"] if recap.stats else {}
+def build_preview(recap_id: UUID, week_start: date, measures: Measures, *, is_teaser: bool) -> RecapPreview:
     return RecapPreview(
-        id=recap.id,
-        week_start=recap.week_start,
+        id=recap_id,
+        week_start=week_start,
         call_count=measures.get("call_count"),
         shift_hours=None if is_teaser else measures.get("shift_hours"),
         sleep_hours=None if is_teaser else measures.get("sleep_hours"),
@@ -44,7 +46,11 @@ def build_preview(recap: WeeklyRecap, *, is_teaser: bool) -> RecapPreview:
 
 def list_recaps(user: User) -> list[RecapPreview]:
     is_teaser = not has_pro_tier()
-    return [build_preview(recap, is_teaser=is_teaser) for recap in load_recaps(user)]
+    refresh_recaps(user)
+    query = _VISIBLE_RECAPS.with_only_columns(
+        WeeklyRecap.id, WeeklyRecap.week_start, WeeklyRecap.stats["week"]
+    )
+    return [build_preview(*row, is_teaser=is_teaser) for row in db.session.execute(query)]
 
 
 def get_recap(user: User, recap_id: UUID) -> WeeklyRecap:
