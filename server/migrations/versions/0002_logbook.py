@@ -101,7 +101,9 @@ def _create_sync_tables() -> None:
         sa.Column("revision", sa.BigInteger, nullable=False),
         sa.Column("record_json", sa.Text),
     )
-    op.create_index(None, "record_versions", ["user_id", "revision"])
+    op.create_index(
+        None, "record_versions", ["user_id", "revision"], postgresql_where=sa.text("revision > 0")
+    )
     _create_private_table("revision_counters", sa.Column("revision", sa.BigInteger, nullable=False))
     op.create_table("sync_epochs", sa.Column("id", sa.Uuid, primary_key=True))
     grant_shared_table("sync_epochs")

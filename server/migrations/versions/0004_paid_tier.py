@@ -16,6 +16,7 @@ PRIVATE_TABLES = ("subscriptions", "ai_messages", "weekly_recaps")
 TIME_COLUMNS = {
     "calls": "occurred_at",
     "check_ins": "created_at",
+    "journal_entries": "created_at",
     "shifts": "starts_at",
     "skill_entries": "performed_at",
 }

@@ -145,6 +145,7 @@ class CheckIn(LogbookRecord):
 
 class JournalEntry(LogbookRecord):
     __tablename__ = "journal_entries"
+    __table_args__ = (_build_time_index("created_at"),)
 
     prompt_id: Mapped[str | None]
     body: Mapped[str]

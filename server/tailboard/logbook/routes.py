@@ -1,8 +1,11 @@
 """The same five operations for each record type: `/calls`, `/check-ins`, `/journal-entries` and so on."""
 
+import json
 from http import HTTPStatus
 from typing import Any
 from uuid import UUID
+
+from flask import Response
 
 from tailboard.api import Blueprint
 from tailboard.auth.guard import get_current_user
@@ -10,8 +13,9 @@ from tailboard.logbook import service
 from tailboard.logbook.definitions import RECORD_DEFINITIONS
 from tailboard.logbook.enums import RecordType
 from tailboard.logbook.models import LogbookRecord
+from tailboard.logbook.record_json import join_json_array, join_json_object
 from tailboard.logbook.schemas.base import Record
-from tailboard.logbook.schemas.pages import RecordListQuerySchema, build_page_schema
+from tailboard.logbook.schemas.pages import ListCursorField, RecordListQuerySchema, build_page_schema
 from tailboard.sync.changes import RecordKey
 
 blueprint = Blueprint("logbook", __name__, description="The signed-in user's private records.")
@@ -25,9 +29,14 @@ def _register_routes(record_type: RecordType, singular_name: str) -> None:
     @blueprint.get(list_path, endpoint=f"list_{record_type}")
     @blueprint.arguments(RecordListQuerySchema, location="query")
     @blueprint.response(HTTPStatus.OK, build_page_schema(definition.model.__name__, definition.schema))
-    def list_records(query: dict[str, Any]) -> service.RecordPage:
+    def list_records(query: dict[str, Any]) -> Response:
         """Return a page of records, newest first."""
-        return service.list_records(record_type, **query)
+        page = service.list_records(record_type, **query)
+        members = {
+            "items": join_json_array(page.serialized_records),
+            "next_cursor": json.dumps(ListCursorField().serialize("next_cursor", page)),
+        }
+        return Response(join_json_object(members), mimetype="application/json")
 
     @blueprint.post(list_path, endpoint=f"create_{singular_name}")
     @blueprint.arguments(definition.input_schema)

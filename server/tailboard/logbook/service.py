@@ -5,8 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, tuple_
-from sqlalchemy.orm import selectinload
+from sqlalchemy import literal_column, select, tuple_
 
 from tailboard.clock import get_current_time
 from tailboard.database import db
@@ -18,6 +17,7 @@ from tailboard.logbook.schemas.base import Record
 from tailboard.logbook.schemas.pages import ListCursor
 from tailboard.sync.changes import Change, RecordKey, advance_timestamp
 from tailboard.sync.merge import Version
+from tailboard.sync.models import RecordVersion
 from tailboard.sync.versions import lock_versions
 from tailboard.sync.writer import apply_changes
 
@@ -26,7 +26,7 @@ API_DEVICE_ID = "server:api"
 
 @dataclass(frozen=True)
 class RecordPage:
-    items: Sequence[LogbookRecord]
+    serialized_records: Sequence[str]
     next_cursor: ListCursor | None
 
 
@@ -34,16 +34,19 @@ def list_records(record_type: RecordType, *, limit: int, cursor: ListCursor | No
     """Return the records after `cursor`, newest first."""
     definition = RECORD_DEFINITIONS[record_type]
     model, sort_column = definition.model, definition.sort_column
-    statement = select(model).options(selectinload("*")).order_by(sort_column.desc(), model.id.desc())
+    record_json = select(RecordVersion.record_json).filter_by(record_type=record_type, id=model.id)
+    statement = (
+        select(sort_column.label("timestamp"), model.id, record_json.label("record_json"))
+        # Every row matches. The time index serves only queries that have a lower bound.
+        .where(sort_column > literal_column("'-infinity'"))
+        .order_by(sort_column.desc(), model.id.desc())
+    )
     if cursor:
         statement = statement.where(tuple_(sort_column, model.id) < cursor)
-    records = db.session.scalars(statement.limit(limit + 1)).all()
-    if len(records) <= limit:
-        return RecordPage(records, None)
-    last_record = records[limit - 1]
-    return RecordPage(
-        records[:limit], ListCursor(getattr(last_record, definition.sort_field), last_record.id)
-    )
+    rows = db.session.execute(statement.limit(limit + 1)).all()
+    page_rows = rows[:limit]
+    next_cursor = ListCursor(page_rows[-1].timestamp, page_rows[-1].id) if len(rows) > limit else None
+    return RecordPage([row.record_json for row in page_rows], next_cursor)
 
 
 def get_record(user_id: UUID, key: RecordKey) -> LogbookRecord:

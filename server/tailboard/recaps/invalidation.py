@@ -2,39 +2,51 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
+from functools import cache
+from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import Update, bindparam, func, select, update
 
 from tailboard.database import db
 from tailboard.logbook.definitions import RecordDefinition
 from tailboard.logbook.models import JournalEntry
 from tailboard.logbook.repository import match_ids
+from tailboard.logbook.schemas.base import Record
 from tailboard.recaps.models import WeeklyRecap
 from tailboard.recaps.weeks import BASELINE_PERIOD, SHIFT_LOOKBACK, WEEK
-from tailboard.sync.changes import Change
 
 # PostgreSQL compares `week_start` as midnight in UTC, and no zone is this far from UTC.
 ZONE_MARGIN = timedelta(days=1)
 
 
-def invalidate_recaps(definition: RecordDefinition, changes: Sequence[Change]) -> None:
-    """Call this before writing `changes`, while the table still holds the records' previous times."""
-    if not changes or definition.model is JournalEntry:
+def invalidate_recaps(
+    definition: RecordDefinition, stored_ids: Sequence[UUID], new_records: Sequence[Record]
+) -> None:
+    """Call this before the write, while the table still holds the previous times of `stored_ids`."""
+    if not (stored_ids or new_records) or definition.model is JournalEntry:
         return
-    new_times = [change.record[definition.sort_field] for change in changes if change.record]
+    times = [record[definition.sort_field] for record in new_records]
+    db.session.execute(
+        _build_update(definition),
+        {"ids": stored_ids, "first_time": min(times, default=None), "last_time": max(times, default=None)},
+    )
+
+
+@cache
+def _build_update(definition: RecordDefinition) -> Update:
     changed_period = (
         select(
-            func.least(func.min(definition.sort_column), min(new_times, default=None)).label("start"),
-            func.greatest(func.max(definition.sort_column), max(new_times, default=None)).label("end"),
+            func.least(func.min(definition.sort_column), bindparam("first_time")).label("start"),
+            func.greatest(func.max(definition.sort_column), bindparam("last_time")).label("end"),
         )
-        .where(match_ids(definition.model.id, [change.key.id for change in changes]))
+        .where(match_ids(definition.model.id))
         .subquery()
     )
     is_affected = WeeklyRecap.week_start.between(
         changed_period.c.start - (WEEK + ZONE_MARGIN),
         changed_period.c.end + (SHIFT_LOOKBACK + BASELINE_PERIOD + ZONE_MARGIN),
     )
-    db.session.execute(
+    return (
         update(WeeklyRecap)
         .where(is_affected)
         .values(is_stale=True)

@@ -3,7 +3,7 @@
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tailboard.database import db
@@ -11,6 +11,20 @@ from tailboard.errors import ConflictError
 from tailboard.sync.models import RevisionCounter, SyncEpoch
 
 INITIAL_EPOCH = UUID(int=0)
+
+_EPOCH_AND_REVISION = select(
+    select(SyncEpoch.id).limit(1).scalar_subquery(), select(RevisionCounter.revision).scalar_subquery()
+)
+_ADVANCE_COUNTER = (
+    insert(RevisionCounter)
+    .values(user_id=bindparam("user_id"), revision=bindparam("revision_count"))
+    .on_conflict_do_update(
+        index_elements=[RevisionCounter.user_id],
+        set_={"revision": RevisionCounter.revision + bindparam("revision_count")},
+    )
+    .returning(RevisionCounter.revision)
+    .execution_options(dml_strategy="raw")
+)
 
 
 class Cursor(NamedTuple):
@@ -20,12 +34,7 @@ class Cursor(NamedTuple):
 
 def get_latest_cursor() -> Cursor:
     """Return the position after the bound user's last write."""
-    epoch, revision = db.session.execute(
-        select(
-            select(SyncEpoch.id).limit(1).scalar_subquery(),
-            select(RevisionCounter.revision).scalar_subquery(),
-        )
-    ).one()
+    epoch, revision = db.session.execute(_EPOCH_AND_REVISION).one()
     return Cursor(epoch or INITIAL_EPOCH, revision or 0)
 
 
@@ -41,13 +50,7 @@ def validate_cursor(cursor: Cursor) -> None:
 def reserve_revisions(user_id: UUID, revision_count: int) -> range:
     """Advance the user's counter and lock it until the transaction ends."""
     last_revision = db.session.scalars(
-        insert(RevisionCounter)
-        .values(user_id=user_id, revision=revision_count)
-        .on_conflict_do_update(
-            index_elements=[RevisionCounter.user_id],
-            set_={"revision": RevisionCounter.revision + revision_count},
-        )
-        .returning(RevisionCounter.revision)
+        _ADVANCE_COUNTER, {"user_id": user_id, "revision_count": revision_count}
     ).one()
     return range(last_revision - revision_count + 1, last_revision + 1)
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy import BigInteger, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -14,7 +14,8 @@ class RecordVersion(Base):
     """The sync state of one record. With `is_deleted` it is a permanent tombstone without content."""
 
     __tablename__ = "record_versions"
-    __table_args__ = (Index(None, "user_id", "revision"),)
+    # Every row matches the predicate. It keeps PostgreSQL from choosing this index for a lookup by id.
+    __table_args__ = (Index(None, "user_id", "revision", postgresql_where=text("revision > 0")),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, Text, select
 
 from tailboard.database import db
 from tailboard.logbook.enums import RecordType
-from tailboard.logbook.record_json import join_json_object
+from tailboard.logbook.record_json import join_json_array, join_json_object
 from tailboard.sync.changes import RecordKey
 from tailboard.sync.cursors import Cursor, get_latest_cursor
 from tailboard.sync.models import RecordVersion
@@ -34,7 +34,7 @@ class Page:
 
     def serialize_changes(self) -> str:
         return join_json_object(
-            {record_type: f"[{','.join(self.serialized_records[record_type])}]" for record_type in RecordType}
+            {record_type: join_json_array(self.serialized_records[record_type]) for record_type in RecordType}
         )
 
 

@@ -1,31 +1,32 @@
 """Reads and writes the bound user's `RecordVersion` rows in bulk."""
 
 from collections.abc import Collection, Mapping
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import inspect, select
+from sqlalchemy.dialects.postgresql import Insert, insert
 
 from tailboard.database import db
 from tailboard.logbook.definitions import RECORD_DEFINITIONS
 from tailboard.logbook.enums import RecordType
 from tailboard.logbook.record_json import select_fields, select_json
-from tailboard.logbook.repository import match_ids, upsert_rows
+from tailboard.logbook.repository import build_row_source, insert_rows, match_ids
 from tailboard.sync.changes import RecordKey
 from tailboard.sync.cursors import reserve_revisions
 from tailboard.sync.merge import Version
 from tailboard.sync.models import RecordVersion
+
+_VERSIONS_BY_ID = select(
+    RecordVersion.record_type, RecordVersion.id, *(getattr(RecordVersion, name) for name in Version._fields)
+).where(match_ids(RecordVersion.id))
 
 
 def load_versions(keys: Collection[RecordKey]) -> dict[RecordKey, Version]:
     """Return the stored versions by key. A record that never existed has none."""
     if not keys:
         return {}
-    version_columns = [getattr(RecordVersion, name) for name in Version._fields]
-    rows = db.session.execute(
-        select(RecordVersion.record_type, RecordVersion.id, *version_columns).where(
-            match_ids(RecordVersion.id, [key.id for key in keys])
-        )
-    )
+    rows = db.session.execute(_VERSIONS_BY_ID, {"ids": [key.id for key in keys]})
     versions = {
         RecordKey(record_type, record_id): Version(*values) for record_type, record_id, *values in rows
     }
@@ -40,18 +41,19 @@ def lock_versions(user_id: UUID, keys: Collection[RecordKey]) -> dict[RecordKey,
 
 def save_versions(user_id: UUID, versions: Mapping[RecordKey, Version]) -> None:
     """Call this after the records are written, because it serializes them."""
-    rows = [key._asdict() | version._asdict() for key, version in versions.items()]
-    upsert_rows(RecordVersion, user_id, rows)
     for record_type in {key.record_type for key in versions}:
-        _update_record_json(record_type, [key.id for key in versions if key.record_type == record_type])
+        rows = [key._asdict() | versions[key]._asdict() for key in versions if key.record_type == record_type]
+        insert_rows(_build_upsert(record_type), user_id, rows)
 
 
-def _update_record_json(record_type: RecordType, record_ids: Collection[UUID]) -> None:
+@cache
+def _build_upsert(record_type: RecordType) -> Insert:
     model = RECORD_DEFINITIONS[record_type].model
-    record = select_fields(model).where(model.id == RecordVersion.id).correlate(RecordVersion)
-    db.session.execute(
-        update(RecordVersion)
-        .where(RecordVersion.record_type == record_type, match_ids(RecordVersion.id, record_ids))
-        .values(record_json=select_json(record).scalar_subquery())
-        .execution_options(synchronize_session=False)
+    source = build_row_source(RecordVersion)
+    record = select_fields(model).where(model.id == source.c.id).correlate(source)
+    values = {**dict(source.columns.items()), "record_json": select_json(record).scalar_subquery()}
+    statement = insert(RecordVersion).from_select(list(values), select(*values.values()))
+    return statement.on_conflict_do_update(
+        index_elements=inspect(RecordVersion).primary_key,
+        set_={name: statement.excluded[name] for name in (*Version._fields, "record_json")},
     )
