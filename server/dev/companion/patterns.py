@@ -30,7 +30,8 @@ def _describe_mean(values: dict[str, Any]) -> str:
 
 
 def _describe_pattern(pattern: dict[str, Any]) -> str:
+    condition = CONDITION_PHRASES[pattern["condition"]]
     return (
-        f"Your {pattern['measure']} averaged {pattern['mean']:.1f} {CONDITION_PHRASES[pattern['condition']]}, "
+        f"Your {pattern['measure']} averaged {pattern['mean']:.1f} {condition}, "
         f"against {pattern['other_mean']:.1f} on other days."
     )
