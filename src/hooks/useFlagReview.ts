@@ -1,7 +1,13 @@
 import { useMemo, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import { findUnresolvedFlags, type Flag, formatFlagCount, type ReviewedText } from '@/lib/flagReview/flags';
+import {
+  findUnresolvedFlags,
+  type Flag,
+  formatFlagCount,
+  redactUnresolvedFlags,
+  type ReviewedText,
+} from '@/lib/flagReview/flags';
 import { redactSpans } from '@/lib/scanner/redactSpans';
 import { playErrorHaptic } from '@/services/haptics';
 
@@ -19,7 +25,9 @@ export type FlagReview = {
   /** Call before saving or sending. Returns false, and opens the review, while a flag is unresolved. */
   checkText: () => boolean;
   confirmFlag: (flag: Flag) => void;
-  redactFlags: (flags: readonly Flag[]) => void;
+  redactFlag: (flag: Flag) => void;
+  /** Leaves no unresolved flag, including any that a redaction exposes. */
+  redactAllFlags: () => void;
 };
 
 export function useFlagReview(
@@ -53,10 +61,13 @@ export function useFlagReview(
     onChange({ ...value, confirmedTexts: [...value.confirmedTexts, flag.text] });
   }
 
-  function redactFlags(redactedFlags: readonly Flag[]): void {
-    const spans = redactedFlags.flatMap((flag) => flag.spans);
-    onChange({ ...value, text: redactSpans(value.text, spans) });
+  function redactFlag(flag: Flag): void {
+    onChange({ ...value, text: redactSpans(value.text, flag.spans) });
   }
 
-  return { text: value.text, flags, checkText, confirmFlag, redactFlags };
+  function redactAllFlags(): void {
+    onChange({ ...value, text: redactUnresolvedFlags(value, isStrict) });
+  }
+
+  return { text: value.text, flags, checkText, confirmFlag, redactFlag, redactAllFlags };
 }

@@ -54,7 +54,7 @@ export function FlagReviewCard({ review }: FlagReviewCardProps): ReactElement | 
           key={flag.text}
           flag={flag}
           onConfirm={() => review.confirmFlag(flag)}
-          onRedact={() => review.redactFlags([flag])}
+          onRedact={() => review.redactFlag(flag)}
         />
       ))}
       {hiddenFlagCount > 0 && (

@@ -26,7 +26,7 @@ export function ReviewedSaveButtons({
   return (
     <ButtonRow>
       {hasFlags ? (
-        <Button label="Redact all" variant="secondary" onPress={() => review.redactFlags(review.flags)} />
+        <Button label="Redact all" variant="secondary" onPress={review.redactAllFlags} />
       ) : (
         children
       )}

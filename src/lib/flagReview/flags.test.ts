@@ -1,4 +1,4 @@
-import { createReviewedText, findUnresolvedFlags } from './flags';
+import { createReviewedText, findUnresolvedFlags, redactUnresolvedFlags } from './flags';
 
 function listFlaggedTexts(value, isStrict) {
   return findUnresolvedFlags(value, isStrict).map((flag) => flag.text);
@@ -29,5 +29,22 @@ describe('strict mode', () => {
     expect(listFlaggedTexts({ text: 'Call 800-222-1222', confirmedTexts: ['800-222-1222'] }, true)).toEqual(
       [],
     );
+  });
+});
+
+describe('redactUnresolvedFlags', () => {
+  it('redacts an identifier that another redaction exposes', () => {
+    const text = redactUnresolvedFlags({ text: 'cell 5552013344 ms. stone refused', confirmedTexts: [] });
+
+    expect(text).toBe('cell [phone] ms. [name] refused');
+  });
+
+  it('keeps confirmed text', () => {
+    const text = redactUnresolvedFlags({
+      text: 'Maria called 800-222-1222',
+      confirmedTexts: ['800-222-1222'],
+    });
+
+    expect(text).toBe('[name] called 800-222-1222');
   });
 });

@@ -1,3 +1,4 @@
+import { redactSpans } from '@/lib/scanner/redactSpans';
 import { isRedactionRequired, scanSharedText, scanText } from '@/lib/scanner/scanText';
 import type { IdentifierKind, IdentifierSpan } from '@/lib/scanner/types';
 
@@ -34,6 +35,25 @@ export function findUnresolvedFlags({ text, confirmedTexts }: ReviewedText, isSt
     flagsByText.set(flaggedText, flag);
   }
   return [...flagsByText.values()];
+}
+
+/** Guarantees termination. Adjacent identifiers need two or three passes. */
+const MAX_REDACTION_PASSES = 10;
+
+/**
+ * Returns value.text without any unresolved flag. A redaction changes the context of the adjacent words and can
+ * expose another identifier, so the text is scanned again after each pass.
+ */
+export function redactUnresolvedFlags(value: ReviewedText, isStrict = false): string {
+  let { text } = value;
+  for (let passCount = 0; passCount < MAX_REDACTION_PASSES; passCount += 1) {
+    const spans = findUnresolvedFlags({ ...value, text }, isStrict).flatMap((flag) => flag.spans);
+    if (spans.length === 0) {
+      break;
+    }
+    text = redactSpans(text, spans);
+  }
+  return text;
 }
 
 const COUNT_WORDS = ['One', 'Two', 'Three', 'Four', 'Five'];

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { FIXTURE_DIRECTORY, readRows } from '@test/evaluation/readRows';
 
-import { redactSpans } from './redactSpans';
 import { scanSharedText, scanText } from './scanText';
+import { redactUnresolvedFlags } from '../flagReview/flags';
 
 const RUN_OPTIONS = { seed: 988, numRuns: 1_000 };
 const LONE_SURROGATE = /\p{Surrogate}/u;
@@ -20,9 +20,9 @@ const separator = fc.constantFrom(' ', '. ', ', ', '\n', '🚑', ' — ');
 const note = fc.array(fc.tuple(fragment, separator), { maxLength: 6 }).map((parts) => parts.flat().join(''));
 
 describe.each([
-  ['scanText', scanText],
-  ['scanSharedText', scanSharedText],
-])('%s', (_name, scan) => {
+  ['scanText', scanText, false],
+  ['scanSharedText', scanSharedText, true],
+])('%s', (_name, scan, isStrict) => {
   function checkNotes(assertion) {
     fc.assert(
       fc.property(note, (text) => assertion(text, scan(text))),
@@ -50,9 +50,9 @@ describe.each([
     });
   });
 
-  it('finds nothing after every span is redacted', () => {
-    checkNotes((text, spans) => {
-      expect(scan(redactSpans(text, spans))).toEqual([]);
+  it('finds nothing after every flag is redacted', () => {
+    checkNotes((text) => {
+      expect(scan(redactUnresolvedFlags({ text, confirmedTexts: [] }, isStrict))).toEqual([]);
     });
   });
 });
