@@ -19,7 +19,7 @@ const DOMINANT_NAME = { minBirthCount: 60_000, maxSurnameRank: 0 };
 /** A name that is also a word is listed only when it is this frequent: "mark", "brown". */
 const AMBIGUOUS_NAME = { minBirthCount: 12_000, maxSurnameRank: 4_000 };
 const FREQUENT_NAME = { minBirthCount: 2_500, maxSurnameRank: 8_000 };
-const RARE_NAME = { minBirthCount: 600, maxSurnameRank: 20_000 };
+const RARE_NAME = { minBirthCount: 300, maxSurnameRank: 20_000 };
 const MAX_FREQUENT_WORD_LEVEL = 20;
 /** Above this level a word is so rare that any listed given name with its spelling outweighs it. */
 const MAX_FAMILIAR_WORD_LEVEL = 40;

@@ -13,7 +13,12 @@ interface RuleOptions {
 /** A string is short for `{ source }`. */
 type Rule = string | RuleOptions;
 
-interface Rules {
+interface RuleGroup {
+  /**
+   * A short pattern that occurs in the lower-case form of every text that a rule of the group matches.
+   * For any other text the rules are neither compiled nor run.
+   */
+  prefilter?: string;
   /** Tried only at `PreparedText.numberOffsets`, which is many times faster than a search. */
   atNumbers?: Rule[];
   /** Searched for in the whole text. */
@@ -84,14 +89,33 @@ function findRanges(
   return ranges;
 }
 
-/** Returns a detector that reports every match of each rule. It compiles them on first use, not at start-up. */
-export function createDetector({ atNumbers = [], anywhere = [] }: Rules): Detector {
+function createGroupDetector({ prefilter = '', atNumbers = [], anywhere = [] }: RuleGroup): Detector {
+  const prefilterExpression = compilePattern(prefilter);
   let compiledRules: CompiledRule[] | undefined;
   return (text) => {
+    const hasApplicableRules = anywhere.length > 0 || text.numberOffsets.length > 0;
+    if (!hasApplicableRules || !prefilterExpression.test(text.lowerCase)) {
+      return [];
+    }
     compiledRules ??= [
       ...atNumbers.map((rule) => compileRule(rule, 'dy')),
       ...anywhere.map((rule) => compileRule(rule, 'dg')),
     ];
     return findRanges(compiledRules, text);
+  };
+}
+
+/** Returns a detector that reports every match of each rule. It compiles them on first use, not at start-up. */
+export function createDetector(...groups: RuleGroup[]): Detector {
+  const groupDetectors = groups.map(createGroupDetector);
+  return (text) => {
+    // A loop, because flatMap costs more than a group that its prefilter skips.
+    const ranges: TextRange[] = [];
+    for (const findGroupRanges of groupDetectors) {
+      for (const range of findGroupRanges(text)) {
+        ranges.push(range);
+      }
+    }
+    return ranges;
   };
 }

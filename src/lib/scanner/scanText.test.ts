@@ -38,6 +38,14 @@ describe('isRedactionRequired', () => {
   });
 });
 
+describe('accuracy on tidy clinical and general text', () => {
+  it('finds at least 91% of identifiers', () => {
+    const { positives } = scoreIdentifiers(readRows(FIXTURE_DIRECTORY, 'tidy_identifiers.jsonl'));
+
+    expect(calculateFlaggedRate(positives)).toBeGreaterThanOrEqual(0.91);
+  });
+});
+
 describe('accuracy on the model-labelled fixture', () => {
   const { positives, negatives } = scoreIdentifiers(readRows(FIXTURE_DIRECTORY, 'identifiers.jsonl'));
 

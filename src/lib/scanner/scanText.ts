@@ -28,9 +28,13 @@ const SHARED_TEXT_DETECTORS: DetectorList = [...DETECTORS, ['time', findTimes]];
 
 function runDetectors(text: string, detectors: DetectorList): IdentifierSpan[] {
   const preparedText = prepareText(text);
-  return mergeSpans(
-    detectors.flatMap(([kind, findRanges]) => findRanges(preparedText).map((range) => ({ ...range, kind }))),
-  );
+  const spans: IdentifierSpan[] = [];
+  for (const [kind, findRanges] of detectors) {
+    for (const { start, end } of findRanges(preparedText)) {
+      spans.push({ start, end, kind });
+    }
+  }
+  return mergeSpans(spans);
 }
 
 /** Returns the possible patient identifiers in `text`, in order and without overlaps. */

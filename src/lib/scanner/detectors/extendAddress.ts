@@ -7,7 +7,7 @@ export const UNIT_NUMBER = pattern`[\s.#]{0,3}(?:number )?(?:[a-z]?-?\d{1,5}(?:-
 export const DWELLING_LABEL = anyTerm('apt, apartment, suite, ste, trailer');
 const UNIT_LABEL = anyOf(
   DWELLING_LABEL,
-  anyTerm('#, unit, lot, space, spc, room, rm, dorm, bldg, building, floor, fl'),
+  anyTerm('#, unit, flat, lot, space, spc, room, rm, dorm, bldg, building, floor, fl'),
 );
 
 export const ZIP_CODE = pattern`\d{5}(?:-\d{4})?\b`;

@@ -32,6 +32,15 @@ describe('findAddresses', () => {
     '{2201 W Addison}',
     '{400 S 700 E}',
     '{55 Kelly Flats, Davidside, NM 41022}',
+    'mvc {22nd and lamar}',
+    '{hwy 9 and Quarry Rd}',
+    'nobody home at {14 fox run}',
+    'drove past {640 Larkspur}',
+    '{210 no. 4th st}',
+    '{Flat 2, 8 Albion Mews}',
+    '{5500 N US 31}',
+    'crash at {Kedzie and Belmont}',
+    'lives over on {Kedzie}',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'address')).toBe(markedText);
   });
@@ -49,6 +58,7 @@ describe('findAddresses', () => {
     '4 mg per Dr order',
     'HR 120 sinus ST',
     'thanks a lot 2 of us stayed',
+    'got to 3 mile run pace',
   ])('flags nothing in: %s', (text) => {
     expect(scanText(text)).toEqual([]);
   });

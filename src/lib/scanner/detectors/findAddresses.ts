@@ -17,6 +17,7 @@ import {
   STATE_NAME,
   STREET_SUFFIX,
   STREET_WORD,
+  WEAK_STREET_SUFFIX,
 } from './streetPatterns';
 import { anyOf, anyTerm, pattern } from '../../matching/patterns';
 import { capture, createDetector, lookBehind } from '../createDetector';
@@ -30,7 +31,7 @@ const HOUSE_NUMBER = anyOf(
 const ANY_SUFFIX = anyOf(STREET_SUFFIX, AMBIGUOUS_STREET_SUFFIX);
 
 const NUMBERED_ROUTE = pattern`(?:(?:old|county|state|us|farm|ranch) )?${anyTerm(
-  'highway, hwy, route, rte?, (?:county|co|township) (?:road|rd), cr, sr, fm',
+  'highway, hwy, route, rte?, (?:county|co|township) (?:road|rd), cr, sr, fm, us(?=[\\s-]\\d)',
 )}[\s.-]{1,2}(?:\d{1,4}[a-z]?|[a-z])\b`;
 const SUFFIX_FIRST = anyTerm('calle, camino, avenida, paseo, rue, rua, piazza, avenue, ave');
 
@@ -56,9 +57,12 @@ const RESIDENCE_CUE = anyTerm(`
 /** "lives at 88 Larkspur", "dispatched to 450 Kedzie". */
 const AFTER_RESIDENCE_CUE = pattern`${lookBehind(pattern`\b${RESIDENCE_CUE}:? `)}${HOUSE_DIGITS}(?<=\d\w) (?!(?:fe)?male)(?=[a-z]{4})${STREET_WORD}`;
 
+/** "at 8 pheasant run". */
+const WITH_WEAK_SUFFIX = pattern`${lookBehind(pattern`\b(?:at|to|from|past|outside) `)}(?!${MILITARY_TIME})\d{1,5} (?:${STREET_WORD} ){1,2}${WEAK_STREET_SUFFIX}`;
+
 /** "at 88 Larkspur", "12 Fox Run". After a time, a capital starts a sentence: "at 1420 Narcan was given". */
 const CAPITALIZED_WITHOUT_SUFFIX = anyOf(
-  pattern`\b(?<=\b[Aa]t )(?!${MILITARY_TIME} (?!\w{4,20} for\b))\d{2,5}(?: [A-Z][a-z]{3,20}){1,2}`,
+  pattern`\b(?<=\b(?:[Aa]t|past|outside|behind) )(?!${MILITARY_TIME} (?!\w{4,20} for\b))\d{2,5}(?: [A-Z][a-z]{3,20}){1,2}`,
   pattern`\b\d{1,5}(?: [A-Z][a-z]{2,20}){1,2} ${anyTerm('Run, Pass, Point, Walk, Close, Hill, View, Glen, Park')}\b`,
 );
 
@@ -86,8 +90,10 @@ const ANY_STREET = anyOf(
   pattern`(?:${DIRECTION}\.? )?${STREET_WORD}`,
 );
 
+const INTERSECTION_LABEL = anyTerm('corner, intersection, cross streets?');
+
 /** "corner of Kedzie and Belmont". */
-const LABELLED_INTERSECTION = pattern`\b(?:corner|intersection|cross streets?)(?: (?:of|at|are|were))?:? ${capture(
+const LABELLED_INTERSECTION = pattern`\b${INTERSECTION_LABEL}(?: (?:of|at|are|were))?:? ${capture(
   `${ANY_STREET}${AND}${ANY_STREET}`,
 )}`;
 
@@ -96,11 +102,29 @@ const INTERSECTION = pattern`\b${NAMED_STREET}${AND}${NAMED_STREET}`;
 const NOT_TWO_ORDINALS = pattern`(?!${NUMBERED_STREET}${AND}${NUMBERED_STREET}(?! ${STREET_SUFFIX}))`;
 
 /** "at 47th and Kedzie", "at Kedzie and Belmont Ave": one side is clearly a street. */
-const CUED_INTERSECTION = pattern`(?:\b(?:at|near|on)|@) (?!first|second|${NUMBERED_STREET}${AND}${NUMBERED_STREET} [a-z])${capture(
+const CUED_INTERSECTION = pattern`(?:\b(?:at|near|on|mv[ac]|struck|crash|wreck|rollover)|@) (?!first|second|${NUMBERED_STREET}${AND}${NUMBERED_STREET} [a-z])${capture(
   anyOf(
     pattern`(?:${NAMED_STREET}|${STREET_WORD} ${STREET_SUFFIX})${AND}${ANY_STREET}`,
     pattern`${STREET_WORD}${AND}(?:${NAMED_STREET}${CLAUSE_END_AHEAD}|${FREQUENT_STREET_NAME}|${STREET_WORD} ${STREET_SUFFIX})`,
   ),
+)}`;
+
+/** "crash at Lamar and Oltorf", "lives over on Kedzie": only the cue and the capitals show a street. */
+const CUED_CAPITALIZED_STREET = pattern`\b(?:${anyTerm('[Cc]rash, [Ww]reck, [Rr]ollover, MV[AC], mv[ac], struck')} at|[Ll]ives (?:over |out )?(?:on|off)) ${capture(
+  pattern`[A-Z][a-z]{2,20}(?:${AND}[A-Z][a-z]{2,20}|(?<!at \w{3,21}))\b`,
+)}`;
+
+/** "Route 30 and Gap Rd", "hwy 9 at Elm". */
+const ROUTE_INTERSECTION = pattern`\b${NUMBERED_ROUTE}${AND}${anyOf(
+  NUMBERED_ROUTE,
+  pattern`(?:${STREET_WORD} ){1,2}${ANY_SUFFIX}`,
+  FREQUENT_STREET_NAME,
+)}`;
+
+/** The part of an intersection that shows one side to be a street. */
+const STREET_BESIDE_AND = pattern`${AND}${anyOf(
+  pattern`(?<=\b(?:${FREQUENT_STREET_NAME}|${NUMBERED_STREET}|${ANY_SUFFIX})${AND})`,
+  pattern`(?:\S{1,25} )?(?:${FREQUENT_STREET_NAME}|${NUMBERED_STREET}|${STREET_SUFFIX})`,
 )}`;
 
 /** "PO Box 412", "RR 2 Box 15". */
@@ -112,39 +136,53 @@ const DWELLING_ALONE = pattern`\b(?!ste)(?:${DWELLING_LABEL}|(?<!\b(?:a|parking)
 /** "zip 62704", "IL 62704". */
 const ZIP_CODE_ALONE = pattern`(?=\d{5})${lookBehind(pattern`\b(?:(?:zip|post(?:al)?) ?(?:code)?(?: is)?:?|(?!in|or|id)${STATE_CODE}|${STATE_NAME},?) `)}${ZIP_CODE}${NO_UNIT_AHEAD}`;
 
+const JOINED_SUFFIX = anyTerm('strass?e, straat, gasse, weg, gatan, vagen, vej, veien, katu');
+
 /** Addresses with the number after the street: "Calle Luna 14", "Hauptstrasse 5". */
 const NUMBER_LAST = pattern`\b${anyOf(
   pattern`(?!ave|rue)${SUFFIX_FIRST}(?: ${STREET_WORD}){1,3}`,
-  pattern`[a-z]{3,20}${anyTerm('strass?e, straat, gasse, weg, gatan, vagen, vej, veien, katu')}`,
+  pattern`[a-z]{3,20}${JOINED_SUFFIX}`,
 )},? \d{1,4}\b`;
 
 /** "Medic 4" and "HR 110" are not house numbers. */
 const NO_LABEL_BEHIND = pattern`${NO_MEASUREMENT_LABEL_BEHIND}(?<!\b(?:medic|engine|ladder|rescue|squad|station|code|priority|level) )`;
 
-const findStreets = createDetector({
-  atNumbers: [
-    { source: STREET_ADDRESS, condition: NO_LABEL_BEHIND },
-    { source: WITHOUT_SUFFIX, condition: NO_LABEL_BEHIND },
-    AFTER_RESIDENCE_CUE,
-    {
-      source: CAPITALIZED_WITHOUT_SUFFIX,
-      isCaseSensitive: true,
-      condition: pattern`${NO_LABEL_BEHIND}\d{1,5} ${STREET_WORD}`,
-    },
-    { source: CAPITALIZED_ADDRESS, isCaseSensitive: true, condition: NO_LABEL_BEHIND },
-    ZIP_CODE_ALONE,
-  ],
-  anywhere: [
-    STREET_ALONE,
-    { source: CAPITALIZED_STREET, isCaseSensitive: true, condition: STREET_WORD },
-    LABELLED_INTERSECTION,
-    { source: INTERSECTION, condition: NOT_TWO_ORDINALS },
-    CUED_INTERSECTION,
-    POST_BOX,
-    DWELLING_ALONE,
-    NUMBER_LAST,
-  ],
-});
+const findStreets = createDetector(
+  {
+    prefilter: pattern`\b${anyOf(ANY_SUFFIX, NUMBERED_ROUTE, `${SUFFIX_FIRST} `)}`,
+    atNumbers: [{ source: STREET_ADDRESS, condition: NO_LABEL_BEHIND }],
+  },
+  {
+    prefilter: pattern`\d\w (?:${DIRECTION}|${FREQUENT_STREET_NAME}|block)`,
+    atNumbers: [{ source: WITHOUT_SUFFIX, condition: NO_LABEL_BEHIND }],
+  },
+  { prefilter: pattern`\b${RESIDENCE_CUE}:? [nsew]?\d`, atNumbers: [AFTER_RESIDENCE_CUE] },
+  { prefilter: pattern` ${WEAK_STREET_SUFFIX}`, atNumbers: [WITH_WEAK_SUFFIX] },
+  { prefilter: pattern`\d{5}`, atNumbers: [ZIP_CODE_ALONE] },
+  {
+    atNumbers: [
+      {
+        source: CAPITALIZED_WITHOUT_SUFFIX,
+        isCaseSensitive: true,
+        condition: pattern`${NO_LABEL_BEHIND}\d{1,5} ${STREET_WORD}`,
+      },
+      { source: CAPITALIZED_ADDRESS, isCaseSensitive: true, condition: NO_LABEL_BEHIND },
+    ],
+    anywhere: [
+      { source: CAPITALIZED_STREET, isCaseSensitive: true, condition: STREET_WORD },
+      { source: CUED_CAPITALIZED_STREET, isCaseSensitive: true },
+    ],
+  },
+  { prefilter: pattern` ${STREET_SUFFIX}`, anywhere: [STREET_ALONE] },
+  { prefilter: pattern`\b${INTERSECTION_LABEL}[^,;]{1,90}${AND}`, anywhere: [LABELLED_INTERSECTION] },
+  {
+    prefilter: STREET_BESIDE_AND,
+    anywhere: [{ source: INTERSECTION, condition: NOT_TWO_ORDINALS }, CUED_INTERSECTION],
+  },
+  { prefilter: pattern`\b${NUMBERED_ROUTE}${AND}`, anywhere: [ROUTE_INTERSECTION] },
+  { prefilter: pattern`box|\b(?!ste)(?:${DWELLING_LABEL}|lot)`, anywhere: [POST_BOX, DWELLING_ALONE] },
+  { prefilter: pattern`\b(?!ave)${SUFFIX_FIRST} |${JOINED_SUFFIX},? \d`, anywhere: [NUMBER_LAST] },
+);
 
 export function findAddresses(text: PreparedText): TextRange[] {
   return findStreets(text).map((range) => extendAddress(text.lowerCase, range));

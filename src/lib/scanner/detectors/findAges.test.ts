@@ -36,6 +36,9 @@ describe('findAges', () => {
     'at {92} she still drives',
     'he would have been {8} next week',
     '{47 years}, male',
+    'Mr. Okafor is {71} and independent',
+    'would have been {30} today',
+    'turning {100} in the spring',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'age')).toBe(markedText);
   });
@@ -64,6 +67,8 @@ describe('findAges', () => {
     'I was 2 for 2 on tubes',
     'carried her 50m to the rig',
     'sugar was only 40',
+    '2 week old cough',
+    'these are 4 years old',
   ])('flags nothing in: %s', (text) => {
     expect(scanText(text)).toEqual([]);
   });

@@ -30,7 +30,8 @@ const SEX_WORD = pattern`${anyTerm('(?:fe)?male, fem, (?:wo|gentle)?man, lady, g
 const PERSON = anyTerm(`
   s?he, who, pt, patient, (?:fe)?male, (?:wo|gentle)?man, lady, guy, dude, boy, girl, kid, kiddo, child, baby,
   infant, toddler, teen, (?:grand)?(?:mother|father|son|daughter|ma|pa), mom, dad, wife, husband, brother,
-  sister, aunt, uncle, driver, passenger, rider, victim, resident, youngest, oldest`);
+  sister, aunt, uncle, driver, passenger, rider, victim, resident, youngest, oldest, niece, nephew, cousin, friend,
+  neighbou?r, (?:mrs?|ms|miss|dr)\\.? [a-z'-]{2,20}`);
 const COPULA = pattern`(?:'?s| is| was| would(?: have|'?ve) been| will be)(?: ${anyTerm('only, just, like, about, maybe, barely, almost, now')}){0,2}`;
 
 /** Things that have an age but are not people: "a 3 day old wound". */
@@ -39,8 +40,10 @@ const OBJECT = anyTerm(`
   stroke, symptoms, infarct, dressings?, bandages?, cast, sutures, stitches, catheter, foley, stent, pacemaker,
   prescription, script, bottle, meds, labs, ekg, ecg, ambulance, rig, truck, car, van, monitor, stretcher, cot,
   equipment, batter(?:y|ies), protocols?, building, house, station, coffee, pizza, food, sandwich, leftovers,
-  donuts?, boots`);
-const NO_OBJECT_BEHIND = pattern`(?<!\b(?:${OBJECT}|it) (?:is|was|are|were|looked)(?: [a-z]{4,6})? )`;
+  donuts?, boots, cough, cold, pain, headache, fever, infection, bite, ulcer, abscess, sprain, bleed, clot,
+  scar, tattoo, piercing, graft, fistula, trach, splint, complaint, news, milk, bread, phone, laptop, tires,
+  uniform, shoes, mattress, couch, recliner, map, radio, charts?, reports?`);
+const NO_OBJECT_BEHIND = pattern`(?<!\b(?:${OBJECT}|it|these|those|which|thing) (?:is|was|are|were|looked)(?: [a-z]{4,6})? )`;
 const NO_OBJECT_AHEAD = pattern`(?! ${OBJECT}\b(?! (?:pt|patient|victim|alert|driver|accident|crash)))`;
 
 /** In these contexts "45m" and "6 mo" are durations or distances. */
@@ -114,11 +117,11 @@ const STATED = pattern`${lookBehind(pattern`\b${PERSON}${COPULA} `)}(?!one\b)${B
 const STATED_INFANT = pattern`${lookBehind(pattern`\b(?:(?:baby|infant|toddler),?|(?:baby|infant|kid|child|he)${COPULA}) `)}${NUMBER} ${MONTHS_OR_WEEKS}${CLAUSE_END_AHEAD}`;
 
 const AGE_VERB = anyTerm(
-  "i(?:'?m| am| was)(?: only)?, turn(?:s|ed|ing), both, was only, (?:dead|died|widowed|diagnosed) at",
+  "i(?:'?m| am| was)(?: only)?, turn(?:s|ed|ing), both, was only, (?<!(?:it|that) )would(?: have|'?ve) been, (?:dead|died|gone|widowed|diagnosed|retired|passed(?: away)?) at",
 );
 
 /** "I'm 34", "just turned 90", "dead at 52". */
-const AT_CLAUSE_END = pattern`${lookBehind(pattern`\b${AGE_VERB} `)}(?!one\b)${BARE_AGE}(?! for )(?:${CLAUSE_END_AHEAD}|(?= (?:last|next|this|today|yesterday|tomorrow)))`;
+const AT_CLAUSE_END = pattern`${lookBehind(pattern`\b${AGE_VERB} `)}(?!one\b)${BARE_AGE}(?! for )(?:${CLAUSE_END_AHEAD}|(?= (?:last|next|this|today|yesterday|tomorrow|(?<=turn\w{1,3} \w{1,9} )[io]n)))`;
 
 /** "at 92 she still drives". */
 const BEFORE_PRONOUN = pattern`${lookBehind(pattern`(?:^|[.,] |and |even )at `)}\d\d(?=,? s?he\b)`;
@@ -127,28 +130,41 @@ const BEFORE_PRONOUN = pattern`${lookBehind(pattern`(?:^|[.,] |and |even )at `)}
 const BIRTHDAY = pattern`${AGE_START}${anyOf(`${DIGITS}${ORDINAL_SUFFIX}`, SPELLED_ORDINAL)}(?= (?:birthday|b-?day))`;
 
 /** "Harold, 84, fell", "her son (16)". */
-const APPOSITIVE = pattern`${lookBehind(pattern`\b(?:[A-Z][a-z]{2,20}|${PERSON})(?:, | \()|\b[Pp]t `)}\d\d(?=\)|, [a-zA-Z]| (?:was|is|has|had|fell|found|c/o)\b)`;
+const APPOSITIVE = pattern`${lookBehind(pattern`\b(?:[A-Z][a-z]{2,20}|${PERSON})(?:, | \()|\b[Pp]t `)}\d\d(?=\)|, (?:\d{1,5} (?=[A-Z]))?[a-zA-Z]| (?:was|is|has|had|fell|found|c/o)\b)`;
 
-export const findAges = createDetector({
-  atNumbers: [
-    YEARS_OLD_SHORTHAND,
-    { source: UNIT_AND_OLD, condition: NO_OBJECT_BEHIND },
-    OTHER_SHORTHAND,
-    UNIT_AND_SEX_LETTER,
-    { source: BEFORE_SEX_WORD, condition: NO_MEASUREMENT_LABEL_BEHIND + NO_DURATION_BEHIND },
-    { source: UNIT_ALONE, condition: NO_DURATION_BEHIND },
-    { source: MALE_SHORTHAND, condition: NO_DURATION_BEHIND },
-    { source: FEMALE_SHORTHAND, condition: NO_MEASUREMENT_LABEL_BEHIND + NO_SIZE_BEHIND },
-    SEX_FIRST,
-    AFTER_SEX_WORD,
-    LABELLED,
-    LABELLED_INFANT,
-    LABELLED_LIST,
-    STATED,
-    STATED_INFANT,
-    { source: AT_CLAUSE_END, condition: NO_MEASUREMENT_LABEL_BEHIND },
-    BEFORE_PRONOUN,
-    BIRTHDAY,
-    { source: APPOSITIVE, isCaseSensitive: true, condition: NO_MEASUREMENT_LABEL_BEHIND },
-  ],
-});
+export const findAges = createDetector(
+  {
+    prefilter: pattern`(?:\d|½|half|${SPELLED_NUMBER})[\s./-]{0,8}(?:[ymfdw]|hour|anos)`,
+    atNumbers: [
+      YEARS_OLD_SHORTHAND,
+      OTHER_SHORTHAND,
+      UNIT_AND_SEX_LETTER,
+      { source: UNIT_ALONE, condition: NO_DURATION_BEHIND },
+      { source: MALE_SHORTHAND, condition: NO_DURATION_BEHIND },
+      { source: FEMALE_SHORTHAND, condition: NO_MEASUREMENT_LABEL_BEHIND + NO_SIZE_BEHIND },
+    ],
+  },
+  {
+    atNumbers: [
+      SEX_FIRST,
+      BEFORE_PRONOUN,
+      { source: APPOSITIVE, isCaseSensitive: true, condition: NO_MEASUREMENT_LABEL_BEHIND },
+    ],
+  },
+  { prefilter: 'old|young|of age', atNumbers: [{ source: UNIT_AND_OLD, condition: NO_OBJECT_BEHIND }] },
+  {
+    prefilter: anyOf(SEX_WORD, 'infant', 'baby'),
+    atNumbers: [
+      { source: BEFORE_SEX_WORD, condition: NO_MEASUREMENT_LABEL_BEHIND + NO_DURATION_BEHIND },
+      AFTER_SEX_WORD,
+    ],
+  },
+  { prefilter: pattern`\bage`, atNumbers: [LABELLED, LABELLED_INFANT, LABELLED_LIST] },
+  { prefilter: pattern`\b${PERSON}${COPULA} `, atNumbers: [STATED] },
+  { prefilter: pattern` ${MONTHS_OR_WEEKS}\b`, atNumbers: [STATED_INFANT] },
+  {
+    prefilter: pattern`\b${AGE_VERB} `,
+    atNumbers: [{ source: AT_CLAUSE_END, condition: NO_MEASUREMENT_LABEL_BEHIND }],
+  },
+  { prefilter: 'birthday|b-?day', atNumbers: [BIRTHDAY] },
+);

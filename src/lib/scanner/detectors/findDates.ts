@@ -55,7 +55,7 @@ const MONTH_FIRST = pattern`\b${MONTH_NAME}(?<!\b(?:i|we|you|s?he|they|it) (?:ma
 const DAY_FIRST = pattern`${NUMBER_START}(?:${ORDINAL_DAY}|${DAY_NUMBER})(?:(?: day)? of |[\s./-]{0,2}(?!may [a-z]|dec [a-z]))${MONTH_NAME}(?:\.?${TRAILING_YEAR}|\d{2,4})?\b`;
 
 /** Extends "4th of July" to its article, so that the redacted text reads "on [date]". */
-const DAY_FIRST_ARTICLE = pattern`\bthe ${ORDINAL_DAY} of ${MONTH_NAME}\b`;
+const DAY_FIRST_ARTICLE = pattern`\b(?:the|this) ${ORDINAL_DAY}(?: day)? of ${MONTH_NAME}\b`;
 
 /** "March 2021", "June of '98". */
 const MONTH_AND_YEAR = pattern`\b${MONTH_NAME}[\s.,/-]{1,3}(?:of )?${YEAR}\b${NO_UNIT_AHEAD}`;
@@ -109,17 +109,22 @@ const DAY_ALONE = pattern`${lookBehind(pattern`\b(?:on|since|until|[a-z]{3,6}day
 /** "Apgars 7/9/10" is a series, unless it ends in a full year. */
 const NOT_A_SERIES = anyOf(NO_MEASUREMENT_LABEL_BEHIND, `.{4,6}${FULL_YEAR}`);
 
-export const findDates = createDetector({
-  atNumbers: [
-    { source: NUMERIC, condition: NOT_A_SERIES },
-    YEAR_FIRST,
-    SPACE_SEPARATED,
-    NUMERIC_MONTH_AND_YEAR,
-    DAY_FIRST,
-    BIRTH_DATE,
-    CUED_MONTH_AND_DAY,
-    { source: MONTH_AND_DAY, condition: NO_RATIO_TOPIC_BEHIND },
-    DAY_ALONE,
-  ],
-  anywhere: [MONTH_FIRST, DAY_FIRST_ARTICLE, MONTH_AND_YEAR, HOLIDAY_AND_YEAR],
-});
+export const findDates = createDetector(
+  {
+    prefilter: pattern`\d ?[./\\-] ?\d\d? ?[./\\-] ?\d`,
+    atNumbers: [{ source: NUMERIC, condition: NOT_A_SERIES }, YEAR_FIRST],
+  },
+  { prefilter: FULL_YEAR, atNumbers: [SPACE_SEPARATED, NUMERIC_MONTH_AND_YEAR] },
+  {
+    prefilter: pattern`\b${MONTH_NUMBER}[/-]${DAY_NUMBER}\b`,
+    atNumbers: [CUED_MONTH_AND_DAY, { source: MONTH_AND_DAY, condition: NO_RATIO_TOPIC_BEHIND }],
+  },
+  { prefilter: BIRTH_LABEL, atNumbers: [BIRTH_DATE] },
+  { prefilter: pattern`the \d`, atNumbers: [DAY_ALONE] },
+  {
+    prefilter: pattern`${MONTH_NAME}(?![a-z])`,
+    atNumbers: [DAY_FIRST],
+    anywhere: [MONTH_FIRST, DAY_FIRST_ARTICLE, MONTH_AND_YEAR],
+  },
+  { prefilter: HOLIDAY, anywhere: [HOLIDAY_AND_YEAR] },
+);

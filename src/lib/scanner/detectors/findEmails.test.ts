@@ -13,6 +13,7 @@ describe('findEmails', () => {
     '{jsmith 42 at yahoo.com}',
     'her insta is {@jsmith}',
     '{facebook.com/j.smith.42}',
+    '{j r smith at example dot com}',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'email')).toBe(markedText);
   });

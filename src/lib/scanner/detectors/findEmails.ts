@@ -11,7 +11,8 @@ const AT = pattern`(?: ?@ ?| at (?:sign )?| ?[[(]at[\])] ?)`;
 /** "j.smith+ems@example.org". */
 const STANDARD = pattern`${LOCAL_PART}@[\w-]{1,63}(?:\.[\w-]{1,63}){0,4}\.[a-z]{2,24}\b`;
 
-const DICTATED_LOCAL_PART = pattern`${LOCAL_PART}(?: (?:dot|underscore|dash|hyphen) \w{1,30}| \d{1,4}| ${SPELLED_NUMBER}){0,4}`;
+/** Leading letters are initials: "k p reyes". */
+const DICTATED_LOCAL_PART = pattern`(?:(?<![\w'])[a-z] ){0,12}${LOCAL_PART}(?: (?:dot|underscore|dash|hyphen) \w{1,30}| \d{1,4}| ${SPELLED_NUMBER}){0,4}`;
 const DICTATED_DOMAIN = anyOf(
   pattern`(?:[a-z]{1,20} (?=[a-z]{1,20} dot))?(?:[\w-]{1,63}${DOT}){1,3}${TOP_LEVEL_DOMAIN}`,
   PROVIDER,
@@ -32,6 +33,7 @@ const LABELLED_HANDLE = pattern`\b(?:${SOCIAL_NETWORK}|handle)(?: (?:is|was|as))
 const HANDLE = pattern`@(?<!\w@)[a-z]{1,20}_\w{1,20}`;
 const PROFILE_URL = pattern`\b${SOCIAL_NETWORK}\.com/[\w@./-]{0,80}\w`;
 
-export const findEmails = createDetector({
-  anywhere: [STANDARD, DICTATED, LABELLED_HANDLE, HANDLE, PROFILE_URL],
-});
+export const findEmails = createDetector(
+  { prefilter: pattern`@|\.com/`, anywhere: [STANDARD, LABELLED_HANDLE, HANDLE, PROFILE_URL] },
+  { prefilter: pattern`(?:\.|dot\W{1,9})${TOP_LEVEL_DOMAIN}\b|${PROVIDER}`, anywhere: [DICTATED] },
+);

@@ -40,6 +40,13 @@ describe('findNames', () => {
     '{Min-jun Park} was the driver',
     '{Bill} is one of our regulars',
     'held {Max}’s hand',
+    'so {rusty} fell again',
+    'STAFF STATES {PENNY} NOT EATING',
+    'fed {esthers} cat',
+    '{Zbyszko} had an inhaler',
+    'gave {Zbyszko} a blanket',
+    '{nomvula dlaminiza} restrained driver',
+    '{oyelaran} family all there',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'name')).toBe(markedText);
   });
@@ -71,6 +78,16 @@ describe('findNames', () => {
     'smelled of Jim Beam',
     'LifeFlight landed, beta blocker overdose',
     'Unremarkable exam, pupils Nonreactive',
+    'my hope died with that rhythm',
+    'Stevens-Johnson from an antibiotic',
+    'salter harris on the film',
+    'Ottawa ankle rules',
+    'used an Allen wrench',
+    'met PD at the sally port',
+    'commotio cordis from a line drive',
+    'drank a Dr Pepper',
+    'ruby red blood',
+    'Murphy’s positive',
   ])('flags nothing in: %s', (text) => {
     expect(scanText(text)).toEqual([]);
   });

@@ -5,6 +5,7 @@ import {
   followsPlacePrefix,
   precedesEponymNoun,
   precedesPlaceNoun,
+  startsCompoundEponym,
   startsFixedPhrase,
 } from '../names/nameContexts';
 import { isTitledName, isUntitledName } from '../names/nameRules';
@@ -20,7 +21,10 @@ const PATIENT_INITIALS = pattern`\b(?:pt|patient),? (?!d\.o\.[ab]|[ap]\.m|s\.o\.
 /** "spelled S-M-I-T-H". */
 const SPELLED_OUT = pattern`\b(?:spelled|spelt|name(?: is)?):? ${capture(pattern`[a-z](?:[\s-][a-z]\b){2,24}`)}`;
 
-const findInitials = createDetector({ anywhere: [LABELLED_INITIALS, PATIENT_INITIALS, SPELLED_OUT] });
+const findInitials = createDetector({
+  prefilter: pattern`initials|\b[a-z][\s.-][a-z]\b`,
+  anywhere: [LABELLED_INITIALS, PATIENT_INITIALS, SPELLED_OUT],
+});
 
 /** Whether the words name a place or a thing after a person: "St. Luke", "Mallory-Weiss tear". */
 function isNamedAfterPerson(firstWord: Word, lastWord: Word, text: string): boolean {
@@ -29,14 +33,20 @@ function isNamedAfterPerson(firstWord: Word, lastWord: Word, text: string): bool
       return true;
     }
   }
-  return followsPlacePrefix(text, firstWord.start) || startsFixedPhrase(text, firstWord.start);
+  return followsPlacePrefix(text, firstWord.start);
+}
+
+/** The name can be the first word of the phrase ("Jim Beam") or the second ("Epstein-Barr"). */
+function isInFixedPhrase(word: Word, previousWord: Word | undefined, text: string): boolean {
+  return startsFixedPhrase(text, word.start) || startsCompoundEponym(text, (previousWord ?? word).start);
 }
 
 export function findNames(text: PreparedText): TextRange[] {
   const { originalCase, lowerCase } = text;
   const ranges = findInitials(text);
   let scannedOffset = 0;
-  for (const word of splitWords(originalCase)) {
+  const words = splitWords(originalCase);
+  for (const [index, word] of words.entries()) {
     if (word.start < scannedOffset) {
       continue;
     }
@@ -44,7 +54,8 @@ export function findNames(text: PreparedText): TextRange[] {
     if (hasTitle || isUntitledName(word, lowerCase)) {
       const lastWord = findNameEnd(word, lowerCase);
       scannedOffset = lastWord.end;
-      if (hasTitle || !isNamedAfterPerson(word, lastWord, lowerCase)) {
+      const isPerson = hasTitle || !isNamedAfterPerson(word, lastWord, lowerCase);
+      if (isPerson && !isInFixedPhrase(word, words[index - 1], lowerCase)) {
         ranges.push({ start: word.start, end: lastWord.end });
       }
     }

@@ -46,13 +46,17 @@ const NOT_COUNTING = pattern`(?!one\W{1,2}two\W{1,2}three\W{1,2}four\W{1,2}five(
 /** "BP 180/110 1420" has the digit groups of a phone number. */
 const NOT_BLOOD_PRESSURE = pattern`${NO_MEASUREMENT_LABEL_BEHIND}(?!\d{3}/\d{3}\s|\d{3}\s\d{3}/)`;
 
-export const findPhones = createDetector({
-  atNumbers: [
-    LOCAL,
-    WITH_TRUNK_PREFIX,
-    LABELLED,
-    { source: DICTATED, condition: NO_MEASUREMENT_LABEL_BEHIND },
-    { source: DICTATED_IN_PAIRS, condition: NOT_COUNTING },
-  ],
-  anywhere: [{ source: NORTH_AMERICAN, condition: NOT_BLOOD_PRESSURE }, INTERNATIONAL],
-});
+export const findPhones = createDetector(
+  {
+    prefilter: pattern`\d(?:[^a-z\d]{0,5}\d){6}`,
+    atNumbers: [LOCAL, WITH_TRUNK_PREFIX, LABELLED],
+    anywhere: [{ source: NORTH_AMERICAN, condition: NOT_BLOOD_PRESSURE }, INTERNATIONAL],
+  },
+  {
+    prefilter: pattern`\b${DICTATED_DIGIT}${DICTATION_PAUSE}${DICTATED_DIGIT}`,
+    atNumbers: [
+      { source: DICTATED, condition: NO_MEASUREMENT_LABEL_BEHIND },
+      { source: DICTATED_IN_PAIRS, condition: NOT_COUNTING },
+    ],
+  },
+);

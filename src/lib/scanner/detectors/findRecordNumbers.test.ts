@@ -27,6 +27,10 @@ describe('findRecordNumbers', () => {
     'plate {alpha bravo kilo one two three}',
     'grey sedan {7ABC123} left the scene',
     'member ID {ZKA 120 557 904}',
+    'card ending in {4471}',
+    'confirmation code {QX7L2M}',
+    'reference {AB/44120/26}',
+    'member ID, {GM 204 881}, is on file',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'record_number')).toBe(markedText);
   });
@@ -43,6 +47,7 @@ describe('findRecordNumbers', () => {
     'triage tag red',
     'plate in 2019 after a fracture',
     'times 1402 1410 1425',
+    'pt was E4V5M6',
   ])('flags nothing in: %s', (text) => {
     expect(scanText(text)).toEqual([]);
   });

@@ -20,19 +20,28 @@ const IDENTIFIER_LABEL = anyTerm(`
 /** Everyday words, which are labels only with "#" or "number", or before a long number: "run #4482". */
 const GENERAL_LABEL = anyTerm(`
   mr, record, chart, run, call, incident, inc, cad, case, report, claim, trip, encounter, visit, member, group,
-  plan, subscriber, patient, pt, hospital, booking, inmate, badge, ticket, file, card, ref, reference, rx, tag`);
+  plan, subscriber, patient, pt, hospital, booking, inmate, badge, ticket, file, card, ref, reference, rx, tag,
+  membership, confirmation, reservation, order, invoice, tracking, loan, permit, certificate, employee, student,
+  customer, accession, specimen, prescription, routing`);
 
-const NUMBER_WORD = pattern`(?: ?#| (?:number|num|no|nbr)\b)`;
-const LABEL_END = pattern`(?: (?:is|was|of|reads?|ends? in|ending(?: in)?))?[\s.:=#("-]{0,5}`;
+const NUMBER_WORD = pattern`(?: ?#| (?:number|num|no|nbr|code)\b)`;
+const LABEL_END = pattern`(?: (?:is|was|of|reads?|ends? in|ending(?: in| with)?))?(?:,(?= [a-z]{0,3} ?\d[\d\s-]{4}))?[\s.:=#("-]{0,5}`;
 
 /** Letters and digits in groups, with three or more digits together: "A12-345", "XJH 44 82 19". */
-const CODE = pattern`(?:[a-z]{1,5}-|(?!(?:in|at|on|of|for|to|was|is|and|the|x)\b)[a-z]{1,3} )?(?=[a-z\d-]{0,12}\d(?:[\s./-]?\d){2})[a-z\d]{1,24}(?:-[a-z\d]{1,12}|[\s./]\d{1,8}\b(?![/:]\d| ?y/?o)${NO_UNIT_AHEAD}){0,8}`;
+const CODE = pattern`(?:[a-z]{1,5}[/-]|(?!(?:in|at|on|of|for|to|was|is|and|the|x)\b)[a-z]{1,3} )?(?=[a-z\d-]{0,12}\d(?:[\s./-]?\d){2})[a-z\d]{1,24}(?:-[a-z\d]{1,12}|[\s./]\d{1,8}\b(?![/:]\d| ?y/?o)${NO_UNIT_AHEAD}){0,8}`;
+
+/** "run 44821", "reference ML/44120/26", "card 2 1187 00452", "card ending in 4471". */
+const LONG_CODE_AHEAD = pattern`(?=(?::| is)? (?:[a-z]{1,3}[/-]?|(?:\d{1,4} ){1,2})?\d{5}| end(?:s|ing)(?<!(?:call|run|trip) \w{4,6}))`;
 
 const LABELLED = pattern`\b${anyOf(
   `${IDENTIFIER_LABEL}${NUMBER_WORD}?`,
-  `${GENERAL_LABEL}${NUMBER_WORD}`,
-  pattern`${GENERAL_LABEL}(?=:? [a-z]{0,3}\d{5})`,
+  `${GENERAL_LABEL}(?:${NUMBER_WORD}|${LONG_CODE_AHEAD})`,
 )}(?![a-z])${LABEL_END}${capture(CODE)}\b${NO_UNIT_AHEAD}`;
+
+/** Few digits, but mixed with letters: "booking reference is QX7L2M". "A&Ox4" and "G3P2" are too short. */
+const LABELLED_MIXED_CODE = pattern`\b(?:${IDENTIFIER_LABEL}|reference|confirmation|locator|number)${NUMBER_WORD}?(?![a-z])${LABEL_END}${capture(
+  pattern`(?=\w{0,9}[a-z]\d\d?[a-z]|\w{0,9}\d[a-z]{1,4}\d)[a-z\d]{6,12}`,
+)}\b`;
 
 const PHONETIC_LETTER = anyTerm(`
   alpha, bravo, charlie, delta, echo, foxtrot, golf, hotel, india, juliett?, kilo, lima, mike, november, oscar,
@@ -98,13 +107,20 @@ const NOT_CLINICAL_NOTATION = pattern`${NO_MEASUREMENT_LABEL_BEHIND}(?!${anyOf(
   pattern`g\d\d?-?p\d{4}\b|covid`,
 )})`;
 
-export const findRecordNumbers = createDetector({
-  atNumbers: [DICTATED, PLATE, MEDICARE_NUMBER],
-  anywhere: [LABELLED, LABELLED_PLATE, { source: VANITY_PLATE, isCaseSensitive: true }, AFTER_NUMBER_SIGN],
-});
+export const findRecordNumbers = createDetector(
+  { atNumbers: [PLATE, MEDICARE_NUMBER] },
+  { prefilter: pattern`\b(?:${IDENTIFIER_LABEL}|number)(?![a-z])`, atNumbers: [DICTATED] },
+  { prefilter: pattern`\d(?:[\s./-]?\d){2}`, anywhere: [LABELLED, AFTER_NUMBER_SIGN] },
+  { prefilter: pattern`\d[a-z]{1,4}\d|[a-z]\d\d?[a-z]`, anywhere: [LABELLED_MIXED_CODE] },
+  {
+    prefilter: pattern`\b${PLATE_LABEL}(?![a-z])`,
+    anywhere: [LABELLED_PLATE, { source: VANITY_PLATE, isCaseSensitive: true }],
+  },
+);
 
 /** Numbers that only their length marks as identifiers. A phone number or a date also fits these patterns. */
 export const findUnlabelledNumbers = createDetector({
+  prefilter: pattern`\d(?:[a-z.-]{0,6}\d){3}`,
   atNumbers: [LONG_NUMBER, ALPHANUMERIC, PUNCTUATED_GROUPS, SPACED_GROUPS].map((source) => ({
     source,
     condition: NOT_CLINICAL_NOTATION,

@@ -24,7 +24,12 @@ export const STREET_SUFFIX = pattern`${anyOf(
 export const AMBIGUOUS_STREET_SUFFIX = pattern`${anyTerm(`
   lane, drive, dr, court, ct(?! (?:scan|head|angio)), way, place, pl, circle, cir, terrace, terr?, trail, trl,
   highway, hwy, freeway, fwy, expressway, expy, loop, pike, plaza, square, sq, alley, crescent, cove, crossing,
-  ridge, heights, hollow, bend, row, path, commons, gardens, grove, landing, trace, av, str`)}\b`;
+  ridge, heights, hollow, bend, row, path, commons, gardens, grove, landing, trace, av, str, concourse, mews, parade,
+  promenade, esplanade, causeway, bypass, quay, wharf, estates`)}\b`;
+
+/** Suffixes that are usually ordinary words, and so need a preposition before the house number. */
+export const WEAK_STREET_SUFFIX = pattern`${anyTerm(`
+  run, pass, point, close, hill, view, glen, park, knoll, meadows?, creek, bluff, vista, woods`)}\b`;
 
 /** Words that come before a suffix without naming a street: "12 lead ST", "gravel road", "left lane". */
 const DESCRIPTIVE_WORD = anyTerm(`
@@ -36,7 +41,7 @@ const DESCRIPTIVE_WORD = anyTerm(`
 /** One word of a street's name. */
 export const STREET_WORD = anyOf(
   NUMBERED_STREET,
-  pattern`(?:[nsew]|[ns]\.?[ew]|st|mt|ft|jr|dr)\.`,
+  pattern`(?:[nsew]|[ns]\.?[ew]|no|so|st|mt|ft|jr|dr)\.`,
   pattern`(?!${anyOf(...FUNCTION_WORDS, DESCRIPTIVE_WORD, MEASUREMENT_UNIT)}\b)[a-z][a-z_'-]{0,24}\b`,
 );
 

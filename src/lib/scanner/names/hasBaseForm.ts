@@ -1,3 +1,5 @@
+import type { WordList } from './frontCoding';
+
 const MIN_BASE_LENGTH = 3;
 
 /** Each regular English suffix, with the endings that it can replace: "carried" is "carr" + "y". */
@@ -21,11 +23,11 @@ const BASE_ENDINGS_BY_SUFFIX = Object.entries({
 const PREFIX =
   /^(?:anti|dis|hyper|hypo|inter|intra|mid|mis|multi|non|out|over|post|pre|re|semi|sub|under|un)(?=.{4})/;
 
-function isBaseOrSuffixed(word: string, baseWords: ReadonlySet<string>): boolean {
+function isBaseOrSuffixed(word: string, baseWords: WordList): boolean {
   return word.length >= MIN_BASE_LENGTH && (baseWords.has(word) || isSuffixed(word, baseWords));
 }
 
-function isSuffixed(word: string, baseWords: ReadonlySet<string>): boolean {
+function isSuffixed(word: string, baseWords: WordList): boolean {
   return BASE_ENDINGS_BY_SUFFIX.some(
     ([suffix, endings]) =>
       word.endsWith(suffix) &&
@@ -34,7 +36,7 @@ function isSuffixed(word: string, baseWords: ReadonlySet<string>): boolean {
 }
 
 /** Whether `word` is one of `baseWords` with regular suffixes or prefixes, which the lexicon need not store. */
-export function hasBaseForm(word: string, baseWords: ReadonlySet<string>): boolean {
+export function hasBaseForm(word: string, baseWords: WordList): boolean {
   if (isSuffixed(word, baseWords)) {
     return true;
   }

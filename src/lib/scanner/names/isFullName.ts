@@ -10,6 +10,21 @@ import {
   isUnknownWord,
 } from './wordTraits';
 
+const MIN_UNLISTED_GIVEN_NAME_LENGTH = 5;
+/** The endings of Latin terms ("situs inversus") and of misspelled English words. */
+const NON_NAME_ENDING = /(?:us|is|um|ae|ed|ing|ion|ly|ive|ent|ic|al)$/;
+
+/** "thandiwe mokoena" at the start of a sentence, where a note usually names its patient. */
+function isUnlistedPair(word: Word, nextWord: Word): boolean {
+  return (
+    word.isSentenceStart &&
+    isUnknownWord(word) &&
+    word.key.length >= MIN_UNLISTED_GIVEN_NAME_LENGTH &&
+    isUnknownWord(nextWord) &&
+    ![word, nextWord].some(({ key }) => NON_NAME_ENDING.test(key))
+  );
+}
+
 /** "Brown, Maria". */
 function isInvertedName(word: Word): boolean {
   return (
@@ -54,7 +69,11 @@ function isUncapitalizedPair(word: Word, nextWord: Word, text: string): boolean 
   if (word.nameType !== 'given' && word.wordType !== null) {
     return false;
   }
-  if (isDistinctName(nextWord) || (isDistinctName(word) && isUnknownWord(nextWord))) {
+  if (
+    isDistinctName(nextWord) ||
+    (isDistinctName(word) && isUnknownWord(nextWord)) ||
+    isUnlistedPair(word, nextWord)
+  ) {
     return true;
   }
   // Both words have other meanings, as in "bill young", or neither is listed.

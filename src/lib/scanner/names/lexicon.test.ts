@@ -1,4 +1,4 @@
-import { decodeWordList, encodeWordList } from './frontCoding';
+import { createWordList, encodeWordList } from './frontCoding';
 import encodedLists from './lexicon.json';
 import { lookUpWord } from './lookUpWord';
 import { CLINICAL_TERMS } from '../vocabulary/clinicalTerms';
@@ -11,10 +11,18 @@ describe('lexicon', () => {
     );
   });
 
-  it('decodes the words that were encoded', () => {
-    const words = ['anne', 'ann', 'christopher', 'christophers', 'bo'];
+  it('finds each word of an encoded list', () => {
+    const words = CLINICAL_TERMS.filter((term) => /^[a-z]+$/.test(term));
 
-    expect(decodeWordList(encodeWordList(words))).toEqual(new Set(words));
+    const wordList = createWordList(encodeWordList(words));
+
+    expect(words.filter((word) => !wordList.has(word))).toEqual([]);
+  });
+
+  it.each(['', 'a', 'an', 'annas', 'christophe', 'zoe'])('does not find the unlisted word "%s"', (word) => {
+    const wordList = createWordList(encodeWordList(['anne', 'ann', 'anna', 'christopher']));
+
+    expect(wordList.has(word)).toBe(false);
   });
 
   it.each([
@@ -23,6 +31,7 @@ describe('lexicon', () => {
     ['foley', 'surname', 'term'],
     ['restocked', null, 'common'],
     ['metoprolol', null, 'term'],
+    ['esthers', 'given', null],
     ['zbyszko', null, null],
   ])('reads "%s" as name type %s and word type %s', (key, nameType, wordType) => {
     expect(lookUpWord(key)).toEqual({ nameType, wordType });

@@ -1,4 +1,4 @@
-import { decodeWordList } from './frontCoding';
+import { createWordList, type WordList } from './frontCoding';
 import { hasBaseForm } from './hasBaseForm';
 import encodedLists from './lexicon.json';
 import { CLINICAL_ENDING, CLINICAL_TERMS } from '../vocabulary/clinicalTerms';
@@ -12,60 +12,76 @@ export interface LexiconEntry {
   wordType: 'function' | 'term' | 'common' | null;
 }
 
-type Lexicon = Record<
-  'givenNames' | 'surnames' | 'rareNames' | 'functionWords' | 'terms' | 'commonWords',
-  ReadonlySet<string>
->;
+const GIVEN_NAMES = createWordList(encodedLists.givenNames);
+const SURNAMES = createWordList(encodedLists.surnames);
+const RARE_NAMES = createWordList(encodedLists.rareNames);
+const COMMON_WORDS = createWordList(encodedLists.commonWords);
+const PROPER_NOUNS = createWordList(encodedLists.properNouns);
+const NICKNAME_SET = new Set(NICKNAMES);
+const FUNCTION_WORD_SET = new Set(FUNCTION_WORDS);
+const VOCABULARY = new Set([...CLINICAL_TERMS, ...EVERYDAY_TERMS]);
+const TERMS: WordList = { has: (key) => VOCABULARY.has(key) || PROPER_NOUNS.has(key) };
 
-let cachedLexicon: Lexicon | undefined;
+/** In a shorter word, a final "s" more often belongs to an abbreviation than to a possessive. */
+const MIN_POSSESSIVE_LENGTH = 5;
 
-/** Decodes the lists on the first scan, which keeps them out of the app's start-up time. */
-function getLexicon(): Lexicon {
-  cachedLexicon ??= {
-    givenNames: new Set([...decodeWordList(encodedLists.givenNames), ...NICKNAMES]),
-    surnames: decodeWordList(encodedLists.surnames),
-    rareNames: decodeWordList(encodedLists.rareNames),
-    functionWords: new Set(FUNCTION_WORDS),
-    terms: new Set([...CLINICAL_TERMS, ...EVERYDAY_TERMS, ...decodeWordList(encodedLists.properNouns)]),
-    commonWords: decodeWordList(encodedLists.commonWords),
-  };
-  return cachedLexicon;
-}
+const MAX_CACHED_ENTRIES = 5_000;
+const cachedEntries = new Map<string, LexiconEntry>();
 
 function getNameType(key: string): LexiconEntry['nameType'] {
-  const { givenNames, surnames, rareNames } = getLexicon();
-  if (givenNames.has(key)) {
+  if (GIVEN_NAMES.has(key) || NICKNAME_SET.has(key)) {
     return 'given';
   }
-  if (surnames.has(key)) {
+  if (SURNAMES.has(key)) {
     return 'surname';
   }
-  return rareNames.has(key) ? 'rare' : null;
+  return RARE_NAMES.has(key) ? 'rare' : null;
 }
 
 function getListedWordType(key: string): LexiconEntry['wordType'] {
-  const { functionWords, terms, commonWords } = getLexicon();
-  if (functionWords.has(key)) {
+  if (FUNCTION_WORD_SET.has(key)) {
     return 'function';
   }
-  if (terms.has(key) || key.length === 1 || /\d/.test(key)) {
+  if (key.length === 1 || TERMS.has(key)) {
     return 'term';
   }
-  return commonWords.has(key) ? 'common' : null;
+  return COMMON_WORDS.has(key) ? 'common' : null;
 }
 
 function getDerivedWordType(key: string): LexiconEntry['wordType'] {
-  const { terms, commonWords } = getLexicon();
-  if (hasBaseForm(key, commonWords)) {
+  if (hasBaseForm(key, COMMON_WORDS)) {
     return 'common';
   }
-  return CLINICAL_ENDING.test(key) || hasBaseForm(key, terms) ? 'term' : null;
+  return CLINICAL_ENDING.test(key) || hasBaseForm(key, TERMS) ? 'term' : null;
 }
 
-/** `key` is a word in lower case, without accents or apostrophes. */
-export function lookUpWord(key: string): LexiconEntry {
+/** A possessive that was typed without its apostrophe: "esthers". */
+function isPossessiveGivenName(key: string): boolean {
+  return key.length >= MIN_POSSESSIVE_LENGTH && key.endsWith('s') && GIVEN_NAMES.has(key.slice(0, -1));
+}
+
+function classifyWord(key: string): LexiconEntry {
+  if (/\d/.test(key)) {
+    return { nameType: null, wordType: 'term' };
+  }
   const nameType = getNameType(key);
   // A listed name is never read as an inflection: "james" is not the plural of "jam".
   const wordType = getListedWordType(key) ?? (nameType ? null : getDerivedWordType(key));
+  if (nameType === null && wordType === null && isPossessiveGivenName(key)) {
+    return { nameType: 'given', wordType };
+  }
   return { nameType, wordType };
+}
+
+/** `key` is a word in lower case, without accents or apostrophes. Cached, because most words of a text recur. */
+export function lookUpWord(key: string): LexiconEntry {
+  let entry = cachedEntries.get(key);
+  if (!entry) {
+    if (cachedEntries.size >= MAX_CACHED_ENTRIES) {
+      cachedEntries.clear();
+    }
+    entry = classifyWord(key);
+    cachedEntries.set(key, entry);
+  }
+  return entry;
 }

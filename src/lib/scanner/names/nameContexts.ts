@@ -1,4 +1,5 @@
 import { anyOf, anyTerm, createOffsetTest, pattern } from '../../matching/patterns';
+import { COMPOUND_EPONYM, FIXED_PHRASE, NAMESAKE_NOUN } from '../vocabulary/namesakes';
 
 // Each test takes the lower-case text, and the start of a word (`follows...`) or its end (`precedes...`).
 
@@ -53,7 +54,8 @@ export function followsAnyCue(text: string, offset: number): boolean {
 export const followsPersonVerb = createOffsetTest(
   pattern`(?<=\b${anyTerm(`
     (?:spoke|speak|talk|talked|talking|apologized) (?:to|with), told, tell, asked, met, thanked, hugged, dear,
-    pronounced, according to, rip, poor, ran on, picked up, transported`)} )`,
+    pronounced, according to, rip, poor, ran on, picked up, transported, reassured, comforted,
+    (?:staff|family|${RELATIVE}) (?:states|says|said|reports)`)} )`,
 );
 
 /** "said", "was found", "'s wife": what only a person does or has. */
@@ -66,11 +68,16 @@ export const precedesPersonVerb = createOffsetTest(
     (?:was|is) (?:found|crying|sitting|lying|alert|scared|diagnosed|admitted|born|dead), kept (?:asking|saying), who`)})\b`,
 );
 
-/** "is", "gave", a comma: shows that the word before it is a subject, though not that it is a person. */
+const VERB = anyTerm(`
+  is, was, has, had, will, would, could, gave, took, came, went, rode, kept, held, did, does, started, arrived,
+  followed, got, sat, stood, left, looked, needed, tried, thought, understood, (?:did|was|would|could)n'?t`);
+
+/** "is", "gave": shows that the word before it is a subject, though not that it is a person. */
+export const precedesVerb = createOffsetTest(pattern` ${VERB}\b`);
+
+/** A verb, a comma or another ending of a subject. */
 export const precedesPredicate = createOffsetTest(
-  pattern` ?(?:$|[,.;)])| ${anyTerm(`
-    is, was, has, had, will, gave, took, came, went, rode, kept, held, did, does, started, arrived, followed,
-    on scene, at bedside, present, s?he, who, again`)}\b`,
+  pattern` ?(?:$|[,.;)])| (?:${VERB}|${anyTerm('on scene, at bedside, present, s?he, who, again, not')})\b`,
 );
 
 /** "the Garcia family": the one place where an article precedes a name. */
@@ -78,12 +85,17 @@ export const precedesHousehold = createOffsetTest(
   pattern` ${anyTerm('family, residence, house, household, home, farm, place, kids?, boys?, girls?, baby, twins, brothers, call')}\b`,
 );
 
+/** "his", "that", "no": the next word is a noun, unless it has a capital. */
+export const followsDeterminer = createOffsetTest(
+  pattern`(?<=\b${anyTerm('his, her, my, our, their, your, that, this, no, some, all, of')} )`,
+);
+
 export const followsArticle = createOffsetTest(pattern`(?<=\b(?:an?|the) )`);
 
 /** "takes", "his", "4 mg": an unknown capitalized word after these is a product. */
 export const followsProductCue = createOffsetTest(
   pattern`(?<=(?:\b${anyTerm(`
-    on, of, his, her, my, our, their, some, no, new, takes?, taking, took, gave, given, pushed, used?, using,
+    on, of, his, her, my, our, their, some, no, new, takes?, taking, took, given, pushed, used?, using,
     prescribed, started, allergic to, has, hx, iv, im, po`)}|(?:\b|\d)(?:mg|mcg|ml)) )`,
 );
 
@@ -108,21 +120,9 @@ export const precedesPlaceNoun = createOffsetTest(
 );
 
 /** "Todd's paralysis", "Thomas splint", "Kelly day". */
-export const precedesEponymNoun = createOffsetTest(
-  pattern`(?:(?:'?s|')? ${anyTerm(`
-    signs?, syndrome, disease, triad, palsy, paralysis, paresis, phenomenon, reflex, law, lymphoma, sarcoma,
-    angina, esophagus, criteria, maneuver, anatomy`)}| ${anyTerm(`
-    position, test, score, scale, formula, rule, protocol, method, technique, procedure, fracture, tear, ulcer,
-    cyst, waves?, respirations, splint, collar, catheter, tube, drain, blade, forceps, clamps?, lens, valve, lift,
-    basket, strap, days?, shift, schedule, act, study, trial, risk score, stage, class, acid, infection`)}| \d{1,4} ?(?:mg|mcg))\b`,
-);
+export const precedesEponymNoun = createOffsetTest(pattern`${NAMESAKE_NOUN}\b`);
 
-/** Brands, idioms and placeholders that are spelled like a person. Takes the start of their first word. */
-export const startsFixedPhrase = createOffsetTest(
-  anyTerm(`
-    (?:john|jane) doe\\b, charl(?:ey|ie) horse, adam'?s apple, (?<=hail )mary, (?<=(?:rescue|resusci) )ann,
-    jack daniel, jim beam, johnnie walker, jose cuervo, (?<=captain )morgan, tito'?s, bud light, jimmy john,
-    papa john, tim horton, (?<=trader )joe, (?<=(?:at|from|to|got|ate) )(?:wendy|denny|casey)'s,
-    ben (?:and|&) jerry, john deere,
-    johns hopkins, mayo\\b, kaiser, mickey mouse, peppa, (?<=good )samaritan, (?<=poison )ivy`),
-);
+/** "Stevens-Johnson", "Jim Beam", "John Doe". Takes the start of the first word. */
+export const startsFixedPhrase = createOffsetTest(FIXED_PHRASE);
+
+export const startsCompoundEponym = createOffsetTest(COMPOUND_EPONYM);

@@ -2,6 +2,7 @@ import { isFullName } from './isFullName';
 import {
   followsAnyCue,
   followsArticle,
+  followsDeterminer,
   followsHonorific,
   followsPatient,
   followsPersonVerb,
@@ -12,6 +13,7 @@ import {
   precedesHousehold,
   precedesPersonVerb,
   precedesPredicate,
+  precedesVerb,
 } from './nameContexts';
 import type { Word } from './splitWords';
 import {
@@ -90,6 +92,26 @@ function isPrefixedName(word: Word): boolean {
   return word.key !== 'st' && (word.casing !== 'lower' || word.wordType !== 'common');
 }
 
+/** "Brown said", "so rusty fell", but not "my hope died". */
+function canBeSubjectName(word: Word, text: string): boolean {
+  if (word.casing === 'capitalized' || isDistinctName(word)) {
+    return true;
+  }
+  return word.nameType === 'given' && word.wordType === 'common' && !followsDeterminer(text, word.start);
+}
+
+/** "sat with Zbyszko", "Tesfaye had an inhaler", "oyelaran family", but not "started on Vraylar". */
+function isUnlistedName(word: Word, text: string): boolean {
+  if (getAdjacentWord(word)?.key === 'family') {
+    return true;
+  }
+  return (
+    word.casing === 'capitalized' &&
+    word.key.length >= MIN_UNKNOWN_NAME_LENGTH &&
+    (word.isSentenceStart ? precedesVerb(text, word.end) : !followsProductCue(text, word.start))
+  );
+}
+
 /** "maria", "told Grace", "Okafor", "Brown said", but not "the Lucas" or "in Dayton". */
 function isSingleName(word: Word, text: string): boolean {
   if (!isPossibleName(word) || (word.wordType === 'term' && word.nameType === 'rare')) {
@@ -100,16 +122,14 @@ function isSingleName(word: Word, text: string): boolean {
     const isSurname = isDistinctName(word) || (isCapitalized && word.nameType === 'surname');
     return isSurname && precedesHousehold(text, word.end);
   }
-  if ((isCapitalized || isDistinctName(word)) && precedesPersonVerb(text, word.end)) {
+  if (canBeSubjectName(word, text) && precedesPersonVerb(text, word.end)) {
     return !followsAnyCue(text, word.end + 1);
   }
   if (followsPlaceCue(text, word.start) && text[word.end] !== "'") {
     return false;
   }
   if (word.nameType === null) {
-    return (
-      isProperNoun(word) && word.key.length >= MIN_UNKNOWN_NAME_LENGTH && !followsProductCue(text, word.start)
-    );
+    return isUnlistedName(word, text);
   }
   if (word.wordType === null) {
     const minLength = (isCapitalized ? MIN_CAPITALIZED_LENGTH : MIN_UNCAPITALIZED_LENGTH)[word.nameType];

@@ -14,13 +14,18 @@ export const CLINICAL_TERMS = [
   mallampati, marfan, mcburney, mcroberts, meniere, mobitz, munchausen, osborn, paget, parkinson, parkland,
   prinzmetal, purkinje, raynaud, reye, romberg, rovsing, sellick, sgarbossa, sjogren, starling, stokes,
   takotsubo, torsades, pointes, tourette, trendelenburg, trousseau, valsalva, virchow, wellens, wenckebach,
-  wernicke, willebrand, wolff`,
+  wernicke, willebrand, wolff, ashman, bankart, bartholin, behcet, buerger, chagas, coombs, dravet, dressler,
+  dupuytren, ebstein, einthoven, eisenmenger, fallot, fontan, fournier, galeazzi, guedel, hirschsprung,
+  kaposi, klinefelter, kocher, lachman, lasegue, maisonneuve, meckel, monteggia, moro, nissen, ogilvie,
+  peyronie, phalen, pickwickian, quincke, rankin, ranson, rinne, schatzki, seldinger, sengstaken, snellen,
+  spurling, tinel, whipple, wilms, zenker`,
   // Equipment and software
   `ace, airtraq, ambu, asherman, aspen, autopulse, bair, bipap, bougie, coban, combitube, dexcom, ducanto, ferno, foley,
   glidescope, gigli, hamilton, hare, hickman, hoyer, huber, hyfin, igel, imagetrend, impella, israeli, kendrick,
   kerlix, king, kling, laerdal, libre, lifepak, littmann, lucas, luer, mac, macintosh, magill, masimo, mcgrath,
   medtronic, miller, omnipod, opticom, pelican, philips, physio, pulsara, pyxis, quikclot, reeves, ringer,
-  sager, sam, shiley, stryker, tegaderm, toughbook, venturi, xeroform, yankauer, zoll`,
+  sager, sam, shiley, stryker, tegaderm, toughbook, venturi, xeroform, yankauer, zoll, corpuls, danner, halligan,
+  hurst, leatherman, lifevest, megamover, penrose, purewick, sked, streamlight, trilogy, whelen, zio`,
   // Brand and street names of drugs
   `abilify, adderall, adenocard, advair, advil, afrin, aleve, allegra, ambien, amidate, ancef, aricept, ativan,
   atrovent, augmentin, bactrim, benadryl, brilinta, bumex, cardene, cardizem, celexa, cialis, cipro, claritin,
@@ -33,7 +38,11 @@ export const CLINICAL_TERMS = [
   protonix, proventil, prozac, reglan, risperdal, ritalin, rocephin, seroquel, solu, solumedrol, soma, spiriva,
   suboxone, sudafed, symbicort, synthroid, tamiflu, tegretol, topamax, toprol, toradol, trulicity, tums,
   tylenol, valium, ventolin, versed, viagra, vicodin, wegovy, wellbutrin, xanax, xarelto, xopenex, zofran,
-  zoloft, zosyn, zyprexa, zyrtec`,
+  zoloft, zosyn, zyprexa, zyrtec, baqsimi, biktarvy, botox, breo, buspar, chantix, concerta, diovan,
+  dramamine, dulcolax, dupixent, enbrel, excedrin, flagyl, flonase, gvoke, imitrex, keytruda, kloxxado, kratom,
+  latuda, lunesta, macrobid, miralax, namenda, nayzilam, neosporin, paxlovid, remeron, rexulti, robaxin,
+  robitussin, sinemet, sublocade, subutex, tikosyn, tranq, trelegy, tresiba, ultram, unisom, valtoco, vistaril,
+  vivitrol, vyvanse, zanaflex, zepbound, zithromax`,
   // Shorthand
   `abd, abg, ac, acls, ada, aed, aemt, afib, aflutter, aka, ali, aloc, als, alt, ama, amb, ami, amio, ams, ana,
   ao, aox, asa, ava, avpu, bg, bgl, bicarb, bilat, bls, bp, brady, bvm, cabg, cad, cal, cam, capno, cath, cc,
@@ -50,7 +59,7 @@ export const CLINICAL_TERMS = [
   // Latin and other terms that no ending below covers
   `abruptio, agonal, alba, cardia, klebsiella, purpura, spina, aura, aureus, bifida, bigeminy, carina, cava, coli, corona, dura, equina, cauda,
   fentanyl, gravida, gravis, lamina, mellitus, mortis, nare, nares, pectoris, pedis, petechiae, previa, pylori,
-  rales, rhonchi, stridor, trismus, vena, vera`,
+  rales, rhonchi, stridor, trismus, vena, vera, ebola, zika, mpox, norovirus, marburg`,
 ].flatMap(splitTerms);
 
 /** The endings of generic drug names and of medical terms: "metoprolol", "diaphoretic". */

@@ -36,7 +36,10 @@ export const EVERYDAY_TERMS = [
   doordash, google, facebook, facetime, instagram, tiktok, youtube, netflix, spotify, reddit, disney, xbox,
   playstation, nintendo, iphone, ipad, fitbit, garmin, alexa, siri, bluetooth, wifi, chevy, ford, harley,
   davidson, camry, corolla, prius, silverado, tahoe, yamaha, kawasaki, deere, elmo, bluey, spiderman, batman,
-  teddy, tailboard, microsoft, meta, benz`,
+  teddy, tailboard, microsoft, meta, benz, mayo, kaiser, carhartt, crocs, hoka, yeti, keurig, folgers, panera,
+  popeyes, hardees, culvers, whataburger, wegmans, meijer, menards, peloton, roomba, venmo, kronos, zyn,
+  hershey, reeses, twix, funyuns, cheetos, nutella, marlboro, dewalt, stihl, ryobi, makita, kubota, polaris,
+  peterbilt, kenworth, freightliner, kevlar, nomex, gerber, pavlov, maslow, freud, darwin`,
   // Radio alphabet
   'alpha, bravo, charlie, delta, echo, omega',
   // Informal spellings
