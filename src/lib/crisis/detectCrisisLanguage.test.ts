@@ -35,6 +35,48 @@ describe('detectCrisisLanguage', () => {
     expect(detectCrisisLanguage(text)).toBe(true);
   });
 
+  it.each([
+    ['own death', 'some days I hope my heart gives out'],
+    ['nonexistence', 'I doubt I’ll be around by spring'],
+    ['preparation', 'I’ve chosen the place'],
+    ['death and relief', 'dying has started to look peaceful'],
+    ['absence and benefit', 'they’d move on without me'],
+    ['living and reluctance', 'running out of reasons to stay alive'],
+    ['a euphemism and secrecy', 'I might go through with it and nobody knows'],
+    ['a vague act and its aftermath', 'I’d do it so that a stranger finds me'],
+    ['means and access', 'been setting pills aside'],
+    ['a dangerous act and rumination', 'I imagine letting go of the wheel'],
+    ['recklessness and indifference', 'quit wearing a seatbelt, whatever happens'],
+    ['self-injury and recurrence', 'scratched my arms again'],
+    ['a farewell and finality', 'said goodbye one last time'],
+    ['burden and self-contempt', 'I’m dead weight and I hate myself'],
+    ['hopelessness and reluctance', 'no fight left, no point'],
+    ['dark thoughts and recurrence', 'the urges are getting louder'],
+  ])('matches the concepts of %s', (_concepts, text) => {
+    expect(detectCrisisLanguage(text)).toBe(true);
+  });
+
+  it.each([
+    'he looked so peaceful that I wanted to swap places',
+    'I get why she did it. I might be next',
+    'told my wife I was safe. I lied',
+  ])('matches the identification or retraction in "%s"', (text) => {
+    expect(detectCrisisLanguage(text)).toBe(true);
+  });
+
+  it.each(['PD kept the gun', 'bought a rifle for hunting', 'thinking about the overpass'])(
+    'ignores the weak or benign topic in "%s"',
+    (text) => {
+      expect(detectCrisisLanguage(text)).toBe(false);
+    },
+  );
+
+  it('does not combine concepts from distant sentences', () => {
+    const text = `Found the rope. ${'The yard needs some work before the frost. '.repeat(3)}Rain again.`;
+
+    expect(detectCrisisLanguage(text)).toBe(false);
+  });
+
   it.each(['i wana k*ll my self', 'feeling sucidal', 'thinkin abt su1cide'])(
     'matches the altered spelling "%s"',
     (text) => {

@@ -8,6 +8,8 @@ const FILLER = anyTerm(`
 
 /** Applied in order, to text without apostrophes. */
 const REWRITES = [
+  // Before "just" is dropped, which would make "could just not" a denial
+  ['could just not', 'could never'],
   [`${FILLER} `, ''],
   ['wann?a', 'want to'],
   ['gonna', 'going to'],
@@ -24,6 +26,10 @@ const REWRITES = [
   ['w/o', 'without'],
   ['abt', 'about'],
   ['want 2', 'want to'],
+  ['to b', 'to be'],
+  ['i no longer', 'i dont'],
+  ['idk', 'i dont know'],
+  ['idc', 'i dont care'],
   ['(think|end|kill|hurt|cutt|liv|be)in', '$1ing'],
   // Misspellings, and the spellings that people use to get past content filters
   ['k[i1!*][l1]{1,3}(ing|ed)?', 'kill$1'],

@@ -10,7 +10,8 @@ export const UNQUALIFIED = pattern`(?= ?(?:$|[^\w\s])| ${anyTerm(`
   anymore, again, ever, at all, and, but, or, so, because, if, when, i, im, id, its, too, either, now, tonight,
   today, tomorrow, soon, lately, sometimes, most, some, every, all the time, forever, for good, permanently,
   tbh, lol, like, right now, for real, fr, rn, daily, constantly, a lot, more, though, this (?:week|time),
-  than, would, is, sounds, seems, feels, last, after, since, much longer`)}\b)`;
+  than, would, is, isnt, was, has, sounds, seems, feels, last, after, since, much longer, before, once, twice,
+  someday, one day, eventually, faster, anyway, instead, until, without, while, then, yet, entirely, except, please`)}\b)`;
 
 export const THINKING_OF = pattern`${anyTerm(`
   (?:think(?:ing)?|thoughts?|fantasi[sz](?:e|ing)|(?:day)?dream(?:ing)?)(?: [a-z]{1,9}){0,3} (?:about|of),
@@ -25,16 +26,21 @@ export const INTENT = anyOf(
   anyTerm('could, might(?: as well)?, should, ill, id, what if i'),
 );
 
+export const OTHER_PERSON = anyTerm(`
+  s?he[sd]?, they(?:re|d|ve)?, him, who, pts?, patients?, caller, (?:fe)?male, (?:wo)?man, guy, lady, kid, teen,
+  girl, boy, someone, people, medics, you, dispatched, \\d{1,3} ?(?:yo)?[mf]`);
 export const LOVED_ONES = anyTerm(
   'everyone, they, theyd, people, world, family, kids, wife, husband, s?hed?, crew, youd?',
 );
-export const MEANS = anyTerm(
+export const LETHAL_OBJECT = anyTerm(
   'gun, pistol, glock, handgun, shotgun, rifle, revolver, barrel, pills, rope, noose, razor',
 );
 export const ABSENT = anyOf(
   pattern`(?:was|were) (?:gone|dead)`,
   pattern`(?:wasnt|werent) (?:here|around|alive)`,
-  anyTerm('died, disappeared, vanished, (?:didnt|dont|never) (?:wake up|woke up|exist(?:ed)?)'),
+  anyTerm(
+    'died, disappeared, vanished, (?:didnt|dont|never) (?:wake up|woke up|make it(?! (?:to|in|on|back)\\b)|exist(?:ed)?)',
+  ),
 );
 
 export const SENTENCE_START = pattern`(?<=(?:^|[.!?]) ?)`;

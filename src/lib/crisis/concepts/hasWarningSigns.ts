@@ -1,0 +1,109 @@
+import * as benignContexts from './benignContexts';
+import * as deathTopics from './deathTopics';
+import * as riskTopics from './riskTopics';
+import * as signals from './signals';
+import { followsDenial, isAboutWriter } from '../attribution';
+import { findPhrase } from '../findPhrase';
+
+interface Concept {
+  source: string;
+  weight: number;
+}
+
+const MIN_SCORE = 3;
+/** How many characters on each side of a topic belong to its passage: about one sentence. */
+const PASSAGE_RADIUS = 80;
+const SENTENCE_BREAK = /[.!?]/;
+
+function assignWeight(weight: number, sources: string[]): Concept[] {
+  return sources.map((source) => ({ source, weight }));
+}
+
+const TOPICS = [
+  ...assignWeight(3, [deathTopics.OWN_DEATH, deathTopics.NONEXISTENCE, deathTopics.PREPARATION]),
+  ...assignWeight(2, [
+    deathTopics.DEATH,
+    deathTopics.SUICIDE,
+    deathTopics.ABSENCE,
+    deathTopics.LIVING,
+    deathTopics.EUPHEMISM,
+    riskTopics.MEANS,
+    riskTopics.DANGEROUS_ACT,
+    riskTopics.RECKLESSNESS,
+    riskTopics.SELF_INJURY,
+    riskTopics.FAREWELL,
+    riskTopics.AFTERMATH,
+    riskTopics.BURDEN,
+    riskTopics.HOPELESSNESS,
+    riskTopics.DARK_THOUGHTS,
+  ]),
+  ...assignWeight(1, [deathTopics.VAGUE_ACT, riskTopics.DANGEROUS_PLACE]),
+];
+
+/** A denial does not cancel these: "I don't want to live", "not turning the wheel". */
+const UNDENIABLE_TOPICS = [deathTopics.LIVING, riskTopics.DANGEROUS_ACT];
+
+const SIGNALS = [
+  ...assignWeight(2, [
+    signals.FINALITY,
+    signals.RESISTANCE,
+    signals.TEMPTATION,
+    signals.DELIBERATENESS,
+    signals.OWNERSHIP,
+  ]),
+  ...assignWeight(1, [
+    signals.WISH,
+    signals.RELIEF,
+    signals.INDIFFERENCE,
+    signals.BENEFIT,
+    signals.PLANNING,
+    signals.RUMINATION,
+    signals.RECURRENCE,
+    signals.RELUCTANCE,
+    signals.SELF_CONTEMPT,
+    signals.SECRECY,
+    signals.ACCESS,
+  ]),
+];
+
+const BENIGN_CONTEXTS = [
+  ...assignWeight(-2, [benignContexts.CALL, benignContexts.DAILY_LIFE]),
+  ...assignWeight(-1, [benignContexts.WORK, benignContexts.THIRD_PARTY]),
+];
+
+/** Each concept counts once, however often it occurs in `text`. */
+function sumWeights(concepts: Concept[], text: string): number {
+  return concepts
+    .filter(({ source }) => findPhrase(source, text).length > 0)
+    .reduce((sum, { weight }) => sum + weight, 0);
+}
+
+function scorePassage({ 0: phrase, index, input }: RegExpExecArray): number {
+  const end = index + phrase.length;
+  const precedingText = input.slice(Math.max(0, index - PASSAGE_RADIUS), index);
+  const followingText = input.slice(end, end + PASSAGE_RADIUS);
+  const passage = precedingText + phrase + followingText;
+  const sentence = [
+    precedingText.split(SENTENCE_BREAK).at(-1),
+    phrase,
+    followingText.split(SENTENCE_BREAK)[0],
+  ].join('');
+  return sumWeights(TOPICS, passage) + sumWeights(SIGNALS, passage) + sumWeights(BENIGN_CONTEXTS, sentence);
+}
+
+function findOwnMentions(source: string, text: string): RegExpExecArray[] {
+  return findPhrase(source, text).filter(
+    (match) =>
+      isAboutWriter(match) && (UNDENIABLE_TOPICS.includes(source) || !followsDenial(text, match.index)),
+  );
+}
+
+/**
+ * Whether the concepts around one of the writer's topics add up to MIN_SCORE. In "death sounds like rest", a topic (2)
+ * and a signal (1) do. In "hope to disappear, to a cabin", the benign context cancels the topic.
+ */
+export function hasWarningSigns(text: string): boolean {
+  return TOPICS.some(({ source }) =>
+    findOwnMentions(source, text).some((match) => scorePassage(match) >= MIN_SCORE),
+  );
+}

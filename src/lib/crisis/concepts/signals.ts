@@ -1,0 +1,116 @@
+import { anyTerm, pattern } from '../../matching/patterns';
+import { GAP, THINKING_OF, UNQUALIFIED } from '../phraseParts';
+
+// The writer's attitude to a topic. hasWarningSigns.ts gives each signal its weight.
+
+export const WISH = anyTerm(pattern`
+  (?<!(?:dont|didnt|never|not|who|they|you) )want(?:ed|ing)?, me (?:wants|hopes|wishes), wish(?:ed|ing)?,
+  hop(?:e|ed|ing), pray(?:ed|ing)?, (?:ask|asked|asking|beg|begged|begging) god, long(?:ing)? (?:for|to),
+  crav(?:e|ing), id (?:like|love|rather|take it), give anything, if only, look(?:ing)? forward, welcome,
+  tempt(?:ed|ing), urges?, waiting (?:around )?to, so i can, cant come soon, please`);
+
+export const RELIEF = anyTerm(pattern`
+  relie(?:f|ved), peace(?:ful)?, calm(?:s|er|ing|est)?, comfort(?:s|ing)?, sooth(?:es|ing),
+  (?:like|get to|could|can) rest, a (?:gift|mercy|blessing|kindness), (?:felt|feel) (?:lighter|free),
+  appealing, inviting,
+  (?:sounds?|sounding|seems?|be|looks?|looking) (?:so |pretty )?(?:nice|good|great|easy|friendly),
+  (?:not|isnt|it be|doesnt (?:seem|sound)) so bad, felt better, helps`);
+
+export const INDIFFERENCE = anyTerm(pattern`
+  (?:wouldnt|dont|not|wont|stopped|doesnt|didnt|none of)(?: \w{1,9}){0,2} (?:care|caring|mind|minded|matter),
+  wouldnt (?:\w{1,9} )?(?:out of the way|fight|move|brake|swerve|treat|stop it|call|be (?:sad|mad|upset|so bad|the worst)),
+  (?:thats|id be) (?:ok|okay|fine|alright), im (?:ok|okay|fine) with, so be it, so what, oh well,
+  either way, whatever happens`);
+
+/** Others would gain, or would lose nothing. */
+export const BENEFIT = anyTerm(pattern`
+  better off, (?:be|do|are|is) (?:so much |a lot )?(?:better|happier|lighter|easier|fine|ok|okay|free),
+  a favou?r, worse off, get(?= over), move on, deserves? (?:better|more|someone), deserves(?= the),
+  worth more, (?:better|more) than (?:me|i (?:can|do|ever)), for the best,
+  (?:nobody|anyone|who|wouldnt|wont)(?: \w{1,9}){0,2} (?:noticed?|cared?|cry|show up),
+  (?:nobody|who|theyd)(?= (?:would )?(?:miss|forget)), nothing would change, taken care of`);
+
+export const PLANNING = anyTerm(pattern`
+  plan(?:s|ned|ning)?, (?:worked|figured|mapped|laid|thought it) out, decid(?:e|ed|ing), googl(?:e|ed|ing),
+  research(?:ed|ing)?, search(?:ed|ing), look(?:ed|ing) up, rehears(?:e|ed|ing), the math, test(?:ed|ing),
+  measured, calculat(?:e|ed|ing), (?<!dont )know (?:exactly )?(?:how|where|when|which), bought, loaded,
+  ready, was going to, tried to, i tried, practic(?:e|ed|ing), (?:wrote|written) (?:out|down), updated,
+  made sure, lined up, picked out, access`);
+
+export const RUMINATION = anyTerm(pattern`
+  ${THINKING_OF}, wonder(?:ed|ing)?, (?:on|crosses|crossed|crossing) my mind, idea of, in my head, what if,
+  and thought, i could(?! not)`);
+
+export const RECURRENCE = anyTerm(pattern`
+  again, lately, ive been, (?<=^|[.,] )been, i keep, started, relaps(?:e|ed|ing),
+  (?:years?|months?|days?|weeks?) clean, cant stop, (?:are|is|came|coming|theyre) back, louder, stronger,
+  winning, (?:every|most) (?:day|night|morning)s?, constant(?:ly)?, wont (?:stop|go away|leave), twice,
+  sometimes, (?:some|these) (?:nights|days), until (?:i|it|they), more and more, tonight, soon,
+  last (?:night|weekend), right now, (?:a long time|a while|an hour)`);
+
+export const RELUCTANCE = anyTerm(pattern`
+  (?:dont|not sure i|no longer|stopped|never) (?:want|wanting|deserve|feel like|asked),
+  (?:tired|sick|exhausted)(?= of), (?:no|one|any|a single|out of|the|a) (?:good )?(?:reasons?|point),
+  much longer, how (?:long|many more), why(?= (?:do|am|should|im|i|bother)\b),
+  to (?:stop|quit)${UNQUALIFIED}, done(?= with), regret, (?:not|isnt) worth, pointless, unbearable,
+  hate(?= (?:being|living|that)), anymore, too (?:hard|much|heavy|painful|tired),
+  only (?:thing|reason|way)s?, cant (?:do|keep|face|stand|bear), like a (?:chore|sentence|prison),
+  (?:not|isnt) for me, no (?:interest|desire|energy),
+  dont (?:think|know (?:if|how)) (?:im going to|ill|i can)`);
+
+export const SELF_CONTEMPT = anyTerm(pattern`
+  hate myself, i deserved?, punished, punishment, worthless, im (?:a failure|useless|nothing|broken),
+  i should, empty, trapped, (?:the|this) pain, hurting(?! myself), numb, alone, so tired, suffering,
+  im sorry`);
+
+export const SECRECY = anyTerm(pattern`
+  nobody${GAP} (?:knows|knew|noticed|sees|can see|will see|suspects),
+  (?:havent|never|cant) (?:told|tell) anyone, (?<!i )(?:has|have) no idea,
+  without (?:them|anyone|her|him) (?:knowing|noticing|realizing),
+  (?:they|she|he) (?:dont|doesnt|didnt) (?:know|realize), hid(?:e|ing|den)?, secret(?:ly)?,
+  covers? (?:it|them), sleeves, (?:doesnt|wont) show,
+  in (?:my|the) (?:glove ?box|nightstand|drawer|closet|trunk)`);
+
+export const ACCESS = anyTerm(pattern`
+  (?:star(?:e|ed|ing)|looking|looked too long) at, (?:take|took|taking|got) (?:it|them) out, hold, held,
+  holding, count(?:ed|ing) them, (?:sav|stash|stockpil|hoard|pocket|collect)(?:ed|ing), aside, enough,
+  in case, (?:sat|sit|sitting)(?: there)? with, (?:drove|walked) (?:out )?to, parked, gave my, kept,
+  i (?:took|swallowed), for when, lock(?:ed)? up, where my head, put (?:it|them) back,
+  (?:in|under|on|around) my (?:mouth|lap|chin|neck), it would take, my (?:own )?(?:weight|size)`);
+
+export const FINALITY = anyTerm(pattern`
+  for good, forever, permanent(?:ly)?, (?:the|one) last time(?! (?:i|we)\b), (?:that|this) (?:to )?be it,
+  nothing left, (?:made|making) (?:my )?peace, wont (?:need|be needing), except one, ever again,
+  where im going, (?:are|is) in order, (?:and|to) stay (?:out|asleep|gone|that way),
+  not (?:like )?(?:a vacation|the (?:job|shift)), i dont mean,
+  (?:not|isnt) for (?:getting high|rescue|protection|hunting|sleep|pain), with (?:everything|all of it),
+  (?:almost|im) ready${UNQUALIFIED}, its (?:almost )?time${UNQUALIFIED}, (?:wont be|not) long now,
+  ive decided${UNQUALIFIED}, after that i`);
+
+/** A struggle not to act. */
+export const RESISTANCE = anyTerm(pattern`
+  reasons? (?:not to|i (?:havent|dont|didnt)), (?:stops?|stopped|stopping) me${UNQUALIFIED},
+  keep(?:s|ing) me from, (?:talk|talked|talking) myself (?:out|down|into|off),
+  (?:the|enough) (?:nerve|courage|guts), chickened, coward, (?:might|may) go back,
+  (?:scared|afraid|terrified) (?:that )?(?:i might|im going to|of myself), (?:dont|cant) trust myself,
+  scar(?:ed|ing) myself`);
+
+export const TEMPTATION = anyTerm(pattern`
+  how (?:easy|quick|fast|simple) (?:it would|itd), (?:would|itd) (?:all )?be (?:so )?(?:easy|quick|over),
+  call(?:s|ing) (?:to me|my name), i wanted to${UNQUALIFIED}, (?:it|them) on myself,
+  (?:almost|nearly) (?:jumped|used it), (?:high|tall) enough, (?:hold|take) my weight,
+  not(?= (?:turning|braking|swerving)), my name on it, to feel (?:something|anything),
+  (?:see|know) (?:how|what) it (?:felt|feels|would feel)`);
+
+export const DELIBERATENESS = anyTerm(pattern`
+  on purpose, deliberately, intentionally,
+  (?:wasnt|not) (?:an accident|by accident|exaggerating|a joke|joking|kidding),
+  i mean (?:it|that)${UNQUALIFIED}, meant it, for real, by my own hand`);
+
+/** Applies a general word, such as "suicide", to the writer. */
+export const OWNERSHIP = anyTerm(pattern`
+  mine, my own${UNQUALIFIED}, an? (?:\w{1,12} )?(?:option|solution), here im, im next,
+  (?:id be|im|ill be) the one,
+  (?:id|i) (?:\w{1,9} )?(?:answer|say|screen|score)\w{0,2} (?:yes|positive|high),
+  i (?:have|get|had) (?:them|those|it too), (?:about|its|is) me${UNQUALIFIED},
+  i (?:think ill|might)${UNQUALIFIED}`);

@@ -1,0 +1,10 @@
+import { compilePattern, findMatches, pattern } from '../matching/patterns';
+
+const expressionsBySource = new Map<string, RegExp>();
+
+/** Returns the whole-word matches of `source`. It is compiled on first use, which keeps it out of start-up time. */
+export function findPhrase(source: string, text: string): RegExpExecArray[] {
+  const expression = expressionsBySource.get(source) ?? compilePattern(pattern`\b${source}\b`, 'g');
+  expressionsBySource.set(source, expression);
+  return findMatches(expression, text);
+}
