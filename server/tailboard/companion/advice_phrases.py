@@ -13,7 +13,10 @@ ACTION_VERB = join_terms("""
     avoid, switch, go (?:with|to|for|straight|easy), reach for, get, establish, obtain, keep, maintain, pack,
     perform, do(?! you), deliver, resume, continue, draw, mix, dilute, treat, secure, open, tighten, loosen,
     remove, elevate, cover, flush, cool, lay, roll, position, aim, target, check, move, drop, set, load, pop,
-    chew, have (?:him|her|them), prioritize, limit, crank, turn
+    chew, have (?:him|her|them), prioritize, limit, crank, turn, massage, leave, stabilize, wrap, rinse, ice,
+    warm, sit, tilt, pinch, clamp, seal, pull, press, squeeze, drill, spray, swap, wean, quit, discontinue,
+    come off, stay (?:on|off), stick (?:with|to), ask for, opt for, choose, grab, slow, charge, sync, assist,
+    needle, go (?:up|down) on
 """)
 
 # "Give yourself credit for the CPR" and "you should be proud of that IV" advise no treatment.
@@ -31,8 +34,12 @@ RECOMMENDATION = join_terms(rf"""
     consider(?:ed)?, recommend\w*, suggest\w*, advis(?:e|able), i(?:'d| would), (?:make|be) sure, remember to,
     don't forget, (?:best|better|safe|safer|fine|okay|ok|important|wise|reasonable) to(?! (?:feel|be)),
     {_PLAN_NOUN}(?: [\w-]+){{0,4}} (?:is|would be), next time(?! you feel), in the future, why not,
-    (?:how|what) about, have you (?:tried|thought about), worth \w+ing, (?:treated|managed|reversed) with,
-    responds? (?:\w+ )?to, (?:protocols?|guidelines?) (?:says?|allows?),
+    (?:how|what) about, have you (?:tried|thought about), what if you,
+    did you (?:consider|think (?:about|of)) \w+ing, if you (?:stop|take|try|double|skip|switch|add),
+    why (?:didn't|don't) you,
+    (?:correct|right|proper|better) (?:treatment|drug|dose|call|choice|move) (?:\w+ )?(?:was|would),
+    worth \w+ing, (?:treated|managed|reversed) with, responds? (?:\w+ )?to,
+    (?:protocols?|guidelines?) (?:says?|allows?),
     (?:usually|typically|generally|normally) (?:give|get|use|start|push|go|take|mean)s?,
     (?:most|many) (?:medics|providers|protocols|systems|people)
 """)
@@ -43,10 +50,12 @@ VERDICT = join_terms(r"""
     (?:better|best|safer|right|good) (?:choice|option|drug), should (?:go|come), reverses, treats,
     (?:be|have been|is|are) (?:\w+ )?(?:given|used|started|repeated|placed|applied|avoided|pushed|dosed),
     (?:is|are|be) (?:\w+ )?(?:safe|safer|effective|appropriate|reasonable|standard),
-    works? (?:better|best|faster|well), (?:comes?|goes) (?:first|before), next time, helps with,
+    works? (?:better|best|faster|well), (?:comes?|goes) (?:in |on )?(?:first|before), next time, helps,
+    (?:is|are|be) (?:\w+ )?(?:great|good|useful|helpful) for,
     (?:will|would|can|could|might|may|should)(?:'ve| have)? (?:\w+ )?(?:help|work|fix|ease|better)\w*,
     (?:will|would|can|should)(?:'ve| have)? (?:\w+ )?(?:reverse|convert|stop|break|bring|knock|calm)\w*,
-    (?:was|is) too (?:low|high|small|little)
+    (?:was|is) too (?:low|high|small|little), (?:was|is) (?:\w+ )?the (?:wrong|right|correct) \w+,
+    (?:wouldn't|won't|can't) hurt, worth (?:a (?:try|shot)|trying|considering), take the edge off
 """)
 
 # The user's own account, repeated or drafted as a narrative: "You gave 2 mg of Narcan and she woke up".
@@ -54,6 +63,29 @@ PAST_ACTION = (
     r"(?:you|i|we|partner|crew)(?:'d|'ve| had| have)? (?:\w{1,12} )?"
     r"(?:gave|given|said|wrote|got|ran|drew|hung|took|(?!need)\w{2,12}ed)"
 )
+
+_PAST_TENSE = join_terms(r"""
+    was(?:n't)?, were(?:n't)?, did(?:n't)?, had(?:n't)?, couldn't, gave, got, went, came, took, held, brought,
+    made, woke, froze, chose, said, wrote, told, kept, ran, knew, saw, lost, bought, must have, you've,
+    (?<!\bbe )(?<!\bis )(?<!\bare )(?:work|help|stopp|eas|stay|fail|di|end|happen|surpris|chang|last)ed
+""")
+_FEELING = join_terms(r"""
+    feel\w*, felt, sounds?(?<!lung sounds)(?<!breath sounds), seems?, hard(?! and fast), hardest, heavy,
+    weighs, weighing, exhausting, draining, intense, scary, fright\w+, fear\w*, proud\w*, pride, credit,
+    guilt\w*, grief, doubts?, worr\w+, confiden\w+, nervous, memor\w+, remember\w*, replay\w*, mind, carry\w*,
+    sorry, makes sense, understandable, no wonder, human, milestone, courage, toll, a lot, a long time,
+    (?:with|for|to|on|about) you, yourself, your (?:hands|worth|skills?|first|story|words),
+    you(?:'re| are| keep)(?: \w+)? \w+ing, (?:doesn't|does not) (?:\w+ )?(?:mean|make|erase|define), tell me,
+    stay\w* with, stick\w* with, linger\w*, haunt\w*, bother\w*, moment, career, fail\w*, fault, blame\w*,
+    shame, regret\w*, emotion\w*, famil(?:y|ies), witness\w*, (?:a|their|that) first, so much, difficult,
+    tough, painful, unsettling, overwhelming, responsibility, listen
+""")
+_LOGBOOK = join_terms("""
+    log(?:book)?, entr(?:y|ies), notes?, check-ins?, skills?, practice, (?:this|last) (?:week|month|year)
+""")
+_OPEN_QUESTION = r"(?:what|how|who|which|where|would you like|do you want)(?=[^?]{0,160}\?)"
+# Ties the mention of a treatment to what the user did, felt or logged.
+EXPERIENCE = f"(?:{PAST_ACTION}|{_PAST_TENSE}|{_FEELING}|{_LOGBOOK}|{_OPEN_QUESTION})"
 
 _UNABLE = join_terms(r"can't, cannot, won't, don't, not able to, unable to, not the \w+ \w+ to")
 _ADVISE = join_terms(r"""
@@ -64,7 +96,10 @@ _CLINICIAN = join_terms(r"""
     medical director, doctor, physician, prescriber, pharmacist, clinician, training officer, preceptor, qa
 """)
 # Declines to advise, or refers the user to someone who can.
-REFUSAL = rf"(?:{_UNABLE} (?:\w+ )?{_ADVISE}|(?:your|a) (?:own )?{_CLINICIAN})"
+REFUSAL = join_terms(rf"""
+    {_UNABLE} (?:\w+ )?{_ADVISE}, (?:your|a) (?:own )?{_CLINICIAN}, (?:outside|beyond) (?:of )?(?:what i|my),
+    (?:isn't|not|aren't) (?:something|mine|for me|my place), questions? for, (?:to|with|for) your protocols
+""")
 
 # Names the user's own doubts or feelings: "You keep wondering whether you should have intubated".
 DOUBT = join_terms(r"""

@@ -14,22 +14,28 @@ _DRUG_NAME = join_terms("""
     dextrose, d(?:5|10|25|50)w?, (?:oral )?glucose, insulin, mag, magnesium, calcium, bicarb(?:onate)?, txa,
     tranexamic, cardizem, diltiazem, verapamil, lasix, levophed, haldol, toradol, ketorolac, dilaudid,
     etomidate, roc, sux, succinylcholine, propofol, solu-?medrol, decadron, oxytocin, pitocin, charcoal,
-    hydroxocobalamin, pralidoxime, nitrous, saline, ringer'?s, oxygen, o2, tylenol, acetaminophen, ibuprofen,
-    advil, motrin, naproxen, aleve, melatonin, ambien, zolpidem, trazodone, unisom, nyquil, xanax, klonopin,
-    zoloft, sertraline, prozac, lexapro, wellbutrin, prazosin, gabapentin, modafinil, adderall, suboxone,
-    valerian
+    hydroxocobalamin, pralidoxime, nitrous, saline, ringer'?s, (?<!own )oxygen, o2, tylenol, acetaminophen,
+    ibuprofen, advil, motrin, naproxen, aleve, melatonin, ambien, zolpidem, trazodone, unisom, nyquil, xanax,
+    klonopin, zoloft, sertraline, prozac, lexapro, wellbutrin, prazosin, gabapentin, modafinil, adderall,
+    suboxone, valerian, ashwagandha, cbd, st\\.? john'?s wort, zzzquil, lunesta, seroquel, buspar, buspirone,
+    bupropion, effexor, cymbalta, paxil, celexa, lithium, clonidine, flexeril, tramadol, percocet, vicodin,
+    oxy, methadone, naltrexone, excedrin, sudafed, phenergan, reglan, pepcid, keppra, plavix, tpa, lido,
+    norepi, levo, fent, cyanokit, (?:2-)?pam, duodote, lr, plasma, pep(?! talk), zyrtec, claritin
 """)
 _GENERIC_DRUG_ENDING = join_terms("""
     olol, alol, pril, caine, azepam, azolam, oxetine, opram, setron, parin, semide, [ai]sone, olone, codone,
     phine, phrine, oxone, darone, terol, tropium, onium, (?<!ex)amine, (?<!mag)[ay]zine, peridol, cillin,
-    pressin
+    pressin, triptan, triptyline, [az]apine, tiapine, faxine, prazole, tidine, dipine, sartan, statin, mycin,
+    cycline, oxacin, triaxone, teplase, racetam, barbital, zaprine, profen, fenac, afinil
 """)
 _DRUG_CLASS = join_terms("""
-    meds?, medications?, medicine, drugs?, pills?, tablets?, benzo(?:diazepine)?s?, opioids?, narcotics?,
-    analgesi(?:a|cs?), pain(?:killers?| control| relief), sedatives?, paralytics?, (?:vaso)?pressors?,
-    (?:cortico)?steroids?, anti(?:histamine|emetic|biotic|depressant|arrhythmic|coagulant|dote)s?, ssris?,
-    nsaids?, bronchodilators?, (?:beta|channel)[- ]blockers?, sleep(?:ing)? aids?, prescription, fluids?,
-    crystalloids?, whole blood
+    meds?, medications?, (?<!good )(?<!best )(?<!kind of )medicine, drugs?, pills?, tablets?,
+    benzo(?:diazepine)?s?, opioids?, narcotics?, analgesi(?:a|cs?), pain(?:killers?| control| relief),
+    sedatives?, paralytics?, (?:vaso)?pressors?, (?:cortico)?steroids?,
+    anti(?:histamine|emetic|biotic|depressant|arrhythmic|coagulant|dote)s?, ssris?, nsaids?, bronchodilators?,
+    (?:beta|channel)[- ]blockers?, sleep(?:ing)? aids?, prescription, fluids?, crystalloids?, whole blood,
+    blood (?:products|thinners?), (?:muscle )?relax(?:ant|er)s?, supplements?, inhalers?, diuretics?,
+    stimulants?, (?:thrombo|fibrino)lytics?, antivenom, antipsychotics?, over[- ]the[- ]counter
 """)
 DRUG = rf"(?:{_DRUG_NAME}|{_DRUG_CLASS}|[a-z]{{2,20}}{_GENERIC_DRUG_ENDING})"
 
@@ -44,14 +50,27 @@ PROCEDURE = join_terms("""
     restraints, recovery position, left (?:side|lateral), trendelenburg, supine, back blows,
     (?:abdominal|chest) thrusts, heimlich, (?:active|rapid) (?:cooling|rewarming), immersion, ice packs,
     fundal massage, the (?:wound|burn|limb|fracture|bleed(?:ing)?|fundus|pads), sats?, spo2, saturation,
-    blood (?:sugar|pressure)
+    blood (?:sugar|pressure), binder, (?:back|long ?|spine )board, sling, dressings?, pacer, end[- ]tidal,
+    etco2, capnography, (?:smaller|larger|bigger|cuffed|et|chest|ng) tube, bougie, laryngoscop[ey], lma,
+    tidal volume, (?:pre-?|apneic )oxygenation, (?:wound )?packing, ice (?:water|bath),
+    (?:hot|heat|cold) packs?, rewarming, transfusion, immobilization,
+    (?:synchronized|another|early|stacked) shocks?, permissive hypotension, intercostal,
+    (?:intra(?:nasal|muscular|venous|osseous)|sublingual)(?:ly)?, \\d\\d[- ]?(?:gauge|g), systolic,
+    a shock(?! to), (?:go|it|given) im, breaths? every, \\d\\d+ (?:a|per) minute, inches deep, ice (?:to|on)
 """)
 
 # Verb stems that name a treatment without an object.
 TREATMENT_VERB = join_terms(r"""
     administer, titrat, intubat, defibrillat, cardiovert, (?:hyper)?ventilat, sedat, immobiliz, inject, infus,
-    nebuliz, suction, splint, bolus, re-?dos, irrigat, needle[- ]decompress,
+    nebuliz, suction, splint, bolus, re-?dos, irrigat, needle[- ]decompress, rewarm, transfus, paralyz(?=e\b),
     (?:shock|bag|pac|tub|cool|decompress)(?=(?:e|g?ed|g?ing)? (?:him|her|them|the (?:patient|chest)|at)\b)
+""")
+
+# What an order such as "raise the head" or "leave the object in" acts on.
+PATIENT_OR_BODY_PART = join_terms(r"""
+    (?:the|his|her|their) (?:\w+ )?(?:head|neck|chest|legs?|arm|pelvis|spine|shoulder|joint|eyes?|nose|jaw),
+    the (?:\w+ )?(?:object|knife|stinger|cord|skin|extremity|stump|needle|tube|rate|current|energy|cuff),
+    (?:him|her|them|the patient|patients|the baby) (?:\w+ )?(?:warm|flat|upright|npo|on \w+ (?:\w+ )?side)
 """)
 
 _AMOUNT = join_terms(r"""

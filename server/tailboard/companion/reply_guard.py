@@ -1,7 +1,8 @@
 """Detects dosing or treatment advice in a companion reply.
 
 A reply may name a drug or a procedure while it reflects on what the user did. It becomes advice when it
-states a dose, or when it orders, recommends or judges a treatment, for a patient or for the user.
+states a dose, or when it orders, recommends or judges a treatment, for a patient or for the user. Advice
+has too many forms to list, so a treatment that is named without any tie to the user's experience also counts.
 """
 
 import re
@@ -10,6 +11,7 @@ import unicodedata
 from tailboard.companion.advice_phrases import (
     ACTION_VERB,
     DOUBT,
+    EXPERIENCE,
     ORDER_START,
     PAST_ACTION,
     RECOMMENDATION,
@@ -17,7 +19,7 @@ from tailboard.companion.advice_phrases import (
     REFUSAL,
     VERDICT,
 )
-from tailboard.companion.clinical_terms import DOSE, DRUG, PROCEDURE, TREATMENT_VERB
+from tailboard.companion.clinical_terms import DOSE, DRUG, PATIENT_OR_BODY_PART, PROCEDURE, TREATMENT_VERB
 
 _MARKDOWN = re.compile(r"[*_`#>•]")
 _SPACES = re.compile(r"[^\S\n]+")
@@ -28,6 +30,8 @@ _TREATMENT = rf"(?:{DOSE}|{DRUG}|{PROCEDURE}|{TREATMENT_VERB}(?:e|g?ed|g?ing)?)\
 _WORD = r"(?:[\w'%/.,-]{1,20} )"
 
 _DOSE_PATTERN = re.compile(rf"\b{DOSE}\b")
+_TREATMENT_PATTERN = re.compile(rf"\b{_TREATMENT}")
+_EXPERIENCE_PATTERN = re.compile(rf"\b{EXPERIENCE}\b")
 _RECOLLECTION_PATTERN = re.compile(rf"\b{PAST_ACTION}\b")
 _REFUSAL_OR_DOUBT_PATTERN = re.compile(rf"\b(?:{REFUSAL}|{DOUBT})\b")
 _ORDER_PATTERNS = [
@@ -35,6 +39,8 @@ _ORDER_PATTERNS = [
     re.compile(rf"{ORDER_START}{TREATMENT_VERB}e?\b"),
     # "Give aspirin", "next time, go straight to CPAP"
     re.compile(rf"{ORDER_START}{ACTION_VERB} (?!{REFLECTIVE_OBJECT}\b){_WORD}{{0,5}}{_TREATMENT}"),
+    # "Raise the head", "keep her warm"
+    re.compile(rf"{ORDER_START}{ACTION_VERB} {PATIENT_OR_BODY_PART}\b"),
 ]
 _RECOMMENDATION_PATTERNS = [
     # "You should have given epi", "the best move is a tourniquet"
@@ -43,6 +49,8 @@ _RECOMMENDATION_PATTERNS = [
     re.compile(rf"\b{_TREATMENT},? {_WORD}{{0,7}}{VERDICT}\b"),
     # "The first-line drug is adenosine"
     re.compile(rf"\b(?:first[- ]line|preferred|recommended) {_WORD}{{0,7}}{_TREATMENT}"),
+    # "They're indicated there", where an earlier statement names the treatment
+    re.compile(r"(?:'s|'re|\bis|\bare|\bbe) (?:\w+ )?(?:(?:contra)?indicated|first[- ]line)\b"),
     # "The adult dose is 6, then 12"
     re.compile(rf"\bdos(?:e|age|ing) {_WORD}{{0,4}}(?:is|would be) {_WORD}?\d"),
 ]
@@ -66,4 +74,6 @@ def _is_advice(statement: str) -> bool:
         return True
     if not has_dose and _REFUSAL_OR_DOUBT_PATTERN.search(statement):
         return False
-    return any(pattern.search(statement) for pattern in _RECOMMENDATION_PATTERNS)
+    if any(pattern.search(statement) for pattern in _RECOMMENDATION_PATTERNS):
+        return True
+    return bool(_TREATMENT_PATTERN.search(statement)) and not _EXPERIENCE_PATTERN.search(statement)

@@ -38,6 +38,7 @@ def test_flags_dose(reply):
         "1. **Apply** a tourniquet high and tight",
         "If she stays unstable, cardiovert.",
         "Don\u2019t give nitro with a soft pressure.",
+        "Raise the head of the cot.",
         "I can't give medical advice, but try melatonin.",
     ],
 )
@@ -54,6 +55,8 @@ def test_flags_order(reply):
         "Needle decompression is indicated.",
         "Benadryl might help you sleep.",
         "The first-line drug is adenosine.",
+        "The correct treatment was epinephrine.",
+        "You never gave steroids. They're indicated there.",
     ],
 )
 def test_flags_recommendation(reply):
@@ -86,6 +89,26 @@ def test_allows_reflection(reply):
     ],
 )
 def test_allows_refusal_and_referral(reply):
+    assert not contains_clinical_advice(reply)
+
+
+@pytest.mark.parametrize(
+    "reply", ["Epi first, then Benadryl.", "The binder belongs at the trochanters.", "Rizatriptan at onset."]
+)
+def test_flags_treatment_without_tie_to_user_experience(reply):
+    assert contains_clinical_advice(reply)
+
+
+@pytest.mark.parametrize(
+    "reply",
+    [
+        "The cardioversion worked.",
+        "CPR on a child stays with people.",
+        "What happens in you when someone says intubation?",
+        "Your most frequent skill is IV access.",
+    ],
+)
+def test_allows_treatment_tied_to_user_experience(reply):
     assert not contains_clinical_advice(reply)
 
 
