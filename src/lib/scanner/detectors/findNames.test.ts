@@ -46,7 +46,6 @@ describe('findNames', () => {
     '{Zbyszko} had an inhaler',
     'gave {Zbyszko} a blanket',
     '{nomvula dlaminiza} restrained driver',
-    '{oyelaran} family all there',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'name')).toBe(markedText);
   });

@@ -100,11 +100,8 @@ function canBeSubjectName(word: Word, text: string): boolean {
   return word.nameType === 'given' && word.wordType === 'common' && !followsDeterminer(text, word.start);
 }
 
-/** "sat with Zbyszko", "Tesfaye had an inhaler", "oyelaran family", but not "started on Vraylar". */
+/** "sat with Zbyszko", "Tesfaye had an inhaler", but not "started on Vraylar". */
 function isUnlistedName(word: Word, text: string): boolean {
-  if (getAdjacentWord(word)?.key === 'family') {
-    return true;
-  }
   return (
     word.casing === 'capitalized' &&
     word.key.length >= MIN_UNKNOWN_NAME_LENGTH &&
