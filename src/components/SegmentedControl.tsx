@@ -14,7 +14,7 @@ import { Touchable } from './Touchable';
 
 type SegmentedControlProps<Value> = {
   label: string;
-  options: readonly Option<Value>[];
+  options: readonly (Option<Value> & { hasUnread?: boolean })[];
   value: Value;
   onChange: (value: Value) => void;
   color?: ColorName;
@@ -48,6 +48,7 @@ export function SegmentedControl<Value>({
             key={option.label}
             role="tab"
             aria-selected={isSelected}
+            accessibilityHint={option.hasUnread ? 'Has something unread' : undefined}
             hitSlop={{ top: SPACING.xs, bottom: SPACING.xs }}
             onPress={() => selectOption(option)}
             style={[styles.segment, isSelected && { backgroundColor: tints[tint] }]}
@@ -61,6 +62,7 @@ export function SegmentedControl<Value>({
             >
               {option.label}
             </AppText>
+            {option.hasUnread && <View style={[styles.unreadDot, { backgroundColor: colors[tint] }]} />}
           </Touchable>
         );
       })}
@@ -71,4 +73,12 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADII.tile, borderWidth: 1, padding: 3 },
   segment: { flex: 1, minHeight: 40, justifyContent: 'center', borderRadius: RADII.sm },
+  unreadDot: {
+    position: 'absolute',
+    top: SPACING.sm,
+    right: SPACING.sm,
+    width: 8,
+    height: 8,
+    borderRadius: 4,
+  },
 });

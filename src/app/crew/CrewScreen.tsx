@@ -7,7 +7,8 @@ import { PeerSupportSegment } from '@/app/support/overview/PeerSupportSegment';
 import type { Option } from '@/components/option';
 import { SegmentedControl } from '@/components/SegmentedControl';
 
-type CrewSection = 'communities' | 'support';
+import { type CrewSection, useCrewUnreadCounts } from './useCrewUnreadCounts';
+
 type CrewScreenProps = StaticScreenProps<{ section?: CrewSection } | undefined>;
 
 const SEGMENTS: readonly (Option<CrewSection> & { Component: ComponentType<SegmentProps> })[] = [
@@ -17,6 +18,7 @@ const SEGMENTS: readonly (Option<CrewSection> & { Component: ComponentType<Segme
 
 export function CrewScreen({ route }: CrewScreenProps): ReactElement {
   const navigation = useNavigation();
+  const unreadCounts = useCrewUnreadCounts();
   const section = route.params?.section ?? 'communities';
   const Segment = SEGMENTS.find(({ value }) => value === section)?.Component ?? CommunitiesSegment;
 
@@ -25,7 +27,7 @@ export function CrewScreen({ route }: CrewScreenProps): ReactElement {
       segmentControl={
         <SegmentedControl
           label="Crew sections"
-          options={SEGMENTS}
+          options={SEGMENTS.map((segment) => ({ ...segment, hasUnread: unreadCounts[segment.value] > 0 }))}
           value={section}
           onChange={(value) => navigation.dispatch(CommonActions.setParams({ section: value }))}
         />

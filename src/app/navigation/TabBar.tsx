@@ -2,7 +2,7 @@ import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@reac
 import { type ReactElement, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useCrewUnreadCount } from '@/app/crew/useCrewUnreadCount';
+import { useCrewUnreadCounts } from '@/app/crew/useCrewUnreadCounts';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
@@ -21,7 +21,8 @@ const MAX_LABEL_FONT_SCALE = 1.15;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const crewUnreadCount = useCrewUnreadCount();
+  const { communities, support } = useCrewUnreadCounts();
+  const crewUnreadCount = communities + support;
 
   function selectTab(key: string, name: string): void {
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
