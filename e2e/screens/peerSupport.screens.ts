@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures';
 import { getVisibleText } from '../support/getVisibleText';
 import { openPeerSupport, selectThreadAction } from '../support/peerSupport';
 
-test('conversation', async ({ openDevice }) => {
+test('conversation', async ({ api, openDevice }) => {
   const page = await openDevice('medic@example.com');
 
   await openPeerSupport(page);
@@ -24,6 +24,16 @@ test('conversation', async ({ openDevice }) => {
 
   await getButton(page, /^Luis/).click();
   await captureScreen(page, 'request-offline');
+
+  await getButton(page, 'Sending to Luis').click();
+  await captureScreen(page, 'request-recipients');
+
+  await page.route(`${api.apiUrl}/**`, (route) => route.abort());
+  await page.context().setOffline(false);
+  await page.reload();
+  await openPeerSupport(page);
+  await expect(getVisibleText(page, "You're offline")).toBeVisible();
+  await captureScreen(page, 'overview-offline-start');
 });
 
 test('new request', async ({ api, openDevice }) => {

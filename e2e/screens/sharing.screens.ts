@@ -83,7 +83,7 @@ test('shared calls', async ({ openDevice }) => {
   await captureScreen(page, 'feed-offline');
 
   await page.context().setOffline(false);
-  await discussedPost.click();
+  await getButton(page, /Jordan · shared/).click();
   await getButton(page, 'Post options').click();
   await captureScreen(page, 'post-menu');
 });

@@ -5,17 +5,15 @@ export const ANONYMOUS_NAME = 'Anonymous provider';
 /** After this long, the server offers an open request to every supporter and reminds them. */
 export const ESCALATION_HOURS = 24;
 
-type RequestKindText = { actionLabel: string; optionLabel: string; inboxLabel: string; placeholder: string };
+type RequestKindText = { optionLabel: string; inboxLabel: string; placeholder: string };
 
 export const REQUEST_KINDS: Record<SupportRequestKind, RequestKindText> = {
   talk: {
-    actionLabel: 'Request support',
     optionLabel: 'I want to talk',
     inboxLabel: 'Wants to talk',
     placeholder: "What's on your mind? A few words is enough.",
   },
   check_in: {
-    actionLabel: 'Ask for a check-in',
     optionLabel: 'Check on me',
     inboxLabel: 'Wants a check-in',
     placeholder: 'When should they check on you? After your shift?',

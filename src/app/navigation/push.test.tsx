@@ -10,6 +10,7 @@ import { renderApp } from '@test/renderApp';
 import { renderWithStore } from '@test/renderWithStore';
 import { buildSupportRequest } from '@test/supportFactories';
 import { stubSupportRequests } from '@test/supportScreens';
+import { pressButton } from '@test/userActions';
 
 import { createFakePush } from '../../../dev/fakes/createFakePush';
 
@@ -80,6 +81,18 @@ describe('a push', () => {
     await act(async () => services.push.triggerPush(buildOpenedPush('community_message', community.id)));
 
     expect(await screen.findByRole('heading', { name: community.name })).toBeOnTheScreen();
+  });
+
+  it('closes a sheet route instead of opening above it', async () => {
+    const services = createPushServices();
+    await renderApp({ services });
+    await pressButton('Check in');
+
+    await act(async () => services.push.triggerPush(buildOpenedPush('support_message', REQUEST.id)));
+    await pressButton('Go back');
+
+    expect(await screen.findByRole('button', { name: 'Log call' })).toBeOnTheScreen();
+    expect(screen.queryByText('How are you doing?')).toBeNull();
   });
 
   it('does not navigate when it only arrives', async () => {

@@ -1,17 +1,36 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { syncNow } from '@/store/sync/thunks';
+import { fillRequiredFields, saveFromAnyStep } from '@test/callFlows';
 import { buildProfile } from '@test/communityFactories';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
 import { buildSupportRequest } from '@test/supportFactories';
 import { renderPeerSupport, stubRequestChange } from '@test/supportScreens';
-import { pressButton } from '@test/userActions';
+import { pressButton, pressControl } from '@test/userActions';
 
 const CREATE_ROUTE = 'POST /support/requests';
 
 function getMessageInput() {
   return screen.getByLabelText('First message (optional)');
 }
+
+it('opens from the sheet that follows saving a call', async () => {
+  await renderPeerSupport();
+  await pressControl('tab', 'Communities');
+  await pressControl('tab', 'Home');
+  await fillRequiredFields();
+  await saveFromAnyStep();
+
+  await pressButton('Peer support');
+
+  expect(await screen.findByText('Talk to someone who gets it')).toBeOnTheScreen();
+});
+
+it('marks only its own segment when a reply is unread', async () => {
+  await renderPeerSupport({ requests: [buildSupportRequest({ state: 'accepted', unread_count: 1 })] });
+
+  expect(await screen.findByHintText('Has something unread')).toHaveTextContent('Peer support');
+});
 
 describe('the request form', () => {
   it.each([/not an emergency service/, /Wording can identify a person/, /still open after 24 hours/])(
@@ -57,6 +76,28 @@ describe('the request form', () => {
     expect(server.getRequests(CREATE_ROUTE)).toMatchObject([
       { body: { anonymous: false, preferred_supporter_id: supporter.id } },
     ]);
+  });
+
+  it('sends to every supporter after the pick is cleared', async () => {
+    const { server } = await renderPeerSupport();
+    await pressButton(/Dana/);
+
+    await pressButton('Sending to Dana');
+    await pressControl('radio', 'Any supporter');
+    await pressButton('Send request');
+
+    expect(server.getRequests(CREATE_ROUTE).map(({ body }) => body)).toEqual([
+      { kind: 'talk', anonymous: true, message: '' },
+    ]);
+  });
+
+  it('shows crisis resources for crisis language', async () => {
+    await renderPeerSupport();
+    await pressButton('Request support');
+
+    await fireEventAsync.changeText(getMessageInput(), 'I want to kill myself');
+
+    expect(await screen.findByText('Call 988')).toBeOnTheScreen();
   });
 
   it('sends nothing while the message has an unresolved flag', async () => {

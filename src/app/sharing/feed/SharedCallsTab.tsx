@@ -38,14 +38,16 @@ export function SharedCallsTab({ community }: SharedCallsTabProps): ReactElement
     </View>
   );
   const emptyState = (
-    <EmptyState
-      title="No shared calls yet"
-      message="Open one of your calls and share it to talk it through. Dates, times and notes are always left out."
-      action={{
-        label: 'Go to my calls',
-        onPress: () => navigation.navigate('Tabs', { screen: 'Calls' }, { pop: true }),
-      }}
-    />
+    <View style={styles.emptyState}>
+      <EmptyState
+        title="No shared calls yet"
+        message="Open one of your calls and share it to talk it through. Dates, times and notes are always left out."
+        action={{
+          label: 'Go to my calls',
+          onPress: () => navigation.navigate('Tabs', { screen: 'Calls' }, { pop: true }),
+        }}
+      />
+    </View>
   );
   const nextPageButton = (
     <Button
@@ -76,5 +78,6 @@ export function SharedCallsTab({ community }: SharedCallsTabProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+  emptyState: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xxl },
   banner: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

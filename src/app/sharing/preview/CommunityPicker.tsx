@@ -27,19 +27,11 @@ export function CommunityPicker({ form }: CommunityPickerProps): ReactElement {
         avatar={<Avatar id={community.id} name={community.name} shape="square" />}
         onPress={() => setIsPickerOpen(true)}
       />
-      {form.isShared && (
-        <Banner
-          icon="checkmark-circle"
-          color="crew"
-          title="Already shared here"
-          message="To change your post, withdraw it and share the call again."
-        />
-      )}
       <OptionSheet
         isVisible={isPickerOpen}
         title="Post to"
-        options={communities.map((option) => ({ value: option, label: option.name }))}
-        value={communities.find(({ id }) => id === community.id) ?? community}
+        options={communities.map(({ id, name }) => ({ value: id, label: name }))}
+        value={community.id}
         onChange={form.selectCommunity}
         onClose={() => setIsPickerOpen(false)}
       />

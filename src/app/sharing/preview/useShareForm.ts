@@ -17,7 +17,7 @@ export type ShareForm = {
   /** Undefined until the list has loaded. */
   communities: Community[] | undefined;
   community: Community | undefined;
-  selectCommunity: (community: Community) => void;
+  selectCommunity: (communityId: string) => void;
   /** Whether the call already has a post in community. */
   isShared: boolean;
   omittedFields: OmittableField[];
@@ -34,7 +34,7 @@ export function useShareForm(call: Call): ShareForm {
   const [shareCall] = useShareCallMutation();
   const { data: communities } = useListCommunitiesQuery();
   const { data: shares } = useListCallSharesQuery({ callId: call.id }, { refetchOnMountOrArgChange: true });
-  const [community, selectCommunity] = useState<Community>();
+  const [community, setCommunity] = useState<Community>();
   const [omittedFields, setOmittedFields] = useState<OmittableField[]>([]);
   const comment = useMessageDraft(`shareComment:${call.id}`, { isStrict: true });
   const payload = buildSharePayload(call, omittedFields);
@@ -42,7 +42,7 @@ export function useShareForm(call: Call): ShareForm {
 
   // The default is stored, so that a refetch in another order never changes the audience.
   if (!community && communities?.[0]) {
-    selectCommunity(communities[0]);
+    setCommunity(communities[0]);
   }
 
   function toggleField(field: OmittableField): void {
@@ -75,7 +75,7 @@ export function useShareForm(call: Call): ShareForm {
   return {
     communities,
     community,
-    selectCommunity,
+    selectCommunity: (communityId) => setCommunity(communities?.find(({ id }) => id === communityId)),
     isShared: existingShare !== undefined,
     omittedFields,
     toggleField,

@@ -7,7 +7,6 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Section } from '@/components/Section';
 import { SPACING } from '@/constants/spacing';
-import { REQUEST_KINDS } from '@/constants/support';
 
 import { AnonymitySwitch } from '../AnonymitySwitch';
 
@@ -34,12 +33,12 @@ export function NewRequestSection({
         <AnonymitySwitch isAnonymous={isAnonymous} onChange={onChangeAnonymity} />
         <ButtonRow isEven>
           <Button
-            label={REQUEST_KINDS.check_in.actionLabel}
+            label="Ask for a check-in"
             variant="secondary"
             size="medium"
             onPress={() => onSelectKind('check_in')}
           />
-          <Button label={REQUEST_KINDS.talk.actionLabel} size="medium" onPress={() => onSelectKind('talk')} />
+          <Button label="Request support" size="medium" onPress={() => onSelectKind('talk')} />
         </ButtonRow>
       </View>
     </Section>

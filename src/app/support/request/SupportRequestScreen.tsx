@@ -16,10 +16,9 @@ import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
 import { REQUEST_KIND_VALUES, REQUEST_KINDS } from '@/constants/support';
+import { useHasCrisisLanguage } from '@/hooks/useHasCrisisLanguage';
 import { useMessageDraft } from '@/hooks/useMessageDraft';
 import { useScrollToFlags } from '@/hooks/useScrollToFlags';
-import { useToast } from '@/hooks/useToast';
-import { detectCrisisLanguage } from '@/lib/crisis/detectCrisisLanguage';
 
 import { SupporterPicker } from './SupporterPicker';
 import { AnonymitySwitch } from '../AnonymitySwitch';
@@ -35,12 +34,12 @@ const KIND_OPTIONS = REQUEST_KIND_VALUES.map((value) => ({ value, label: REQUEST
 
 export function SupportRequestScreen({ route }: SupportRequestScreenProps): ReactElement {
   const navigation = useNavigation();
-  const showToast = useToast();
   const [createRequest] = useCreateSupportRequestMutation();
   const [kind, setKind] = useState(route.params.kind);
   const [isAnonymous, setIsAnonymous] = useState(route.params.isAnonymous);
   const [supporter, setSupporter] = useState(route.params.supporter ?? null);
   const { fieldProps, buttonProps, review, sendDraft } = useMessageDraft('supportRequest:new');
+  const hasCrisisLanguage = useHasCrisisLanguage(fieldProps.value);
   const scrollRef = useScrollToFlags(review);
 
   async function sendRequest(message: string): Promise<void> {
@@ -51,7 +50,6 @@ export function SupportRequestScreen({ route }: SupportRequestScreenProps): Reac
       message,
     };
     const request = await createRequest({ supportRequestInput }).unwrap();
-    showToast('Request sent');
     if (navigation.isFocused()) {
       navigation.dispatch(StackActions.replace('SupportThread', { requestId: request.id }));
     }
@@ -59,7 +57,7 @@ export function SupportRequestScreen({ route }: SupportRequestScreenProps): Reac
 
   return (
     <Screen
-      title={REQUEST_KINDS[kind].actionLabel}
+      title="New request"
       leading="close"
       tint="crew"
       scrollRef={scrollRef}
@@ -80,7 +78,7 @@ export function SupportRequestScreen({ route }: SupportRequestScreenProps): Reac
       <Card isCompact>
         <AnonymitySwitch isAnonymous={isAnonymous} onChange={setIsAnonymous} />
       </Card>
-      {detectCrisisLanguage(fieldProps.value) && <CrisisCard />}
+      {hasCrisisLanguage && <CrisisCard />}
       <TextField
         {...fieldProps}
         label="First message (optional)"

@@ -45,9 +45,12 @@ export function SupporterPicker({ supporter, onChange }: SupporterPickerProps): 
       <OptionSheet
         isVisible={isPickerOpen}
         title="Send to"
-        options={[null, ...(supporters ?? [])].map((value) => ({ value, label: getRecipientName(value) }))}
-        value={supporters?.find(({ id }) => id === supporter?.id) ?? supporter}
-        onChange={onChange}
+        options={[null, ...(supporters ?? [])].map((option) => ({
+          value: option?.id,
+          label: getRecipientName(option),
+        }))}
+        value={supporter?.id}
+        onChange={(supporterId) => onChange(supporters?.find(({ id }) => id === supporterId) ?? null)}
         onClose={() => setIsPickerOpen(false)}
       />
     </>
