@@ -22,7 +22,6 @@ export function RejectedRecordRow({ entry }: { entry: QueueEntry }): ReactElemen
     calls: () => navigate('CallDetail', { callId: id }),
     check_ins: () => navigate('CheckIn', { checkInId: id }),
     journal_entries: () => navigate('JournalEditor', { entryId: id }),
-    journal_entries: () => navigate('JournalEditor', { entryId: id }),
     shifts: () => navigate('ShiftForm', { shiftId: id }),
     skill_entries: () => navigate('SkillForm', { entryId: id }),
   };
