@@ -76,7 +76,7 @@ test.describe('in Los Angeles', () => {
 
     await tapChartDay(page, 5);
 
-    await expect(page.getByText('Tap for one day')).toBeHidden();
+    await expect(page.getByText('Tap any day')).toBeHidden();
     await expect(page.getByText('Mood 2.0')).toBeVisible();
   });
 });

@@ -111,7 +111,12 @@ test('follow-ups', async ({ api, openDevice }) => {
   await captureScreen(page, 'call-detail');
   await getButton(page, 'Go back').click();
   await captureScreen(page, 'home-follow-up');
-  await getButton(page, 'Write').click();
+  await page.evaluate((detail) => window.dispatchEvent(new CustomEvent('notificationtap', { detail })), {
+    kind: 'followUp',
+    callId: call.id,
+  });
+  await captureScreen(page, 'follow-up-sheet');
+  await page.getByRole('dialog').getByRole('button', { name: 'Write' }).click();
   await captureScreen(page, 'editor-linked');
   await getButton(page, 'Close').click();
   await saveRoutineCall(page);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
@@ -17,8 +17,9 @@ type Notice = { icon: IconName; color: ColorName; label: string };
 
 type RecordRowProps = {
   title: string;
-  /** Each non-empty item gets up to two lines. */
-  details: readonly (string | null)[];
+  /** Shown between the title and the preview. Screen readers get its label instead. */
+  summary?: { label: string; content: ReactNode };
+  preview: string | null;
   syncStatus: RecordSyncStatus;
   hasDraft: boolean;
   notice?: Notice;
@@ -34,7 +35,8 @@ const DRAFT_NOTICE: Notice = {
 /** A list row for a record with text. It holds no state, so a virtualized list can recycle it. */
 export function RecordRow({
   title,
-  details,
+  summary,
+  preview,
   syncStatus,
   hasDraft,
   notice,
@@ -48,7 +50,13 @@ export function RecordRow({
 
   return (
     <Touchable
-      aria-label={joinDetails([title, ...details, ...notices.map(({ label }) => label), pendingMark?.label])}
+      aria-label={joinDetails([
+        title,
+        summary?.label,
+        preview,
+        ...notices.map(({ label }) => label),
+        pendingMark?.label,
+      ])}
       onPress={() => onPress()}
       style={styles.row}
     >
@@ -56,11 +64,12 @@ export function RecordRow({
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
-        {details.filter(Boolean).map((detail, index) => (
-          <AppText key={index} variant="caption" color="textSecondary" numberOfLines={2}>
-            {detail}
+        {summary?.content}
+        {Boolean(preview) && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {preview}
           </AppText>
-        ))}
+        )}
         {notices.map(({ icon, color, label }) => (
           <Row key={label} gap="xs">
             <Icon name={icon} size={14} color={color} />

@@ -18,6 +18,9 @@ export const TREND_VIEWS = [
   { label: 'Overview', measures: ['mood', 'stress', 'energy'] },
   { label: 'Sleep', measures: ['sleep'] },
   { label: 'Alertness', measures: ['alertness'] },
+  { label: 'Mood', measures: ['mood'] },
+  { label: 'Stress', measures: ['stress'] },
+  { label: 'Energy', measures: ['energy'] },
 ] as const satisfies readonly TrendView[];
 
 export const TREND_DAY_COUNTS = [7, 30, 90] as const;

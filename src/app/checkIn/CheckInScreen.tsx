@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { OPEN_PEER_SUPPORT } from '@/app/navigation/navigationActions';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
@@ -24,8 +25,6 @@ import { useCheckInForm } from './useCheckInForm';
 type CheckInScreenProps = StaticScreenProps<
   { callId?: string; checkInId?: string; isAfterSave?: boolean } | undefined
 >;
-
-const OPEN_PEER_SUPPORT = StackActions.popTo('Tabs', { screen: 'Crew', params: { section: 'support' } });
 
 export function CheckInScreen({ route }: CheckInScreenProps): ReactElement {
   const { callId, checkInId, isAfterSave = false } = route.params ?? {};
@@ -71,7 +70,7 @@ export function CheckInScreen({ route }: CheckInScreenProps): ReactElement {
       onClose={requestClose}
       footer={
         <>
-          <FieldError message={form.emptyError} />
+          <FieldError message={form.saveError} />
           <ReviewedSaveButtons
             review={form.review}
             label="Save check-in"

@@ -39,6 +39,6 @@ it('refuses to save while the typed value is out of range', async () => {
 
   await pressButton('Save check-in');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/Sleep must be between 0 and 24 hours/);
+  expect(screen.getByText('Sleep must be between 0 and 24 hours.')).toBeOnTheScreen();
   expect(getCheckIns()).toEqual([]);
 });

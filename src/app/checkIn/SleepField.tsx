@@ -35,7 +35,7 @@ export function SleepField({ text, onChangeText }: SleepFieldProps): ReactElemen
             )}
           </Row>
           <AppText variant="caption" color="textSecondary">
-            Last 24 hours, naps too
+            Hours in the last 24, naps too
           </AppText>
         </View>
         <Stepper

@@ -30,7 +30,8 @@ export type CheckInForm = {
   isEmpty: boolean;
   hasUnsavedNote: boolean;
   isSaving: boolean;
-  emptyError: string | undefined;
+  /** Explains a refused save beside the Save button, which stays visible while the fields scroll. */
+  saveError: string | undefined;
   timeError: string | undefined;
   changeValues: (changes: Partial<CheckInValues>) => void;
   changeSleepText: (text: string) => void;
@@ -72,6 +73,13 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
     changeValues({ sleep_hours: parseSleepHours(text).hours });
   }
 
+  function getSaveError(): string | undefined {
+    if (sleepError) {
+      return 'Check your hours of sleep.';
+    }
+    return isEmpty ? 'Answer at least one, and skip the rest.' : undefined;
+  }
+
   async function writeCheckIn(): Promise<void> {
     const checkIn = {
       ...values,
@@ -105,7 +113,7 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
     isEmpty,
     hasUnsavedNote: isStored,
     isSaving: isWriting,
-    emptyError: wasBlocked && isEmpty ? 'Answer at least one, and skip the rest.' : undefined,
+    saveError: wasBlocked ? getSaveError() : undefined,
     timeError,
     changeValues,
     changeSleepText,

@@ -35,7 +35,7 @@ export function DueFollowUpSections(): ReactElement[] {
       <View>
         <AppText variant="subheading">It&apos;s been {intervalLabel}. How are you?</AppText>
         <AppText variant="caption" color="textSecondary">
-          You asked to be checked on after your {formatTime(call.occurred_at)} call on{' '}
+          You asked for this after your {formatTime(call.occurred_at)} call on{' '}
           {formatShortDay(toDayKey(call.occurred_at))}.
         </AppText>
       </View>

@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
+import { OPEN_PEER_SUPPORT } from '@/app/navigation/navigationActions';
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Row';
 import { TextLink } from '@/components/TextLink';
@@ -16,11 +17,11 @@ import { selectCallById } from '@/store/records/selectors';
 
 type FollowUpOptionsProps = {
   callId: string;
-  /** Runs before an option navigates, and after the follow-ups are cancelled. */
-  onDone?: () => void;
+  /** In a sheet route, each option replaces the sheet. */
+  isInSheet?: boolean;
 };
 
-export function FollowUpOptions({ callId, onDone }: FollowUpOptionsProps): ReactElement {
+export function FollowUpOptions({ callId, isInSheet = false }: FollowUpOptionsProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -30,28 +31,33 @@ export function FollowUpOptions({ callId, onDone }: FollowUpOptionsProps): React
   async function cancelFollowUps(followedCall: Call): Promise<void> {
     if (await runWrite(() => dispatch(setFollowUpsEnabled(followedCall, false)))) {
       showToast('Follow-ups stopped');
-      onDone?.();
+      if (isInSheet) {
+        navigation.goBack();
+      }
     }
   }
 
-  function renderOption(label: string, icon: IconName, openScreen: () => void): ReactElement {
-    function handlePress(): void {
-      onDone?.();
-      openScreen();
-    }
-    return <Chip label={label} icon={icon} size="small" color="wellness" onPress={handlePress} />;
+  function openScreen(
+    name: 'CheckIn' | 'JournalEditor',
+    params: { callId: string; promptId?: string },
+  ): void {
+    navigation.dispatch(
+      isInSheet ? StackActions.replace(name, params) : CommonActions.navigate(name, params),
+    );
+  }
+
+  function renderOption(label: string, icon: IconName, onPress: () => void): ReactElement {
+    return <Chip label={label} icon={icon} size="small" color="wellness" onPress={onPress} />;
   }
 
   return (
     <>
       <Row isWrapping role="group" aria-label="Follow-up options">
-        {renderOption('Check in', 'happy-outline', () => navigation.navigate('CheckIn', { callId }))}
+        {renderOption('Check in', 'happy-outline', () => openScreen('CheckIn', { callId }))}
         {renderOption('Write', 'book-outline', () =>
-          navigation.navigate('JournalEditor', { callId, promptId: FOLLOW_UP_PROMPT_ID }),
+          openScreen('JournalEditor', { callId, promptId: FOLLOW_UP_PROMPT_ID }),
         )}
-        {renderOption('Peer support', 'heart-outline', () =>
-          navigation.navigate('Tabs', { screen: 'Crew', params: { section: 'support' } }, { pop: true }),
-        )}
+        {renderOption('Peer support', 'heart-outline', () => navigation.dispatch(OPEN_PEER_SUPPORT))}
       </Row>
       {call?.has_follow_up && (
         <Row>

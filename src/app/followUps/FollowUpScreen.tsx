@@ -21,7 +21,7 @@ export function FollowUpScreen({ route }: StaticScreenProps<{ callId: string }>)
       onClose={navigation.goBack}
     >
       {call && <CallSummaryCard call={call} />}
-      <FollowUpOptions callId={callId} onDone={navigation.goBack} />
+      <FollowUpOptions callId={callId} isInSheet />
     </SheetPanel>
   );
 }

@@ -27,7 +27,7 @@ export function JournalEntryRow({ header }: JournalEntryRowProps): ReactElement 
   return (
     <RecordRow
       title={getEntryTitle(header)}
-      details={[joinDetails([formatRelativeDay(toDayKey(header.created_at), today), preview])]}
+      preview={joinDetails([formatRelativeDay(toDayKey(header.created_at), today), preview])}
       syncStatus={syncStatus}
       hasDraft={hasDraft}
       notice={header.is_conflict_copy ? CONFLICT_COPY_NOTICE : undefined}

@@ -2,8 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import { TrendChart } from '@/components/charts/TrendChart';
 import { TrendLegend } from '@/components/charts/TrendLegend';
-import { Chip } from '@/components/Chip';
-import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { TREND_VIEWS, type TrendView } from '@/constants/trends';
 import { useAppSelector } from '@/hooks/useAppSelector';
@@ -12,6 +10,8 @@ import type { DayKey } from '@/lib/dates/dayKeys';
 import { formatDayCaption, formatRangeCaption } from '@/lib/wellness/describeTrend';
 import { playSelectionHaptic } from '@/services/haptics';
 import { selectDailyValues, selectShiftSpans } from '@/store/wellness/selectors';
+
+import { TrendViewChips } from './TrendViewChips';
 
 type TrendSectionProps = { dayCount: number };
 
@@ -32,18 +32,7 @@ export function TrendSection({ dayCount }: TrendSectionProps): ReactElement {
 
   return (
     <Section>
-      <Row isWrapping role="radiogroup" aria-label="Chart view">
-        {TREND_VIEWS.map((option) => (
-          <Chip
-            key={option.label}
-            role="radio"
-            size="small"
-            label={option.label}
-            isSelected={option === view}
-            onPress={() => setView(option)}
-          />
-        ))}
-      </Row>
+      <TrendViewChips value={view} onChange={setView} />
       <TrendChart
         days={days}
         measures={measures}

@@ -6,6 +6,7 @@ import { RADII, SPACING } from '@/constants/spacing';
 import type { Measure } from '@/constants/trends';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
+import { DAYS_PER_WEEK } from '@/lib/dates/dayKeys';
 import type { DailyValues } from '@/lib/wellness/dailyValues';
 import { describeTrend } from '@/lib/wellness/describeTrend';
 import type { ShiftSpan } from '@/lib/wellness/shiftSpans';
@@ -28,6 +29,10 @@ type TrendChartProps = {
 const VALUE_AXIS_WIDTH = 30;
 const DAY_AXIS_HEIGHT = 22;
 const DAY_LABEL_WIDTH = 44;
+const SERIES_SPACING_DAYS = 0.1;
+
+/** A range longer than a week has so many shifts that they would obscure the lines. */
+const DENSE_SHIFT_OPACITY = 0.55;
 
 export function TrendChart({
   days,
@@ -58,6 +63,7 @@ export function TrendChart({
             height={PLOT_HEIGHT}
             r={RADII.sm}
             color={tints.shifts}
+            opacity={days.length > DAYS_PER_WEEK ? DENSE_SHIFT_OPACITY : 1}
           />
         ))}
         {valueTicks.map((value) => (
@@ -77,12 +83,13 @@ export function TrendChart({
             strokeWidth={1.5}
           />
         )}
-        {measures.map((measure) => (
+        {measures.map((measure, seriesIndex) => (
           <TrendSeries
             key={measure}
             days={days}
             measure={measure}
             selectedIndex={selectedIndex}
+            translateX={(seriesIndex - (measures.length - 1) / 2) * scaleX(SERIES_SPACING_DAYS)}
             colors={colors}
             scaleX={scaleX}
             scaleY={scaleY}

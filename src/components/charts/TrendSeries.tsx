@@ -15,13 +15,13 @@ type TrendSeriesProps = TrendScales & {
   days: readonly DailyValues[];
   measure: Measure;
   selectedIndex: number | null;
+  /** Moves the series sideways, in dp, so that another series with an equal value does not hide it. */
+  translateX: number;
   colors: Palette;
 };
 
 const LARGE_DOT_RADIUS = 4.5;
-const SMALL_DOT_RADIUS = 2.5;
-const BACKGROUND_DOT_RADIUS = 1.5;
-const BACKGROUND_DOT_OPACITY = 0.35;
+const SMALL_DOT_RADIUS = 2.25;
 const DOT_BORDER_WIDTH = 1.5;
 const THIN_STROKE_WIDTH = 2;
 
@@ -30,6 +30,7 @@ export function TrendSeries({
   days,
   measure,
   selectedIndex,
+  translateX,
   colors,
   scaleX,
   scaleY,
@@ -56,12 +57,7 @@ export function TrendSeries({
   }
 
   return (
-    <Group>
-      {isAveragedByWeek(days) && (
-        <Group opacity={BACKGROUND_DOT_OPACITY}>
-          {renderDots(dailyPoints, BACKGROUND_DOT_RADIUS, color)}
-        </Group>
-      )}
+    <Group transform={[{ translateX }]}>
       {path !== null && (
         <TrendStroke
           path={path}

@@ -27,7 +27,7 @@ export function formatRangeCaption(days: readonly DailyValues[], measures: reado
   if (dayCount === 0) {
     return `Nothing in these ${days.length} days. Check in to add today.`;
   }
-  return `Average of ${formatCount(dayCount, 'day')} · ${isAveragedByWeek(days) ? 'Lines are weekly' : 'Tap for one day'}`;
+  return `Average of ${formatCount(dayCount, 'day')} · ${isAveragedByWeek(days) ? 'One dot per week' : 'Tap any day'}`;
 }
 
 export function formatDayCaption(values: DailyValues, measures: readonly Measure[]): string {

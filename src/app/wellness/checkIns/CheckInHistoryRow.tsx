@@ -10,6 +10,8 @@ import { summarizeCheckIn } from '@/lib/checkIns/summarizeCheckIn';
 import { selectRecordSyncStatus } from '@/store/sync/selectors';
 import { selectHasTextDraft } from '@/store/textDrafts/slice';
 
+import { CheckInAnswers } from './CheckInAnswers';
+
 type CheckInHistoryRowProps = { checkIn: CheckIn };
 
 export function CheckInHistoryRow({ checkIn }: CheckInHistoryRowProps): ReactElement {
@@ -21,7 +23,8 @@ export function CheckInHistoryRow({ checkIn }: CheckInHistoryRowProps): ReactEle
   return (
     <RecordRow
       title={joinDetails([dayAndTime, checkIn.kind === 'post_call' && 'After a call'])}
-      details={[summarizeCheckIn(checkIn), checkIn.note && `“${checkIn.note}”`]}
+      summary={{ label: summarizeCheckIn(checkIn), content: <CheckInAnswers checkIn={checkIn} /> }}
+      preview={checkIn.note}
       syncStatus={syncStatus}
       hasDraft={hasDraft}
       onPress={() => navigation.navigate('CheckIn', { checkInId: checkIn.id })}

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { groups } from 'd3-array';
+import { Fragment, type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { DividedList } from '@/components/DividedList';
+import { Divider } from '@/components/Divider';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
@@ -12,7 +14,7 @@ import { useToday } from '@/hooks/useNow';
 import { describeInconclusiveCondition } from '@/lib/wellness/describeFindings';
 import { selectPatternReport } from '@/store/wellness/selectors';
 
-import { PatternSection } from './PatternSection';
+import { PatternComparison } from './PatternComparison';
 
 export function PatternsScreen(): ReactElement {
   const today = useToday();
@@ -26,8 +28,19 @@ export function PatternsScreen(): ReactElement {
       tint="wellness"
       layout="sections"
     >
-      {patterns.map((pattern) => (
-        <PatternSection key={`${pattern.condition}:${pattern.rating}`} pattern={pattern} />
+      {groups(patterns, ({ condition }) => condition).map(([condition, conditionPatterns]) => (
+        <Section
+          key={condition}
+          icon={PATTERN_CONDITIONS[condition].icon}
+          title={PATTERN_CONDITIONS[condition].title}
+        >
+          {conditionPatterns.map((pattern, index) => (
+            <Fragment key={pattern.rating}>
+              {index > 0 && <Divider />}
+              <PatternComparison pattern={pattern} />
+            </Fragment>
+          ))}
+        </Section>
       ))}
       {inconclusiveConditions.length > 0 && (
         <Section icon="hourglass" title="No pattern yet" isCompact>

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
+import { PATTERN_CONDITIONS } from '@/constants/patterns';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useToday } from '@/hooks/useNow';
 import { describeMissingData } from '@/lib/wellness/describeFindings';
 import { selectPatternReport } from '@/store/wellness/selectors';
 
-import { PatternSection } from './PatternSection';
+import { PatternComparison } from './PatternComparison';
 
 export function TopPatternSection(): ReactElement {
   const navigation = useNavigation();
@@ -33,10 +34,12 @@ export function TopPatternSection(): ReactElement {
   }
   const label = `1 of ${patterns.length} · See all`;
   return (
-    <PatternSection
-      pattern={topPattern}
+    <Section
+      icon={PATTERN_CONDITIONS[topPattern.condition].icon}
       title="Pattern"
       action={{ label, 'aria-label': `${label} patterns`, onPress: openPatterns }}
-    />
+    >
+      <PatternComparison pattern={topPattern} />
+    </Section>
   );
 }

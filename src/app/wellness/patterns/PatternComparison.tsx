@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { describePattern } from '@/lib/wellness/describeFindings';
+import type { Pattern } from '@/lib/wellness/patterns';
+
+import { MeanComparison } from './MeanComparison';
+
+type PatternComparisonProps = { pattern: Pattern };
+
+export function PatternComparison({ pattern }: PatternComparisonProps): ReactElement {
+  return (
+    <MeanComparison
+      text={describePattern(pattern)}
+      measure={pattern.rating}
+      mean={pattern.sample.mean}
+      otherMean={pattern.otherSample.mean}
+    />
+  );
+}
