@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { SegmentProps } from '@/app/calls/segment';
 import { LatestRecapSection } from '@/app/recaps/LatestRecapSection';
 import { LockedSection } from '@/components/billing/LockedSection';
+import { DownloadBoundary } from '@/components/DownloadBoundary';
 import { Screen } from '@/components/Screen';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
@@ -18,10 +19,11 @@ export function AnalyticsSegment({ segmentControl }: SegmentProps): ReactElement
   return (
     <Screen title="Calls" tint="calls" layout="sections" subheader={segmentControl} refresh={refresh}>
       <LatestRecapSection />
-      <CallsPerWeekSection />
-      {isPro ? (
-        <PaidSections />
-      ) : (
+      <DownloadBoundary label="Loading your calls">
+        <CallsPerWeekSection />
+        {isPro && <PaidSections />}
+      </DownloadBoundary>
+      {!isPro && (
         <>
           <LockedSection
             icon="speedometer"

@@ -33,6 +33,7 @@ export function LatestRecapSection(): ReactElement {
       {latestRecap ? (
         <RecapRow
           recap={latestRecap}
+          lockedHint="See the full week with Pro"
           title={`Your recap · ${formatWeekRange(latestRecap.week_start)}`}
           leading={icon}
         />

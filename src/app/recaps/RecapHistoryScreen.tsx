@@ -9,7 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { SectionBand } from '@/components/SectionBand';
-import { SectionDivider } from '@/components/SectionDivider';
+import { RecordListSeparator } from '@/components/RecordList';
 import { SPACING } from '@/constants/spacing';
 import { useQueryRefresh } from '@/hooks/useQueryRefresh';
 import { formatRecapWeek } from '@/lib/recaps/formatting';
@@ -48,7 +48,7 @@ export function RecapHistoryScreen(): ReactElement {
             data={recaps}
             renderItem={({ item }) => renderRecap(item)}
             keyExtractor={(recap) => recap.id}
-            ItemSeparatorComponent={SectionDivider}
+            ItemSeparatorComponent={RecordListSeparator}
             ListEmptyComponent={
               <EmptyState
                 icon="newspaper-outline"

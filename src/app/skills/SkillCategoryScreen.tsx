@@ -1,11 +1,12 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { SkillCategory } from '@/api/generated';
+import { Button } from '@/components/Button';
 import { DividedList } from '@/components/DividedList';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { SKILL_CATEGORY_LABELS } from '@/constants/skills';
+import { SKILL_CATEGORY_SHORT_LABELS } from '@/constants/skills';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useToday } from '@/hooks/useNow';
@@ -20,17 +21,21 @@ type SkillCategoryScreenProps = StaticScreenProps<{ category: SkillCategory; ran
 
 export function SkillCategoryScreen({ route }: SkillCategoryScreenProps): ReactElement {
   const { category, range } = route.params;
+  const navigation = useNavigation();
   const isPro = useIsPro();
   const today = useToday();
   const summaries = useAppSelector((state) => selectCategorySkills(state, range, category));
 
   return (
     <Screen
-      title={SKILL_CATEGORY_LABELS[category]}
+      title={SKILL_CATEGORY_SHORT_LABELS[category]}
       subtitle={formatDayRange(range, today)}
       leading="back"
       tint="calls"
       layout="sections"
+      footer={
+        isPro && <Button label="Log a skill" icon="add" onPress={() => navigation.navigate('SkillForm')} />
+      }
     >
       {isPro ? (
         <>

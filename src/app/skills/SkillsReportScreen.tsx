@@ -60,8 +60,8 @@ export function SkillsReportScreen(): ReactElement {
       }
     >
       <Heading
-        title="For a preceptor or a new job"
-        description="Counts and success rates for each skill, marked as self-reported."
+        title="Show your experience"
+        description="Counts and success rates for a preceptor or a new employer, marked as self-reported."
       />
       <FormTextField
         control={control}

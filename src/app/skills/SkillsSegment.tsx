@@ -6,9 +6,11 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { DownloadBoundary } from '@/components/DownloadBoundary';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useIsPro } from '@/hooks/useIsPro';
+import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 
 import { CompetencyMapSection } from './CompetencyMapSection';
 import { LockedSkillsSection } from './LockedSkillsSection';
@@ -17,6 +19,7 @@ import { SuggestionsSection } from './SuggestionsSection';
 export function SkillsSegment({ segmentControl }: SegmentProps): ReactElement {
   const navigation = useNavigation();
   const isPro = useIsPro();
+  const refresh = useSyncRefresh();
 
   return (
     <Screen
@@ -24,6 +27,7 @@ export function SkillsSegment({ segmentControl }: SegmentProps): ReactElement {
       tint="calls"
       layout="sections"
       subheader={segmentControl}
+      refresh={refresh}
       actions={
         isPro && (
           <IconButton
@@ -38,10 +42,10 @@ export function SkillsSegment({ segmentControl }: SegmentProps): ReactElement {
       }
     >
       {isPro ? (
-        <>
+        <DownloadBoundary label="Loading your skills">
           <CompetencyMapSection />
           <SuggestionsSection />
-        </>
+        </DownloadBoundary>
       ) : (
         <>
           <LockedSkillsSection />

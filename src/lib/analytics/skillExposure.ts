@@ -1,5 +1,4 @@
 import type { SkillCategory } from '@/api/generated';
-import { SKILLS } from '@/constants/skills';
 import { createDayRange, type DayRange, sliceByDayRange } from '@/lib/calls/dayRanges';
 import { toDayKey } from '@/lib/dates/dayKeys';
 import type { LoggedSkill } from '@/lib/skills/skillLog';
@@ -9,12 +8,11 @@ import { splitDayRange, type TimeBucket } from './timeBuckets';
 export type ExposureBucket = TimeBucket & { counts: Partial<Record<SkillCategory, number>> };
 
 function countByCategory(skills: readonly LoggedSkill[]): ExposureBucket['counts'] {
-  const counts: ExposureBucket['counts'] = {};
+  const counts = new Map<SkillCategory, number>();
   for (const { entry } of skills) {
-    const { category } = SKILLS[entry.skill_code];
-    counts[category] = (counts[category] ?? 0) + 1;
+    counts.set(entry.category, (counts.get(entry.category) ?? 0) + 1);
   }
-  return counts;
+  return Object.fromEntries(counts);
 }
 
 /**

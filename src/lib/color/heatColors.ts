@@ -23,7 +23,8 @@ export function listHeatFills(theme: Theme): string[] {
 
 /** A count of 0 has no fill. The scale is a square root, so that small counts differ beside a large maxCount. */
 export function getHeatColors(count: number, maxCount: number, theme: Theme): HeatColors {
-  const level = count > 0 && HEAT_LEVELS[Math.ceil(Math.sqrt(count / maxCount) * HEAT_LEVELS.length) - 1];
+  const levelNumber = Math.max(1, Math.round(Math.sqrt(count / maxCount) * HEAT_LEVELS.length));
+  const level = count > 0 && HEAT_LEVELS[levelNumber - 1];
   if (!level) {
     return { backgroundColor: withOpacity(theme.colors.calls, 0), textColor: 'textSecondary' };
   }

@@ -4,16 +4,9 @@ import { formatWeekRange } from '@/lib/dates/formatting';
 import { formatCount, formatNumber } from '@/lib/text/formatCount';
 
 /** `20 calls, 48 hours, 6.1 h average sleep`. A free user's teaser has the call count only. */
-export function summarizeRecap(
-  { call_count, shift_hours, sleep_hours }: RecapPreview,
-  isPro: boolean,
-): string {
-  const callCount = formatCount(call_count, 'call');
-  if (!isPro) {
-    return `${callCount}. See the full week with Pro.`;
-  }
+export function summarizeRecap({ call_count, shift_hours, sleep_hours }: RecapPreview): string {
   const parts = [
-    callCount,
+    formatCount(call_count, 'call'),
     shift_hours && formatCount(shift_hours, 'hour'),
     sleep_hours !== null && `${formatNumber(sleep_hours)} h average sleep`,
   ];

@@ -37,7 +37,7 @@ it('gives each skill its patient count, rates and lab count', () => {
     buildEntryOf('iv_access', { success: false, is_simulated: true }),
   ]);
 
-  expect(html).toContain('IV</th><td>2</td><td>100% (2 of 2)</td><td>50% (1 of 2)</td><td>1</td>');
+  expect(html).toContain('IV access</th><td>2</td><td>100% (2 of 2)</td><td>50% (1 of 2)</td><td>1</td>');
 });
 
 it('omits skills and categories without entries', () => {

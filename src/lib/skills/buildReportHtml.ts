@@ -2,7 +2,7 @@ import { escape as escapeHtml } from 'html-escaper';
 
 import type { Role } from '@/api/generated';
 import { ROLE_LABELS } from '@/constants/roles';
-import { SKILL_CATEGORY_LABELS, SKILLS } from '@/constants/skills';
+import { SKILL_CATEGORY_LABELS } from '@/constants/skills';
 import { type DayRange, formatRangeDays } from '@/lib/calls/dayRanges';
 import { joinDetails } from '@/lib/calls/formatting';
 import type { DayKey } from '@/lib/dates/dayKeys';
@@ -10,6 +10,7 @@ import { formatDayWithYear } from '@/lib/dates/formatting';
 import { formatNumber } from '@/lib/text/formatCount';
 
 import { formatRate } from './formatting';
+import { getReportLabel } from './reportLabels';
 import { REPORT_STYLES } from './reportStyles';
 import {
   calculateSkillTotals,
@@ -38,7 +39,7 @@ function renderSkillRow({ code, patient, lab }: SkillSummary): string {
   const cells = [formatNumber(patient.count), ...rates, formatNumber(lab.count)].map(
     (text) => `<td>${text}</td>`,
   );
-  return `<tr><th scope="row">${escapeHtml(SKILLS[code].label)}</th>${cells.join('')}</tr>`;
+  return `<tr><th scope="row">${escapeHtml(getReportLabel(code))}</th>${cells.join('')}</tr>`;
 }
 
 function renderCategory({ category, skills }: CategorySummary): string {
@@ -81,8 +82,8 @@ export function buildReportHtml({ providerName, role, range, today, summaries }:
       ${categories.map(renderCategory).join('\n')}
     </table>
     <footer class="note">
-      <p>Rates cover entries on patients that have a recorded result. A dash means that there are none.</p>
-      <p>Created ${formatDayWithYear(today)} with Tailboard.</p>
+      <p>Rates cover entries on patients that have a recorded result. A dash means that no result was recorded.</p>
+      <p>Self-reported by ${escapeHtml(providerName)}. Created ${formatDayWithYear(today)} with Tailboard.</p>
     </footer>
   </body>
 </html>`;

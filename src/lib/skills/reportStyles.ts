@@ -13,12 +13,13 @@ export const REPORT_STYLES = `
   h1 { font-size: 22pt; line-height: 1.25; overflow-wrap: anywhere; }
   header { border-left: 3pt solid ${calls}; padding-left: 12pt; }
   .overline { color: ${calls}; font-size: 9pt; font-weight: 700; letter-spacing: 0.06em; text-transform: uppercase; }
-  .totals { display: flex; margin: 16pt -4pt 12pt; }
-  .totals p { flex: 1; margin: 0 4pt; border: 1pt solid ${divider}; border-radius: 8pt; padding: 7pt 12pt; }
+  .totals { display: flex; gap: 8pt; margin: 16pt 1pt 12pt 0; }
+  .totals p { flex: 1; border: 1pt solid ${divider}; border-radius: 8pt; padding: 7pt 12pt; }
   .totals strong { display: block; font-size: 17pt; }
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
   tbody { page-break-inside: avoid; }
   th, td { border-bottom: 0.5pt solid ${divider}; padding: 3pt 0 3pt 10pt; font-weight: 400; text-align: right; }
+  td, thead th { white-space: nowrap; }
   th:first-child { padding-left: 0; text-align: left; }
   thead th { border-bottom: 1pt solid ${text}; font-size: 9pt; font-weight: 700; }
   th[scope='rowgroup'] { padding-top: 10pt; color: ${calls}; font-weight: 700; }

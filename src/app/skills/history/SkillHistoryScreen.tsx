@@ -1,17 +1,15 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
 import type { SkillCode } from '@/api/generated';
-import { AppRefreshControl } from '@/components/AppRefreshControl';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { RecordList } from '@/components/RecordList';
+import { DownloadBoundary } from '@/components/DownloadBoundary';
 import { Screen } from '@/components/Screen';
-import { SectionDivider } from '@/components/SectionDivider';
 import { SKILLS } from '@/constants/skills';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { usePaidFeature } from '@/hooks/usePaidFeature';
-import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import type { LoggedSkill } from '@/lib/skills/skillLog';
 import { formatCount } from '@/lib/text/formatCount';
 import { selectSkillHistory } from '@/store/skills/selectors';
@@ -26,7 +24,6 @@ export function SkillHistoryScreen({ route }: SkillHistoryScreenProps): ReactEle
   const skillCode = route.params?.skillCode;
   const navigation = useNavigation();
   const openPaidFeature = usePaidFeature();
-  const { isRefreshing, onRefresh } = useSyncRefresh();
   const skills = useAppSelector((state) => selectSkillHistory(state, skillCode));
   const [selectedSkill, setSelectedSkill] = useState<LoggedSkill | null>(null);
 
@@ -43,20 +40,18 @@ export function SkillHistoryScreen({ route }: SkillHistoryScreenProps): ReactEle
       layout="fixed"
       footer={<Button label="Log a skill" icon="add" onPress={() => openForm()} />}
     >
-      <FlashList
+      <RecordList
         data={skills}
         renderItem={({ item }) => <SkillHistoryRow skill={item} onPress={setSelectedSkill} />}
-        keyExtractor={(skill) => skill.id}
-        ItemSeparatorComponent={SectionDivider}
         ListEmptyComponent={
-          <EmptyState
-            icon="time-outline"
-            title="Nothing logged yet"
-            message="Add interventions to a call, or log a skill from the lab or a clinical."
-          />
+          <DownloadBoundary label="Loading your skills">
+            <EmptyState
+              icon="time-outline"
+              title="Nothing logged yet"
+              message="Add interventions to a call, or log a skill from the lab or a clinical."
+            />
+          </DownloadBoundary>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
       />
       <SkillActionSheet skill={selectedSkill} onEdit={openForm} onClose={() => setSelectedSkill(null)} />
     </Screen>

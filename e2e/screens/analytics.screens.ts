@@ -1,0 +1,97 @@
+import type { Page } from '@playwright/test';
+
+import { grantPro } from '../support/billing';
+import { getButton, getRadio } from '../support/calls';
+import { getChartValue, openCallsSegment } from '../support/callsTab';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { openSettings } from '../support/settings';
+
+async function openYearView(page: Page) {
+  await openSettings(page);
+  await page.getByRole('switch', { name: 'Early access' }).click();
+  await getButton(page, /^Open the year view/).click();
+}
+
+test('paid analytics and recaps', async ({ openDevice }) => {
+  const page = await openDevice('pro@example.com');
+  await openCallsSegment(page, 'Analytics');
+  await getButton(page, 'See all call types').waitFor();
+  await captureScreen(page, 'paid');
+  await getButton(page, 'All weekly recaps').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'skill-exposure');
+  await getButton(page, /^Agency/).click();
+  await captureScreen(page, 'agency-sheet');
+  await getRadio(page, 'All agencies').click();
+
+  await getButton(page, /^Your recap/).click();
+  await getButton(page, 'Delete recap').waitFor();
+  await captureScreen(page, 'recap');
+  await getButton(page, 'Delete recap').click();
+  await captureScreen(page, 'recap-delete');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'All weekly recaps').click();
+  await captureScreen(page, 'recap-history');
+  await page.context().setOffline(true);
+  await getButton(page, /calls, /)
+    .nth(1)
+    .click();
+  await captureScreen(page, 'recap-offline');
+  await getButton(page, 'Go back').click();
+  await getButton(page, 'Go back').click();
+
+  await getButton(page, 'See all call types').click();
+  await captureScreen(page, 'call-types');
+});
+
+test('free analytics', async ({ openDevice }) => {
+  const page = await openDevice('medic@example.com');
+  await openCallsSegment(page, 'Analytics');
+  await getButton(page, /^Your recap/).waitFor();
+  await captureScreen(page, 'locked');
+  await getButton(page, 'All weekly recaps').click();
+  await captureScreen(page, 'recap-history-locked');
+});
+
+test('year view', async ({ openDevice }) => {
+  const page = await openDevice('pro@example.com');
+  await openYearView(page);
+  await getChartValue(page, /\d{4}: \d+ calls?$/)
+    .nth(10)
+    .click();
+  await captureScreen(page, 'year');
+  await page.getByText('Skills in the lab').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'career-totals');
+  await getButton(page, 'Go back').click();
+  await captureScreen(page, 'early-access');
+});
+
+test('empty, loading, error and offline states', async ({ api, openDevice }) => {
+  const account = await api.createAccount();
+  await grantPro(api, account);
+  const page = await openDevice(account.email);
+  await page.getByText('Saved entries are backed up').waitFor();
+  await openYearView(page);
+  await captureScreen(page, 'year-empty');
+  await getButton(page, 'Go back').click();
+  await getButton(page, 'Go back').click();
+
+  await page.context().setOffline(true);
+  await openCallsSegment(page, 'Analytics');
+  await captureScreen(page, 'empty-offline');
+  await getButton(page, 'All weekly recaps').click();
+  await getButton(page, 'Retry').waitFor();
+  await page.route(
+    `${api.apiUrl}/recaps`,
+    async (route) => {
+      await captureScreen(page, 'recap-history-loading');
+      await route.fulfill({ status: 500, json: {} });
+    },
+    { times: 1 },
+  );
+  await page.context().setOffline(false);
+  await page.getByRole('heading', { name: "Couldn't load your recaps" }).waitFor();
+  await captureScreen(page, 'recap-history-error');
+  await getButton(page, 'Retry').click();
+  await captureScreen(page, 'recap-history-empty');
+});
