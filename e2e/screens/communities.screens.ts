@@ -137,3 +137,19 @@ test('an admin moderates a community', async ({ api, openDevice }) => {
   await clickButton(page, 'Remove');
   await captureWithText(page, 'Nothing to review', 'reports-empty');
 });
+
+test('a user unblocks a member', async ({ api, openDevice }) => {
+  const [account, member] = await Promise.all([
+    api.createAccount(),
+    api.createAccount({ display_name: 'Alex' }),
+  ]);
+  await createCommunity(api, account, member);
+  await api.sendRequest('PUT', `/blocks/${member.id}`, { token: account.token });
+  const page = await openDevice(account.email);
+
+  await clickButton(page, 'Settings');
+  await clickButton(page, 'Blocked users');
+  await captureWithText(page, 'Unblock', 'blocked-users');
+  await clickButton(page, 'Unblock Alex');
+  await captureWithText(page, 'Nobody is blocked', 'blocked-users-empty');
+});
