@@ -10,9 +10,9 @@ import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useServerWrite } from '@/hooks/useServerWrite';
 import { buildChatItems } from '@/lib/chat/chatItems';
-import { loadOlderMessages } from '@/store/chat/paging';
 import type { ChannelHistory } from '@/store/chat/historyRequests';
 import { selectOutgoingMessages } from '@/store/chat/outboxSlice';
+import { loadOlderMessages } from '@/store/chat/paging';
 
 import { MessageActions } from './MessageActions';
 import { MessageRow } from './MessageRow';
