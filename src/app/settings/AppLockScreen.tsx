@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { getAuthenticationError } from '@/app/appLock/getAuthenticationError';
 import { FieldError } from '@/components/FieldError';
+import { IconTile } from '@/components/IconTile';
 import { Screen } from '@/components/Screen';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
@@ -15,7 +16,7 @@ import { preferencesChanged, selectPreferences } from '@/store/preferences/slice
 
 import { OptionSettingsRow } from './OptionSettingsRow';
 import { SettingsGroup } from './SettingsGroup';
-import { SettingsIcon, SettingsRow } from './SettingsRow';
+import { SettingsRow } from './SettingsRow';
 
 const TIMEOUT_OPTIONS = [0, 1, 5, 15].map((minutes) => ({
   value: minutesToMilliseconds(minutes),
@@ -41,7 +42,7 @@ export function AppLockScreen(): ReactElement {
         }
       >
         <SwitchRow
-          leading={<SettingsIcon icon="finger-print" />}
+          leading={<IconTile icon="finger-print" />}
           title="Lock Tailboard"
           subtitle="Opens with your face, fingerprint or phone passcode"
           value={isAppLockEnabled}

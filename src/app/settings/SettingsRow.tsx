@@ -5,13 +5,11 @@ import { ListRow } from '@/components/ListRow';
 import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 
-type SettingsIconProps = { icon: IconName; color?: ColorName };
-type SettingsRowProps = SettingsIconProps & Omit<ComponentProps<typeof ListRow>, 'leading'>;
-
-export function SettingsIcon(props: SettingsIconProps): ReactElement {
-  return <IconTile {...props} size={34} />;
-}
+type SettingsRowProps = Omit<ComponentProps<typeof ListRow>, 'leading'> & {
+  icon: IconName;
+  color?: ColorName;
+};
 
 export function SettingsRow({ icon, color, ...rowProps }: SettingsRowProps): ReactElement {
-  return <ListRow {...rowProps} leading={<SettingsIcon icon={icon} color={color} />} />;
+  return <ListRow {...rowProps} leading={<IconTile icon={icon} color={color} />} />;
 }

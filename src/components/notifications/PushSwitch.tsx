@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
@@ -7,7 +8,7 @@ import { useAppSelector } from '@/hooks/useAppSelector';
 import { preferencesChanged, selectPreferences } from '@/store/preferences/slice';
 import { selectHasPushRegistrationFailed } from '@/store/push/slice';
 
-const TITLE = 'Message alerts';
+const ROW_PROPS = { title: 'Message alerts', leading: <IconTile icon="notifications" /> };
 
 export function PushSwitch(): ReactElement {
   const dispatch = useAppDispatch();
@@ -15,11 +16,11 @@ export function PushSwitch(): ReactElement {
   const hasRegistrationFailed = useAppSelector(selectHasPushRegistrationFailed);
 
   if (hasRegistrationFailed) {
-    return <ListRow title={TITLE} subtitle="New messages show on the Crew tab." value="Not available" />;
+    return <ListRow {...ROW_PROPS} subtitle="New messages show on the Crew tab." value="Not available" />;
   }
   return (
     <SwitchRow
-      title={TITLE}
+      {...ROW_PROPS}
       subtitle="For chat and peer support. They never show a name or a message."
       value={isPushEnabled}
       onChange={(isEnabled) => dispatch(preferencesChanged({ isPushEnabled: isEnabled }))}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { IconTile } from '@/components/IconTile';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
@@ -25,6 +26,7 @@ export function ShiftReminderSwitch(): ReactElement {
       <SwitchRow
         title="End-of-shift reminder"
         subtitle="A silent prompt to check in as your shift ends"
+        leading={<IconTile icon="alarm" />}
         value={isEnabled}
         onChange={handleChange}
       />

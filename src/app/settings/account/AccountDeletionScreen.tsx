@@ -56,7 +56,7 @@ export function AccountDeletionScreen(): ReactElement {
         <SettingsRow
           icon="chatbubbles"
           title="Calls you shared"
-          subtitle="They show as from “Deleted user”"
+          subtitle="Your name becomes “Deleted user”"
         />
         <SettingsRow
           icon="people"

@@ -14,7 +14,7 @@ export function DevicesScreen(): ReactElement {
   const refresh = useQueryRefresh(query);
 
   return (
-    <Screen title="Signed-in devices" leading="back" refresh={refresh}>
+    <Screen title="Devices" leading="back" refresh={refresh}>
       <QueryBoundary query={query} subject="your devices">
         {(devices) => (
           <>

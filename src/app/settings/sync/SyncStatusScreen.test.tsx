@@ -2,7 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 
 import { saveRecord } from '@/store/records/thunks';
 import { syncNow } from '@/store/sync/thunks';
-import { buildCall, buildCheckIn, buildShift, buildSyncResponse } from '@test/factories';
+import {
+  buildCall,
+  buildCheckIn,
+  buildJournalEntry,
+  buildShift,
+  buildSkillEntry,
+  buildSyncResponse,
+} from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { openSettingsRow } from '@test/settingsFlows';
 import { pressButton } from '@test/userActions';
@@ -11,6 +18,8 @@ it.each([
   ['calls', buildCall(), 'vital_sets.0.spo2', /in vitals set 1/, "This call couldn't be backed up"],
   ['check_ins', buildCheckIn(), 'sleep_hours', /Check sleep/, 'Save check-in'],
   ['shifts', buildShift(), 'ends_at', /Check the end/, 'Edit shift'],
+  ['journal_entries', buildJournalEntry(), 'body', /Check the text/, 'Journal entry'],
+  ['skill_entries', buildSkillEntry(), 'attempt_count', /Check the attempts/, 'Edit skill'],
 ] as const)(
   'opens a rejected record of %s from a row that names its field',
   async (recordType, record, fieldPath, rowName, expectedText) => {

@@ -49,10 +49,7 @@ export function RestoreScreen(): ReactElement {
         </>
       }
     >
-      <Heading
-        title="Bring a logbook back"
-        description="Use a Tailboard export from this account or another one."
-      />
+      <Heading title="Bring a logbook back" description="Use a Tailboard export from any account." />
       <ConnectionBanner message="Restoring needs a connection." />
       <SettingsGroup
         title="What happens"

@@ -177,7 +177,8 @@ describe('shift that the server rejected', () => {
     await act(() => store.dispatch(saveRecord('shifts', shift)));
     await act(() => store.dispatch(syncNow()));
 
-    await pressButton('Open the shift');
+    await pressButton('See what to correct');
+    await pressButton(/^Shift · /);
 
     expect(await screen.findByText(/Check your phone's time zone/)).toBeOnTheScreen();
   });
