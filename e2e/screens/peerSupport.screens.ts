@@ -32,7 +32,7 @@ test('conversation', async ({ api, openDevice }) => {
   await page.context().setOffline(false);
   await page.reload();
   await openPeerSupport(page);
-  await expect(getVisibleText(page, "You're offline")).toBeVisible();
+  await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
   await captureScreen(page, 'overview-offline-start');
 });
 
