@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Call } from '@/api/generated';
 import type { WizardStep } from '@/constants/wizardSteps';
 import { type CallDraft, type CallFields, createCallDraft } from '@/lib/calls/callDraft';
+import { createEditDraft } from '@/lib/calls/editDraft';
 import { createVitalSetDraft, type VitalSetDraft } from '@/lib/calls/vitalSetDraft';
 
 /** By default, a complete draft of a new call. */
@@ -18,6 +20,11 @@ export function buildCallDraft(fields: Partial<CallFields> = {}, step: WizardSte
       ...fields,
     },
   };
+}
+
+export function buildEditDraft(call: Call, changes: Partial<CallFields>): CallDraft {
+  const draft = createEditDraft(call);
+  return { ...draft, fields: { ...draft.fields, ...changes } };
 }
 
 export function buildVitalSetDraft(overrides: Partial<VitalSetDraft> = {}): VitalSetDraft {

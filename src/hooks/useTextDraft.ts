@@ -18,9 +18,8 @@ import { useAppSelector } from './useAppSelector';
 export type TextDraftOptions = {
   /** Must not change while the component is mounted. */
   draftKey: TextDraftKey;
-  /** The record's current text, and the result of selectEditBase. Omit both for a new record. */
+  /** The record's current text. Omit it for a new record. */
   savedText?: string;
-  baseUpdatedAt?: string | null;
   /** Added below the initial text. It is not stored until the user makes a change. */
   appendedText?: string;
   /** Blank text then counts as no change, so clearing the field never erases the saved text. */
@@ -40,7 +39,6 @@ type TextDraftControls = {
 export function useTextDraft({
   draftKey,
   savedText = '',
-  baseUpdatedAt = null,
   appendedText,
   isRequired = false,
   entryHeader,
@@ -51,7 +49,7 @@ export function useTextDraft({
   const [draft, setDraft] = useState<TextDraft>(() => {
     const initialDraft = selectTextDraft(store.getState(), draftKey) ?? {
       ...createReviewedText(savedText),
-      baseUpdatedAt,
+      baseText: savedText,
       entryHeader,
     };
     return { ...initialDraft, text: [initialDraft.text, appendedText].filter(Boolean).join('\n\n') };

@@ -16,7 +16,7 @@ type TextEditorOptions = TextDraftOptions & {
   isScanned: boolean;
   savedMessage: string;
   /** Writes the record, and rejects on failure. */
-  saveText: (text: string, baseUpdatedAt: string | null) => Promise<unknown>;
+  saveText: (text: string, baseText: string) => Promise<unknown>;
 };
 
 export type TextEditor = {
@@ -60,7 +60,7 @@ export function useTextEditor({
 
   function saveDraft(): Promise<boolean> {
     return runWrite(async () => {
-      await saveText(draft.text.trim(), draft.baseUpdatedAt);
+      await saveText(draft.text.trim(), draft.baseText);
       removeDraft();
       showToast(savedMessage);
     });

@@ -40,7 +40,7 @@ it('hides the call from Home', async () => {
 
 it('deletes the call together with its drafts', async () => {
   const { store } = await renderDetail();
-  const draft = { text: 'pt John Smith', confirmedTexts: [], baseUpdatedAt: CALL.updated_at };
+  const draft = { text: 'pt John Smith', confirmedTexts: [], baseText: '' };
   await act(async () => store.dispatch(textDraftChanged({ key: `reflection:${CALL.id}`, draft })));
 
   await pressButton('Delete call');

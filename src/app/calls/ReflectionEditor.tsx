@@ -6,26 +6,22 @@ import { CallSummaryCard } from '@/components/calls/CallSummaryCard';
 import { TextEditorScreen } from '@/components/TextEditorScreen';
 import { MAX_TEXT_LENGTHS } from '@/constants/limits';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useAppSelector } from '@/hooks/useAppSelector';
 import { useTextEditor } from '@/hooks/useTextEditor';
-import { saveRecord } from '@/store/records/thunks';
-import { selectEditBase } from '@/store/sync/selectors';
+import { changeCall } from '@/store/calls/thunks';
 
 type ReflectionEditorProps = { call: Call; suggestedText?: string };
 
 export function ReflectionEditor({ call, suggestedText }: ReflectionEditorProps): ReactElement {
   const dispatch = useAppDispatch();
-  const editBase = useAppSelector((state) => selectEditBase(state, 'calls', call));
   const editor = useTextEditor({
     draftKey: `reflection:${call.id}`,
     savedText: call.reflection,
-    baseUpdatedAt: editBase,
     appendedText: suggestedText,
     characterLimit: MAX_TEXT_LENGTHS.reflection,
     isScanned: true,
     savedMessage: 'Reflection saved',
-    saveText: (reflection, baseUpdatedAt) =>
-      dispatch(saveRecord('calls', { ...call, reflection }, { baseUpdatedAt })),
+    saveText: (reflection, baseText) =>
+      dispatch(changeCall(call, { reflection }, { field: 'reflection', text: baseText })),
   });
 
   return (

@@ -16,8 +16,7 @@ import { parseSleepHours } from '@/lib/checkIns/parseSleepHours';
 import { getLengthError } from '@/lib/text/getLengthError';
 import { playErrorHaptic } from '@/services/haptics';
 import { selectCheckInById } from '@/store/records/selectors';
-import { saveRecord } from '@/store/records/thunks';
-import { selectEditBase } from '@/store/sync/selectors';
+import { editRecord } from '@/store/records/thunks';
 
 export type CheckInForm = {
   /** The edited check-in as it was when the sheet opened. */
@@ -49,13 +48,9 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
   const [values, setValues] = useState<CheckInValues>(() => savedCheckIn ?? createCheckInValues(new Date()));
   const [sleepText, setSleepText] = useState(String(values.sleep_hours ?? ''));
   const [wasBlocked, setWasBlocked] = useState(false);
-  const editBase = useAppSelector(
-    (state) => savedCheckIn && selectEditBase(state, 'check_ins', savedCheckIn),
-  );
   const { draft, isStored, changeDraft, removeDraft } = useTextDraft({
     draftKey: `checkInNote:${params.checkInId ?? params.callId ?? 'general'}`,
     savedText: savedCheckIn?.note ?? '',
-    baseUpdatedAt: editBase,
   });
   const review = useFlagReview(draft, changeDraft);
   const kind = savedCheckIn?.kind ?? (params.callId ? 'post_call' : 'general');
@@ -88,7 +83,9 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
       call_id: savedCheckIn?.call_id ?? params.callId ?? null,
       note: draft.text.trim() || null,
     };
-    await dispatch(saveRecord('check_ins', checkIn, { baseUpdatedAt: draft.baseUpdatedAt }));
+    await dispatch(
+      editRecord('check_ins', checkIn.id, () => checkIn, { field: 'note', text: draft.baseText }),
+    );
     removeDraft();
     showToast('Check-in saved');
   }

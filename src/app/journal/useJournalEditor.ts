@@ -8,8 +8,7 @@ import type { JournalEntryHeader } from '@/lib/journal/entryHeader';
 import { isScanRequired } from '@/lib/journal/prompts';
 import { type JournalEntryParams, openJournalEntry } from '@/store/journal/thunks';
 import { selectJournalEntryById } from '@/store/records/selectors';
-import { saveRecord } from '@/store/records/thunks';
-import { selectEditBase } from '@/store/sync/selectors';
+import { editRecord } from '@/store/records/thunks';
 
 type JournalEditor = {
   editor: TextEditor;
@@ -23,22 +22,23 @@ type JournalEditor = {
 export function useJournalEditor(params: JournalEntryParams): JournalEditor {
   const dispatch = useAppDispatch();
   const [header, setHeader] = useState(() => dispatch(openJournalEntry(params)));
-  // If another device edits or deletes the entry meanwhile, saving keeps this text and sync keeps the other.
+  // If another device edits or deletes the entry meanwhile, saving keeps this text and copies the other.
   const [openedEntry] = useState(useAppSelector((state) => selectJournalEntryById(state, header.id)));
-  const editBase = useAppSelector(
-    (state) => openedEntry && selectEditBase(state, 'journal_entries', openedEntry),
-  );
   const editor = useTextEditor({
     draftKey: `journal:${header.id}`,
     entryHeader: header,
     savedText: openedEntry?.body,
-    baseUpdatedAt: editBase,
     characterLimit: MAX_TEXT_LENGTHS.journalBody,
     isRequired: true,
     isScanned: isScanRequired(header),
     savedMessage: 'Entry saved',
-    saveText: (body, baseUpdatedAt) =>
-      dispatch(saveRecord('journal_entries', { ...header, body }, { baseUpdatedAt })),
+    saveText: (body, baseText) =>
+      dispatch(
+        editRecord('journal_entries', header.id, () => ({ ...header, body }), {
+          field: 'body',
+          text: baseText,
+        }),
+      ),
   });
 
   function changePrompt(promptId: string | null): void {

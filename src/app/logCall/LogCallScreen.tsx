@@ -7,6 +7,7 @@ import { WIZARD_STEP_LABELS, WIZARD_STEPS, type WizardStep } from '@/constants/w
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDraftStatus } from '@/hooks/useDraftStatus';
+import { isEditDraft } from '@/lib/calls/callDraft';
 import { joinDetails } from '@/lib/calls/formatting';
 
 import { DispatchStep } from './steps/DispatchStep';
@@ -48,7 +49,7 @@ export function LogCallScreen({ route }: LogCallScreenProps): ReactElement {
   const Step = STEP_COMPONENTS[wizard.draft.step];
   useScrollToError(wizard, scrollRef);
   useAnnouncement(`${title}. ${position}`);
-  useAndroidBack(isFocused && wizard.stepIndex > 0 && !wizard.draft.isEdit, wizard.openPreviousStep);
+  useAndroidBack(isFocused && wizard.stepIndex > 0 && !isEditDraft(wizard.draft), wizard.openPreviousStep);
 
   return (
     <Screen

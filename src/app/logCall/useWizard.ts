@@ -9,7 +9,7 @@ import { type FlagReview, useFlagReview } from '@/hooks/useFlagReview';
 import { useLocalWrite } from '@/hooks/useLocalWrite';
 import { useNow } from '@/hooks/useNow';
 import { useToast } from '@/hooks/useToast';
-import type { CallDraft, CallFields } from '@/lib/calls/callDraft';
+import { type CallDraft, type CallFields, isEditDraft } from '@/lib/calls/callDraft';
 import {
   type CallErrors,
   findFirstInvalidStep,
@@ -88,7 +88,7 @@ export function useWizard(draftId: string | undefined, scrollToTop: () => void):
 
   function closeAfterSave(): void {
     showToast('Call saved');
-    if (draft.isEdit) {
+    if (isEditDraft(draft)) {
       navigation.goBack();
     } else {
       navigation.dispatch(StackActions.replace('CheckIn', { callId: draft.id, isAfterSave: true }));

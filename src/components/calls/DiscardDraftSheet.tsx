@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import type { CallDraft } from '@/lib/calls/callDraft';
+import { type CallDraft, isEditDraft } from '@/lib/calls/callDraft';
 import { formatDraftTitle } from '@/lib/calls/summarizeDraft';
 import { callDraftRemoved } from '@/store/callDrafts/slice';
 
@@ -10,7 +10,7 @@ type DiscardDraftSheetProps = { draft: CallDraft; onClose: () => void; onDiscard
 
 export function DiscardDraftSheet({ draft, onClose, onDiscarded }: DiscardDraftSheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const consequence = draft.isEdit ? 'The saved call stays as it was.' : "This can't be undone.";
+  const consequence = isEditDraft(draft) ? 'The saved call stays as it was.' : "This can't be undone.";
 
   function discardDraft(): void {
     dispatch(callDraftRemoved(draft.id));

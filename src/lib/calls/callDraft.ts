@@ -1,16 +1,10 @@
 import type { Call, DispatchType, Disposition, Shift } from '@/api/generated';
 import type { WizardStep } from '@/constants/wizardSteps';
-import { createReviewedText, type ReviewedText } from '@/lib/flagReview/flags';
+import type { ReviewedText } from '@/lib/flagReview/flags';
 import { findCoveringShift } from '@/lib/shifts/shiftLookup';
 
 import type { SkillEntryDraft } from './skillEntryDraft';
-import {
-  createVitalSetDraft,
-  hasVitalSigns,
-  toVitalSet,
-  toVitalSetDraft,
-  type VitalSetDraft,
-} from './vitalSetDraft';
+import { createVitalSetDraft, hasVitalSigns, toVitalSet, type VitalSetDraft } from './vitalSetDraft';
 
 /** The fields of a call that the wizard edits. */
 export type CallFields = Pick<
@@ -28,12 +22,14 @@ export type CallDraft = {
   /** Also the id of the saved call, so saving one draft twice cannot create two calls. */
   id: string;
   step: WizardStep;
-  /** True for a copy of a saved call. */
-  isEdit: boolean;
-  /** The server version that the copy descends from, or null if the server has none. */
-  baseUpdatedAt: string | null;
   fields: CallFields;
+  /** The fields of the saved call that this draft edits, or null for a new call. */
+  baseFields: CallFields | null;
 };
+
+export function isEditDraft(draft: CallDraft): boolean {
+  return draft.baseFields !== null;
+}
 
 export function hasPatient(disposition: Disposition | null): boolean {
   return disposition !== 'cancelled' && disposition !== 'no_patient';
@@ -43,8 +39,7 @@ export function createCallDraft(createId: () => string, now: Date): CallDraft {
   return {
     id: createId(),
     step: 'dispatch',
-    isEdit: false,
-    baseUpdatedAt: null,
+    baseFields: null,
     fields: {
       dispatch_type: null,
       priority: null,
@@ -58,29 +53,6 @@ export function createCallDraft(createId: () => string, now: Date): CallDraft {
       disposition: null,
       acuity: null,
       notes: { text: '', confirmedTexts: [] },
-    },
-  };
-}
-
-export function createEditDraft(call: Call, baseUpdatedAt: string | null): CallDraft {
-  return {
-    id: call.id,
-    step: 'review',
-    isEdit: true,
-    baseUpdatedAt,
-    fields: {
-      dispatch_type: call.dispatch_type,
-      priority: call.priority,
-      occurred_at: call.occurred_at,
-      setting: call.setting,
-      safety_flags: call.safety_flags,
-      age_band: call.age_band,
-      sex: call.sex,
-      vital_sets: call.vital_sets.map(toVitalSetDraft),
-      skill_entries: call.skill_entries,
-      disposition: call.disposition,
-      acuity: call.acuity,
-      notes: createReviewedText(call.notes),
     },
   };
 }

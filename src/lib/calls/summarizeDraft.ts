@@ -3,7 +3,7 @@ import { SKILLS } from '@/constants/skills';
 import type { WizardStep } from '@/constants/wizardSteps';
 import { formatCount } from '@/lib/text/formatCount';
 
-import type { CallDraft, CallFields } from './callDraft';
+import { type CallDraft, type CallFields, isEditDraft } from './callDraft';
 import { formatOutcome, formatPatient, formatPriority, formatScene, joinDetails } from './formatting';
 import { hasVitalSigns } from './vitalSetDraft';
 
@@ -30,5 +30,5 @@ export function summarizeSteps(fields: CallFields): StepSummary[] {
 export function formatDraftTitle(draft: CallDraft): string {
   const { dispatch_type } = draft.fields;
   const subject = dispatch_type ? CALL_TYPES[dispatch_type].label : 'New call';
-  return `${draft.isEdit ? 'Unsaved edit' : 'Draft'}: ${subject}`;
+  return `${isEditDraft(draft) ? 'Unsaved edit' : 'Draft'}: ${subject}`;
 }

@@ -1,13 +1,13 @@
 import type { Call } from '@/api/generated';
 
+import { changeCall } from '../calls/thunks';
 import { requestNotificationPermission } from '../notifications/thunks';
-import { saveRecord } from '../records/thunks';
 import type { AppThunk } from '../types';
 
 /** Resolves when the call has committed, without waiting for an answer to the permission prompt. */
 export function setFollowUpsEnabled(call: Call, isEnabled: boolean): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    await dispatch(saveRecord('calls', { ...call, has_follow_up: isEnabled }));
+    await dispatch(changeCall(call, { has_follow_up: isEnabled }));
     if (isEnabled) {
       void dispatch(requestNotificationPermission());
     }

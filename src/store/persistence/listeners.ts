@@ -1,4 +1,5 @@
 import { PERSISTED_SLICE_NAMES, persistedStateRestored } from './persistedReducers';
+import { flushPersistedState } from './thunks';
 import { appDeactivated } from '../lifecycle/actions';
 import type { AppStartListening } from '../types';
 
@@ -13,6 +14,6 @@ export function addPersistenceListeners(startListening: AppStartListening): void
 
   startListening({
     actionCreator: appDeactivated,
-    effect: (_action, { extra }) => extra.account?.persistor.flush(),
+    effect: (_action, { dispatch }) => dispatch(flushPersistedState()),
   });
 }

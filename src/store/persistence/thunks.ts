@@ -1,12 +1,8 @@
-import { selectHasWriteFailed } from './slice';
 import type { AppThunk } from '../types';
 
-/** Writes every persisted slice that has unsaved changes now. Rejects when a write fails. */
+/** Writes every persisted slice that has unsaved changes now. selectHasWriteFailed has the outcome. */
 export function flushPersistedState(): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { account }) => {
+  return async (_dispatch, _getState, { account }) => {
     await account?.persistor.flush();
-    if (selectHasWriteFailed(getState())) {
-      throw new Error('Writing a persisted slice to keyValueStorage failed');
-    }
   };
 }

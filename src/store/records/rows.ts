@@ -9,26 +9,20 @@ export function isRowConfirmed(row: RecordRow): boolean {
 }
 
 /**
- * Returns the version fields of a local write over `previousRow`.
- *
- * `updatedAt` always exceeds the previous value, so an edit beats the version that it replaces even when
- * the device clock is slow. `draftBase` can only move the base back: when a pull has replaced the row
- * since the draft opened, the server must see that the draft does not contain the pulled text.
+ * Returns the version fields of a local write over `previousRow`. `updatedAt` always exceeds the previous
+ * value, so an edit beats the version that it replaces even when the device clock is slow.
  */
 export function calculateNextVersion(
   previousRow: RecordRow | undefined,
   now: Date,
-  draftBase?: string | null,
 ): Pick<RecordRow, 'updatedAt' | 'syncedUpdatedAt' | 'baseUpdatedAt'> {
   if (previousRow === undefined) {
     return { updatedAt: now.toISOString(), syncedUpdatedAt: null, baseUpdatedAt: null };
   }
   const { updatedAt, syncedUpdatedAt, baseUpdatedAt } = previousRow;
-  // A null base precedes every timestamp.
-  const isDraftStale = draftBase !== undefined && (draftBase ?? '') < (baseUpdatedAt ?? '');
   return {
     updatedAt: new Date(Math.max(now.getTime(), Date.parse(updatedAt) + 1)).toISOString(),
     syncedUpdatedAt,
-    baseUpdatedAt: isDraftStale ? draftBase : baseUpdatedAt,
+    baseUpdatedAt,
   };
 }

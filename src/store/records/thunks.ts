@@ -3,37 +3,37 @@
 import type { RecordType } from '@/api/generated';
 
 import { localRowsCommitted } from './actions';
+import { buildConflictCopy, type DraftBase } from './conflictCopy';
 import { calculateNextVersion, getRecordKey } from './rows';
-import type { RecordInput, RecordRow, RecordsByType } from './types';
+import type { AnyRecord, RecordInput, RecordReference, RecordRow, RecordsByType } from './types';
+import type { RecordTables } from '../database/RecordTables';
 import type { AppThunk } from '../types';
 
-interface SaveOptions {
-  /** For an edit draft: what selectEditBase returned when the draft opened. */
-  baseUpdatedAt?: string | null;
-}
-
-interface LocalChange<Type extends RecordType> extends SaveOptions {
-  id: string;
+interface LocalChange extends RecordReference {
   /** Null deletes the record. */
-  input: RecordInput<Type> | null;
+  input: RecordInput<RecordType> | null;
 }
 
-function commitChanges<Type extends RecordType>(
-  recordType: Type,
-  changes: LocalChange<Type>[],
+function buildChange(recordType: RecordType, input: RecordInput<RecordType>): LocalChange {
+  return { recordType, id: input.id, input };
+}
+
+/** `listChanges` runs under the database lock, so no pull can commit between its reads and the write. */
+function commitChanges(
+  listChanges: (tables: RecordTables) => LocalChange[] | Promise<LocalChange[]>,
 ): AppThunk<Promise<RecordRow[]>> {
   return async (dispatch, _getState, { account }) => {
     if (account === null) {
-      throw new Error(`Cannot write recordType=${recordType}: no account is open`);
+      throw new Error('Cannot write records: no account is open');
     }
     return account.database.runExclusive(async (tables) => {
-      const previousRows = await tables.readRows(changes.map(({ id }) => ({ recordType, id })));
+      const changes = await listChanges(tables);
+      const previousRows = await tables.readRows(changes);
       const now = new Date();
-      const rows = changes.map(({ id, input, baseUpdatedAt }): RecordRow => {
-        const previousRow = previousRows.get(getRecordKey({ recordType, id }));
-        const version = calculateNextVersion(previousRow, now, baseUpdatedAt);
-        const record = input && ({ ...input, updated_at: version.updatedAt } as RecordsByType[Type]);
-        return { recordType, id, record, ...version };
+      const rows = changes.map(({ input, ...reference }): RecordRow => {
+        const version = calculateNextVersion(previousRows.get(getRecordKey(reference)), now);
+        const record = input && ({ ...input, updated_at: version.updatedAt } as AnyRecord);
+        return { ...reference, record, ...version };
       });
       await tables.writeRows(rows);
       dispatch(localRowsCommitted(rows));
@@ -46,10 +46,9 @@ function commitChanges<Type extends RecordType>(
 export function saveRecord<Type extends RecordType>(
   recordType: Type,
   input: RecordInput<Type>,
-  options: SaveOptions = {},
 ): AppThunk<Promise<RecordsByType[Type]>> {
   return async (dispatch) => {
-    const [row] = await dispatch(commitChanges(recordType, [{ id: input.id, input, ...options }]));
+    const [row] = await dispatch(commitChanges(() => [buildChange(recordType, input)]));
     return row?.record as RecordsByType[Type];
   };
 }
@@ -60,16 +59,38 @@ export function saveRecords<Type extends RecordType>(
   inputs: readonly RecordInput<Type>[],
 ): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const changes = inputs.map((input) => ({ id: input.id, input }));
-    await dispatch(commitChanges(recordType, changes));
+    await dispatch(commitChanges(() => inputs.map((input) => buildChange(recordType, input))));
+  };
+}
+
+/**
+ * Saves the result of `applyEdit`, which receives the record's latest version, or undefined if it has none.
+ * With `draftBase`, a text that changed while the draft was open is kept as a conflict copy.
+ */
+export function editRecord<Type extends RecordType>(
+  recordType: Type,
+  id: string,
+  applyEdit: (storedRecord: RecordsByType[Type] | undefined) => RecordInput<Type>,
+  draftBase?: DraftBase,
+): AppThunk<Promise<void>> {
+  async function listChanges(tables: RecordTables): Promise<LocalChange[]> {
+    const [row] = (await tables.readRows([{ recordType, id }])).values();
+    const storedRecord = (row?.record ?? undefined) as RecordsByType[Type] | undefined;
+    const input = applyEdit(storedRecord);
+    const change = buildChange(recordType, input);
+    const conflictCopy = storedRecord && draftBase && buildConflictCopy(storedRecord, input, draftBase);
+    return conflictCopy ? [change, buildChange('journal_entries', conflictCopy)] : [change];
+  }
+
+  return async (dispatch) => {
+    await dispatch(commitChanges(listChanges));
   };
 }
 
 /** Deletes all of the records, or none. */
 export function deleteRecords(recordType: RecordType, ids: readonly string[]): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const changes = ids.map((id) => ({ id, input: null }));
-    await dispatch(commitChanges(recordType, changes));
+    await dispatch(commitChanges(() => ids.map((id) => ({ recordType, id, input: null }))));
   };
 }
 

@@ -11,6 +11,7 @@ import {
 } from './storedSession';
 import { eraseAccountStorage } from '../account/accountStorage';
 import { closeAccount, openAccount } from '../account/thunks';
+import { flushPersistedState } from '../persistence/thunks';
 import type { AppThunk } from '../types';
 
 type SessionThunk = AppThunk<Promise<void>>;
@@ -142,10 +143,10 @@ export function deleteAccount(
 
 /** Returns to sign-in and keeps all local data. Does nothing when `rejectedToken` has been replaced. */
 export function expireSession(rejectedToken: string): SessionThunk {
-  return withSessionMutex(async (dispatch, getState, { account }) => {
+  return withSessionMutex(async (dispatch, getState) => {
     const user = selectUser(getState());
     if (user !== null && selectToken(getState()) === rejectedToken) {
-      await account?.persistor.flush();
+      await dispatch(flushPersistedState());
       await dispatch(endSession(user, 'expired'));
     }
   });

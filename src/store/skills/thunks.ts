@@ -4,8 +4,9 @@ import { buildReportHtml } from '@/lib/skills/buildReportHtml';
 import type { LoggedSkill } from '@/lib/skills/skillLog';
 
 import { selectSkillSummaries } from './selectors';
+import { changeCall } from '../calls/thunks';
 import { selectCallById } from '../records/selectors';
-import { deleteRecord, saveRecord } from '../records/thunks';
+import { deleteRecord } from '../records/thunks';
 import { selectUser } from '../session/selectors';
 import type { AppThunk } from '../types';
 
@@ -19,7 +20,7 @@ export function deleteLoggedSkill(skill: LoggedSkill): AppThunk<Promise<void>> {
     const call = selectCallById(getState(), skill.call.id);
     if (call) {
       const remainingEntries = call.skill_entries.filter((entry) => entry.id !== skill.id);
-      await dispatch(saveRecord('calls', { ...call, skill_entries: remainingEntries }));
+      await dispatch(changeCall(call, { skill_entries: remainingEntries }));
     }
   };
 }

@@ -4,11 +4,11 @@ import { flushPromises, installFakeClock } from '@test/fakeClock';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
 import { getSentRecords, getSyncRequests } from '@test/sync/syncRequests';
 
-import { selectEditBase, selectRecordErrors, selectRecordSyncStatus, selectSyncSummary } from './selectors';
+import { selectRecordErrors, selectRecordSyncStatus, selectSyncSummary } from './selectors';
 import { syncNow } from './thunks';
 import { flushPersistedState } from '../persistence/thunks';
 import { selectCallById, selectJournalEntries } from '../records/selectors';
-import { deleteRecord, saveRecord, saveRecords } from '../records/thunks';
+import { deleteRecord, editRecord, saveRecord, saveRecords } from '../records/thunks';
 
 const TOO_LARGE = buildErrorResponse(413, 'payload_too_large');
 const CURSOR_EXPIRED = buildErrorResponse(409, 'cursor_expired');
@@ -16,7 +16,7 @@ const entry = buildJournalEntry({ body: 'A' });
 
 const buildCalls = (callCount: number) => Array.from({ length: callCount }, () => buildCall());
 const createStoreWithEntry = () => createTestStore({ records: { journal_entries: [entry] } });
-const saveBody = (body: string, options = {}) => saveRecord('journal_entries', { ...entry, body }, options);
+const saveBody = (body: string) => saveRecord('journal_entries', { ...entry, body });
 
 installFakeClock();
 
@@ -85,21 +85,21 @@ describe('base_updated_at', () => {
       { record_type: 'journal_entries', id: entry.id, base_updated_at: entry.updated_at },
     ]);
   });
+});
 
-  it('is the version that a draft opened with, although a pull has replaced it', async () => {
-    const { store, server } = await createStoreWithEntry();
-    const baseUpdatedAt = selectEditBase(store.getState(), 'journal_entries', entry);
-    const pulledEntry = { ...entry, body: 'A C', updated_at: '2026-06-11T00:00:00.000Z' };
-    server.stubOnce('POST /sync', {
-      body: buildSyncResponse({ changes: { journal_entries: [pulledEntry] } }),
-    });
-    await store.dispatch(syncNow());
+it('sends both texts when a draft replaces a version that was pulled after it opened', async () => {
+  const { store, server } = await createStoreWithEntry();
+  const pulledEntry = { ...entry, body: 'A C', updated_at: '2026-06-11T00:00:00.000Z' };
+  server.stubOnce('POST /sync', { body: buildSyncResponse({ changes: { journal_entries: [pulledEntry] } }) });
+  await store.dispatch(syncNow());
 
-    await store.dispatch(saveBody('A B', { baseUpdatedAt }));
-    await store.dispatch(syncNow());
+  await store.dispatch(
+    editRecord('journal_entries', entry.id, () => ({ ...entry, body: 'A B' }), { field: 'body', text: 'A' }),
+  );
+  await store.dispatch(syncNow());
 
-    expect(getSentRecords(server, 'journal_entries')).toMatchObject([{ base_updated_at: entry.updated_at }]);
-  });
+  const sentBodies = getSentRecords(server, 'journal_entries').map(({ body }) => body);
+  expect(sentBodies.sort()).toEqual(['A B', 'A C']);
 });
 
 describe('a response to a sent version', () => {

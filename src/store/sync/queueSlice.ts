@@ -10,7 +10,6 @@ import { accountOpened } from '../session/actions';
 const MAX_PERSISTED_ENTRY_COUNT = 1_000;
 
 export interface QueueEntry extends RecordVersion {
-  baseUpdatedAt: string | null;
   /** Set when the server rejected this version. The record is sent again after its next edit. */
   errors?: FieldErrors;
 }
@@ -20,9 +19,8 @@ type SyncQueue = Record<string, QueueEntry>;
 
 const initialState: SyncQueue = {};
 
-export function buildQueueEntry(row: RecordRow, errors?: FieldErrors): QueueEntry {
-  const { recordType, id, updatedAt, baseUpdatedAt } = row;
-  return { recordType, id, updatedAt, baseUpdatedAt, errors };
+export function buildQueueEntry({ recordType, id, updatedAt }: RecordRow, errors?: FieldErrors): QueueEntry {
+  return { recordType, id, updatedAt, errors };
 }
 
 function buildSyncQueue(entries: QueueEntry[]): SyncQueue {

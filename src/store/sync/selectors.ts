@@ -5,7 +5,6 @@ import type { RecordType } from '@/api/generated';
 
 import { selectIsOffline } from '../connectivity/slice';
 import { getRecordKey } from '../records/rows';
-import type { AnyRecord } from '../records/types';
 import type { RootState } from '../types';
 
 export type RecordSyncStatus = 'synced' | 'pending' | 'rejected';
@@ -53,15 +52,6 @@ export function selectRecordSyncStatus(
     return 'synced';
   }
   return entry.errors === undefined ? 'pending' : 'rejected';
-}
-
-/**
- * The server version that `record` descends from. An edit draft stores it and passes it to saveRecord.
- * The `updated_at` of an unconfirmed record is not a valid base: another device's version can equal it.
- */
-export function selectEditBase(state: RootState, recordType: RecordType, record: AnyRecord): string | null {
-  const entry = state.syncQueue[getRecordKey({ recordType, id: record.id })];
-  return entry === undefined ? record.updated_at : entry.baseUpdatedAt;
 }
 
 function selectSyncStatus(state: RootState): SyncStatus {

@@ -9,8 +9,8 @@ export type TextDraftKey =
   `${'reflection' | 'checkInNote' | 'journal' | 'message' | 'shareComment' | 'reply' | 'supportRequest'}:${string}`;
 
 export type TextDraft = ReviewedText & {
-  /** What selectEditBase returned when the edit began, or null for a new record. */
-  baseUpdatedAt: string | null;
+  /** The record's text when the edit began. */
+  baseText: string;
   /** Set for a journal draft only. */
   entryHeader?: JournalEntryHeader;
 };

@@ -9,7 +9,7 @@ import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useLocalWrite } from '@/hooks/useLocalWrite';
-import { saveRecord } from '@/store/records/thunks';
+import { changeCall } from '@/store/calls/thunks';
 
 import { DeleteCallSheet } from '../DeleteCallSheet';
 
@@ -21,8 +21,8 @@ export function CallOptionsSection({ call }: CallOptionsSectionProps): ReactElem
   const { runWrite } = useLocalWrite();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
-  function changeCall(changes: Partial<Call>): void {
-    void runWrite(() => dispatch(saveRecord('calls', { ...call, ...changes })));
+  function setIsHidden(isHidden: boolean): void {
+    void runWrite(() => dispatch(changeCall(call, { is_hidden_from_home: isHidden })));
   }
 
   return (
@@ -32,7 +32,7 @@ export function CallOptionsSection({ call }: CallOptionsSectionProps): ReactElem
           title="Hide from Home"
           subtitle="It stays in My calls and in your totals."
           value={call.is_hidden_from_home}
-          onChange={(isHidden) => changeCall({ is_hidden_from_home: isHidden })}
+          onChange={setIsHidden}
         />
         <ListRow
           title="Delete call"
