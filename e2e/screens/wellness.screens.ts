@@ -37,6 +37,7 @@ test('charts and patterns', async ({ openDevice }) => {
 
 test('history', async ({ openDevice }) => {
   const page = await openDevice('pro@example.com');
+  await expect(page.getByText('Saved entries are backed up')).toBeVisible();
   await openWellnessTab(page);
   await getButton(page, 'All check-ins').scrollIntoViewIfNeeded();
   await captureScreen(page, 'recovery');

@@ -35,7 +35,7 @@ export function SleepField({ text, onChangeText }: SleepFieldProps): ReactElemen
             )}
           </Row>
           <AppText variant="caption" color="textSecondary">
-            Hours in the last 24, naps too
+            Last 24 hours, naps too
           </AppText>
         </View>
         <Stepper

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { selectJournalEntries } from '@/store/records/selectors';
 import { deleteRecord } from '@/store/records/thunks';
@@ -144,6 +145,20 @@ it('shows crisis resources without blocking Save', async () => {
   await pressButton('Save');
 
   expect(getEntries()).toHaveLength(1);
+});
+
+describe('with the keyboard open', () => {
+  beforeEach(() => useKeyboardState.mockImplementation((selector) => selector({ isVisible: true })));
+  afterEach(() => useKeyboardState.mockImplementation((selector) => selector({ isVisible: false })));
+
+  it('opens Crisis Resources from the pinned banner', async () => {
+    await openEditor();
+    typeEntry('I want to kill myself');
+
+    await pressButton('Call or text someone now');
+
+    expect(screen.getByRole('heading', { name: 'Crisis resources' })).toBeOnTheScreen();
+  });
 });
 
 it('deletes an entry after confirmation', async () => {

@@ -32,7 +32,7 @@ const DAY_LABEL_WIDTH = 44;
 const SERIES_SPACING_DAYS = 0.1;
 
 /** A range longer than a week has so many shifts that they would obscure the lines. */
-const DENSE_SHIFT_OPACITY = 0.55;
+const DENSE_SHIFT_OPACITY = 0.7;
 
 export function TrendChart({
   days,

@@ -21,7 +21,7 @@ type TrendSeriesProps = TrendScales & {
 };
 
 const LARGE_DOT_RADIUS = 4.5;
-const SMALL_DOT_RADIUS = 2.25;
+const SMALL_DOT_RADIUS = 2.75;
 const DOT_BORDER_WIDTH = 1.5;
 const THIN_STROKE_WIDTH = 2;
 
