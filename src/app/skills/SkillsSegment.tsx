@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import type { SegmentProps } from '@/app/calls/segment';
 import { Button } from '@/components/Button';
+import { DownloadBoundary } from '@/components/DownloadBoundary';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { DownloadBoundary } from '@/components/DownloadBoundary';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useIsPro } from '@/hooks/useIsPro';

@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 
 import type { SkillCode } from '@/api/generated';
 import { Button } from '@/components/Button';
+import { DownloadBoundary } from '@/components/DownloadBoundary';
 import { EmptyState } from '@/components/EmptyState';
 import { RecordList } from '@/components/RecordList';
-import { DownloadBoundary } from '@/components/DownloadBoundary';
 import { Screen } from '@/components/Screen';
 import { SKILLS } from '@/constants/skills';
 import { useAppSelector } from '@/hooks/useAppSelector';
