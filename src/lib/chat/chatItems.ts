@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { Message } from '@/api/generated';
 
@@ -22,16 +22,13 @@ export type ChatItem = ChatMessage & {
   endsGroup: boolean;
 };
 
-const MAX_GROUP_GAP_MINUTES = 5;
+const MAX_GROUP_GAP_MS = 5 * millisecondsInMinute;
 
-function isSameGroup(earlier: ChatMessage | undefined, later: ChatMessage | undefined): boolean {
+function isSameGroup(earlier: ChatMessage, later: ChatMessage): boolean {
   return (
-    earlier !== undefined &&
-    later !== undefined &&
     earlier.is_own === later.is_own &&
     (later.is_own || earlier.author?.id === later.author?.id) &&
-    differenceInMinutes(later.created_at, earlier.created_at) < MAX_GROUP_GAP_MINUTES &&
-    toDayKey(earlier.created_at) === toDayKey(later.created_at)
+    Date.parse(later.created_at) - Date.parse(earlier.created_at) < MAX_GROUP_GAP_MS
   );
 }
 
@@ -49,12 +46,24 @@ export function buildChatItems(
       .filter(({ id }) => !storedIds.has(id))
       .map((message): ChatMessage => ({ ...message, author: null, is_own: true })),
   ];
-  const days = chatMessages.map((message) => toDayKey(message.created_at));
 
-  return chatMessages.map((message, index) => ({
-    ...message,
-    startsDay: days[index] === days[index - 1] ? null : toDayKey(message.created_at),
-    startsGroup: !isSameGroup(chatMessages[index - 1], message),
-    endsGroup: !isSameGroup(message, chatMessages[index + 1]),
-  }));
+  const items: ChatItem[] = [];
+  let previousDay: DayKey | undefined;
+  for (const message of chatMessages) {
+    const day = toDayKey(message.created_at);
+    const previousItem = items.at(-1);
+    const continuesGroup =
+      previousItem !== undefined && day === previousDay && isSameGroup(previousItem, message);
+    if (continuesGroup) {
+      previousItem.endsGroup = false;
+    }
+    items.push({
+      ...message,
+      startsDay: day === previousDay ? null : day,
+      startsGroup: !continuesGroup,
+      endsGroup: true,
+    });
+    previousDay = day;
+  }
+  return items;
 }
