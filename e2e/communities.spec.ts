@@ -24,6 +24,15 @@ async function arrangeCommunity(api: TestApi) {
   return { admin, member, community: await createCommunity(api, admin, member) };
 }
 
+async function openChatOnTwoDevices(api: TestApi, openDevice: (email: string) => Promise<Page>) {
+  const { admin, member, community } = await arrangeCommunity(api);
+  const adminPage = await openDevice(admin.email);
+  const memberPage = await openDevice(member.email);
+  await openCommunity(adminPage, community.name);
+  await openCommunity(memberPage, community.name);
+  return { adminPage, memberPage, community };
+}
+
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('two people create, join and chat live', async ({ api, openDevice }) => {
@@ -52,11 +61,7 @@ test('messages sent during an outage appear once and in order after the reconnec
   api,
   openDevice,
 }) => {
-  const { admin, member, community } = await arrangeCommunity(api);
-  const adminPage = await openDevice(admin.email);
-  const memberPage = await openDevice(member.email);
-  await openCommunity(adminPage, community.name);
-  await openCommunity(memberPage, community.name);
+  const { adminPage, memberPage } = await openChatOnTwoDevices(api, openDevice);
   await getComposer(memberPage).fill('Still typing');
   await expect(getButton(memberPage, 'Send')).toBeEnabled();
 
@@ -77,11 +82,7 @@ test('a removed member loses the chat at once and can rejoin only when allowed',
   api,
   openDevice,
 }) => {
-  const { admin, member, community } = await arrangeCommunity(api);
-  const adminPage = await openDevice(admin.email);
-  const memberPage = await openDevice(member.email);
-  await openCommunity(adminPage, community.name);
-  await openCommunity(memberPage, community.name);
+  const { adminPage, memberPage, community } = await openChatOnTwoDevices(api, openDevice);
 
   await adminPage.getByRole('tab', { name: 'Members' }).click();
   await adminPage.getByRole('button', { name: 'Jordan' }).click();

@@ -45,8 +45,7 @@ function BlockedUserList({ profiles }: { profiles: PublicProfile[] }): ReactElem
     <>
       <ConnectionBanner message="Unblocking needs a connection." />
       <AppText variant="callout" color="textSecondary">
-        Their messages, shared calls and replies are hidden from you in every community. Nobody is told about
-        a block.
+        Their messages, shared calls and replies are hidden from you in every community. Nobody is told.
       </AppText>
       <Card isCompact>
         <DividedList>

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 
 import { renderCommunity } from '@test/communityFlows';
 import { flushPromises } from '@test/fakeClock';
@@ -54,10 +55,11 @@ it('moves the mute switch back when the request fails', async () => {
   const { server, path } = await renderSettings();
   server.stub(`PUT ${path}/membership`, { status: 500 });
 
-  await fireEventAsync(screen.getByRole('switch', { name: 'Mute' }), 'valueChange', true);
+  await fireEventAsync(screen.getByLabelText('Mute'), 'valueChange', true);
 
   await screen.findByText(/Something went wrong/);
-  expect(screen.getByRole('switch', { name: 'Mute' })).not.toBeChecked();
+  // Testing Library's role queries do not recognize Android's native switch.
+  expect(screen.UNSAFE_getByType(Switch).props.value).toBe(false);
 });
 
 it('closes with a message when the user is removed', async () => {

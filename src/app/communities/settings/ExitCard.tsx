@@ -14,7 +14,7 @@ const LEAVE_CONTENT = {
   verb: 'Leave',
   icon: 'exit-outline',
   subtitle: 'You can rejoin with the code',
-  warning: "Your messages and shared calls stay, so delete any that you don't want to leave behind first.",
+  warning: "Your messages and shared calls stay. You can only delete them while you're a member.",
   successMessage: 'You left the community',
 } as const;
 
