@@ -18,3 +18,6 @@ jest.mock('expo-crypto', () => {
     getRandomValues: (array) => crypto.randomFillSync(array),
   };
 });
+
+// The preset ends each native animation on a real timer, after which the tab view sets state outside act().
+require('react-native').NativeModules.NativeAnimatedModule.startAnimatingNode = () => {};
