@@ -29,7 +29,9 @@ const styles = StyleSheet.create({
     flex: 1,
     alignSelf: 'stretch',
     borderRadius: RADII.tile,
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.md,
+    // Three labels of 12 characters fit in 320 dp.
+    paddingRight: SPACING.xxs,
     paddingVertical: SPACING.sm,
   },
 });

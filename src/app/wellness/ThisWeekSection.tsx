@@ -31,7 +31,7 @@ export function ThisWeekSection(): ReactElement | null {
         <StatTile value={`${Math.round(workedHours)} h`} label="Worked" />
         <StatTile
           value={meanSleepHours === null ? '–' : `${formatNumber(meanSleepHours)} h`}
-          label="Average sleep"
+          label="Avg. sleep"
         />
       </Row>
     </Section>
