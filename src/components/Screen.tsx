@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,7 @@ import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 import { TintContext } from '@/hooks/useTint';
+import { useToastAnchor } from '@/hooks/useToastAnchor';
 import { withOpacity } from '@/lib/color/withOpacity';
 
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
@@ -40,9 +42,13 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const isFocused = useIsFocused();
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  const footerOffset = tabBarHeight ?? insets.bottom;
   // The tab bar already covers the bottom inset.
   const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
+  useToastAnchor(isFocused, { edge: 'bottom', offset: footerOffset + footerHeight });
 
   return (
     <TintContext value={tint}>
@@ -55,18 +61,13 @@ export function Screen({
         />
         <ScreenHeader {...headerProps} />
         {Boolean(subheader) && <View style={styles.subheader}>{subheader}</View>}
-        <ScreenBody
-          layout={layout}
-          refresh={refresh}
-          scrollRef={scrollRef}
-          footerHeight={footer ? footerHeight : 0}
-        >
+        <ScreenBody layout={layout} refresh={refresh} scrollRef={scrollRef} footerHeight={footerHeight}>
           {children}
         </ScreenBody>
         {Boolean(footer) && (
           <KeyboardStickyView
-            offset={{ opened: tabBarHeight ?? insets.bottom }}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            offset={{ opened: footerOffset }}
+            onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { backgroundColor: colors.background }]}
           >
             {footer}

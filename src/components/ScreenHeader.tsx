@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HEADER_HEIGHT, SPACING } from '@/constants/spacing';
+import { SPACING } from '@/constants/spacing';
 import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
 import { useGoBack } from '@/hooks/useGoBack';
 
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: HEADER_HEIGHT,
+    minHeight: 64,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },

@@ -10,6 +10,7 @@ import { RADII, SPACING } from '@/constants/spacing';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useSheetTransition } from '@/hooks/useSheetTransition';
 import { useTheme } from '@/hooks/useTheme';
+import { useToastAnchor } from '@/hooks/useToastAnchor';
 
 import { Heading } from './Heading';
 import { SheetScrollView } from './SheetScrollView';
@@ -44,6 +45,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const { backdropStyle, panelStyle, dragGesture } = useSheetTransition({ isOpen, onClose, onExited });
   useAndroidBack(isOpen, onClose);
+  useToastAnchor(isOpen, { edge: 'top', offset: insets.top });
 
   return (
     <View role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={styles.overlay}>

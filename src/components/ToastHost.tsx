@@ -1,16 +1,15 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HEADER_HEIGHT, RADII, SPACING } from '@/constants/spacing';
-import { useTheme } from '@/hooks/useTheme';
+import { SPACING } from '@/constants/spacing';
 import { type ShowToast, ToastContext, type ToastKind } from '@/hooks/useToast';
+import { type AddToastAnchor, type ToastAnchor, ToastAnchorContext } from '@/hooks/useToastAnchor';
 import { playErrorHaptic, playSuccessHaptic } from '@/services/haptics';
 
-import { Banner } from './Banner';
+import { Toast } from './Toast';
 
-type Toast = { message: string; kind: ToastKind };
 type ToastHostProps = { children: ReactNode };
 
 const TOAST_KINDS = {
@@ -18,16 +17,25 @@ const TOAST_KINDS = {
   error: { icon: 'alert-circle', color: 'danger', durationMs: 6000, playHaptic: playErrorHaptic },
 } as const;
 
-/** Shows one toast at a time, below the screen header so that "Crisis help" stays visible. */
+const DEFAULT_ANCHOR: ToastAnchor = { edge: 'bottom', offset: 0 };
+
+/** Shows one toast at a time: above the focused screen's footer, or at the top while a sheet is open. */
 export function ToastHost({ children }: ToastHostProps): ReactElement {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<Toast | null>(null);
+  const [toast, setToast] = useState<{ message: string; kind: ToastKind } | null>(null);
+  const [anchors, setAnchors] = useState<ToastAnchor[]>([]);
+  const { edge, offset } =
+    anchors.find((anchor) => anchor.edge === 'top') ?? anchors.at(-1) ?? DEFAULT_ANCHOR;
 
   const showToast = useCallback<ShowToast>((message, kind = 'success') => {
     TOAST_KINDS[kind].playHaptic();
     AccessibilityInfo.announceForAccessibility(message);
     setToast({ message, kind });
+  }, []);
+
+  const addAnchor = useCallback<AddToastAnchor>((anchor) => {
+    setAnchors((current) => [...current, anchor]);
+    return () => setAnchors((current) => current.filter((candidate) => candidate !== anchor));
   }, []);
 
   useEffect(() => {
@@ -40,31 +48,31 @@ export function ToastHost({ children }: ToastHostProps): ReactElement {
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && (
-        <Animated.View
-          entering={FadeInUp}
-          exiting={FadeOut}
-          style={[styles.toast, { top: insets.top + HEADER_HEIGHT, backgroundColor: colors.surface }]}
-        >
-          <Banner
-            title={toast.message}
+      <ToastAnchorContext value={addAnchor}>{children}</ToastAnchorContext>
+      <KeyboardStickyView
+        enabled={edge === 'bottom'}
+        offset={{ opened: insets.bottom }}
+        style={[styles.container, { [edge]: offset }]}
+      >
+        {toast && (
+          <Toast
+            message={toast.message}
             icon={TOAST_KINDS[toast.kind].icon}
             color={TOAST_KINDS[toast.kind].color}
           />
-        </Animated.View>
-      )}
+        )}
+      </KeyboardStickyView>
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  container: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
-    borderRadius: RADII.tile,
-    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+    left: SPACING.xl,
+    right: SPACING.xl,
+    alignItems: 'center',
+    paddingVertical: SPACING.sm,
     pointerEvents: 'none',
   },
 });

@@ -14,6 +14,3 @@ export const CONTAINER_PADDING = 14;
 
 /** Height of a single-line form control. */
 export const FIELD_HEIGHT = 52;
-
-/** Minimum height of a screen header, without the top safe-area inset. */
-export const HEADER_HEIGHT = 64;
