@@ -1,30 +1,24 @@
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { RADII } from '@/constants/spacing';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
-export type NumberInputProps = TextInputProps & {
-  ref?: Ref<TextInput>;
-  isFocused: boolean;
-  hasError: boolean;
-};
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+
+export type NumberInputProps = AppTextInputProps & { isFocused: boolean; hasError: boolean };
 
 export function NumberInput({ isFocused, hasError, style, ...inputProps }: NumberInputProps): ReactElement {
-  const { name: themeName, colors } = useTheme();
+  const { colors } = useTheme();
 
   return (
-    <TextInput
+    <AppTextInput
       keyboardType="number-pad"
       {...inputProps}
-      keyboardAppearance={themeName}
-      autoComplete="off"
-      placeholderTextColor={colors.textSecondary}
-      cursorColor={colors.primary}
       style={[
         styles.input,
-        { backgroundColor: colors.surfaceRaised, borderColor: colors.outline, color: colors.text },
+        { backgroundColor: colors.surfaceRaised, borderColor: colors.outline },
         isFocused && { borderColor: colors.primary },
         hasError && { borderColor: colors.danger, color: colors.danger },
         style,
@@ -34,12 +28,5 @@ export function NumberInput({ isFocused, hasError, style, ...inputProps }: Numbe
 }
 
 const styles = StyleSheet.create({
-  input: {
-    borderRadius: RADII.tile,
-    borderWidth: 1,
-    fontFamily: FONT_FAMILIES.extraBold,
-    // The border shows focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { borderRadius: RADII.tile, borderWidth: 1, fontFamily: FONT_FAMILIES.extraBold },
 });

@@ -1,5 +1,5 @@
-import { type ReactElement, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { FIELD_HEIGHT, RADII, SPACING } from '@/constants/spacing';
@@ -7,19 +7,19 @@ import { TYPOGRAPHY } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { getLengthError } from '@/lib/text/getLengthError';
 
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
 // maxLength is excluded because it truncates pasted text without a message.
 export type TextFieldProps = FieldProps &
-  Omit<TextInputProps, 'maxLength' | 'secureTextEntry'> & {
+  Omit<AppTextInputProps, 'maxLength' | 'secureTextEntry'> & {
     value: string;
     /** Shows an error while value is longer. The caller must still refuse to save it. */
     characterLimit?: number;
     isPassword?: boolean;
     icon?: IconName;
-    ref?: Ref<TextInput>;
   };
 
 export function TextField({
@@ -35,7 +35,7 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { name: themeName, colors } = useTheme();
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const visibleError = getLengthError(inputProps.value, characterLimit) ?? error;
@@ -50,12 +50,9 @@ export function TextField({
         ]}
       >
         {icon && <Icon name={icon} color="textSecondary" />}
-        <TextInput
+        <AppTextInput
           aria-label={label}
           accessibilityHint={visibleError ?? hint}
-          keyboardAppearance={themeName}
-          placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.primary}
           {...(isPassword && { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false })}
           {...inputProps}
           onFocus={(event) => {
@@ -66,7 +63,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multilineInput, { color: colors.text }, style]}
+          style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
         />
         {isPassword && (
           <IconButton
@@ -100,9 +97,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,
-    // The border of the box shows focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multilineInput: { minHeight: 112, lineHeight: TYPOGRAPHY.body.lineHeight, textAlignVertical: 'top' },
 });

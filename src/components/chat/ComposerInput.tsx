@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { AppTextInput } from '@/components/AppTextInput';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/spacing';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
@@ -16,30 +17,23 @@ const MAX_HEIGHT = 136;
 
 /** A text input that grows with its text, and scrolls beyond MAX_HEIGHT. */
 export function ComposerInput({ error, ...inputProps }: ComposerInputProps): ReactElement {
-  const { name: themeName, colors } = useTheme();
+  const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
   const singleLineHeight = MIN_TOUCH_SIZE + TYPOGRAPHY.body.lineHeight * (fontScale - 1);
 
   return (
-    <TextInput
+    <AppTextInput
       {...inputProps}
       multiline
       aria-label="Message"
       accessibilityHint={error}
-      keyboardAppearance={themeName}
-      placeholderTextColor={colors.textSecondary}
-      cursorColor={colors.primary}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
       style={[
         styles.input,
-        {
-          color: colors.text,
-          backgroundColor: colors.surface,
-          borderColor: error ? colors.danger : validBorderColor,
-        },
+        { backgroundColor: colors.surface, borderColor: error ? colors.danger : validBorderColor },
         // A long placeholder must not enlarge the empty input.
         inputProps.value === '' && { height: singleLineHeight },
       ]}
@@ -58,8 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.md,
-    // The border shows focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });
