@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { SPACING } from '@/constants/spacing';
 
@@ -38,6 +39,12 @@ export function MessageList<Item extends { id: string }>({
     }
   }, [scrollKey]);
 
+  // The keyboard shrinks the list by more than autoscrollToBottomThreshold, which hides the newest items.
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => listRef.current?.scrollToEnd());
+    return () => subscription.remove();
+  }, []);
+
   return (
     <FlashList
       ref={listRef}
@@ -51,6 +58,7 @@ export function MessageList<Item extends { id: string }>({
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onStartReached={onStartReached}
       keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
     />
   );
 }
