@@ -125,5 +125,6 @@ function DialogPicker({ label, value, items, onChange, children }: PlatformPicke
 
 const styles = StyleSheet.create({
   wheelItem: { fontFamily: FONT_FAMILIES.semiBold },
-  transparentPicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  transparentPicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0.001 },
 });

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BACKDROP_COLOR } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/spacing';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSheetTransition } from '@/hooks/useSheetTransition';
 import { useTheme } from '@/hooks/useTheme';
 import { useToastAnchor } from '@/hooks/useToastAnchor';
@@ -45,6 +46,8 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const { backdropStyle, panelStyle, dragGesture } = useSheetTransition({ isOpen, onClose, onExited });
   useAndroidBack(isOpen, onClose);
+  // Screen readers announce only native modals by themselves.
+  useAnnouncement(title);
   useToastAnchor(isOpen, { edge: 'top', offset: insets.top });
 
   return (
