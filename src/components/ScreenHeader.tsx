@@ -16,8 +16,6 @@ export type ScreenHeaderProps = {
   overline?: string;
   /** A header without a leading button has a large title. */
   leading?: 'back' | 'close';
-  /** Defaults to navigating back. */
-  onLeadingPress?: () => void;
   actions?: ReactNode;
   /** Only for the Crisis Resources screen itself. */
   isCrisisHelpHidden?: boolean;
@@ -33,7 +31,6 @@ export function ScreenHeader({
   subtitle,
   overline,
   leading,
-  onLeadingPress,
   actions,
   isCrisisHelpHidden = false,
 }: ScreenHeaderProps): ReactElement {
@@ -44,12 +41,7 @@ export function ScreenHeader({
     <View style={styles.header}>
       {leading && (
         <View style={styles.leading}>
-          <IconButton
-            {...LEADING_BUTTONS[leading]}
-            color="text"
-            iconSize={26}
-            onPress={onLeadingPress ?? goBack}
-          />
+          <IconButton {...LEADING_BUTTONS[leading]} color="text" iconSize={26} onPress={goBack} />
         </View>
       )}
       <View style={styles.titles}>

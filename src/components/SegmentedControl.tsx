@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/spacing';
 import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
@@ -17,7 +16,6 @@ type SegmentedControlProps<Value> = {
   options: readonly (Option<Value> & { hasUnread?: boolean })[];
   value: Value;
   onChange: (value: Value) => void;
-  color?: ColorName;
 };
 
 export function SegmentedControl<Value>({
@@ -25,10 +23,9 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
-  color,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors, tints } = useTheme();
-  const tint = useTint(color);
+  const tint = useTint();
 
   function selectOption(option: Option<Value>): void {
     playSelectionHaptic();

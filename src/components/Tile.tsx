@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
@@ -17,9 +17,7 @@ type TileProps = {
   caption?: string;
   /** Replaced by a check mark while the tile is selected. Without an icon, the text is centered. */
   icon?: IconName;
-  trailing?: ReactNode;
   color?: ColorName;
-  role?: 'radio' | 'checkbox';
   'aria-label'?: string;
 };
 
@@ -29,9 +27,7 @@ export function Tile({
   isSelected,
   caption,
   icon,
-  trailing,
   color,
-  role = 'radio',
   'aria-label': ariaLabel,
 }: TileProps): ReactElement {
   const tint = useTint(color);
@@ -39,7 +35,7 @@ export function Tile({
 
   return (
     <Selectable
-      role={role}
+      role="radio"
       aria-label={ariaLabel}
       isSelected={isSelected}
       color={tint}
@@ -61,7 +57,6 @@ export function Tile({
           </AppText>
         )}
       </View>
-      {trailing}
     </Selectable>
   );
 }

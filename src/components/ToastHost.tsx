@@ -50,6 +50,7 @@ export function ToastHost({ children }: ToastHostProps): ReactElement {
     <ToastContext value={showToast}>
       <ToastAnchorContext value={addAnchor}>{children}</ToastAnchorContext>
       <KeyboardStickyView
+        testID="toast-container"
         enabled={edge === 'bottom'}
         offset={{ opened: insets.bottom }}
         style={[styles.container, { [edge]: offset }]}

@@ -1,8 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-
-const MAX_FONT_SCALE = 1.3;
+import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
 
 /** Text in a fixed-width slot of a chart. Its scaling is capped, so repeat its value in full-size text. */
 export function ChartLabel(props: ComponentProps<typeof AppText>): ReactElement {
@@ -13,7 +12,7 @@ export function ChartLabel(props: ComponentProps<typeof AppText>): ReactElement 
       align="center"
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
       {...props}
     />
   );
