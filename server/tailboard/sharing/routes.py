@@ -73,9 +73,9 @@ def list_replies(shared_call_id: UUID) -> list[ReplyView]:
 @limiter.limit("30/minute", key_func=get_user_key)
 @blueprint.arguments(ReplyInputSchema, as_kwargs=True)
 @blueprint.response(HTTPStatus.CREATED, ReplySchema)
-def create_reply(shared_call_id: UUID, body: str) -> ReplyView:
+def create_reply(shared_call_id: UUID, body: str, idempotency_key: UUID | None) -> ReplyView:
     """Reply to a post."""
-    return replies.create_reply(get_current_user().id, shared_call_id, body)
+    return replies.create_reply(get_current_user().id, shared_call_id, body, idempotency_key)
 
 
 @blueprint.delete("/shared-calls/<uuid:shared_call_id>/replies/<uuid:reply_id>")

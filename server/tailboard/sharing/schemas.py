@@ -6,6 +6,7 @@ from marshmallow.validate import Range
 from tailboard.accounts.schemas import PublicProfileSchema
 from tailboard.chat.schemas import MAX_MESSAGE_LENGTH
 from tailboard.fields import Text
+from tailboard.idempotency import IdempotentInputSchema
 from tailboard.schemas import BaseSchema, ResponseSchema
 from tailboard.sharing.payload import SharePayloadSchema
 
@@ -59,5 +60,5 @@ class ReplySchema(ResponseSchema):
     shared_this_week = fields.Boolean()
 
 
-class ReplyInputSchema(BaseSchema):
+class ReplyInputSchema(IdempotentInputSchema):
     body = Text(min_length=1, max_length=MAX_MESSAGE_LENGTH, strip=True, required=True)

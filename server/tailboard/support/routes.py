@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from http import HTTPStatus
+from typing import Any
 from uuid import UUID
 
 from tailboard.accounts.models import User
@@ -8,7 +9,6 @@ from tailboard.api import Blueprint
 from tailboard.auth.guard import get_current_user
 from tailboard.rate_limits import get_user_key, limiter
 from tailboard.support import service, supporters, transitions
-from tailboard.support.models import SupportRequestKind
 from tailboard.support.schemas import (
     AvailabilityInputSchema,
     SupportInboxSchema,
@@ -52,13 +52,11 @@ def list_support_requests() -> list[SupportRequestView]:
 
 @blueprint.post("/requests")
 @limiter.limit("20/hour", key_func=get_user_key)
-@blueprint.arguments(SupportRequestInputSchema, as_kwargs=True)
+@blueprint.arguments(SupportRequestInputSchema)
 @blueprint.response(HTTPStatus.CREATED, SupportRequestSchema)
-def create_support_request(
-    kind: SupportRequestKind, anonymous: bool, preferred_supporter_id: UUID | None, message: str
-) -> SupportRequestView:
+def create_support_request(body: dict[str, Any]) -> SupportRequestView:
     """Ask every supporter, or one supporter for the first 24 hours."""
-    return service.create_request(get_current_user().id, kind, anonymous, preferred_supporter_id, message)
+    return service.create_request(get_current_user().id, **body)
 
 
 @blueprint.get("/requests/<uuid:request_id>")

@@ -4,6 +4,7 @@ from tailboard.accounts.models import Role
 from tailboard.accounts.schemas import PublicProfileSchema
 from tailboard.chat.schemas import MAX_MESSAGE_LENGTH, MessageSchema
 from tailboard.fields import StrictBoolean, StringEnum, Text, Timestamp
+from tailboard.idempotency import IdempotentInputSchema
 from tailboard.schemas import BaseSchema, ResponseSchema
 from tailboard.support.models import SupportRequestKind, SupportRequestState
 
@@ -23,7 +24,7 @@ class SupportRequestSchema(ResponseSchema):
     created_at = Timestamp()
 
 
-class SupportRequestInputSchema(BaseSchema):
+class SupportRequestInputSchema(IdempotentInputSchema):
     kind = StringEnum(SupportRequestKind, required=True)
     anonymous = StrictBoolean(required=True)
     preferred_supporter_id = fields.UUID(load_default=None)

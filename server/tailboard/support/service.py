@@ -2,11 +2,13 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import func, select
 
+from tailboard.accounts.models import User
 from tailboard.chat.models import Channel, MessageKind
 from tailboard.chat.service import append_message
 from tailboard.clock import get_current_time
 from tailboard.database import db
 from tailboard.errors import ConflictError
+from tailboard.idempotency import derive_row_id
 from tailboard.push.sender import PushType
 from tailboard.push.service import queue_push
 from tailboard.support.access import is_visible, require_request
@@ -33,14 +35,21 @@ def create_request(
     anonymous: bool,
     preferred_supporter_id: UUID | None,
     message: str,
+    idempotency_key: UUID | None = None,
 ) -> SupportRequestView:
     """A non-empty message starts the thread, so only the supporter who accepts can read it."""
+    # The lock serializes a retry with its first attempt, and the count with the insert.
+    db.session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
+    request_id = derive_row_id(user_id, idempotency_key)
+    if stored_request := db.session.get(SupportRequest, request_id):
+        return build_request_view(user_id, stored_request)
+
     _check_open_request_count(user_id)
     if preferred_supporter_id is not None:
         _check_supporter_available(user_id, preferred_supporter_id)
 
     request = SupportRequest(
-        id=uuid4(),
+        id=request_id,
         requester_id=user_id,
         anonymous=anonymous,
         kind=kind,

@@ -26,7 +26,9 @@ def accept_request(user: User, request_id: UUID) -> SupportRequestView:
     require_supporter(user)
     condition = or_(is_eligible(), SupportRequest.supporter_id == User.id)
     request = require_request(user.id, request_id, condition, for_update=True)
-    _require_state(request, SupportRequestState.OPEN)
+    if request.state != SupportRequestState.OPEN:
+        # One message for every state, so that another supporter cannot follow the conversation's progress.
+        raise ConflictError("This request is no longer open.", code="invalid_transition")
     viewer_ids = get_viewer_ids(request)
     request.state = SupportRequestState.ACCEPTED
     request.supporter = user

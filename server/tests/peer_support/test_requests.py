@@ -1,4 +1,6 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from uuid import uuid4
 
 from tests.support.communities import get_bodies, list_messages, send_message
 from tests.support.peer_support import (
@@ -109,3 +111,24 @@ def test_delete_erases_the_thread_for_both_sides(accepted_request, requester, su
 
     assert [payload["state"] for payload in supporter.drain_payloads("request:update")] == ["closed"]
     assert find_tables_containing(owner_connection, accepted_request["id"]) == []
+
+
+def test_concurrent_retries_create_and_announce_one_request(requester, supporter):
+    idempotency_key = str(uuid4())
+
+    with ThreadPoolExecutor() as executor:
+        attempts = [
+            executor.submit(create_request, requester, idempotency_key=idempotency_key) for _ in range(3)
+        ]
+
+    assert [attempt.result().json["id"] for attempt in attempts] == list_inbox_ids(supporter) * 3
+    assert len(supporter.drain_pushes()) == 1
+
+
+def test_idempotency_key_of_another_user_does_not_return_their_request(requester, supporter):
+    idempotency_key = str(uuid4())
+    request = create_request(requester, idempotency_key=idempotency_key).json
+
+    other_request = create_request(supporter, idempotency_key=idempotency_key).json
+
+    assert other_request["id"] != request["id"]

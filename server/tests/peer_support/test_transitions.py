@@ -62,6 +62,17 @@ def test_request_leaves_the_other_inboxes(
     assert list_inbox_ids(other_supporter) == []
 
 
+def test_refused_acceptance_does_not_reveal_that_the_thread_closed(
+    accepted_request, supporter, other_supporter
+):
+    expected_error = apply_transition(other_supporter, accepted_request, "accept").json
+    apply_transition(supporter, accepted_request, "close")
+
+    response = apply_transition(other_supporter, accepted_request, "accept")
+
+    assert response.json == expected_error
+
+
 def test_closed_thread_is_read_only(accepted_request, requester, supporter):
     send_message(supporter, accepted_request, "Take care")
     apply_transition(supporter, accepted_request, "close")

@@ -122,3 +122,13 @@ def test_full_discussion_refuses_a_reply(community, member, monkeypatch):
     create_reply(member, post)
 
     assert create_reply(member, post).json["code"] == "too_many_replies"
+
+
+def test_retried_reply_is_stored_once(community, member):
+    post = share_call(member, community).json
+    idempotency_key = str(uuid4())
+    reply = create_reply(member, post, idempotency_key=idempotency_key).json
+
+    create_reply(member, post, idempotency_key=idempotency_key)
+
+    assert member.client.get(f"/shared-calls/{post['id']}/replies").json == [reply]

@@ -54,8 +54,8 @@ def list_shared_calls(device, community, **query):
     return device.client.get(f"/communities/{community['id']}/shared-calls", query_string=query)
 
 
-def create_reply(device, post, body="Same here."):
-    return device.client.post(f"/shared-calls/{post['id']}/replies", json={"body": body})
+def create_reply(device, post, body="Same here.", **overrides):
+    return device.client.post(f"/shared-calls/{post['id']}/replies", json={"body": body} | overrides)
 
 
 def send_message(device, channel, body="Hello", **overrides):

@@ -1,0 +1,24 @@
+"""Lets a client repeat a creation after a lost response without creating a duplicate."""
+
+from uuid import UUID, uuid4
+
+from marshmallow import fields
+
+from tailboard.auth.codes import compute_keyed_hash
+from tailboard.schemas import BaseSchema
+
+
+class IdempotentInputSchema(BaseSchema):
+    idempotency_key = fields.UUID(
+        load_default=None, metadata={"description": "Random, and the same for each retry of the same input."}
+    )
+
+
+def derive_row_id(user_id: UUID, idempotency_key: UUID | None) -> UUID:
+    """Return the same id for the same arguments, or a random id when idempotency_key is None.
+
+    The hash is keyed, so a client can neither choose an id nor recover user_id from one.
+    """
+    if idempotency_key is None:
+        return uuid4()
+    return UUID(compute_keyed_hash(f"idempotency:{user_id}:{idempotency_key}")[:32], version=4)
