@@ -1956,6 +1956,8 @@ export type Reply = {
   shared_this_week: boolean;
 };
 export type ReplyInput = {
+  /** Random, and the same for each retry of the same input. */
+  idempotency_key?: string | null;
   body: string;
 };
 export type MessagePage = {
@@ -1992,6 +1994,8 @@ export type AvailabilityInput = {
   is_paused: boolean;
 };
 export type SupportRequestInput = {
+  /** Random, and the same for each retry of the same input. */
+  idempotency_key?: string | null;
   kind: SupportRequestKind;
   anonymous: boolean;
   preferred_supporter_id?: string | null;
