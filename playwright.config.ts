@@ -9,8 +9,7 @@ process.env.TZ = 'America/New_York';
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
-  // Two workers that sign in to the same seeded account would read each other's codes.
-  workers: 1,
+  workers: '75%',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),

@@ -1,19 +1,29 @@
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 
+import { startTestServer } from '@test/server/startTestServer';
 import { TestApi } from '@test/server/testApi';
 
 import { signIn } from './signIn';
 
-type Fixtures = {
+type WorkerFixtures = {
+  /** Each worker has its own server, so that parallel tests never share a seeded account or its mail. */
   api: TestApi;
+};
+
+type TestFixtures = {
   /** Opens the app in a new browser context, which stands for one phone. With `email`, also signs in. */
   openDevice: (email?: string) => Promise<Page>;
 };
 
-export const test = baseTest.extend<Fixtures>({
-  api: async ({}, provide) => {
-    await provide(new TestApi(process.env.TEST_API_URL!));
-  },
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  api: [
+    async ({}, provide) => {
+      const testServer = await startTestServer();
+      await provide(new TestApi(testServer.apiUrl));
+      await testServer.stop();
+    },
+    { scope: 'worker' },
+  ],
 
   openDevice: async ({ browser, api }, provide) => {
     const contexts: BrowserContext[] = [];

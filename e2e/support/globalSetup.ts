@@ -6,12 +6,9 @@ import { promisify } from 'node:util';
 import getPort from 'get-port';
 import serveStaticFiles from 'serve-handler';
 
-import { startTestServer } from '@test/server/startTestServer';
-
-/** Builds and serves the dev entry for the browser, and starts a test server. Returns the teardown. */
-export default async function setUpServers() {
+/** Builds and serves the dev entry for the browser. Returns the teardown. */
+export default async function serveBrowserPreview() {
   await promisify(exec)('npm run build:preview --workspace dev');
-  const testServer = await startTestServer();
 
   const port = await getPort();
   const appServer = createServer((request, response) =>
@@ -19,11 +16,7 @@ export default async function setUpServers() {
   );
   await once(appServer.listen(port, '127.0.0.1'), 'listening');
 
-  process.env.TEST_API_URL = testServer.apiUrl;
   process.env.TEST_APP_URL = `http://127.0.0.1:${port}`;
 
-  return async () => {
-    appServer.close();
-    await testServer.stop();
-  };
+  return () => appServer.close();
 }
