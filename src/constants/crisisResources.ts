@@ -9,7 +9,7 @@ export const EMERGENCY_CONTACT: CrisisContact = { kind: 'call', number: '911' };
 
 export const PRIMARY_CRISIS_RESOURCE: CrisisResource = {
   name: '988 Suicide & Crisis Lifeline',
-  description: '24/7. Veterans press 1. Spanish: press 2, or text AYUDA.',
+  description: '24/7. Veterans press 1.\nSpanish: press 2, or text AYUDA.',
   contacts: [
     { kind: 'call', number: '988' },
     { kind: 'text', number: '988' },

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { useStartRegistrationMutation } from '@/api/generated';
 import { ConsentNotice } from '@/app/legal/ConsentNotice';
-import { FormTextField } from '@/components/FormTextField';
 import { registrationSchema } from '@/lib/auth/schemas';
 
 import { AuthScreen } from './AuthScreen';
-import { NEW_EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps';
+import { CredentialFields } from './CredentialFields';
+import { NEW_EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from './fieldProps';
 import { useAuthForm } from './useAuthForm';
 
 export function RegisterScreen(): ReactElement {
@@ -34,21 +34,10 @@ export function RegisterScreen(): ReactElement {
       submitLabel="Continue"
       form={form}
     >
-      <FormTextField
-        {...NEW_EMAIL_FIELD_PROPS}
-        {...NEXT_KEY_PROPS}
-        control={form.control}
-        name="email"
-        label="Email"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        {...NEW_PASSWORD_FIELD_PROPS}
-        control={form.control}
-        name="password"
-        label="Password"
-        returnKeyType="go"
-        onSubmitEditing={form.submitForm}
+      <CredentialFields
+        form={form}
+        emailProps={NEW_EMAIL_FIELD_PROPS}
+        passwordProps={NEW_PASSWORD_FIELD_PROPS}
       />
       <ConsentNotice />
     </AuthScreen>

@@ -25,7 +25,7 @@ export function ResetRequestScreen({ route }: StaticScreenProps<{ email: string 
     <AuthScreen
       icon="key"
       title="Reset your password"
-      description="We'll email you a code. Your logbook stays as it is."
+      description="We'll email you a code. Nothing in your logbook changes or is lost."
       submitLabel="Send code"
       form={form}
     >

@@ -4,13 +4,13 @@ import { useWatch } from 'react-hook-form';
 
 import { useStartSignInMutation } from '@/api/generated';
 import { Banner } from '@/components/Banner';
-import { FormTextField } from '@/components/FormTextField';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { signInSchema } from '@/lib/auth/schemas';
 import { selectExpiredEmail } from '@/store/session/selectors';
 
 import { AuthScreen } from './AuthScreen';
-import { CURRENT_PASSWORD_FIELD_PROPS, EMAIL_FIELD_PROPS, NEXT_KEY_PROPS } from './fieldProps';
+import { CredentialFields } from './CredentialFields';
+import { CURRENT_PASSWORD_FIELD_PROPS, EMAIL_FIELD_PROPS } from './fieldProps';
 import { LinkPrompt } from './LinkPrompt';
 import { useAuthForm } from './useAuthForm';
 
@@ -44,21 +44,10 @@ export function SignInScreen(): ReactElement {
           message="Nothing was lost. Your entries are still on this phone, and they back up after you sign in."
         />
       )}
-      <FormTextField
-        {...EMAIL_FIELD_PROPS}
-        {...NEXT_KEY_PROPS}
-        control={form.control}
-        name="email"
-        label="Email"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        {...CURRENT_PASSWORD_FIELD_PROPS}
-        control={form.control}
-        name="password"
-        label="Password"
-        returnKeyType="go"
-        onSubmitEditing={form.submitForm}
+      <CredentialFields
+        form={form}
+        emailProps={EMAIL_FIELD_PROPS}
+        passwordProps={CURRENT_PASSWORD_FIELD_PROPS}
       />
       <LinkPrompt
         prompt="Forgot it?"

@@ -56,7 +56,7 @@ export function SignOutSheet({ isVisible, onClose }: SignOutSheetProps): ReactEl
       <AppText color="textSecondary">
         Signing out erases your logbook from this phone.{' '}
         {hasUnsyncedData
-          ? "Anything that isn't backed up will be lost."
+          ? "What isn't backed up will be lost."
           : 'Everything is backed up, and returns when you sign in.'}
       </AppText>
       <UnsyncedDataBanners />

@@ -22,7 +22,7 @@ type AuthFormOptions<Values extends FieldValues> = {
   reValidateMode?: 'onChange' | 'onSubmit';
 };
 
-type AuthForm<Values extends FieldValues> = {
+export type AuthForm<Values extends FieldValues> = {
   control: Control<Values>;
   setFocus: UseFormSetFocus<Values>;
   submitForm: () => void;

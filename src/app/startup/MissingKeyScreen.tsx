@@ -37,8 +37,8 @@ export function MissingKeyScreen(): ReactElement {
       <Centered>
         <EmptyState
           icon="key-outline"
-          title="This phone can't unlock your logbook"
-          message="Its encryption key is missing, which can happen after restoring or replacing a phone. Everything that was backed up can be downloaded again."
+          title="Your logbook won't unlock"
+          message="Its encryption key is missing, which can happen after restoring or replacing a phone. You can download everything that was backed up."
         />
       </Centered>
       <ConfirmSheet

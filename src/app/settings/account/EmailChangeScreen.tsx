@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { useStartEmailChangeMutation } from '@/api/generated';
 import { AuthScreen } from '@/app/auth/AuthScreen';
-import { CURRENT_PASSWORD_FIELD_PROPS, NEW_EMAIL_FIELD_PROPS, NEXT_KEY_PROPS } from '@/app/auth/fieldProps';
+import { CredentialFields } from '@/app/auth/CredentialFields';
+import { CURRENT_PASSWORD_FIELD_PROPS, NEW_EMAIL_FIELD_PROPS } from '@/app/auth/fieldProps';
 import { useAuthForm } from '@/app/auth/useAuthForm';
-import { FormTextField } from '@/components/FormTextField';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { createEmailChangeSchema } from '@/lib/auth/schemas';
 import { selectUser } from '@/store/session/selectors';
@@ -34,21 +34,10 @@ export function EmailChangeScreen(): ReactElement {
       submitLabel="Send code"
       form={form}
     >
-      <FormTextField
-        {...NEW_EMAIL_FIELD_PROPS}
-        {...NEXT_KEY_PROPS}
-        control={form.control}
-        name="email"
-        label="New email"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        {...CURRENT_PASSWORD_FIELD_PROPS}
-        control={form.control}
-        name="password"
-        label="Password"
-        returnKeyType="go"
-        onSubmitEditing={form.submitForm}
+      <CredentialFields
+        form={form}
+        emailProps={{ ...NEW_EMAIL_FIELD_PROPS, label: 'New email' }}
+        passwordProps={CURRENT_PASSWORD_FIELD_PROPS}
       />
     </AuthScreen>
   );
