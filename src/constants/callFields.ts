@@ -2,12 +2,12 @@ import type { Disposition, SafetyFlag, Setting, Sex } from '@/api/generated';
 
 import type { IconName } from './icons';
 
-export const PRIORITY_LEVELS = [
+export const PRIORITY_LEVELS: readonly { value: number; label: string; shortLabel?: string }[] = [
   { value: 1, label: 'Critical' },
   { value: 2, label: 'Emergent' },
-  { value: 3, label: 'Lower acuity' },
+  { value: 3, label: 'Lower acuity', shortLabel: 'Lower' },
   { value: 4, label: 'Non-acute' },
-] as const;
+];
 
 export const ACUITY_LEVELS = [
   { value: 1, label: 'Critical', color: 'acuity1' },

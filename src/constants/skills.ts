@@ -2,6 +2,8 @@ import type { SkillCategory, SkillCode } from '@/api/generated';
 
 type Skill = {
   label: string;
+  /** Replaces a label that does not fit in a call's one-line summary. */
+  shortLabel?: string;
   category: SkillCategory;
   /** The minimum certification level. States differ, so it filters suggestions and never restricts logging. */
   level: 'emt' | 'aemt' | 'paramedic';
@@ -40,6 +42,7 @@ export const SKILLS: Record<SkillCode, Skill> = {
   upper_airway_suction: { label: 'Suction', category: 'airway', level: 'emt' },
   supraglottic_airway: {
     label: 'Supraglottic (i-gel / King)',
+    shortLabel: 'Supraglottic',
     category: 'airway',
     level: 'aemt',
     tracksSuccess: true,
@@ -54,6 +57,7 @@ export const SKILLS: Record<SkillCode, Skill> = {
   endotracheal_suction: { label: 'ET tube suction', category: 'airway', level: 'aemt' },
   magill_foreign_body_removal: {
     label: 'Magills for choking',
+    shortLabel: 'Magills',
     category: 'airway',
     level: 'paramedic',
     tracksSuccess: true,
@@ -69,18 +73,24 @@ export const SKILLS: Record<SkillCode, Skill> = {
   oxygen_therapy: { label: 'Oxygen', category: 'breathing', level: 'emt' },
   bag_valve_mask_ventilation: { label: 'BVM', category: 'breathing', level: 'emt' },
   cpap: { label: 'CPAP', category: 'breathing', level: 'emt' },
-  capnography: { label: 'Capnography (EtCO₂)', category: 'breathing', level: 'aemt' },
+  capnography: { label: 'Capnography (EtCO₂)', shortLabel: 'EtCO₂', category: 'breathing', level: 'aemt' },
   needle_decompression: {
     label: 'Needle decompression',
+    shortLabel: 'Needle decomp',
     category: 'breathing',
     level: 'paramedic',
     tracksSuccess: true,
     isHighAcuity: true,
   },
   ecg_12_lead_acquisition: { label: '12-lead', category: 'cardiac', level: 'emt' },
-  ecg_interpretation: { label: 'Rhythm / 12-lead read', category: 'cardiac', level: 'paramedic' },
+  ecg_interpretation: {
+    label: 'Rhythm / 12-lead read',
+    shortLabel: 'ECG read',
+    category: 'cardiac',
+    level: 'paramedic',
+  },
   manual_cpr: { label: 'CPR', category: 'cardiac', level: 'emt' },
-  mechanical_cpr: { label: 'Mechanical CPR (LUCAS)', category: 'cardiac', level: 'emt' },
+  mechanical_cpr: { label: 'Mechanical CPR (LUCAS)', shortLabel: 'LUCAS', category: 'cardiac', level: 'emt' },
   aed_defibrillation: { label: 'AED shock', category: 'cardiac', level: 'emt', isHighAcuity: true },
   manual_defibrillation: {
     label: 'Manual defib',
@@ -107,8 +117,18 @@ export const SKILLS: Record<SkillCode, Skill> = {
   fluid_bolus: { label: 'Fluid bolus', category: 'vascular_access', level: 'aemt' },
   oral_sublingual_medication: { label: 'Oral / SL med', category: 'medication', level: 'emt' },
   nebulized_medication: { label: 'Neb', category: 'medication', level: 'emt' },
-  intranasal_medication: { label: 'IN med (Narcan)', category: 'medication', level: 'emt' },
-  auto_injector_medication: { label: 'Epi auto-injector', category: 'medication', level: 'emt' },
+  intranasal_medication: {
+    label: 'IN med (Narcan)',
+    shortLabel: 'IN med',
+    category: 'medication',
+    level: 'emt',
+  },
+  auto_injector_medication: {
+    label: 'Epi auto-injector',
+    shortLabel: 'Epi injector',
+    category: 'medication',
+    level: 'emt',
+  },
   intramuscular_injection: { label: 'IM injection', category: 'medication', level: 'aemt' },
   iv_bolus_medication: { label: 'IV push', category: 'medication', level: 'aemt', tracksSuccess: true },
   iv_infusion_medication: { label: 'Med drip', category: 'medication', level: 'paramedic' },
@@ -123,6 +143,7 @@ export const SKILLS: Record<SkillCode, Skill> = {
   normal_delivery: { label: 'Delivery', category: 'obstetric_neonatal', level: 'emt', isHighAcuity: true },
   complicated_delivery: {
     label: 'Complicated delivery',
+    shortLabel: 'Delivery',
     category: 'obstetric_neonatal',
     level: 'emt',
     isHighAcuity: true,

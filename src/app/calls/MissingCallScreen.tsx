@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 
+import { Centered } from '@/components/Centered';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 
 export function MissingCallScreen(): ReactElement {
   return (
     <Screen title="Call" leading="back" tint="calls">
-      <EmptyState
-        icon="document-outline"
-        title="This call isn't in your logbook"
-        message="It was deleted, or it hasn't reached this phone yet. Go back to see your other calls."
-      />
+      <Centered>
+        <EmptyState
+          icon="document-outline"
+          title="This call isn't in your logbook"
+          message="It was deleted, or it hasn't reached this phone yet. Go back to see your other calls."
+        />
+      </Centered>
     </Screen>
   );
 }

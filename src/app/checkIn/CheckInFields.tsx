@@ -49,7 +49,7 @@ export function CheckInFields({ form, canBackdate }: CheckInFieldsProps): ReactE
       <FlagReviewCard review={form.review} />
       {canBackdate && !hasFlags && (
         <PastTimeField
-          value={values.created_at}
+          value={form.createdAt}
           error={form.timeError}
           onChange={(timestamp) => changeValues({ created_at: timestamp })}
         />

@@ -1,8 +1,10 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { selectCheckIns } from '@/store/records/selectors';
 import { fillRequiredFields, saveFromAnyStep } from '@test/callFlows';
+import { emitAppState } from '@test/emitAppState';
 import { buildCall, buildCheckIn } from '@test/factories';
+import { installFakeClock } from '@test/fakeClock';
 import { pickDateTime } from '@test/pickers';
 import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
@@ -72,10 +74,34 @@ describe('general check-in', () => {
     await renderSheet();
     typeNote('Long night');
 
-    await pressButton('Dismiss');
-    await pressButton('Keep writing');
+    await pressButton('Not now');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Check-in note')).toHaveDisplayValue('Long night');
+  });
+
+  it('asks before a backdrop press discards a rating', async () => {
+    await renderSheet();
+    await userEvent.press(screen.getByTestId('stress-stop-4'));
+
+    await pressButton('Dismiss');
+
+    expect(screen.getByRole('heading', { name: 'Discard your answers?' })).toBeOnTheScreen();
+  });
+
+  describe('left open for hours', () => {
+    installFakeClock();
+
+    it('takes the time of the first answer', async () => {
+      jest.setSystemTime(new Date('2026-06-10T07:00Z'));
+      const getCheckIns = await renderSheet();
+      jest.setSystemTime(new Date('2026-06-10T11:00Z'));
+
+      await userEvent.press(screen.getByTestId('stress-stop-4'));
+      await pressButton('Save check-in');
+
+      expect(getCheckIns()[0].created_at).toMatch('2026-06-10T11:00');
+    });
   });
 });
 
@@ -103,6 +129,19 @@ describe('after saving a call', () => {
     await pressButton('Save check-in');
 
     expect(getCheckIns()).toMatchObject([{ note: expect.not.stringContaining('Alvarez') }]);
+  });
+
+  it("marks the call's unsaved note after a restart", async () => {
+    const { services } = await renderApp();
+    await fillRequiredFields();
+    await saveFromAnyStep();
+    typeNote('Long night');
+
+    await act(async () => emitAppState('background'));
+    await renderApp({ services });
+    await pressButton(/^Chest pain/);
+
+    expect(screen.getByText("You have a note that isn't saved yet")).toBeOnTheScreen();
   });
 
   it('saves the answers before "Log another" opens a new call', async () => {

@@ -1,23 +1,13 @@
-import {
-  type NavigationAction,
-  StackActions,
-  type StaticScreenProps,
-  useNavigation,
-} from '@react-navigation/native';
+import { type NavigationAction, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { OPEN_PEER_SUPPORT } from '@/app/navigation/navigationActions';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FieldError } from '@/components/FieldError';
-import { Row } from '@/components/Row';
 import { ReviewedSaveButtons } from '@/components/scanner/ReviewedSaveButtons';
 import { SheetPanel } from '@/components/SheetPanel';
-import type { IconName } from '@/constants/icons';
-import { AFTER_CALL_PROMPT_ID } from '@/constants/prompts';
-import { useIsPro } from '@/hooks/useIsPro';
 
+import { AfterSaveLinks } from './AfterSaveLinks';
 import { CheckInFields } from './CheckInFields';
 import { DeleteCheckInButton } from './DeleteCheckInButton';
 import { useCheckInForm } from './useCheckInForm';
@@ -29,7 +19,6 @@ type CheckInScreenProps = StaticScreenProps<
 export function CheckInScreen({ route }: CheckInScreenProps): ReactElement {
   const { callId, checkInId, isAfterSave = false } = route.params ?? {};
   const navigation = useNavigation();
-  const isPro = useIsPro();
   const form = useCheckInForm({ callId, checkInId });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const question = form.isPostCall ? 'How are you after that one?' : 'How are you doing?';
@@ -39,8 +28,8 @@ export function CheckInScreen({ route }: CheckInScreenProps): ReactElement {
     navigation.goBack();
   }
 
-  function requestClose(): void {
-    if (form.hasUnsavedNote) {
+  function requestClose(needsConfirmation: boolean): void {
+    if (needsConfirmation) {
       setIsConfirmingDiscard(true);
     } else {
       navigation.goBack();
@@ -53,23 +42,23 @@ export function CheckInScreen({ route }: CheckInScreenProps): ReactElement {
     }
   }
 
-  /** A link saves any answers before it leaves the sheet. */
-  function renderLink(label: string, icon: IconName, action: NavigationAction): ReactElement {
-    async function openLink(): Promise<void> {
-      if (form.isEmpty || (await form.saveCheckIn())) {
-        navigation.dispatch(action);
-      }
+  async function saveAndOpenLink(action: NavigationAction): Promise<void> {
+    if (form.isEmpty || (await form.saveCheckIn())) {
+      navigation.dispatch(action);
     }
-    return <Chip label={label} icon={icon} size="small" onPress={openLink} />;
   }
 
   return (
     <SheetPanel
       title={form.savedCheckIn ? 'Edit check-in' : question}
       description="Never shared with your crew or agency."
-      onClose={requestClose}
+      // A backdrop press or a drag can be accidental, so it asks before discarding any answer.
+      onClose={() => requestClose(form.hasChanges)}
       footer={
         <>
+          {isAfterSave && form.review.flags.length === 0 && (
+            <AfterSaveLinks callId={callId} onOpen={saveAndOpenLink} />
+          )}
           <FieldError message={form.saveError} />
           <ReviewedSaveButtons
             review={form.review}
@@ -81,33 +70,20 @@ export function CheckInScreen({ route }: CheckInScreenProps): ReactElement {
             <Button
               label={form.savedCheckIn ? 'Cancel' : 'Not now'}
               variant="secondary"
-              onPress={requestClose}
+              onPress={() => requestClose(form.hasUnsavedNote)}
             />
           </ReviewedSaveButtons>
         </>
       }
     >
       <CheckInFields form={form} canBackdate={!isAfterSave} />
-      {isAfterSave && (
-        <Row isWrapping>
-          {isPro
-            ? renderLink('Talk it through', 'sparkles-outline', StackActions.replace('Companion', { callId }))
-            : renderLink(
-                'Journal',
-                'book-outline',
-                StackActions.replace('JournalEditor', { callId, promptId: AFTER_CALL_PROMPT_ID }),
-              )}
-          {renderLink('Peer support', 'heart-outline', OPEN_PEER_SUPPORT)}
-          {renderLink('Log another', 'add', StackActions.replace('LogCall'))}
-        </Row>
-      )}
       {form.savedCheckIn && <DeleteCheckInButton checkIn={form.savedCheckIn} onDeleted={discardAndClose} />}
       <ConfirmSheet
         isVisible={isConfirmingDiscard}
-        title="Discard what you typed?"
-        message="Your note hasn't been saved."
+        title="Discard your answers?"
+        message="They haven't been saved yet."
         confirmLabel="Discard"
-        cancelLabel="Keep writing"
+        cancelLabel="Keep editing"
         onConfirm={discardAndClose}
         onClose={() => setIsConfirmingDiscard(false)}
       />

@@ -11,7 +11,7 @@ import { useNow } from '@/hooks/useNow';
 import { useTextDraft } from '@/hooks/useTextDraft';
 import { useToast } from '@/hooks/useToast';
 import { getFutureTimeError } from '@/lib/calls/validation';
-import { type CheckInValues, createCheckInValues, isCheckInEmpty } from '@/lib/checkIns/checkInValues';
+import { type CheckInValues, EMPTY_CHECK_IN_VALUES, isCheckInEmpty } from '@/lib/checkIns/checkInValues';
 import { parseSleepHours } from '@/lib/checkIns/parseSleepHours';
 import { getLengthError } from '@/lib/text/getLengthError';
 import { playErrorHaptic } from '@/services/haptics';
@@ -23,10 +23,12 @@ export type CheckInForm = {
   savedCheckIn: CheckIn | undefined;
   isPostCall: boolean;
   values: CheckInValues;
+  createdAt: string;
   sleepText: string;
   note: string;
   review: FlagReview;
   isEmpty: boolean;
+  hasChanges: boolean;
   hasUnsavedNote: boolean;
   isSaving: boolean;
   /** Explains a refused save beside the Save button, which stays visible while the fields scroll. */
@@ -42,10 +44,11 @@ export type CheckInForm = {
 
 export function useCheckInForm(params: { callId?: string; checkInId?: string }): CheckInForm {
   const dispatch = useAppDispatch();
+  const now = useNow();
   const showToast = useToast();
   const { isWriting, runWrite } = useLocalWrite();
   const [savedCheckIn] = useState(useAppSelector((state) => selectCheckInById(state, params.checkInId)));
-  const [values, setValues] = useState<CheckInValues>(() => savedCheckIn ?? createCheckInValues(new Date()));
+  const [values, setValues] = useState<CheckInValues>(savedCheckIn ?? EMPTY_CHECK_IN_VALUES);
   const [sleepText, setSleepText] = useState(String(values.sleep_hours ?? ''));
   const [wasBlocked, setWasBlocked] = useState(false);
   const { draft, isStored, changeDraft, removeDraft } = useTextDraft({
@@ -57,10 +60,16 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
   const isPostCall = kind === 'post_call';
   const sleepError = parseSleepHours(sleepText).error;
   const isEmpty = !sleepError && isCheckInEmpty(values, draft.text);
-  const timeError = getFutureTimeError(values.created_at, useNow());
+  const createdAt = values.created_at ?? now.toISOString();
+  const timeError = getFutureTimeError(createdAt, now);
+  const hasChanges = isStored || (values !== savedCheckIn && !isEmpty);
 
   function changeValues(changes: Partial<CheckInValues>): void {
-    setValues((current) => ({ ...current, ...changes }));
+    setValues((current) => ({
+      ...current,
+      created_at: current.created_at ?? new Date().toISOString(),
+      ...changes,
+    }));
   }
 
   function changeSleepText(text: string): void {
@@ -80,6 +89,7 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
       ...values,
       id: savedCheckIn?.id ?? randomUUID(),
       kind,
+      created_at: values.created_at ?? new Date().toISOString(),
       call_id: savedCheckIn?.call_id ?? params.callId ?? null,
       note: draft.text.trim() || null,
     };
@@ -96,18 +106,19 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
       setWasBlocked(true);
       return false;
     }
-    const isUnchanged = values === savedCheckIn && !isStored;
-    return isUnchanged || ((!isPostCall || review.checkText()) && runWrite(writeCheckIn));
+    return !hasChanges || ((!isPostCall || review.checkText()) && runWrite(writeCheckIn));
   }
 
   return {
     savedCheckIn,
     isPostCall,
     values,
+    createdAt,
     sleepText,
     note: draft.text,
     review,
     isEmpty,
+    hasChanges,
     hasUnsavedNote: isStored,
     isSaving: isWriting,
     saveError: wasBlocked ? getSaveError() : undefined,

@@ -3,6 +3,7 @@ import { addDays } from 'date-fns';
 
 import { selectCalls } from '@/store/records/selectors';
 import { fillRequiredFields, openWizardStep, saveFromAnyStep } from '@test/callFlows';
+import { installFakeClock } from '@test/fakeClock';
 import { pickDateTime, selectPickerOption } from '@test/pickers';
 import { renderApp } from '@test/renderApp';
 import { pressButton, pressControl } from '@test/userActions';
@@ -67,6 +68,35 @@ it('never saves a time in the future', async () => {
   await saveFromAnyStep();
 
   expect(getCalls()).not.toMatchObject([{ occurred_at: futureDate.toISOString() }]);
+});
+
+describe('left open for hours', () => {
+  installFakeClock();
+
+  it('takes the time of the first input', async () => {
+    jest.setSystemTime(new Date('2026-06-10T07:00Z'));
+    const { store } = await renderApp();
+    await pressButton('Log call');
+
+    jest.setSystemTime(new Date('2026-06-10T09:00Z'));
+    await pressControl('radio', 'Fall');
+    jest.setSystemTime(new Date('2026-06-10T11:00Z'));
+    await pressButton('Skip to outcome');
+    await pressControl('radio', 'No patient');
+    await saveFromAnyStep();
+
+    expect(selectCalls(store.getState())[0].occurred_at).toMatch('2026-06-10T09:00');
+  });
+});
+
+it('skips to the outcome from an optional step', async () => {
+  await renderApp();
+  await pressButton('Log call');
+  await openWizardStep(3);
+
+  await pressButton('Skip to outcome');
+
+  expect(screen.getByRole('heading', { name: 'How did it end?' })).toBeOnTheScreen();
 });
 
 it('asks for no acuity when there was no patient', async () => {

@@ -7,6 +7,7 @@ import { WIZARD_STEP_LABELS, WIZARD_STEPS, type WizardStep } from '@/constants/w
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDraftStatus } from '@/hooks/useDraftStatus';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { isEditDraft } from '@/lib/calls/callDraft';
 import { joinDetails } from '@/lib/calls/formatting';
 
@@ -40,21 +41,20 @@ const STEP_COMPONENTS: Record<WizardStep, ComponentType<WizardProps>> = {
 export function LogCallScreen({ route }: LogCallScreenProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const isFocused = useIsFocused();
-  const wizard = useWizard(route.params?.draftId, () =>
-    scrollRef.current?.scrollTo({ y: 0, animated: false }),
-  );
+  const isNarrowWindow = useIsNarrowWindow();
+  const wizard = useWizard(route.params?.draftId, scrollRef);
   const draftStatus = useDraftStatus(wizard.isStored);
   const title = WIZARD_STEP_LABELS[wizard.draft.step];
-  const position = `Step ${wizard.stepIndex + 1} of ${WIZARD_STEPS.length}`;
+  const position = `${wizard.stepIndex + 1} of ${WIZARD_STEPS.length}`;
   const Step = STEP_COMPONENTS[wizard.draft.step];
   useScrollToError(wizard, scrollRef);
-  useAnnouncement(`${title}. ${position}`);
+  useAnnouncement(`${title}. Step ${position}`);
   useAndroidBack(isFocused && wizard.stepIndex > 0 && !isEditDraft(wizard.draft), wizard.openPreviousStep);
 
   return (
     <Screen
       title={title}
-      subtitle={joinDetails([position, draftStatus])}
+      subtitle={joinDetails([isNarrowWindow ? position : `Step ${position}`, draftStatus])}
       leading="close"
       tint="calls"
       scrollRef={scrollRef}

@@ -3,12 +3,41 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { ReviewedSaveButtons } from '@/components/scanner/ReviewedSaveButtons';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { findFirstInvalidStep, getStepError } from '@/lib/calls/validation';
 
-import type { WizardProps } from './useWizard';
+import type { Wizard, WizardProps } from './useWizard';
+
+/** Returns the button that skips optional steps, or null where Next has the same target or there is no room. */
+function renderShortcut(
+  { draft, errors, advanceToStep }: Wizard,
+  isNarrowWindow: boolean,
+): ReactElement | null {
+  if (draft.step === 'notes') {
+    return null;
+  }
+  if (draft.step === 'outcome' || !getStepError(errors, 'outcome')) {
+    return <Button label="Review" variant="tonal" onPress={() => advanceToStep('review')} />;
+  }
+  if (draft.step === 'dispatch') {
+    return <Button label="Skip to outcome" variant="secondary" onPress={() => advanceToStep('outcome')} />;
+  }
+  if (draft.step === 'interventions' || isNarrowWindow) {
+    return null;
+  }
+  return (
+    <Button
+      label="Outcome"
+      aria-label="Skip to outcome"
+      variant="tonal"
+      onPress={() => advanceToStep('outcome')}
+    />
+  );
+}
 
 export function WizardFooter({ wizard }: WizardProps): ReactElement {
   const { draft, errors, advanceToStep } = wizard;
+  const isNarrowWindow = useIsNarrowWindow();
   const backButton = <Button label="Back" variant="secondary" onPress={wizard.openPreviousStep} />;
 
   if (draft.step === 'review') {
@@ -26,15 +55,10 @@ export function WizardFooter({ wizard }: WizardProps): ReactElement {
   }
 
   const stepError = getStepError(errors, draft.step);
-  const isReviewOffered =
-    draft.step === 'outcome' || (draft.step !== 'notes' && !getStepError(errors, 'outcome'));
   return (
     <ButtonRow>
       {draft.step !== 'dispatch' && backButton}
-      {draft.step === 'dispatch' && !isReviewOffered && (
-        <Button label="Skip to outcome" variant="secondary" onPress={() => advanceToStep('outcome')} />
-      )}
-      {isReviewOffered && <Button label="Review" variant="tonal" onPress={() => advanceToStep('review')} />}
+      {renderShortcut(wizard, isNarrowWindow)}
       <Button
         label="Next"
         isBlocked={stepError !== undefined}

@@ -7,6 +7,7 @@ import { syncNow } from '@/store/sync/thunks';
 import { fillRequiredFields, openWizardStep, saveFromAnyStep } from '@test/callFlows';
 import { emitAppState } from '@test/emitAppState';
 import { buildCall } from '@test/factories';
+import { pickDateTime } from '@test/pickers';
 import { renderApp } from '@test/renderApp';
 import { pressButton, pressControl } from '@test/userActions';
 
@@ -46,6 +47,18 @@ it('keeps several drafts and counts them for sign-out', async () => {
   await startDraftWithNotes('Second');
 
   expect(selectUnsyncedCounts(store.getState()).draftCount).toBe(2);
+});
+
+it("lists a draft with its call's time", async () => {
+  await renderApp();
+  await pressButton('Log call');
+  await pressControl('radio', 'Fall');
+
+  await pressButton('Pick a time');
+  await pickDateTime(new Date('2026-06-10T03:15'));
+  await pressButton('Close');
+
+  expect(screen.getByText(/Jun 10.*3:15.* · Dispatch/)).toBeOnTheScreen();
 });
 
 it('sends no draft to the server', async () => {

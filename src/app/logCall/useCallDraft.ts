@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { WizardStep } from '@/constants/wizardSteps';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { useNow } from '@/hooks/useNow';
 import type { CallDraft, CallFields } from '@/lib/calls/callDraft';
 import { callDraftChanged, selectHasCallDraft } from '@/store/callDrafts/slice';
 import { openCallDraft } from '@/store/calls/thunks';
@@ -14,14 +15,25 @@ type CallDraftControls = {
   changeStep: (step: WizardStep) => void;
 };
 
-/** Stores the draft from the first change of a field onward, so browsing the steps leaves no empty draft. */
+function applyChanges(draft: CallDraft, changes: Partial<CallFields>): CallDraft {
+  return { ...draft, fields: { ...draft.fields, ...changes } };
+}
+
+/**
+ * Stores the draft from the first change of a field onward, so browsing the steps leaves no empty draft.
+ * Until then a new call's occurred_at follows the clock, because a blank wizard can stay open for hours.
+ */
 export function useCallDraft(draftId: string | undefined): CallDraftControls {
   const dispatch = useAppDispatch();
+  const now = useNow();
   const [draft, setDraft] = useState(() => dispatch(openCallDraft(draftId)));
+  const [isBlank, setIsBlank] = useState(draft.id !== draftId);
   const isStored = useAppSelector((state) => selectHasCallDraft(state, draft.id));
 
   function changeFields(changes: Partial<CallFields>): void {
-    const changedDraft = { ...draft, fields: { ...draft.fields, ...changes } };
+    const occurredAt = isBlank ? new Date().toISOString() : draft.fields.occurred_at;
+    const changedDraft = applyChanges(draft, { occurred_at: occurredAt, ...changes });
+    setIsBlank(false);
     setDraft(changedDraft);
     dispatch(callDraftChanged(changedDraft));
   }
@@ -34,5 +46,10 @@ export function useCallDraft(draftId: string | undefined): CallDraftControls {
     }
   }
 
-  return { draft, isStored, changeFields, changeStep };
+  return {
+    draft: isBlank ? applyChanges(draft, { occurred_at: now.toISOString() }) : draft,
+    isStored,
+    changeFields,
+    changeStep,
+  };
 }

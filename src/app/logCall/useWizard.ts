@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { type RefObject, useState } from 'react';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { WIZARD_STEPS, type WizardStep } from '@/constants/wizardSteps';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
@@ -37,12 +37,13 @@ export type Wizard = {
   /** Opens step, by default the next one, if the current one is valid. */
   advanceToStep: (step?: WizardStep) => void;
   openPreviousStep: () => void;
+  scrollToEnd: () => void;
   saveCall: () => Promise<void>;
 };
 
 export type WizardProps = { wizard: Wizard };
 
-export function useWizard(draftId: string | undefined, scrollToTop: () => void): Wizard {
+export function useWizard(draftId: string | undefined, scrollRef: RefObject<ScrollView | null>): Wizard {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -57,6 +58,10 @@ export function useWizard(draftId: string | undefined, scrollToTop: () => void):
   });
   const errors = validateCallFields(draft.fields, useNow());
   const stepIndex = WIZARD_STEPS.indexOf(draft.step);
+
+  function scrollToTop(): void {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   function openStep(step: WizardStep): void {
     Keyboard.dismiss();
@@ -122,6 +127,7 @@ export function useWizard(draftId: string | undefined, scrollToTop: () => void):
     jumpToStep,
     advanceToStep,
     openPreviousStep: () => openStep(WIZARD_STEPS[stepIndex - 1] ?? 'dispatch'),
+    scrollToEnd: () => scrollRef.current?.scrollToEnd(),
     saveCall,
   };
 }

@@ -1,26 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { AppText } from '@/components/AppText';
 import { DividedList } from '@/components/DividedList';
-import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
-import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { SPACING } from '@/constants/spacing';
-import { WIZARD_STEP_LABELS } from '@/constants/wizardSteps';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import type { CallDraft } from '@/lib/calls/callDraft';
-import { formatDraftTitle } from '@/lib/calls/summarizeDraft';
 import { selectCallDrafts } from '@/store/callDrafts/slice';
 
+import { CallDraftRow } from './CallDraftRow';
 import { DiscardDraftSheet } from './DiscardDraftSheet';
 
-function getRowKey(draft: CallDraft): string {
-  return [draft.id, draft.step, formatDraftTitle(draft)].join();
+function getRowKey({ id, step, fields }: CallDraft): string {
+  return [id, step, fields.dispatch_type, fields.occurred_at].join();
 }
 
 /** Prevents a render of this list on each keystroke in the wizard. */
@@ -30,7 +21,6 @@ function haveSameRows(drafts: readonly CallDraft[], otherDrafts: readonly CallDr
 
 /** Renders nothing without a draft. */
 export function CallDraftList(): ReactElement | null {
-  const navigation = useNavigation();
   const drafts = useAppSelector(selectCallDrafts, haveSameRows);
   const [draftToDiscard, setDraftToDiscard] = useState<CallDraft | null>(null);
 
@@ -41,35 +31,10 @@ export function CallDraftList(): ReactElement | null {
     <Section color="calls" isCompact>
       <DividedList>
         {drafts.map((draft) => (
-          <Row key={draft.id} gap="xxs" style={styles.row}>
-            <View style={styles.draft}>
-              <ListRow
-                title={formatDraftTitle(draft)}
-                subtitle={`Stopped at ${WIZARD_STEP_LABELS[draft.step]}`}
-                leading={<Icon name="create-outline" size={22} color="calls" />}
-                trailing={
-                  <AppText variant="sectionTitle" color="primary">
-                    Resume
-                  </AppText>
-                }
-                onPress={() => navigation.navigate('LogCall', { draftId: draft.id })}
-              />
-            </View>
-            <IconButton
-              icon="trash-outline"
-              iconSize={19}
-              label={`Discard ${formatDraftTitle(draft)}`}
-              onPress={() => setDraftToDiscard(draft)}
-            />
-          </Row>
+          <CallDraftRow key={draft.id} draft={draft} onDiscard={() => setDraftToDiscard(draft)} />
         ))}
       </DividedList>
       {draftToDiscard && <DiscardDraftSheet draft={draftToDiscard} onClose={() => setDraftToDiscard(null)} />}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { marginRight: -SPACING.md },
-  draft: { flex: 1 },
-});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Call } from '@/api/generated';
 import { AppText } from '@/components/AppText';
@@ -26,6 +26,7 @@ type CallRowProps = {
 
 /** Holds no state, so a virtualized list can recycle it. */
 export function CallRow({ call, dayLabel, ...pressHandlers }: CallRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const { formatTime } = useTimeFormat();
   const syncStatus = useAppSelector((state) => selectRecordSyncStatus(state, 'calls', call.id));
   const hasReflectionDraft = useAppSelector((state) => selectHasTextDraft(state, `reflection:${call.id}`));
@@ -39,6 +40,7 @@ export function CallRow({ call, dayLabel, ...pressHandlers }: CallRowProps): Rea
       {...pressHandlers}
       title={title}
       subtitle={subtitle}
+      numberOfLines={Math.ceil(fontScale)}
       aria-label={joinDetails([title, subtitle, dayLabel, time, syncMark?.label])}
       leading={<AcuityBadge acuity={call.acuity} />}
       trailing={

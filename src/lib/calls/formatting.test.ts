@@ -26,6 +26,12 @@ it('names two skills and counts the rest', () => {
   expect(summarizeCall(buildCall({ acuity: 1, skill_entries }))).toBe('Critical · CPR, IO +1');
 });
 
+it('summarizes a skill by its short label', () => {
+  const skill_entries = [buildCallSkillEntry({ skill_code: 'ecg_interpretation' })];
+
+  expect(summarizeCall(buildCall({ acuity: 1, skill_entries }))).toBe('Critical · ECG read');
+});
+
 it('shows a blank diastolic pressure as palpated', () => {
   expect(summarizeVitalSet(buildVitalSet({ sbp: 90 }))).toBe('BP 90/P');
 });

@@ -33,7 +33,7 @@ export function formatAcuity(acuity: number | null): string {
 /** `2 Emergent`, or an empty string for null. */
 export function formatPriority(priority: number | null): string {
   const level = PRIORITY_LEVELS.find(({ value }) => value === priority);
-  return level ? `${level.value} ${level.label}` : '';
+  return level ? `${level.value}\u00A0${level.label}` : '';
 }
 
 /** `40s` or `90+`, or an empty string for null. */
@@ -77,7 +77,9 @@ export function formatSkillEntry({ skill_code, attempt_count, success }: CallSki
 
 /** `CPR, IO +3`. The second skill is named only if both labels fit on the row's line. */
 function summarizeSkills(entries: readonly CallSkillEntry[]): string {
-  const firstTwoLabels = entries.slice(0, 2).map((entry) => SKILLS[entry.skill_code].label);
+  const firstTwoLabels = entries
+    .slice(0, 2)
+    .map(({ skill_code }) => SKILLS[skill_code].shortLabel ?? SKILLS[skill_code].label);
   const labels =
     firstTwoLabels.join('').length > MAX_SKILL_PAIR_LENGTH ? firstTwoLabels.slice(0, 1) : firstTwoLabels;
   const remainingCount = entries.length - labels.length;

@@ -8,10 +8,14 @@ it('offers the common types to a user without calls', () => {
   expect(listRecentDispatchTypes([])).toEqual(COMMON_DISPATCH_TYPES);
 });
 
-it('lists distinct recent types before the common types', () => {
+it('replaces the last common type with a recent type', () => {
   const calls = ['stroke', 'fall', 'stroke'].map((dispatch_type) => buildCall({ dispatch_type }));
 
-  expect(listRecentDispatchTypes(calls).slice(0, 3)).toEqual(['stroke', 'fall', 'chest_pain']);
+  expect(listRecentDispatchTypes(calls)).toEqual([...COMMON_DISPATCH_TYPES.slice(0, -1), 'stroke']);
+});
+
+it('keeps the order after a listed type is logged', () => {
+  expect(listRecentDispatchTypes([buildCall({ dispatch_type: 'fall' })])).toEqual(COMMON_DISPATCH_TYPES);
 });
 
 it('lists a recently used skill first', () => {

@@ -1,5 +1,5 @@
 import type { Call, DispatchType, SkillCode } from '@/api/generated';
-import { COMMON_DISPATCH_TYPES } from '@/constants/callTypes';
+import { COMMON_DISPATCH_TYPES, DISPATCH_TYPES } from '@/constants/callTypes';
 import {
   COMMON_SKILL_CODES,
   SKILL_CATEGORIES,
@@ -11,16 +11,18 @@ import {
 export type SkillGroup = { label: string; skillCodes: SkillCode[] };
 
 const RECENT_CALL_COUNT = 50;
+const TYPES_IN_TILE_ORDER = [...new Set([...COMMON_DISPATCH_TYPES, ...DISPATCH_TYPES])];
 
 /** Returns as many distinct values as there are defaultValues, with recentValues first. */
 function fillShortcuts<Value>(recentValues: readonly Value[], defaultValues: readonly Value[]): Value[] {
   return [...new Set([...recentValues, ...defaultValues])].slice(0, defaultValues.length);
 }
 
-/** calls must be sorted newest first. */
+/** calls must be sorted newest first. The order is fixed, so that logging a listed type moves no tile. */
 export function listRecentDispatchTypes(calls: readonly Call[]): DispatchType[] {
   const recentTypes = calls.slice(0, RECENT_CALL_COUNT).map((call) => call.dispatch_type);
-  return fillShortcuts(recentTypes, COMMON_DISPATCH_TYPES);
+  const shortcutTypes = fillShortcuts(recentTypes, COMMON_DISPATCH_TYPES);
+  return TYPES_IN_TILE_ORDER.filter((type) => shortcutTypes.includes(type));
 }
 
 /** Returns the recently used skills, then the others by category. calls must be sorted newest first. */

@@ -25,7 +25,7 @@ const VITAL_COLUMNS: readonly VitalColumn[] = [
   createColumn('rr'),
   createColumn('spo2'),
   createColumn('gcs'),
-  createColumn('glucose'),
+  { ...createColumn('glucose'), label: 'BGL' },
 ];
 
 export const OFFSET_COLUMN: VitalColumn = {

@@ -2,21 +2,22 @@ import type { CheckIn } from '@/api/generated';
 import { SLEEP_HOURS_LIMITS } from '@/constants/limits';
 import type { RatingName } from '@/constants/ratings';
 
-export type CheckInValues = Pick<CheckIn, RatingName | 'sleep_hours' | 'created_at'>;
+export type CheckInValues = Pick<CheckIn, RatingName | 'sleep_hours'> & {
+  /** Null until the first answer, because an unanswered sheet can stay open for hours. */
+  created_at: string | null;
+};
 
 /** The first step sets this value, which is a few steps from most answers. */
 const INITIAL_SLEEP_HOURS = 6;
 
-export function createCheckInValues(now: Date): CheckInValues {
-  return {
-    mood: null,
-    stress: null,
-    energy: null,
-    alertness: null,
-    sleep_hours: null,
-    created_at: now.toISOString(),
-  };
-}
+export const EMPTY_CHECK_IN_VALUES: CheckInValues = {
+  mood: null,
+  stress: null,
+  energy: null,
+  alertness: null,
+  sleep_hours: null,
+  created_at: null,
+};
 
 export function isCheckInEmpty(values: CheckInValues, note: string): boolean {
   const { mood, stress, energy, alertness, sleep_hours } = values;

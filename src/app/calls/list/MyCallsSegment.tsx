@@ -5,7 +5,9 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { useAppSelector } from '@/hooks/useAppSelector';
 import { type CallFilter, EMPTY_CALL_FILTER } from '@/lib/calls/filterCalls';
+import { selectRecordCount } from '@/store/records/selectors';
 
 import type { SegmentProps } from '../segment';
 import { CallFilterChips } from './CallFilterChips';
@@ -13,6 +15,7 @@ import { CallList } from './CallList';
 
 export function MyCallsSegment({ segmentControl }: SegmentProps): ReactElement {
   const navigation = useNavigation();
+  const hasCalls = useAppSelector((state) => selectRecordCount(state, 'calls') > 0);
   const [filter, setFilter] = useState(EMPTY_CALL_FILTER);
   const [isSearching, setIsSearching] = useState(false);
 
@@ -49,7 +52,7 @@ export function MyCallsSegment({ segmentControl }: SegmentProps): ReactElement {
           ) : (
             segmentControl
           )}
-          <CallFilterChips filter={filter} onChange={changeFilter} />
+          {hasCalls && <CallFilterChips filter={filter} onChange={changeFilter} />}
         </>
       }
       footer={

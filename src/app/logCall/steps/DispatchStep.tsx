@@ -45,11 +45,11 @@ export function DispatchStep({ wizard }: WizardProps): ReactElement {
         onChange={(type) => changeFields({ dispatch_type: type })}
       />
       <TileGrid label="Priority" columnCount={4}>
-        {PRIORITY_LEVELS.map(({ value, label }) => (
+        {PRIORITY_LEVELS.map(({ value, label, shortLabel }) => (
           <Tile
             key={value}
             label={String(value)}
-            caption={label}
+            caption={shortLabel ?? label}
             aria-label={`Priority ${value}, ${label}`}
             isSelected={value === priority}
             onPress={() => changeFields({ priority: value === priority ? null : value })}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { Disposition } from '@/api/generated';
 import { Heading } from '@/components/Heading';
 import { Tile } from '@/components/Tile';
 import { TileGrid } from '@/components/TileGrid';
@@ -14,6 +15,14 @@ export function OutcomeStep({ wizard }: WizardProps): ReactElement {
   const { disposition, acuity } = draft.fields;
   const errors = blockedCount > 0 ? wizard.errors : {};
 
+  function selectDisposition(value: Disposition): void {
+    changeFields({ disposition: value });
+    // On a small phone, the acuity tiles are outside the viewport.
+    if (hasPatient(value) && acuity === null) {
+      wizard.scrollToEnd();
+    }
+  }
+
   return (
     <>
       <Heading title="How did it end?" />
@@ -24,7 +33,7 @@ export function OutcomeStep({ wizard }: WizardProps): ReactElement {
             label={DISPOSITION_LABELS[value]}
             icon={DISPOSITION_ICONS[value]}
             isSelected={value === disposition}
-            onPress={() => changeFields({ disposition: value })}
+            onPress={() => selectDisposition(value)}
           />
         ))}
       </TileGrid>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -13,6 +13,7 @@ import { TileGrid } from '@/components/TileGrid';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { CONSTRAINED_FONT_SCALE, TYPOGRAPHY } from '@/constants/typography';
 import { VITAL_FIELD_LABELS, VITAL_SIGNS } from '@/constants/vitals';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { addOffsetMinutes, getVitalError, OFFSET_STEP_MINUTES } from '@/lib/calls/vitalSetDraft';
 
 import { useVitalInputs, type VitalInputsOptions } from './useVitalInputs';
@@ -22,11 +23,10 @@ type VitalSetEditorProps = VitalInputsOptions & { setNumber: number; onRemove: (
 
 /** Glucose needs a wider tile for its four digits and unit. */
 const GRID_FIELDS = VITAL_SIGNS.filter((field) => field !== 'glucose');
-const MIN_WIDTH_FOR_SET_NUMBER = 360;
 
 export function VitalSetEditor({ setNumber, onRemove, ...options }: VitalSetEditorProps): ReactElement {
   const { vitalSet, onChange } = options;
-  const { width } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const { invalidFields, getInputProps } = useVitalInputs(options);
 
   function changeOffset(minuteCount: number): void {
@@ -37,7 +37,7 @@ export function VitalSetEditor({ setNumber, onRemove, ...options }: VitalSetEdit
     <Card>
       <Row isWrapping>
         <Row style={styles.offset}>
-          {width >= MIN_WIDTH_FOR_SET_NUMBER && <IconTile text={setNumber} />}
+          {!isNarrowWindow && <IconTile text={setNumber} />}
           <AppText aria-hidden variant="bodyStrong">
             At
           </AppText>

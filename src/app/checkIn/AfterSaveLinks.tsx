@@ -1,0 +1,72 @@
+import { type NavigationAction, StackActions } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { OPEN_PEER_SUPPORT } from '@/app/navigation/navigationActions';
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Touchable } from '@/components/Touchable';
+import type { ColorName } from '@/constants/colors';
+import type { IconName } from '@/constants/icons';
+import { AFTER_CALL_PROMPT_ID } from '@/constants/prompts';
+import { RADII, SPACING } from '@/constants/spacing';
+import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
+import { useIsPro } from '@/hooks/useIsPro';
+import { useTheme } from '@/hooks/useTheme';
+
+type AfterSaveLinksProps = { callId: string | undefined; onOpen: (action: NavigationAction) => void };
+
+type Link = { label: string; icon: IconName; color: ColorName; action: NavigationAction };
+
+function listLinks(callId: string | undefined, isPro: boolean): Link[] {
+  const openCompanion = StackActions.replace('Companion', { callId });
+  const openJournal = StackActions.replace('JournalEditor', { callId, promptId: AFTER_CALL_PROMPT_ID });
+  return [
+    isPro
+      ? { label: 'Talk it through', icon: 'sparkles-outline', color: 'accent', action: openCompanion }
+      : { label: 'Journal', icon: 'book-outline', color: 'wellness', action: openJournal },
+    { label: 'Peer support', icon: 'heart-outline', color: 'crew', action: OPEN_PEER_SUPPORT },
+    { label: 'Log another', icon: 'add', color: 'calls', action: StackActions.replace('LogCall') },
+  ];
+}
+
+/** Renders nothing while the keyboard is open, which leaves the space to the note. */
+export function AfterSaveLinks({ callId, onOpen }: AfterSaveLinksProps): ReactElement | null {
+  const { tints } = useTheme();
+  const isPro = useIsPro();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  if (isKeyboardVisible) {
+    return null;
+  }
+  return (
+    <Row>
+      {listLinks(callId, isPro).map(({ label, icon, color, action }) => (
+        <Touchable
+          key={label}
+          aria-label={label}
+          onPress={() => onOpen(action)}
+          style={[styles.link, { backgroundColor: tints[color] }]}
+        >
+          <Icon name={icon} color={color} />
+          <AppText variant="label" align="center" maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}>
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    borderRadius: RADII.tile,
+    paddingHorizontal: SPACING.xxs,
+    paddingVertical: SPACING.sm,
+  },
+});
