@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { formatCount } from '@/lib/text/formatCount';
 import { selectUnsyncedCounts } from '@/store/session/selectors';
 import { selectSyncSummary, type SyncStatus } from '@/store/sync/selectors';
-import { syncNow } from '@/store/sync/thunks';
 
 const UNSYNCED_REASONS: Partial<Record<SyncStatus, string>> = {
-  syncing: 'Backing up now…',
+  syncing: 'Stay signed in until the backup finishes.',
   offline: "You're offline. Stay signed in until you have signal to keep everything.",
   failed: "The last backup didn't finish.",
   rejected: 'An entry needs a correction before it can be backed up.',
@@ -17,7 +16,7 @@ const UNSYNCED_REASONS: Partial<Record<SyncStatus, string>> = {
 
 /** Counts the records and the drafts that exist only on this device. */
 export function UnsyncedDataBanners(): ReactElement {
-  const dispatch = useAppDispatch();
+  const { isRefreshing, onRefresh } = useSyncRefresh();
   const { recordCount, draftCount } = useAppSelector(selectUnsyncedCounts);
   const syncStatus = useAppSelector((state) => selectSyncSummary(state).status);
 
@@ -29,7 +28,7 @@ export function UnsyncedDataBanners(): ReactElement {
           color="warning"
           title={`${formatCount(recordCount, 'entry', 'entries')} not backed up`}
           message={UNSYNCED_REASONS[syncStatus]}
-          action={{ label: 'Back up now', onPress: () => dispatch(syncNow()) }}
+          action={{ label: isRefreshing ? 'Backing up…' : 'Back up now', onPress: onRefresh }}
         />
       )}
       {draftCount > 0 && (

@@ -36,6 +36,18 @@ it('does not claim an empty logbook during the first download', async () => {
   expect(screen.getByText('Loading your calls')).toBeOnTheScreen();
 });
 
+it('does not list the calls of an unfinished first download as the newest', async () => {
+  const server = createFakeServer();
+  server.stub('POST /sync', () => new Promise(() => {}));
+  server.stubOnce('POST /sync', {
+    body: buildSyncResponse({ changes: { calls: [buildCall()] }, has_more: true }),
+  });
+
+  await renderApp({ server });
+
+  expect(screen.getByText('Loading your calls')).toBeOnTheScreen();
+});
+
 it('counts the queued entries while offline', async () => {
   const { store, server } = await renderApp();
   server.setReachable(false);
@@ -55,6 +67,17 @@ it('retries a failed sync on request', async () => {
   await pressButton('Try now');
 
   expect(await screen.findByText('Saved entries are backed up')).toBeOnTheScreen();
+});
+
+it('keeps the failure banner in place during a retry', async () => {
+  const { store, server } = await renderApp();
+  server.stub('POST /sync', { status: 500 });
+  await saveAndSync(store, buildCall());
+  server.stub('POST /sync', () => new Promise(() => {}));
+
+  await pressButton('Try now');
+
+  expect(screen.getByText('Backup is delayed')).toBeOnTheScreen();
 });
 
 it('opens a rejected call from the banner', async () => {

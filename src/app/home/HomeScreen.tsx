@@ -11,6 +11,7 @@ import { CallDraftList } from '@/components/calls/CallDraftList';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useNow } from '@/hooks/useNow';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { toDayKey } from '@/lib/dates/dayKeys';
@@ -27,12 +28,13 @@ export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const user = useAppSelector(selectUser);
+  const isNarrowWindow = useIsNarrowWindow();
   const refresh = useSyncRefresh();
 
   return (
     <Screen
       overline={formatLongDay(toDayKey(now))}
-      title={formatGreeting(user?.display_name, now)}
+      title={formatGreeting(isNarrowWindow ? null : user?.display_name, now)}
       actions={
         <IconButton
           icon="settings-outline"

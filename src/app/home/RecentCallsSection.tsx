@@ -6,6 +6,7 @@ import { NoCallsState } from '@/components/calls/NoCallsState';
 import { DividedList } from '@/components/DividedList';
 import { Section } from '@/components/Section';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { useIsDownloading } from '@/hooks/useIsDownloading';
 import { useToday } from '@/hooks/useNow';
 import { toDayKey } from '@/lib/dates/dayKeys';
 import { formatRelativeDay } from '@/lib/dates/formatting';
@@ -18,9 +19,14 @@ export function RecentCallsSection(): ReactElement | null {
   const today = useToday();
   const calls = useAppSelector(selectHomeCalls);
   const isLogbookEmpty = useAppSelector((state) => selectCalls(state).length === 0);
+  // The first download delivers the oldest calls first, so until it ends the newest ones are missing.
+  const isDownloading = useIsDownloading();
 
+  if (isLogbookEmpty || isDownloading) {
+    return <NoCallsState />;
+  }
   if (calls.length === 0) {
-    return isLogbookEmpty ? <NoCallsState /> : null;
+    return null;
   }
   return (
     <Section

@@ -4,16 +4,15 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { Inset } from '@/components/Inset';
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { formatCount } from '@/lib/text/formatCount';
 import { selectSyncSummary } from '@/store/sync/selectors';
-import { syncNow } from '@/store/sync/thunks';
 
 /** Explains why entries are not being backed up. Renders nothing while sync works. */
 export function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
+  const { isRefreshing, onRefresh } = useSyncRefresh();
   const { status, rejectedCount } = useAppSelector(selectSyncSummary);
 
   if (status === 'offline') {
@@ -31,7 +30,7 @@ export function SyncBanner(): ReactElement | null {
           color="warning"
           title="Backup is delayed"
           message="Everything you log is saved on this phone, and Tailboard keeps trying."
-          action={{ label: 'Try now', onPress: () => dispatch(syncNow()) }}
+          action={{ label: isRefreshing ? 'Trying…' : 'Try now', onPress: onRefresh }}
         />
       </Inset>
     );

@@ -92,11 +92,15 @@ export function runSyncAttempt(database: RecordDatabase, signal: AbortSignal): A
     if (signal.aborted) {
       return false;
     }
-    dispatch(hasSucceeded ? syncSucceeded({ syncedAt: new Date().toISOString() }) : syncFailed());
-    if (hasSucceeded && wasOffline) {
+    if (!hasSucceeded) {
+      dispatch(syncFailed({ isOffline: selectIsOffline(getState()) }));
+      return false;
+    }
+    dispatch(syncSucceeded({ syncedAt: new Date().toISOString() }));
+    if (wasOffline) {
       // Refetches the queries on screen when the operating system reported no reconnection.
       dispatch(api.internalActions.onOnline());
     }
-    return hasSucceeded;
+    return true;
   };
 }

@@ -58,12 +58,12 @@ function selectSyncStatus(state: RootState): SyncStatus {
   if (selectIsOffline(state)) {
     return 'offline';
   }
-  if (state.sync.attemptStatus === 'failed') {
+  if (state.sync.hasFailed) {
     return 'failed';
   }
   // A periodic attempt with nothing to send leaves the status unchanged, so that it does not flicker.
   if (selectPendingEntries(state).length > 0 || selectIsFirstDownload(state)) {
-    return state.sync.attemptStatus === 'running' ? 'syncing' : 'pending';
+    return state.sync.isRunning ? 'syncing' : 'pending';
   }
   return selectQueueEntries(state).length > 0 ? 'rejected' : 'synced';
 }

@@ -3,26 +3,28 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { accountOpened } from '../session/actions';
 
 interface SyncState {
-  attemptStatus: 'running' | 'succeeded' | 'failed';
+  isRunning: boolean;
+  /** The last completed attempt failed although the server was reachable. It stays set during a retry. */
+  hasFailed: boolean;
   lastSyncedAt: string | null;
 }
 
-// Opening an account starts an attempt, so `running` is correct from the first render.
-const initialState: SyncState = { attemptStatus: 'running', lastSyncedAt: null };
+// Opening an account starts an attempt, so isRunning is correct from the first render.
+const initialState: SyncState = { isRunning: true, hasFailed: false, lastSyncedAt: null };
 
 export const syncSlice = createSlice({
   name: 'sync',
   initialState,
   reducers: {
     syncStarted(state) {
-      state.attemptStatus = 'running';
+      state.isRunning = true;
     },
-    syncSucceeded(state, action: PayloadAction<{ syncedAt: string }>) {
-      state.attemptStatus = 'succeeded';
-      state.lastSyncedAt = action.payload.syncedAt;
+    syncSucceeded(_state, action: PayloadAction<{ syncedAt: string }>) {
+      return { isRunning: false, hasFailed: false, lastSyncedAt: action.payload.syncedAt };
     },
-    syncFailed(state) {
-      state.attemptStatus = 'failed';
+    syncFailed(state, action: PayloadAction<{ isOffline: boolean }>) {
+      state.isRunning = false;
+      state.hasFailed = !action.payload.isOffline;
     },
   },
   extraReducers(builder) {
