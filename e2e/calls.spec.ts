@@ -203,3 +203,24 @@ test('a check-in slider follows a drag', async ({ api, openDevice }) => {
 
   await expect(page.getByRole('slider', { name: 'Stress' })).toHaveAttribute('aria-valuetext', '4, High');
 });
+
+test.describe('in Los Angeles', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('a call at 21:30 is listed and filtered on its local day', async ({ api, openDevice }) => {
+    const { email, token } = await api.createAccount();
+    await api.sendRequest('POST', '/calls', {
+      token,
+      body: buildCall({ occurred_at: '2026-01-11T05:30:00.000Z' }),
+    });
+    const page = await openDevice(email);
+    await page.clock.setFixedTime('2026-01-10T23:00:00-08:00');
+    await page.getByRole('tab', { name: 'Calls' }).click();
+
+    await getButton(page, 'Date filter: any').click();
+    await getRadio(page, 'Today').click();
+
+    await expect(page.getByText('1 match')).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
+  });
+});

@@ -1,6 +1,12 @@
-import { fillVitals, getButton, getCallRow, getRadio } from '../support/calls';
+import { buildCall, buildCallSkillEntry, buildShift, buildSyncResponse } from '@test/factories';
+
+import { fillVitals, getButton, getCallRow, getRadio, logRoutineCall } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { signIn } from '../support/signIn';
+
+const LONG_NAME = 'Maximiliana-Alexandrina Featherstonehaugh-Wolfeschlegel of the Northern District';
+const LONG_TEXT = 'Narrow stairs, poor light and a long carry. We talked it over on the way back. '.repeat(8);
 
 test('logging a first call offline', async ({ api, openDevice }) => {
   const page = await openDevice((await api.createAccount()).email);
@@ -11,6 +17,9 @@ test('logging a first call offline', async ({ api, openDevice }) => {
   await page.getByText('Saved entries are backed up').waitFor();
   await page.context().setOffline(true);
   await captureScreen(page, 'home-empty-offline');
+  await page.getByRole('tab', { name: 'Calls' }).click();
+  await captureScreen(page, 'list-empty');
+  await page.getByRole('tab', { name: 'Home' }).click();
 
   await getButton(page, 'Log call').click();
   await getRadio(page, 'Chest pain').click();
@@ -72,6 +81,9 @@ test('logging a first call offline', async ({ api, openDevice }) => {
   await getButton(page, 'Save').click();
   await captureScreen(page, 'reflection-flags');
   await getButton(page, 'Close').click();
+  await page.getByText('Kept as a draft').waitFor({ state: 'hidden' });
+  await getButton(page, 'Delete call').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'detail-options');
   await getButton(page, 'Delete call').click();
   await captureScreen(page, 'delete-confirmation');
 });
@@ -98,4 +110,71 @@ test('a filled logbook', async ({ openDevice }) => {
   await captureScreen(page, 'list-search');
   await page.getByRole('textbox', { name: 'Search' }).fill('submarine');
   await captureScreen(page, 'list-no-matches');
+});
+
+test('long names and texts', async ({ api, openDevice }) => {
+  const { email, token } = await api.createAccount();
+  const shift = buildShift({ agency_label: LONG_NAME });
+  const call = buildCall({
+    dispatch_type: 'unconscious',
+    shift_id: shift.id,
+    priority: 3,
+    acuity: 4,
+    age_band: 10,
+    setting: 'medical_facility',
+    safety_flags: ['violence', 'infection_exposure', 'weather', 'difficult_access'],
+    disposition: 'treated_and_released',
+    skill_entries: [
+      buildCallSkillEntry({
+        skill_code: 'ecg_interpretation',
+        category: 'cardiac',
+        success: null,
+        attempt_count: null,
+      }),
+    ],
+    notes: LONG_TEXT,
+    reflection: LONG_TEXT,
+  });
+  await api.sendRequest('PATCH', '/profile', { token, body: { display_name: LONG_NAME } });
+  await api.sendRequest('POST', '/shifts', { token, body: shift });
+  await api.sendRequest('POST', '/calls', { token, body: call });
+  const page = await openDevice(email);
+  const callRow = getCallRow(page, 'Unconscious or fainting');
+  await callRow.waitFor();
+  await captureScreen(page, 'home-long');
+
+  await page.getByRole('tab', { name: 'Calls' }).click();
+  await captureScreen(page, 'list-long');
+  await callRow.click();
+  await captureScreen(page, 'detail-long');
+  await getButton(page, 'Edit').click();
+  await captureScreen(page, 'edit-long');
+});
+
+test('a first download, a failed backup and a rejected call', async ({ api, openDevice }) => {
+  const page = await openDevice();
+  const syncUrl = `${api.apiUrl}/sync`;
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  await page.route(syncUrl, () => {});
+  await signIn(page, api, (await api.createAccount()).email);
+  await captureScreen(page, 'home-loading');
+
+  await page.route(syncUrl, (route) => route.fulfill({ status: 500, headers }));
+  await page.reload();
+  await logRoutineCall(page);
+  await page.getByText('Call saved').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'home-backup-delayed');
+
+  await page.route(syncUrl, (route) => {
+    const rejected_records = route
+      .request()
+      .postDataJSON()
+      .changes.calls.map(({ id }) => ({ record_type: 'calls', id, errors: { acuity: ['Required.'] } }));
+    return route.fulfill({ json: buildSyncResponse({ rejected_records }), headers });
+  });
+  await page.reload();
+  await page.getByText("1 entry couldn't be backed up").waitFor();
+  await captureScreen(page, 'home-rejected');
+  await getCallRow(page, 'Chest pain').click();
+  await captureScreen(page, 'detail-rejected');
 });

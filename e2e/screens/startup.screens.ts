@@ -32,3 +32,24 @@ test('draft at sign-out, then a missing key', async ({ openDevice }) => {
   await page.getByRole('button', { name: 'Restore from backup' }).click();
   await captureScreen(page, 'missing-key-confirmation');
 });
+
+test('a slow read', async ({ openDevice }) => {
+  const page = await openDevice('empty@example.com');
+  // expo-sqlite runs in a worker, so the database never opens.
+  await page.addInitScript(() => {
+    Worker.prototype.postMessage = () => {};
+  });
+
+  await page.reload();
+  await page.getByText('Opening your logbook').waitFor();
+  await captureScreen(page, 'loading');
+});
+
+test('a failed read', async ({ openDevice }) => {
+  const page = await openDevice('empty@example.com');
+  await page.addInitScript(() => localStorage.setItem('secure:session', 'invalid JSON'));
+
+  await page.reload();
+  await page.getByText("Your logbook didn't open").waitFor();
+  await captureScreen(page, 'storage-error');
+});

@@ -30,6 +30,13 @@ it.each([
   ['Call.reflection', MAX_TEXT_LENGTHS.reflection],
   ['JournalEntry.body', MAX_TEXT_LENGTHS.journalBody],
   ['CheckIn.note', MAX_TEXT_LENGTHS.checkInNote],
+  ['MessageInput.body', MAX_TEXT_LENGTHS.message],
+  ['SharedCallInput.comment', MAX_TEXT_LENGTHS.message],
+  ['ReplyInput.body', MAX_TEXT_LENGTHS.message],
+  ['SupportRequestInput.message', MAX_TEXT_LENGTHS.message],
+  ['ReportInput.details', MAX_TEXT_LENGTHS.message],
+  ['AiMessageInput.text', MAX_TEXT_LENGTHS.message],
+  ['CommunityInput.name', MAX_TEXT_LENGTHS.label],
   ['Shift.agency_label', MAX_TEXT_LENGTHS.label],
   ['ProfileUpdate.display_name', MAX_TEXT_LENGTHS.label],
 ])("matches the server's maximum length of %s", (path, maxLength) => {
