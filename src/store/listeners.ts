@@ -1,5 +1,6 @@
 import { addAppLockListeners } from './appLock/listeners';
 import { addBillingListeners } from './billing/listeners';
+import { addCallListeners } from './calls/listeners';
 import { addFileListeners } from './files/listeners';
 import { addNotificationListeners } from './notifications/listeners';
 import { addPersistenceListeners } from './persistence/listeners';
@@ -14,6 +15,7 @@ import type { AppStartListening } from './types';
 export function addListeners(startListening: AppStartListening): void {
   addAppLockListeners(startListening);
   addBillingListeners(startListening);
+  addCallListeners(startListening);
   addFileListeners(startListening);
   addNotificationListeners(startListening);
   addPersistenceListeners(startListening);
