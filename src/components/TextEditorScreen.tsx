@@ -85,9 +85,9 @@ export function TextEditorScreen({
         autoFocus={editor.draft.text === ''}
         placeholder={placeholder}
         hint={
-          editor.isScanned
-            ? "Checked for patient info on this phone before it's backed up."
-            : 'Leave out anything that could identify a patient.'
+          editor.isPersonal
+            ? 'Leave out anything that could identify a patient.'
+            : "Checked for patient info on this phone before it's backed up."
         }
         value={editor.draft.text}
         onChangeText={(text) => editor.changeDraft({ text })}

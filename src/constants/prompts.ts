@@ -6,12 +6,12 @@ export type PromptTheme = (typeof PROMPT_THEME_NAMES)[number];
 
 export type Prompt = { id: string; theme: PromptTheme; text: string; pro_only: boolean };
 
-/** isScanned: entries of the theme tend to describe patients, so they pass the identifier scanner. */
-export const PROMPT_THEMES: Record<PromptTheme, { label: string; icon: IconName; isScanned: boolean }> = {
-  tough_call: { label: 'Tough call', icon: 'pulse', isScanned: true },
-  end_of_shift: { label: 'End of shift', icon: 'moon-outline', isScanned: true },
-  team: { label: 'Team', icon: 'people-outline', isScanned: false },
-  week: { label: 'Week', icon: 'calendar-outline', isScanned: false },
+/** isPersonal: the theme's entries describe the user's crew and life instead of patients. */
+export const PROMPT_THEMES: Record<PromptTheme, { label: string; icon: IconName; isPersonal: boolean }> = {
+  tough_call: { label: 'Tough call', icon: 'pulse', isPersonal: false },
+  end_of_shift: { label: 'End of shift', icon: 'moon-outline', isPersonal: false },
+  team: { label: 'Team', icon: 'people-outline', isPersonal: true },
+  week: { label: 'Week', icon: 'calendar-outline', isPersonal: true },
 };
 
 /** Saved entries refer to a prompt by its theme and number, so a number is never reused for another question. */

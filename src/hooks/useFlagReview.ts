@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
+import { containsContactDetails } from '@/lib/flagReview/containsContactDetails';
 import {
   findUnresolvedFlags,
   type Flag,
@@ -16,6 +17,8 @@ type FlagReviewOptions = {
   isStrict?: boolean;
   /** Reports flags without a call to checkText. */
   isAlwaysOpen?: boolean;
+  /** For private text that is not about a call: it is reviewed only if it contains contact details. */
+  isPersonal?: boolean;
 };
 
 export type FlagReview = {
@@ -24,6 +27,8 @@ export type FlagReview = {
   flags: Flag[];
   /** Call before saving or sending. Returns false, and opens the review, while a flag is unresolved. */
   checkText: () => boolean;
+  /** Returns the number of flags that would fail checkText, without opening the review. */
+  countBlockingFlags: () => number;
   confirmFlag: (flag: Flag) => void;
   redactFlag: (flag: Flag) => void;
   /** Leaves no unresolved flag, including any that a redaction exposes. */
@@ -33,7 +38,7 @@ export type FlagReview = {
 export function useFlagReview(
   value: ReviewedText,
   onChange: (value: ReviewedText) => void,
-  { isStrict = false, isAlwaysOpen = false }: FlagReviewOptions = {},
+  { isStrict = false, isAlwaysOpen = false, isPersonal = false }: FlagReviewOptions = {},
 ): FlagReview {
   const [hasFailedCheck, setHasFailedCheck] = useState(false);
   const isOpen = isAlwaysOpen || hasFailedCheck;
@@ -46,8 +51,13 @@ export function useFlagReview(
     setHasFailedCheck(false);
   }
 
+  function countBlockingFlags(): number {
+    const isExempt = isPersonal && !isOpen && !containsContactDetails(value.text);
+    return isExempt ? 0 : findUnresolvedFlags(value, isStrict).length;
+  }
+
   function checkText(): boolean {
-    const flagCount = findUnresolvedFlags(value, isStrict).length;
+    const flagCount = countBlockingFlags();
     if (flagCount > 0) {
       setHasFailedCheck(true);
       Keyboard.dismiss();
@@ -69,5 +79,5 @@ export function useFlagReview(
     onChange({ ...value, text: redactUnresolvedFlags(value, isStrict) });
   }
 
-  return { text: value.text, flags, checkText, confirmFlag, redactFlag, redactAllFlags };
+  return { text: value.text, flags, checkText, countBlockingFlags, confirmFlag, redactFlag, redactAllFlags };
 }

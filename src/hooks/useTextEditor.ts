@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { findUnresolvedFlags } from '@/lib/flagReview/flags';
 import { getLengthError } from '@/lib/text/getLengthError';
 import type { TextDraft } from '@/store/textDrafts/slice';
 
@@ -13,7 +12,8 @@ import { useToast } from './useToast';
 
 type TextEditorOptions = TextDraftOptions & {
   characterLimit: number;
-  isScanned: boolean;
+  /** See the option of useFlagReview. */
+  isPersonal?: boolean;
   savedMessage: string;
   /** Writes the record, and rejects on failure. */
   saveText: (text: string, baseText: string) => Promise<unknown>;
@@ -24,7 +24,7 @@ export type TextEditor = {
   review: FlagReview;
   hasDraft: boolean;
   hasCrisisLanguage: boolean;
-  isScanned: boolean;
+  isPersonal: boolean;
   /** False while the text is too long, or required and blank. */
   isValid: boolean;
   isSaving: boolean;
@@ -41,7 +41,7 @@ export type TextEditor = {
  */
 export function useTextEditor({
   characterLimit,
-  isScanned,
+  isPersonal = false,
   savedMessage,
   saveText,
   ...draftOptions
@@ -50,7 +50,7 @@ export function useTextEditor({
   const showToast = useToast();
   const { isWriting, runWrite } = useLocalWrite();
   const { draft, isStored, changeDraft, removeDraft } = useTextDraft(draftOptions);
-  const review = useFlagReview(draft, changeDraft);
+  const review = useFlagReview(draft, changeDraft, { isPersonal });
   const isFinishedRef = useRef(false);
   const hasCrisisLanguage = useHasCrisisLanguage(draft.text);
   const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
@@ -75,7 +75,7 @@ export function useTextEditor({
     setHasAttemptedSave(true);
     // Writing unchanged text would advance updated_at and overwrite a newer edit from another device.
     const isUnchanged = !isStored && draftOptions.appendedText === undefined;
-    const isSaved = isValid && (isUnchanged || ((!isScanned || review.checkText()) && (await saveDraft())));
+    const isSaved = isValid && (isUnchanged || (review.checkText() && (await saveDraft())));
     if (isSaved) {
       closeScreen();
     }
@@ -91,7 +91,7 @@ export function useTextEditor({
     if (!isStored || isFinishedRef.current) {
       return;
     }
-    if (isValid && (!isScanned || findUnresolvedFlags(draft).length === 0)) {
+    if (isValid && review.countBlockingFlags() === 0) {
       void saveDraft();
     } else {
       showToast('Kept as a draft on this phone');
@@ -104,7 +104,7 @@ export function useTextEditor({
     review,
     hasDraft: isStored,
     hasCrisisLanguage,
-    isScanned,
+    isPersonal,
     isValid,
     isSaving: isWriting,
     error: hasAttemptedSave && isTextMissing ? 'Write a few words first.' : lengthError,

@@ -18,7 +18,6 @@ export function ReflectionEditor({ call, suggestedText }: ReflectionEditorProps)
     savedText: call.reflection,
     appendedText: suggestedText,
     characterLimit: MAX_TEXT_LENGTHS.reflection,
-    isScanned: true,
     savedMessage: 'Reflection saved',
     saveText: (reflection, baseText) =>
       dispatch(changeCall(call, { reflection }, { field: 'reflection', text: baseText })),

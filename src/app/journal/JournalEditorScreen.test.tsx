@@ -124,6 +124,49 @@ describe('identifiers', () => {
   });
 });
 
+describe('identifiers in free writing', () => {
+  it("saves a partner's name without a review", async () => {
+    const { getEntries } = await openEditor();
+    typeEntry('Dana Ruiz took my last two reports');
+
+    await pressButton('Save');
+
+    expect(getEntries()).toHaveLength(1);
+  });
+
+  it('reviews the name as well as the phone number', async () => {
+    const { getEntries } = await openEditor();
+    typeEntry('pt John Smith 555-201-3344');
+
+    await pressButton('Save');
+    await pressButton('Redact all');
+    await pressButton('Save');
+
+    expect(getEntries()).toMatchObject([{ body: 'pt [name] [phone]' }]);
+  });
+
+  it('keeps text with a phone number as a draft on close', async () => {
+    const { getEntries } = await openEditor();
+    typeEntry('pt John Smith 555-201-3344');
+
+    await pressButton('Close');
+
+    expect(getEntries()).toEqual([]);
+    expect(screen.getByText('Draft, not backed up yet')).toBeOnTheScreen();
+  });
+
+  it('keeps a flagged name blocking after the phone number is deleted', async () => {
+    const { getEntries } = await openEditor();
+    typeEntry('pt John Smith 555-201-3344');
+    await pressButton('Save');
+    typeEntry('pt John Smith');
+
+    await pressButton('Close');
+
+    expect(getEntries()).toEqual([]);
+  });
+});
+
 it.each([
   ['blank text', ' ', /Write a few words first/],
   ['text over the limit', 'a'.repeat(50_001), /1 over the limit/],

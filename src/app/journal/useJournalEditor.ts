@@ -5,7 +5,7 @@ import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { type TextEditor, useTextEditor } from '@/hooks/useTextEditor';
 import type { JournalEntryHeader } from '@/lib/journal/entryHeader';
-import { isScanRequired } from '@/lib/journal/prompts';
+import { isPersonalEntry } from '@/lib/journal/prompts';
 import { type JournalEntryParams, openJournalEntry } from '@/store/journal/thunks';
 import { selectJournalEntryById } from '@/store/records/selectors';
 import { editRecord } from '@/store/records/thunks';
@@ -15,7 +15,7 @@ type JournalEditor = {
   header: JournalEntryHeader;
   /** Whether the entry had no saved record when the editor opened. */
   isNew: boolean;
-  /** For a new entry only: saved text counts as reviewed, although its prompt may not have required a scan. */
+  /** For a new entry only: saved text counts as reviewed, although its prompt may not have required a review. */
   changePrompt: (promptId: string | null) => void;
 };
 
@@ -30,7 +30,7 @@ export function useJournalEditor(params: JournalEntryParams): JournalEditor {
     savedText: openedEntry?.body,
     characterLimit: MAX_TEXT_LENGTHS.journalBody,
     isRequired: true,
-    isScanned: isScanRequired(header),
+    isPersonal: isPersonalEntry(header),
     savedMessage: 'Entry saved',
     saveText: (body, baseText) =>
       dispatch(

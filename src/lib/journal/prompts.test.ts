@@ -1,7 +1,7 @@
 import { AFTER_CALL_PROMPT_ID, FOLLOW_UP_PROMPT_ID, PROMPT_THEME_NAMES } from '@/constants/prompts';
 import { buildJournalEntry } from '@test/factories';
 
-import { findPrompt, isScanRequired, listThemePrompts } from './prompts';
+import { findPrompt, isPersonalEntry, listThemePrompts } from './prompts';
 
 it.each(PROMPT_THEME_NAMES)('has 5 free and 7 paid prompts for %s', (theme) => {
   const { prompts, lockedCount } = listThemePrompts(theme, false);
@@ -15,13 +15,13 @@ it.each([AFTER_CALL_PROMPT_ID, FOLLOW_UP_PROMPT_ID])('keeps the suggested prompt
 });
 
 it.each([
-  [{ prompt_id: 'tough_call_9' }, true],
-  [{ prompt_id: 'end_of_shift_1' }, true],
-  [{ prompt_id: 'week_1', call_id: 'call' }, true],
-  [{ prompt_id: 'unknown_1' }, true],
-  [{ prompt_id: 'team_1' }, false],
-  [{ prompt_id: 'week_1' }, false],
-  [{ prompt_id: null }, false],
-])('decides whether to scan an entry with %j', (fields, expectedResult) => {
-  expect(isScanRequired(buildJournalEntry(fields))).toBe(expectedResult);
+  [{ prompt_id: 'tough_call_9' }, false],
+  [{ prompt_id: 'end_of_shift_1' }, false],
+  [{ prompt_id: 'week_1', call_id: 'call' }, false],
+  [{ prompt_id: 'unknown_1' }, false],
+  [{ prompt_id: 'team_1' }, true],
+  [{ prompt_id: 'week_1' }, true],
+  [{ prompt_id: null }, true],
+])('classifies an entry with %j as personal: %s', (fields, expectedResult) => {
+  expect(isPersonalEntry(buildJournalEntry(fields))).toBe(expectedResult);
 });

@@ -18,11 +18,8 @@ export function listThemePrompts(
   return { prompts, lockedCount: themePrompts.length - prompts.length };
 }
 
-/** Whether the entry must pass the identifier scanner. An unknown prompt could be of any theme, so it must. */
-export function isScanRequired({ call_id, prompt_id }: JournalEntryHeader): boolean {
-  if (call_id !== null) {
-    return true;
-  }
+/** Whether the entry is unlikely to describe a patient. An unknown prompt could be of any theme, so it is not. */
+export function isPersonalEntry({ call_id, prompt_id }: JournalEntryHeader): boolean {
   const prompt = findPrompt(prompt_id);
-  return prompt ? PROMPT_THEMES[prompt.theme].isScanned : prompt_id !== null;
+  return call_id === null && (prompt ? PROMPT_THEMES[prompt.theme].isPersonal : prompt_id === null);
 }

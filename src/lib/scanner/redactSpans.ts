@@ -2,7 +2,7 @@ import { generalizeAge } from './generalizeAge';
 import { mergeSpans } from './mergeSpans';
 import type { IdentifierKind, IdentifierSpan } from './types';
 
-const LABELS: Record<Exclude<IdentifierKind, 'age'>, string> = {
+export const REDACTION_LABELS: Record<Exclude<IdentifierKind, 'age'>, string> = {
   name: '[name]',
   phone: '[phone]',
   email: '[email]',
@@ -14,7 +14,7 @@ const LABELS: Record<Exclude<IdentifierKind, 'age'>, string> = {
 
 /** Returns what redaction puts in place of `span`: a label, or the decade of an age. */
 export function getReplacement(text: string, { start, end, kind }: IdentifierSpan): string {
-  return kind === 'age' ? generalizeAge(text.slice(start, end)) : LABELS[kind];
+  return kind === 'age' ? generalizeAge(text.slice(start, end)) : REDACTION_LABELS[kind];
 }
 
 /** Replaces each of `spans`, which may be any subset of a scan of `text`, in any order. */
