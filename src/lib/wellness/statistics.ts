@@ -1,5 +1,4 @@
 import { sum } from 'd3-array';
-import { studentt } from 'jstat';
 
 import type { Measure } from '@/constants/trends';
 
@@ -26,6 +25,22 @@ export function createSample(days: readonly DailyValues[], measure: Measure): Sa
 }
 
 /**
+ * Returns P(|T| <= tStatistic) for Student's t distribution. For an integer degreesOfFreedom it is a finite
+ * series (Abramowitz and Stegun, 26.7.3 and 26.7.4).
+ */
+function calculateCentralProbability(tStatistic: number, degreesOfFreedom: number): number {
+  const angle = Math.atan(tStatistic / Math.sqrt(degreesOfFreedom));
+  const firstExponent = degreesOfFreedom % 2;
+  let coefficient = 1;
+  let seriesSum = 0;
+  for (let exponent = firstExponent; exponent <= degreesOfFreedom - 2; exponent += 2) {
+    seriesSum += coefficient * Math.sin(angle) * Math.cos(angle) ** exponent;
+    coefficient *= (exponent + 1) / (exponent + 2);
+  }
+  return firstExponent === 0 ? seriesSum : (2 / Math.PI) * (angle + seriesSum);
+}
+
+/**
  * Student's two-sided t-test: the probability of means at least this far apart if both samples come from
  * one distribution. The samples must have at least three days between them.
  */
@@ -36,5 +51,5 @@ export function calculatePValue(first: Sample, second: Sample): number {
     Math.max(pooledVariance, ROUNDING_VARIANCE) * (1 / first.dayCount + 1 / second.dayCount),
   );
   const tStatistic = Math.abs(first.mean - second.mean) / standardError;
-  return 2 * studentt.cdf(-tStatistic, degreesOfFreedom);
+  return 1 - calculateCentralProbability(tStatistic, degreesOfFreedom);
 }
