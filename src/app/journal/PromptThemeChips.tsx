@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/Chip';
-import { Row } from '@/components/Row';
+import { ScrollingRow } from '@/components/ScrollingRow';
 import { PROMPT_THEME_NAMES, PROMPT_THEMES, type PromptTheme } from '@/constants/prompts';
 
 type PromptThemeChipsProps = {
@@ -12,7 +12,7 @@ type PromptThemeChipsProps = {
 
 export function PromptThemeChips({ selectedTheme, onSelect }: PromptThemeChipsProps): ReactElement {
   return (
-    <Row isWrapping gap="xs">
+    <ScrollingRow>
       {PROMPT_THEME_NAMES.map((theme) => (
         <Chip
           key={theme}
@@ -23,6 +23,6 @@ export function PromptThemeChips({ selectedTheme, onSelect }: PromptThemeChipsPr
           onPress={() => onSelect(theme)}
         />
       ))}
-    </Row>
+    </ScrollingRow>
   );
 }

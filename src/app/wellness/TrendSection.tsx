@@ -7,7 +7,8 @@ import { TREND_VIEWS, type TrendView } from '@/constants/trends';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useToday } from '@/hooks/useNow';
 import type { DayKey } from '@/lib/dates/dayKeys';
-import { formatDayCaption, formatRangeCaption } from '@/lib/wellness/describeTrend';
+import { formatPeriodCaption, formatRangeCaption } from '@/lib/wellness/describeTrend';
+import { findPeriod, listPeriods } from '@/lib/wellness/trend';
 import { playSelectionHaptic } from '@/services/haptics';
 import { selectDailyValues, selectShiftSpans } from '@/store/wellness/selectors';
 
@@ -21,13 +22,14 @@ export function TrendSection({ dayCount }: TrendSectionProps): ReactElement {
   const shiftSpans = useAppSelector((state) => selectShiftSpans(state, today, dayCount));
   const [view, setView] = useState<TrendView>(TREND_VIEWS[0]);
   const [selectedDay, setSelectedDay] = useState<DayKey>();
-  const selectedValues = days.find(({ day }) => day === selectedDay);
   const { measures } = view;
+  const periods = listPeriods(days, measures);
+  const selectedPeriod = findPeriod(periods, selectedDay);
 
-  function toggleDay(dayIndex: number): void {
+  function togglePeriod(dayIndex: number): void {
     const day = days[dayIndex]?.day;
     playSelectionHaptic();
-    setSelectedDay(day === selectedDay ? undefined : day);
+    setSelectedDay(findPeriod(periods, day) === selectedPeriod ? undefined : day);
   }
 
   return (
@@ -37,14 +39,15 @@ export function TrendSection({ dayCount }: TrendSectionProps): ReactElement {
         days={days}
         measures={measures}
         shiftSpans={shiftSpans}
-        selectedIndex={selectedValues ? days.indexOf(selectedValues) : null}
-        onSelect={toggleDay}
+        periods={periods}
+        selectedPeriod={selectedPeriod}
+        onDayPress={togglePeriod}
       />
       <TrendLegend
-        days={selectedValues ? [selectedValues] : days}
+        days={selectedPeriod?.days ?? days}
         measures={measures}
         caption={
-          selectedValues ? formatDayCaption(selectedValues, measures) : formatRangeCaption(days, measures)
+          selectedPeriod ? formatPeriodCaption(selectedPeriod, measures) : formatRangeCaption(days, measures)
         }
         hasShifts={shiftSpans.length > 0}
       />

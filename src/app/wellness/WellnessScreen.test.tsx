@@ -7,7 +7,7 @@ import { pressButton, pressControl } from '@test/userActions';
 import { buildNightShift, buildNightShiftRecords, buildPastCheckIn, getPastTimestamp } from '@test/wellness';
 import { installWellnessClock, renderWellnessTab } from '@test/wellnessScreens';
 
-const DAY_WIDTH = 40;
+const CHART_WIDTH = 280;
 
 installWellnessClock();
 
@@ -19,9 +19,10 @@ function getChart() {
   return screen.getByRole('img', { name: /^Line chart/ });
 }
 
-function tapChartDay(dayIndex) {
-  fireEvent(getChart(), 'layout', { nativeEvent: { layout: { width: 7 * DAY_WIDTH } } });
-  fireEvent(getChart(), 'responderRelease', { nativeEvent: { locationX: (dayIndex + 0.5) * DAY_WIDTH } });
+function tapChartDay(dayIndex, dayCount = 7) {
+  const locationX = ((dayIndex + 0.5) / dayCount) * CHART_WIDTH;
+  fireEvent(getChart(), 'layout', { nativeEvent: { layout: { width: CHART_WIDTH } } });
+  fireEvent(getChart(), 'responderRelease', { nativeEvent: { locationX } });
 }
 
 it('offers a new user a check-in', async () => {
@@ -64,6 +65,16 @@ describe('chart', () => {
     expect(screen.getByText('Mood 2.0')).toBeOnTheScreen();
   });
 
+  it('shows the mean of a tapped dot that spans several days', async () => {
+    await renderRecords({ checkIns });
+    await pressControl('tab', '30 days');
+
+    tapChartDay(28, 30);
+
+    expect(screen.getByText('Jan 20–22 · Average of 2 days')).toBeOnTheScreen();
+    expect(screen.getByText('Mood 3.0')).toBeOnTheScreen();
+  });
+
   it('says that a tapped day is missing', async () => {
     await renderRecords({ checkIns });
 
@@ -97,6 +108,14 @@ describe('patterns and recovery', () => {
     await renderRecords({ checkIns, shifts: [buildNightShift(0)] });
 
     expect(screen.getByLabelText('90-day average: 6.0 h')).toBeOnTheScreen();
+  });
+
+  it('makes no comparison when all sleep was reported after a shift', async () => {
+    const checkIns = [buildPastCheckIn(0, { sleep_hours: 3 })];
+
+    await renderRecords({ checkIns, shifts: [buildNightShift(0)] });
+
+    expect(screen.getByText('You sleep 3 hours after shifts')).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
@@ -32,16 +32,27 @@ export function BarList({
 }: BarListProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  // Every row reserves the same width for its value, so that all bars have the same scale.
+  // Every row reserves the same widths for its label and value, so that all bars have the same scale.
+  const [labelWidth, setLabelWidth] = useState(0);
   const valueWidth = Math.max(...bars.map((bar) => getValueText(bar).length)) * DIGIT_WIDTH * fontScale;
+
+  function handleLabelLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setLabelWidth((currentWidth) => Math.max(currentWidth, layout.width));
+  }
 
   return (
     <View style={styles.list}>
       {bars.map((bar) => (
         <Row key={bar.label} accessible role="img" aria-label={`${bar.label}: ${getValueText(bar)}`}>
-          <AppText variant="callout" color={bar.isMuted ? 'textSecondary' : 'text'} style={styles.label}>
-            {bar.label}
-          </AppText>
+          <View style={[styles.label, { minWidth: labelWidth }]}>
+            <AppText
+              variant="callout"
+              color={bar.isMuted ? 'textSecondary' : 'text'}
+              onLayout={handleLabelLayout}
+            >
+              {bar.label}
+            </AppText>
+          </View>
           <View style={styles.track}>
             {bar.value > 0 && (
               <View
@@ -64,8 +75,8 @@ export function BarList({
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
-  label: { width: '38%' },
-  track: { flex: 1 },
+  label: { maxWidth: '45%', alignItems: 'flex-start' },
+  track: { flex: 1, marginLeft: SPACING.xs },
   bar: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT / 2, borderRadius: RADII.pill },
   mutedBar: { opacity: 0.45 },
 });

@@ -1,19 +1,20 @@
-import { Line, RoundedRect, vec } from '@shopify/react-native-skia';
+import { Line, vec } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '@/constants/spacing';
+import { SPACING } from '@/constants/spacing';
 import type { Measure } from '@/constants/trends';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
-import { DAYS_PER_WEEK } from '@/lib/dates/dayKeys';
 import type { DailyValues } from '@/lib/wellness/dailyValues';
 import { describeTrend } from '@/lib/wellness/describeTrend';
 import type { ShiftSpan } from '@/lib/wellness/shiftSpans';
-import { getValueTicks, listDayTicks } from '@/lib/wellness/trend';
+import { listTrendPoints, type TrendPeriod } from '@/lib/wellness/trend';
+import { getValueTicks, listDayTicks } from '@/lib/wellness/trendAxes';
 
 import { ChartCanvas } from './ChartCanvas';
 import { ChartLabel } from './ChartLabel';
+import { ShiftBands } from './ShiftBands';
 import { createDayScale, createValueScale, PLOT_HEIGHT } from './trendScales';
 import { TrendSeries } from './TrendSeries';
 
@@ -22,50 +23,37 @@ type TrendChartProps = {
   days: readonly DailyValues[];
   measures: readonly Measure[];
   shiftSpans: readonly ShiftSpan[];
-  selectedIndex: number | null;
-  onSelect: (dayIndex: number) => void;
+  periods: readonly TrendPeriod[];
+  selectedPeriod: TrendPeriod | undefined;
+  onDayPress: (dayIndex: number) => void;
 };
 
 const VALUE_AXIS_WIDTH = 30;
 const DAY_AXIS_HEIGHT = 22;
 const DAY_LABEL_WIDTH = 44;
-const SERIES_SPACING_DAYS = 0.1;
-
-/** A range longer than a week has so many shifts that they would obscure the lines. */
-const DENSE_SHIFT_OPACITY = 0.7;
 
 export function TrendChart({
   days,
   measures,
   shiftSpans,
-  selectedIndex,
-  onSelect,
+  periods,
+  selectedPeriod,
+  onDayPress,
 }: TrendChartProps): ReactElement {
-  const { colors, tints } = useTheme();
+  const { colors } = useTheme();
   const valueTicks = getValueTicks(days, measures);
   const scaleY = createValueScale(valueTicks[0], valueTicks[2]);
 
   function handleTap(x: number, width: number): void {
     const offset = createDayScale(days.length, width).invert(x);
-    onSelect(Math.min(Math.floor(offset), days.length - 1));
+    onDayPress(Math.min(Math.floor(offset), days.length - 1));
   }
 
   function renderPlot(width: number): ReactElement {
     const scaleX = createDayScale(days.length, width);
     return (
       <>
-        {shiftSpans.map(({ startOffset, endOffset }) => (
-          <RoundedRect
-            key={startOffset}
-            x={scaleX(startOffset)}
-            y={0}
-            width={scaleX(endOffset) - scaleX(startOffset)}
-            height={PLOT_HEIGHT}
-            r={RADII.sm}
-            color={tints.shifts}
-            opacity={days.length > DAYS_PER_WEEK ? DENSE_SHIFT_OPACITY : 1}
-          />
-        ))}
+        <ShiftBands spans={shiftSpans} scaleX={scaleX} color={colors.shifts} />
         {valueTicks.map((value) => (
           <Line
             key={value}
@@ -75,21 +63,20 @@ export function TrendChart({
             strokeWidth={1}
           />
         ))}
-        {selectedIndex !== null && (
+        {selectedPeriod && (
           <Line
-            p1={vec(scaleX(selectedIndex + 0.5), 0)}
-            p2={vec(scaleX(selectedIndex + 0.5), PLOT_HEIGHT)}
+            p1={vec(scaleX(selectedPeriod.offset), 0)}
+            p2={vec(scaleX(selectedPeriod.offset), PLOT_HEIGHT)}
             color={colors.textSecondary}
             strokeWidth={1.5}
           />
         )}
-        {measures.map((measure, seriesIndex) => (
+        {measures.map((measure) => (
           <TrendSeries
             key={measure}
-            days={days}
             measure={measure}
-            selectedIndex={selectedIndex}
-            translateX={(seriesIndex - (measures.length - 1) / 2) * scaleX(SERIES_SPACING_DAYS)}
+            points={listTrendPoints(periods, measure, measures)}
+            selectedOffset={selectedPeriod?.offset}
             colors={colors}
             scaleX={scaleX}
             scaleY={scaleY}

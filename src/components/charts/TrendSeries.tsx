@@ -5,70 +5,56 @@ import type { ReactElement } from 'react';
 import type { Palette } from '@/constants/colors';
 import { type Measure, MEASURES } from '@/constants/trends';
 import { DAYS_PER_WEEK } from '@/lib/dates/dayKeys';
-import type { DailyValues } from '@/lib/wellness/dailyValues';
-import { isAveragedByWeek, listDailyPoints, listWeeklyPoints, type TrendPoint } from '@/lib/wellness/trend';
+import type { TrendPoint } from '@/lib/wellness/trend';
 
 import type { TrendScales } from './trendScales';
 import { TrendStroke } from './TrendStroke';
 
 type TrendSeriesProps = TrendScales & {
-  days: readonly DailyValues[];
   measure: Measure;
-  selectedIndex: number | null;
-  /** Moves the series sideways, in dp, so that another series with an equal value does not hide it. */
-  translateX: number;
+  points: readonly TrendPoint[];
+  selectedOffset: number | undefined;
   colors: Palette;
 };
 
 const LARGE_DOT_RADIUS = 4.5;
-const SMALL_DOT_RADIUS = 2.75;
-const DOT_BORDER_WIDTH = 1.5;
-const THIN_STROKE_WIDTH = 2;
+const SMALL_DOT_RADIUS = 3.25;
+const DOT_BORDER_WIDTH = 1.25;
 
 /** A Skia element with the line and dots of one measure. The line breaks at each gap. */
 export function TrendSeries({
-  days,
   measure,
-  selectedIndex,
-  translateX,
+  points,
+  selectedOffset,
   colors,
   scaleX,
   scaleY,
 }: TrendSeriesProps): ReactElement {
-  const color = colors[MEASURES[measure].color];
-  const isOneWeek = days.length <= DAYS_PER_WEEK;
-  const dailyPoints = listDailyPoints(days, measure);
-  const linePoints = isAveragedByWeek(days) ? listWeeklyPoints(days, measure) : dailyPoints;
-  const emphasizedPoints = dailyPoints.filter((_, dayIndex) => isOneWeek || dayIndex === selectedIndex);
   const path = line<TrendPoint>()
     .defined(({ value }) => value !== null)
     .x(({ offset }) => scaleX(offset))
     .y(({ value }) => scaleY(Number(value)))
-    .curve(curveMonotoneX)(linePoints);
+    .curve(curveMonotoneX)(points);
 
-  function renderDots(points: readonly TrendPoint[], radius: number, dotColor: string): ReactElement[] {
-    return points.flatMap(({ offset, value }) =>
-      value === null ? (
-        []
-      ) : (
-        <Circle key={offset} cx={scaleX(offset)} cy={scaleY(value)} r={radius} color={dotColor} />
-      ),
+  function renderDot({ offset, value }: TrendPoint): ReactElement | null {
+    if (value === null) {
+      return null;
+    }
+    const center = { x: scaleX(offset), y: scaleY(value) };
+    const isLarge = points.length <= DAYS_PER_WEEK || offset === selectedOffset;
+    const radius = isLarge ? LARGE_DOT_RADIUS : SMALL_DOT_RADIUS;
+    return (
+      <Group key={offset}>
+        <Circle c={center} r={radius + DOT_BORDER_WIDTH} color={colors.surface} />
+        <Circle c={center} r={radius} color={colors[MEASURES[measure].color]} />
+      </Group>
     );
   }
 
   return (
-    <Group transform={[{ translateX }]}>
-      {path !== null && (
-        <TrendStroke
-          path={path}
-          measure={measure}
-          colors={colors}
-          width={isOneWeek ? undefined : THIN_STROKE_WIDTH}
-        />
-      )}
-      {renderDots(linePoints, SMALL_DOT_RADIUS, color)}
-      {renderDots(emphasizedPoints, LARGE_DOT_RADIUS + DOT_BORDER_WIDTH, colors.surface)}
-      {renderDots(emphasizedPoints, LARGE_DOT_RADIUS, color)}
+    <Group>
+      {path !== null && <TrendStroke path={path} measure={measure} colors={colors} />}
+      {points.map(renderDot)}
     </Group>
   );
 }

@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import type { Palette } from '@/constants/colors';
 import { type Measure, MEASURES } from '@/constants/trends';
 
-type TrendStrokeProps = { path: string; measure: Measure; colors: Palette; width?: number };
+type TrendStrokeProps = { path: string; measure: Measure; colors: Palette };
+
+const STROKE_WIDTH = 2.5;
 
 /** A Skia element that draws an SVG path in the color and dash pattern of measure. */
-export function TrendStroke({ path, measure, colors, width = 2.5 }: TrendStrokeProps): ReactElement {
+export function TrendStroke({ path, measure, colors }: TrendStrokeProps): ReactElement {
   const { color, dashIntervals } = MEASURES[measure];
 
   return (
@@ -15,7 +17,7 @@ export function TrendStroke({ path, measure, colors, width = 2.5 }: TrendStrokeP
       path={path}
       color={colors[color]}
       style="stroke"
-      strokeWidth={width}
+      strokeWidth={STROKE_WIDTH}
       strokeCap="round"
       strokeJoin="round"
     >

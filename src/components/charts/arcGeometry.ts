@@ -1,3 +1,4 @@
+import { least } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { curveNatural, line } from 'd3-shape';
 
@@ -35,7 +36,6 @@ export function findNearestMarker<Marker extends { progress: Progress }>(
   width: number,
 ): Marker | undefined {
   const getDistance = (marker: Marker): number => Math.abs(getArcPoint(marker.progress, width).x - x);
-  return markers
-    .filter((marker) => getDistance(marker) <= MAX_TAP_DISTANCE)
-    .sort((first, second) => getDistance(first) - getDistance(second))[0];
+  const nearbyMarkers = markers.filter((marker) => getDistance(marker) <= MAX_TAP_DISTANCE);
+  return least(nearbyMarkers, getDistance);
 }

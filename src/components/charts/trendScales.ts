@@ -5,10 +5,10 @@ type LinearScale = ScaleLinear<number, number>;
 /** scaleX maps an offset in days, and scaleY a value, to dp in the canvas. */
 export type TrendScales = { scaleX: LinearScale; scaleY: LinearScale };
 
-export const PLOT_HEIGHT = 148;
+export const PLOT_HEIGHT = 156;
 
-/** Space for the dot of a value at either end of the vertical axis. */
-const PLOT_PADDING = 9;
+/** Space for the dots of tied values at either end of the vertical axis. */
+const PLOT_PADDING = 12;
 
 export function createValueScale(minValue: number, maxValue: number): LinearScale {
   return scaleLinear([minValue, maxValue], [PLOT_HEIGHT - PLOT_PADDING, PLOT_PADDING]);

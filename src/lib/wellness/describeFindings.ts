@@ -53,7 +53,11 @@ export function describeMissingData(conditions: readonly InconclusiveCondition[]
     : 'Your check-ins look about the same across shifts, sleep and calls';
 }
 
-function describeSleepDifference({ afterShift, baseline }: Recovery): string {
+function describeSleepDifference({ afterShift, baseline, baselineKind }: Recovery): string {
+  // Every reported day follows a shift, so the baseline is the same sample and a comparison has no meaning.
+  if (baselineKind === 'allDays' && baseline.dayCount === afterShift.dayCount) {
+    return `You sleep ${formatCount(afterShift.mean, 'hour')} after shifts`;
+  }
   // Subtracts the means as they are displayed, so that the headline agrees with the bars.
   const differenceHours = Number(afterShift.mean.toFixed(1)) - Number(baseline.mean.toFixed(1));
   if (Math.abs(differenceHours) < MIN_SLEEP_DIFFERENCE_HOURS) {

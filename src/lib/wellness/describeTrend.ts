@@ -1,10 +1,12 @@
+import { extent } from 'd3-array';
+
 import { type Measure, MEASURES } from '@/constants/trends';
-import { formatLongDay } from '@/lib/dates/formatting';
+import { formatDayRange, formatLongDay } from '@/lib/dates/formatting';
 import { formatCount } from '@/lib/text/formatCount';
 
 import { type DailyValues, listMeasuredValues } from './dailyValues';
 import { createSample } from './statistics';
-import { isAveragedByWeek } from './trend';
+import { getPeriodDayCount, type TrendPeriod } from './trend';
 
 /** `3.0` or `6.5 h` */
 export function formatMeasureValue(measure: Measure, value: number): string {
@@ -21,18 +23,25 @@ function countMeasuredDays(days: readonly DailyValues[], measures: readonly Meas
   return days.filter((values) => measures.some((measure) => values[measure] !== null)).length;
 }
 
-/** Explains the legend's means while no day is selected. */
+/** Explains the legend's means while no period is selected. */
 export function formatRangeCaption(days: readonly DailyValues[], measures: readonly Measure[]): string {
   const dayCount = countMeasuredDays(days, measures);
   if (dayCount === 0) {
     return `Nothing in these ${days.length} days. Check in to add today.`;
   }
-  return `Average of ${formatCount(dayCount, 'day')} · ${isAveragedByWeek(days) ? 'One dot per week' : 'Tap any day'}`;
+  const periodDayCount = getPeriodDayCount(days.length, measures);
+  const hint = periodDayCount === 1 ? 'Tap any day' : `${periodDayCount} days per dot`;
+  return `Average of ${formatCount(dayCount, 'day')} · ${hint}`;
 }
 
-export function formatDayCaption(values: DailyValues, measures: readonly Measure[]): string {
-  const dayName = formatLongDay(values.day);
-  return countMeasuredDays([values], measures) === 0 ? `${dayName} · Not recorded` : dayName;
+export function formatPeriodCaption({ days }: TrendPeriod, measures: readonly Measure[]): string {
+  const [firstDay = '', lastDay = ''] = extent(days, ({ day }) => day);
+  const periodName = days.length === 1 ? formatLongDay(firstDay) : formatDayRange(firstDay, lastDay);
+  const dayCount = countMeasuredDays(days, measures);
+  if (dayCount === 0) {
+    return `${periodName} · Not recorded`;
+  }
+  return days.length === 1 ? periodName : `${periodName} · Average of ${formatCount(dayCount, 'day')}`;
 }
 
 function describeMeasure(days: readonly DailyValues[], measure: Measure): string {

@@ -1,7 +1,18 @@
 import { buildPastCheckIn, TODAY } from '@test/wellness';
 
 import { listDailyValues } from './dailyValues';
-import { getValueTicks, listDayTicks, listWeeklyPoints } from './trend';
+import { listPeriods, listTrendPoints } from './trend';
+
+const OVERVIEW_MEASURES = ['mood', 'stress', 'energy'];
+
+it.each([
+  [7, OVERVIEW_MEASURES, 7],
+  [30, ['mood'], 30],
+  [30, OVERVIEW_MEASURES, 10],
+  [90, ['mood'], 13],
+])('divides %i days of %j into %i periods', (dayCount, measures, expectedCount) => {
+  expect(listPeriods(listDailyValues([], TODAY, dayCount), measures)).toHaveLength(expectedCount);
+});
 
 it('averages weeks back from the last day and leaves an empty week as a gap', () => {
   const checkIns = [
@@ -9,27 +20,22 @@ it('averages weeks back from the last day and leaves an empty week as a gap', ()
     buildPastCheckIn(6, { mood: 2 }),
     buildPastCheckIn(14, { mood: 1 }),
   ];
+  const periods = listPeriods(listDailyValues(checkIns, TODAY, 90), ['mood']);
 
-  const points = listWeeklyPoints(listDailyValues(checkIns, TODAY, 16), 'mood');
+  const points = listTrendPoints(periods, 'mood', ['mood']);
 
-  expect(points).toEqual([
-    { offset: 1, value: 1 },
-    { offset: 5.5, value: null },
-    { offset: 12.5, value: 3.5 },
+  expect(points.slice(-3)).toEqual([
+    { offset: 72.5, value: 1 },
+    { offset: 79.5, value: null },
+    { offset: 86.5, value: 3.5 },
   ]);
 });
 
-it('extends the sleep axis to cover the longest sleep', () => {
-  const days = listDailyValues([buildPastCheckIn(0, { sleep_hours: 14.5 })], TODAY, 7);
+it('spreads only the equal ratings apart', () => {
+  const days = listDailyValues([buildPastCheckIn(0, { mood: 4, stress: 2, energy: 4 })], TODAY, 1);
+  const periods = listPeriods(days, OVERVIEW_MEASURES);
 
-  expect(getValueTicks(days, ['sleep'])).toEqual([0, 8, 16]);
-});
+  const points = OVERVIEW_MEASURES.flatMap((measure) => listTrendPoints(periods, measure, OVERVIEW_MEASURES));
 
-it.each([
-  [7, ['Sat', 'Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri']],
-  [30, ['12/27', '1/2', '1/8', '1/14', '1/20']],
-])('labels %i days', (dayCount, expectedLabels) => {
-  const ticks = listDayTicks(listDailyValues([], TODAY, dayCount));
-
-  expect(ticks.map(({ label }) => label)).toEqual(expectedLabels);
+  expect(points.map(({ value }) => value)).toEqual([4.1, 2, 3.9]);
 });

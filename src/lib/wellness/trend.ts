@@ -1,59 +1,62 @@
-import { max, mean, range } from 'd3-array';
+import { mean, range } from 'd3-array';
 
-import { RATING_LIMITS } from '@/constants/limits';
 import type { Measure } from '@/constants/trends';
-import { DAYS_PER_WEEK } from '@/lib/dates/dayKeys';
-import { formatNumericDay, formatWeekday } from '@/lib/dates/formatting';
+import { type DayKey, DAYS_PER_WEEK } from '@/lib/dates/dayKeys';
 
 import { type DailyValues, listMeasuredValues } from './dailyValues';
 
-/** offset is in days from the start of the chart, so the middle of the first day is 0.5. A null value is a gap. */
+/** The consecutive days that one dot averages. offset is their midpoint, in days from the start of the chart. */
+export type TrendPeriod = { offset: number; days: readonly DailyValues[] };
+
+/** A null value is a gap. */
 export type TrendPoint = { offset: number; value: number | null };
 
-type DayTick = { offset: number; label: string };
+const MAX_MONTH_DAY_COUNT = 31;
+const MONTH_OVERVIEW_PERIOD_DAY_COUNT = 3;
 
-/** Above this many days, a line through every day is too dense to read on a phone. */
-const MAX_DAILY_LINE_DAY_COUNT = 30;
-const DAY_TICK_COUNT = 5;
-const MIN_SLEEP_AXIS_HOURS = 10;
+/** The distance between the dots of equal ratings, in rating points. */
+const TIE_SPACING = 0.2;
 
-export function isAveragedByWeek(days: readonly DailyValues[]): boolean {
-  return days.length > MAX_DAILY_LINE_DAY_COUNT;
+/** A phone is too narrow for a daily line over more than a month, or for several over more than a week. */
+export function getPeriodDayCount(dayCount: number, measures: readonly Measure[]): number {
+  if (dayCount > MAX_MONTH_DAY_COUNT) {
+    return DAYS_PER_WEEK;
+  }
+  return dayCount > DAYS_PER_WEEK && measures.length > 1 ? MONTH_OVERVIEW_PERIOD_DAY_COUNT : 1;
 }
 
-export function listDailyPoints(days: readonly DailyValues[], measure: Measure): TrendPoint[] {
-  return days.map((values, dayIndex) => ({ offset: dayIndex + 0.5, value: values[measure] }));
-}
-
-/** Returns the mean of each 7 days in ascending order. The last period ends with the last day. */
-export function listWeeklyPoints(days: readonly DailyValues[], measure: Measure): TrendPoint[] {
-  return range(days.length, 0, -DAYS_PER_WEEK)
+/** Returns the periods in ascending order. The last one ends with the last day, so the first can be shorter. */
+export function listPeriods(days: readonly DailyValues[], measures: readonly Measure[]): TrendPeriod[] {
+  const periodDayCount = getPeriodDayCount(days.length, measures);
+  return range(days.length, 0, -periodDayCount)
     .reverse()
     .map((endIndex) => {
-      const startIndex = Math.max(0, endIndex - DAYS_PER_WEEK);
-      const values = listMeasuredValues(days.slice(startIndex, endIndex), measure);
-      return { offset: (startIndex + endIndex) / 2, value: mean(values) ?? null };
+      const startIndex = Math.max(0, endIndex - periodDayCount);
+      return { offset: (startIndex + endIndex) / 2, days: days.slice(startIndex, endIndex) };
     });
 }
 
-/** Returns the bottom, middle and top value of the vertical axis. Each is an integer. */
-export function getValueTicks(
-  days: readonly DailyValues[],
-  measures: readonly Measure[],
-): [number, number, number] {
-  if (!measures.includes('sleep')) {
-    return [RATING_LIMITS.min, (RATING_LIMITS.min + RATING_LIMITS.max) / 2, RATING_LIMITS.max];
-  }
-  const middleHours = Math.ceil(Math.max(MIN_SLEEP_AXIS_HOURS, max(days, ({ sleep }) => sleep) ?? 0) / 2);
-  return [0, middleHours, 2 * middleHours];
+export function findPeriod(
+  periods: readonly TrendPeriod[],
+  day: DayKey | undefined,
+): TrendPeriod | undefined {
+  return periods.find(({ days }) => days.some((values) => values.day === day));
 }
 
-/** Labels each day of a week by name, and evenly spaced days of a longer range by date. */
-export function listDayTicks(days: readonly DailyValues[]): DayTick[] {
-  const isOneWeek = days.length <= DAYS_PER_WEEK;
-  const formatDay = isOneWeek ? formatWeekday : formatNumericDay;
-  const step = isOneWeek ? 1 : Math.ceil(days.length / DAY_TICK_COUNT);
-  return days.flatMap(({ day }, dayIndex) =>
-    dayIndex % step === Math.floor(step / 2) ? [{ offset: dayIndex + 0.5, label: formatDay(day) }] : [],
-  );
+/** Returns a point per period for measure. Measures with equal means are spread apart, so that none is hidden. */
+export function listTrendPoints(
+  periods: readonly TrendPeriod[],
+  measure: Measure,
+  chartedMeasures: readonly Measure[],
+): TrendPoint[] {
+  return periods.map(({ offset, days }) => {
+    const getMean = (name: Measure): number | undefined => mean(listMeasuredValues(days, name));
+    const value = getMean(measure);
+    if (value === undefined) {
+      return { offset, value: null };
+    }
+    const tiedMeasures = chartedMeasures.filter((name) => getMean(name) === value);
+    const centerIndex = (tiedMeasures.length - 1) / 2;
+    return { offset, value: value + (centerIndex - tiedMeasures.indexOf(measure)) * TIE_SPACING };
+  });
 }
