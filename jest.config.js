@@ -17,6 +17,7 @@ const TRANSFORMED_PACKAGES = [
   'd3-',
   'internmap',
   'tinybench',
+  'uuid',
 ];
 
 const sharedOptions = {
