@@ -2,8 +2,8 @@ import { sum } from 'd3-array';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { ChartLabel } from '@/components/charts/ChartLabel';
+import { LiveText } from '@/components/LiveText';
 import { Touchable } from '@/components/Touchable';
 import { SKILL_CATEGORIES, SKILL_CATEGORY_SHORT_LABELS } from '@/constants/skills';
 import { SPACING } from '@/constants/spacing';
@@ -81,9 +81,9 @@ export function SkillExposureGrid({ buckets }: SkillExposureGridProps): ReactEle
           </Touchable>
         ))}
       </View>
-      <AppText variant="caption" color="textSecondary" aria-live="polite">
+      <LiveText variant="caption" color="textSecondary">
         {selectedBucket && describeTotal(selectedBucket)}
-      </AppText>
+      </LiveText>
     </>
   );
 }

@@ -3,7 +3,7 @@ import { scaleBand, scaleLinear } from 'd3-scale';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { LiveText } from '@/components/LiveText';
 import { Touchable } from '@/components/Touchable';
 import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
@@ -99,9 +99,9 @@ export function WeeklyBarChart({ weeks, noun, color, emptyMessage }: WeeklyBarCh
           </ChartLabel>
         ))}
       </View>
-      <AppText variant="caption" color="textSecondary" aria-live="polite" style={styles.readout}>
+      <LiveText variant="caption" color="textSecondary" style={styles.readout}>
         {isEmpty ? emptyMessage : `${descriptions[selectedIndex]}${comparison}`}
-      </AppText>
+      </LiveText>
     </View>
   );
 }

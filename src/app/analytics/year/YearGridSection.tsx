@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ChartLabel } from '@/components/charts/ChartLabel';
 import { IconButton } from '@/components/IconButton';
+import { LiveText } from '@/components/LiveText';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { SPACING } from '@/constants/spacing';
@@ -36,9 +37,9 @@ export function YearGridSection({ grid, selectedDay, onSelectDay }: YearGridSect
     <Section>
       <View style={styles.header}>
         <View style={styles.title}>
-          <AppText role="heading" aria-live="polite" variant="subheading">
+          <LiveText role="heading" variant="subheading">
             {formatYearPage(firstDay)}
-          </AppText>
+          </LiveText>
           <AppText variant="caption" color="textSecondary">
             {callCount === 0
               ? 'Each call you log shades its day.'

@@ -12,10 +12,10 @@ import {
 import { StyleSheet } from 'react-native';
 
 import type { Call } from '@/api/generated';
-import { AppText } from '@/components/AppText';
 import { CallDraftList } from '@/components/calls/CallDraftList';
 import { NoCallsState } from '@/components/calls/NoCallsState';
 import { EmptyState } from '@/components/EmptyState';
+import { LiveText } from '@/components/LiveText';
 import { RecordList } from '@/components/RecordList';
 import { Row } from '@/components/Row';
 import { TextLink } from '@/components/TextLink';
@@ -60,9 +60,7 @@ export function CallList({ filter, onClearFilter }: CallListProps): ReactElement
 
   const resultSummary = (
     <Row style={styles.summary}>
-      <AppText aria-live="polite" variant="sectionTitle">
-        {formatCount(matchingCalls.length, 'match', 'matches')}
-      </AppText>
+      <LiveText variant="sectionTitle">{formatCount(matchingCalls.length, 'match', 'matches')}</LiveText>
       <TextLink label="Clear filters" onPress={onClearFilter} />
     </Row>
   );
