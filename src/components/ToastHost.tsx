@@ -50,6 +50,8 @@ export function ToastHost({ children }: ToastHostProps): ReactElement {
     <ToastContext value={showToast}>
       <ToastAnchorContext value={addAnchor}>{children}</ToastAnchorContext>
       <KeyboardStickyView
+        // A toast that moves to the other edge enters again.
+        key={edge}
         testID="toast-container"
         enabled={edge === 'bottom'}
         offset={{ opened: insets.bottom }}
