@@ -2,7 +2,13 @@ import { createContext, type ReactElement, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { FONT_FAMILIES, type FontWeightName, type TextVariant, TYPOGRAPHY } from '@/constants/typography';
+import {
+  FONT_FAMILIES,
+  type FontWeightName,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  TYPOGRAPHY,
+} from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
 type AppTextProps = TextProps & {
@@ -22,6 +28,7 @@ export function AppText({ variant, color, weight, align, style, ...textProps }: 
   return (
     <IsNestedContext value>
       <Text
+        maxFontSizeMultiplier={isNested ? undefined : MAX_FONT_SCALE}
         {...textProps}
         style={[
           !isNested && [TYPOGRAPHY.body, { color: colors.text }],
@@ -29,6 +36,8 @@ export function AppText({ variant, color, weight, align, style, ...textProps }: 
           color && { color: colors[color] },
           weight && { fontFamily: FONT_FAMILIES[weight] },
           align && { textAlign: align },
+          // iOS shrinks only the font, so a line height that does not fit reduces the text to 4 pt.
+          textProps.adjustsFontSizeToFit && { lineHeight: undefined },
           style,
         ]}
       />

@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { withOpacity } from '@/lib/color/withOpacity';
 
@@ -16,6 +17,7 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
   return (
     <TextInput
       autoComplete="off"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       keyboardAppearance={themeName}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}

@@ -3,6 +3,7 @@ import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/spacing';
+import { useIsLargeText } from '@/hooks/useFontScale';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -33,6 +34,7 @@ export function ListRow({
   onPress,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {leading}
@@ -45,8 +47,13 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {value !== undefined && isLargeText && (
+          <AppText variant="caption" color="textSecondary">
+            {value}
+          </AppText>
+        )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isLargeText && (
         <AppText variant="caption" color="textSecondary" align="right" style={styles.value}>
           {value}
         </AppText>

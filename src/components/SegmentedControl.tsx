@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/spacing';
 import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
+import { useIsLargeText } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
 import { useTint } from '@/hooks/useTint';
 import { playSelectionHaptic } from '@/services/haptics';
@@ -26,6 +27,8 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors, tints } = useTheme();
   const tint = useTint();
+  // Large text needs each segment's width to follow its label.
+  const flexBasis = useIsLargeText() ? 'auto' : 0;
 
   function selectOption(option: Option<Value>): void {
     playSelectionHaptic();
@@ -48,7 +51,7 @@ export function SegmentedControl<Value>({
             accessibilityHint={option.hasUnread ? 'Has something unread' : undefined}
             hitSlop={{ top: SPACING.xs, bottom: SPACING.xs }}
             onPress={() => selectOption(option)}
-            style={[styles.segment, isSelected && { backgroundColor: tints[tint] }]}
+            style={[styles.segment, { flexBasis }, isSelected && { backgroundColor: tints[tint] }]}
           >
             <AppText
               variant="sectionTitle"
@@ -69,7 +72,7 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADII.tile, borderWidth: 1, padding: 3 },
-  segment: { flex: 1, minHeight: 40, justifyContent: 'center', borderRadius: RADII.sm },
+  segment: { flexGrow: 1, flexShrink: 1, minHeight: 40, justifyContent: 'center', borderRadius: RADII.sm },
   unreadDot: {
     position: 'absolute',
     top: SPACING.sm,

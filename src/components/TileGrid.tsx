@@ -1,7 +1,8 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/spacing';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { Field, type FieldProps } from './Field';
 
@@ -12,7 +13,7 @@ type TileGridProps = FieldProps & {
 };
 
 export function TileGrid({ columnCount, children, ...fieldProps }: TileGridProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const scaledColumnCount = Math.max(1, Math.round(columnCount / Math.max(1, fontScale)));
   // Rounded down, because a row whose widths sum to more than 100% wraps.
   const cellPercentage = Math.floor(1000 / scaledColumnCount) / 10;

@@ -5,6 +5,7 @@ import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { RADII, SPACING } from '@/constants/spacing';
+import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
 import { ThemeContext, useTheme } from '@/hooks/useTheme';
 import { THEMES } from '@/lib/color/themes';
 
@@ -25,7 +26,7 @@ export function Toast({ message, icon, color }: ToastProps): ReactElement {
         style={[styles.toast, { backgroundColor: inverseTheme.colors.surfaceRaised }]}
       >
         <Icon name={icon} color={color} />
-        <AppText variant="sectionTitle" style={styles.message}>
+        <AppText variant="sectionTitle" maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE} style={styles.message}>
           {message}
         </AppText>
       </Animated.View>

@@ -24,5 +24,8 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** Android's largest text size. iOS reaches 3.6, at which single words exceed the screen's width. */
+export const MAX_FONT_SCALE = 2;
+
 /** Limit on the system font scale for text in a fixed-size container: headers, tab bar and icon tiles. */
 export const CONSTRAINED_FONT_SCALE = 1.3;

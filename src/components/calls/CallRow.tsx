@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Call } from '@/api/generated';
 import { AppText } from '@/components/AppText';
@@ -8,7 +8,9 @@ import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Row';
 import { CALL_TYPES } from '@/constants/callTypes';
 import { SYNC_MARKS } from '@/constants/syncMarks';
+import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { joinDetails, summarizeCall } from '@/lib/calls/formatting';
 import { selectRecordSyncStatus } from '@/store/sync/selectors';
@@ -26,7 +28,7 @@ type CallRowProps = {
 
 /** Holds no state, so a virtualized list can recycle it. */
 export function CallRow({ call, dayLabel, ...pressHandlers }: CallRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { formatTime } = useTimeFormat();
   const syncStatus = useAppSelector((state) => selectRecordSyncStatus(state, 'calls', call.id));
   const hasReflectionDraft = useAppSelector((state) => selectHasTextDraft(state, `reflection:${call.id}`));
@@ -48,11 +50,21 @@ export function CallRow({ call, dayLabel, ...pressHandlers }: CallRowProps): Rea
           {syncMark && <Icon name={syncMark.icon} size={16} color={syncMark.color} />}
           <View style={styles.time}>
             {dayLabel !== undefined && (
-              <AppText variant="caption" color="textSecondary" align="right">
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                align="right"
+                maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+              >
                 {dayLabel}
               </AppText>
             )}
-            <AppText variant="caption" color="textSecondary" align="right">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              align="right"
+              maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+            >
               {time}
             </AppText>
           </View>

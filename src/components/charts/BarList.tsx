@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
 import type { ColorName } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/spacing';
+import { useFontScale, useIsLargeText } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
 import { formatNumber } from '@/lib/text/formatCount';
 
@@ -31,7 +32,8 @@ export function BarList({
   maxValue = Math.max(...bars.map((bar) => bar.value)),
 }: BarListProps): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const maxLabelWidth = useIsLargeText() ? '60%' : '45%';
   // Every row reserves the same widths for its label and value, so that all bars have the same scale.
   const [labelWidth, setLabelWidth] = useState(0);
   const valueWidth = Math.max(...bars.map((bar) => getValueText(bar).length)) * DIGIT_WIDTH * fontScale;
@@ -44,7 +46,7 @@ export function BarList({
     <View style={styles.list}>
       {bars.map((bar) => (
         <Row key={bar.label} accessible role="img" aria-label={`${bar.label}: ${getValueText(bar)}`}>
-          <View style={[styles.label, { minWidth: labelWidth }]}>
+          <View style={[styles.label, { minWidth: labelWidth, maxWidth: maxLabelWidth }]}>
             <AppText
               variant="callout"
               color={bar.isMuted ? 'textSecondary' : 'text'}
@@ -75,7 +77,7 @@ export function BarList({
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
-  label: { maxWidth: '45%', alignItems: 'flex-start' },
+  label: { alignItems: 'flex-start' },
   track: { flex: 1, marginLeft: SPACING.xs },
   bar: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT / 2, borderRadius: RADII.pill },
   mutedBar: { opacity: 0.45 },

@@ -1,11 +1,12 @@
 import { Circle, Group, Path } from '@shopify/react-native-skia';
 import { scaleTime } from 'd3-scale';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
 import type { ColorName } from '@/constants/colors';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import type { TimeWindow } from '@/lib/dates/timeWindows';
@@ -35,7 +36,7 @@ const MAX_INSET_TITLE_FONT_SCALE = 1.1;
 export function ShiftArc({ window, now, markers, title, caption }: ShiftArcProps): ReactElement {
   const { colors } = useTheme();
   const { formatTime } = useTimeFormat();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [selectedId, setSelectedId] = useState<string>();
   const scaleProgress = scaleTime([new Date(window.start), new Date(window.end)], [0, 1]).clamp(true);
   const positionedMarkers = markers.map((marker) => ({

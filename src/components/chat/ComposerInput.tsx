@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppTextInput } from '@/components/AppTextInput';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/spacing';
 import { TYPOGRAPHY } from '@/constants/typography';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
 
 type ComposerInputProps = {
@@ -18,7 +19,7 @@ const MAX_HEIGHT = 136;
 /** A text input that grows with its text, and scrolls beyond MAX_HEIGHT. */
 export function ComposerInput({ error, ...inputProps }: ComposerInputProps): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
   const singleLineHeight = MIN_TOUCH_SIZE + TYPOGRAPHY.body.lineHeight * (fontScale - 1);

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { NumberInput, type NumberInputProps } from '@/components/NumberInput';
 import { SPACING } from '@/constants/spacing';
 import { TYPOGRAPHY } from '@/constants/typography';
+import { useFontScale } from '@/hooks/useFontScale';
 
 type VitalSignInputProps = NumberInputProps & { label: string; unit?: string };
 
 /** The input fills the tile and the captions lie over it, so a tap anywhere on the tile focuses it. */
 export function VitalSignInput({ label, unit, ...inputProps }: VitalSignInputProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const paddingTop = SPACING.sm + TYPOGRAPHY.caption.lineHeight * fontScale;
 
   return (
