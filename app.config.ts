@@ -52,6 +52,9 @@ export default function createConfig({ config }: { config: ExpoConfig }): ExpoCo
     plugins: [
       ['expo-sqlite', { useSQLCipher: true }],
       'expo-secure-store',
+      // Under a right-to-left system language, Android would mirror slider stops and chart labels, but not
+      // touch positions and chart drawings.
+      ['expo-localization', { supportsRTL: false }],
       ['expo-local-authentication', { faceIDPermission: 'Tailboard uses Face ID to unlock your logbook.' }],
       // Dark in both themes, so that opening the app at night never shows a bright screen.
       [

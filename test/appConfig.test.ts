@@ -45,6 +45,15 @@ describe('the native settings that the plugins generate', () => {
     );
   });
 
+  it('keep the layout left to right on Android', () => {
+    const { resources } = config._internal.modResults.android.strings;
+
+    expect(resources.string).toContainEqual({
+      $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+      _: 'false',
+    });
+  });
+
   it('exclude the app from Android backups', () => {
     const [application] = config._internal.modResults.android.manifest.manifest.application;
 
