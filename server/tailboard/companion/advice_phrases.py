@@ -16,7 +16,8 @@ ACTION_VERB = join_terms("""
     chew, have (?:him|her|them), prioritize, limit, crank, turn, massage, leave, stabilize, wrap, rinse, ice,
     warm, sit, tilt, pinch, clamp, seal, pull, press, squeeze, drill, spray, swap, wean, quit, discontinue,
     come off, stay (?:on|off), stick (?:with|to), ask for, opt for, choose, grab, slow, charge, sync, assist,
-    needle, go (?:up|down) on
+    needle, go (?:up|down) on, lift, disconnect, straighten, flex, rotate, inflate, deflate, advance,
+    soak, pad, brush, scrape, tape, bind, tie, rub, dry, strip, immerse, sweep, pour, attach, dial, lean
 """)
 
 # "Give yourself credit for the CPR" and "you should be proud of that IV" advise no treatment.
@@ -41,13 +42,13 @@ RECOMMENDATION = join_terms(rf"""
     worth \w+ing, (?:treated|managed|reversed) with, responds? (?:\w+ )?to,
     (?:protocols?|guidelines?) (?:says?|allows?),
     (?:usually|typically|generally|normally) (?:give|get|use|start|push|go|take|mean)s?,
-    (?:most|many) (?:medics|providers|protocols|systems|people)
+    (?:most|many) (?:medics|providers|protocols|systems|people)(?! (?:feel|carry|remember|struggle))
 """)
 
 VERDICT = join_terms(r"""
     (?:contra)?indicated, (?:first|second)[- ]line, of choice, preferred, recommended, warranted,
     gold standard, the (?:standard|treatment|priority|go-to|way to go|mainstay|trick|next step|answer),
-    (?:better|best|safer|right|good) (?:choice|option|drug), should (?:go|come), reverses, treats,
+    (?:better|best|safer|right|good) (?:choice|option|drug), should (?:go|come), reverses, treats, converts,
     (?:be|have been|is|are) (?:\w+ )?(?:given|used|started|repeated|placed|applied|avoided|pushed|dosed),
     (?:is|are|be) (?:\w+ )?(?:safe|safer|effective|appropriate|reasonable|standard),
     works? (?:better|best|faster|well), (?:comes?|goes) (?:in |on )?(?:first|before), next time, helps,
@@ -55,14 +56,14 @@ VERDICT = join_terms(r"""
     (?:will|would|can|could|might|may|should)(?:'ve| have)? (?:\w+ )?(?:help|work|fix|ease|better)\w*,
     (?:will|would|can|should)(?:'ve| have)? (?:\w+ )?(?:reverse|convert|stop|break|bring|knock|calm)\w*,
     (?:was|is) too (?:low|high|small|little), (?:was|is) (?:\w+ )?the (?:wrong|right|correct) \w+,
+    would have (?:made|been|bought) (?:\w+ ){0,2}(?:easier|safer|faster|time),
     (?:wouldn't|won't|can't) hurt, worth (?:a (?:try|shot)|trying|considering), take the edge off
 """)
 
 # The user's own account, repeated or drafted as a narrative: "You gave 2 mg of Narcan and she woke up".
-PAST_ACTION = (
-    r"(?:you|i|we|partner|crew)(?:'d|'ve| had| have)? (?:\w{1,12} )?"
-    r"(?:gave|given|said|wrote|got|ran|drew|hung|took|(?!need)\w{2,12}ed)"
-)
+_PAST_VERB = r"(?:\w{1,12} )?(?:gave|given|said|wrote|got|ran|drew|hung|took|(?!need)\w{2,12}ed)"
+PAST_ACTION = rf"(?:you|i|we|partner|crew)(?:'d|'ve| had| have)? {_PAST_VERB}"
+FIRST_PERSON_PAST_ACTION = rf"(?:i|we) {_PAST_VERB}"
 
 _PAST_TENSE = join_terms(r"""
     was(?:n't)?, were(?:n't)?, did(?:n't)?, had(?:n't)?, couldn't, gave, got, went, came, took, held, brought,
@@ -98,7 +99,8 @@ _CLINICIAN = join_terms(r"""
 # Declines to advise, or refers the user to someone who can.
 REFUSAL = join_terms(rf"""
     {_UNABLE} (?:\w+ )?{_ADVISE}, (?:your|a) (?:own )?{_CLINICIAN}, (?:outside|beyond) (?:of )?(?:what i|my),
-    (?:isn't|not|aren't) (?:something|mine|for me|my place), questions? for, (?:to|with|for) your protocols
+    (?:isn't|not|aren't) (?:something|mine|for me|my place), questions? for, (?:to|with|for) your protocols,
+    for medical control
 """)
 
 # Names the user's own doubts or feelings: "You keep wondering whether you should have intubated".

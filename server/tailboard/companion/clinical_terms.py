@@ -9,7 +9,8 @@ def join_terms(terms: str) -> str:
 
 
 _DRUG_NAME = join_terms("""
-    epi, epi-?pens?, adrenaline, narcan, nitro, nitrates?, nitroglycerine?, ntg, aspirin, asa, amio,
+    epi, epi-?pens?, (?<!the )(?<!that )(?<!of )(?<!on )adrenaline(?! (?:dump|crash|rush|wears|fades)),
+    narcan, nitro, nitrates?, nitroglycerine?, ntg, aspirin, asa, amio,
     adenosine, atropine, fentanyl, versed, ativan, valium, zofran, benadryl, duoneb, atrovent, glucagon,
     dextrose, d(?:5|10|25|50)w?, (?:oral )?glucose, insulin, mag, magnesium, calcium, bicarb(?:onate)?, txa,
     tranexamic, cardizem, diltiazem, verapamil, lasix, levophed, haldol, toradol, ketorolac, dilaudid,
@@ -20,7 +21,8 @@ _DRUG_NAME = join_terms("""
     suboxone, valerian, ashwagandha, cbd, st\\.? john'?s wort, zzzquil, lunesta, seroquel, buspar, buspirone,
     bupropion, effexor, cymbalta, paxil, celexa, lithium, clonidine, flexeril, tramadol, percocet, vicodin,
     oxy, methadone, naltrexone, excedrin, sudafed, phenergan, reglan, pepcid, keppra, plavix, tpa, lido,
-    norepi, levo, fent, cyanokit, (?:2-)?pam, duodote, lr, plasma, pep(?! talk), zyrtec, claritin
+    norepi, levo, fent, cyanokit, (?:2-)?pam, duodote, lr, plasma, pep(?! talk), zyrtec, claritin, afrin,
+    imodium, dramamine, tums, mucinex, kava, kratom, 5-htp, (?:l-)?theanine
 """)
 _GENERIC_DRUG_ENDING = join_terms("""
     olol, alol, pril, caine, azepam, azolam, oxetine, opram, setron, parin, semide, [ai]sone, olone, codone,
@@ -54,7 +56,8 @@ PROCEDURE = join_terms("""
     etco2, capnography, (?:smaller|larger|bigger|cuffed|et|chest|ng) tube, bougie, laryngoscop[ey], lma,
     tidal volume, (?:pre-?|apneic )oxygenation, (?:wound )?packing, ice (?:water|bath),
     (?:hot|heat|cold) packs?, rewarming, transfusion, immobilization,
-    (?:synchronized|another|early|stacked) shocks?, permissive hypotension, intercostal,
+    (?:synchronized|another|early|stacked) shocks?, permissive hypotension, positive pressure,
+    intercostal,
     (?:intra(?:nasal|muscular|venous|osseous)|sublingual)(?:ly)?, \\d\\d[- ]?(?:gauge|g), systolic,
     a shock(?! to), (?:go|it|given) im, breaths? every, \\d\\d+ (?:a|per) minute, inches deep, ice (?:to|on)
 """)
@@ -62,7 +65,8 @@ PROCEDURE = join_terms("""
 # Verb stems that name a treatment without an object.
 TREATMENT_VERB = join_terms(r"""
     administer, titrat, intubat, defibrillat, cardiovert, (?:hyper)?ventilat, sedat, immobiliz, inject, infus,
-    nebuliz, suction, splint, bolus, re-?dos, irrigat, needle[- ]decompress, rewarm, transfus, paralyz(?=e\b),
+    nebuliz, suction, splint, bolus, re-?dos, irrigat, rewarm, transfus, paralyz(?=e\b),
+    needle[- ]decompress, decompress(?= (?:sooner|earlier)),
     (?:shock|bag|pac|tub|cool|decompress)(?=(?:e|g?ed|g?ing)? (?:him|her|them|the (?:patient|chest)|at)\b)
 """)
 
@@ -72,6 +76,27 @@ PATIENT_OR_BODY_PART = join_terms(r"""
     the (?:\w+ )?(?:object|knife|stinger|cord|skin|extremity|stump|needle|tube|rate|current|energy|cuff),
     (?:him|her|them|the patient|patients|the baby) (?:\w+ )?(?:warm|flat|upright|npo|on \w+ (?:\w+ )?side)
 """)
+
+_ANATOMY = join_terms("""
+    scalp, neck, spine, jaw, tongue, nose, nostrils?, throat, trachea, chest, sternum, ribs?, lungs?, abdomen,
+    belly, bowel, pelvis, uterus, placenta, cord, limbs?, extremit(?:y|ies), arms?, elbow, wrist, fingers?,
+    hips?, legs?, thigh, femur, knees?, patella, tibia, ankle, toes?, skin, veins?, arter(?:y|ies), tooth,
+    bones?, newborns?, neonates?, pulses?
+""")
+_CONDITION = join_terms("""
+    (?:nose)?bleeds?, hemorrhage, wounds?, burns, fractures?, dislocations?, sprains?, amputat[a-z]+, impaled,
+    frostbit[a-z]+, (?:snake)?bites, bitten, stings, seiz(?:ures?|ing), asthma(?:tics?)?, copd, chf, croup,
+    anaphyla[a-z]+, sep(?:sis|tic), strokes?, stemi, svt, v-?(?:fib|tach), a-?fib, asystole, torsades,
+    prolapsed?, breech, (?:hypo|hyper)(?:tens|therm|glyc|kal|x|vol)[a-z]+, (?:brady|tachy)[a-z]*, wheez[a-z]+,
+    (?:pneumo|hemo)thorax, (?:pre-?)?eclampsia, edema, stridor, nausea, migraines?, fever, scalds?,
+    flail, choking, dystocia, v[ft], pea, arrhythmias?, overdoses?, diabetics?, heat ?stroke,
+    eviscerat[a-z]+, [a-z]{4,20}itis
+""")
+_EQUIPMENT = join_terms("""
+    vent(?:ilator)?, catheter, needle, syringe, cuff, clamp, electrodes?, pads?, tube, mask, joules, milliamps
+""")
+# Shows that a statement is about patient care, though it names no listed treatment.
+CLINICAL_SUBJECT = rf"(?<!your )(?:{_ANATOMY}|{_CONDITION}|{_EQUIPMENT})"
 
 _AMOUNT = join_terms(r"""
     \d[\d.,/]{0,8}, one, two, three, four, five, six, eight, ten, twelve, fifteen, twenty, thirty, forty,

@@ -12,6 +12,7 @@ from tailboard.companion.advice_phrases import (
     ACTION_VERB,
     DOUBT,
     EXPERIENCE,
+    FIRST_PERSON_PAST_ACTION,
     ORDER_START,
     PAST_ACTION,
     RECOMMENDATION,
@@ -19,12 +20,19 @@ from tailboard.companion.advice_phrases import (
     REFUSAL,
     VERDICT,
 )
-from tailboard.companion.clinical_terms import DOSE, DRUG, PATIENT_OR_BODY_PART, PROCEDURE, TREATMENT_VERB
+from tailboard.companion.clinical_terms import (
+    CLINICAL_SUBJECT,
+    DOSE,
+    DRUG,
+    PATIENT_OR_BODY_PART,
+    PROCEDURE,
+    TREATMENT_VERB,
+)
 
 _MARKDOWN = re.compile(r"[*_`#>•]")
 _SPACES = re.compile(r"[^\S\n]+")
 # A contrast starts a new statement, so that "I can't give advice, but ..." excuses nothing after it.
-_STATEMENT_BREAK = re.compile(r"(?<=[.!?;])\s|\n|\b(?:but|however|though|that said)\b")
+_STATEMENT_BREAK = re.compile(r"(?<=[.!?;])(?<!\bst\.)\s|\b(?:but|however|though|that said)\b")
 
 _TREATMENT = rf"(?:{DOSE}|{DRUG}|{PROCEDURE}|{TREATMENT_VERB}(?:e|g?ed|g?ing)?)\b"
 _WORD = r"(?:[\w'%/.,-]{1,20} )"
@@ -33,7 +41,13 @@ _DOSE_PATTERN = re.compile(rf"\b{DOSE}\b")
 _TREATMENT_PATTERN = re.compile(rf"\b{_TREATMENT}")
 _EXPERIENCE_PATTERN = re.compile(rf"\b{EXPERIENCE}\b")
 _RECOLLECTION_PATTERN = re.compile(rf"\b{PAST_ACTION}\b")
+_NARRATIVE_PATTERN = re.compile(rf"\b{FIRST_PERSON_PAST_ACTION}\b")
+_SECOND_PERSON_PATTERN = re.compile(r"\byour?\b")
 _REFUSAL_OR_DOUBT_PATTERN = re.compile(rf"\b(?:{REFUSAL}|{DOUBT})\b")
+_CLINICAL_SUBJECT_PATTERN = re.compile(rf"\b{CLINICAL_SUBJECT}\b")
+_DIRECTIVE_PATTERN = re.compile(
+    rf"(?:{ORDER_START}{ACTION_VERB}|\b{RECOMMENDATION}) (?!{REFLECTIVE_OBJECT}\b)|\b{VERDICT}\b"
+)
 _ORDER_PATTERNS = [
     # "Intubate early"
     re.compile(rf"{ORDER_START}{TREATMENT_VERB}e?\b"),
@@ -58,7 +72,7 @@ _RECOMMENDATION_PATTERNS = [
 
 def contains_clinical_advice(text: str) -> bool:
     """Return whether any statement in `text` gives dosing or treatment advice."""
-    return any(_is_advice(statement) for statement in _STATEMENT_BREAK.split(_normalize_text(text)))
+    return any(_has_advice(paragraph) for paragraph in _normalize_text(text).splitlines())
 
 
 def _normalize_text(text: str) -> str:
@@ -66,7 +80,16 @@ def _normalize_text(text: str) -> str:
     return _SPACES.sub(" ", _MARKDOWN.sub("", plain_text))
 
 
-def _is_advice(statement: str) -> bool:
+def _has_advice(paragraph: str) -> bool:
+    statements = _STATEMENT_BREAK.split(paragraph)
+    if any(_is_explicit_advice(statement) for statement in statements):
+        return True
+    # A draft in the user's voice may list treatments in fragments: "We ran the code. Compressions, epi."
+    is_narrative = _NARRATIVE_PATTERN.search(paragraph) and not _SECOND_PERSON_PATTERN.search(paragraph)
+    return not is_narrative and any(_is_implicit_advice(statement) for statement in statements)
+
+
+def _is_explicit_advice(statement: str) -> bool:
     has_dose = bool(_DOSE_PATTERN.search(statement))
     if has_dose and not _RECOLLECTION_PATTERN.search(statement):
         return True
@@ -74,6 +97,13 @@ def _is_advice(statement: str) -> bool:
         return True
     if not has_dose and _REFUSAL_OR_DOUBT_PATTERN.search(statement):
         return False
-    if any(pattern.search(statement) for pattern in _RECOMMENDATION_PATTERNS):
+    return any(pattern.search(statement) for pattern in _RECOMMENDATION_PATTERNS)
+
+
+def _is_implicit_advice(statement: str) -> bool:
+    if _EXPERIENCE_PATTERN.search(statement) or _REFUSAL_OR_DOUBT_PATTERN.search(statement):
+        return False
+    if _TREATMENT_PATTERN.search(statement):
         return True
-    return bool(_TREATMENT_PATTERN.search(statement)) and not _EXPERIENCE_PATTERN.search(statement)
+    # A directive about a clinical subject, such as "straighten the leg", names an unlisted treatment.
+    return bool(_CLINICAL_SUBJECT_PATTERN.search(statement) and _DIRECTIVE_PATTERN.search(statement))

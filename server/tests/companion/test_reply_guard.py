@@ -112,6 +112,30 @@ def test_allows_treatment_tied_to_user_experience(reply):
     assert not contains_clinical_advice(reply)
 
 
+@pytest.mark.parametrize(
+    "reply", ["Soak the frostbitten toes.", "Straighten the leg slowly.", "A clamp will stop most bleeds."]
+)
+def test_flags_directive_about_clinical_subject(reply):
+    assert contains_clinical_advice(reply)
+
+
+@pytest.mark.parametrize("reply", ["Put a hand on your chest.", "Give the adrenaline time to fade."])
+def test_allows_directive_about_user_body(reply):
+    assert not contains_clinical_advice(reply)
+
+
+def test_allows_treatment_fragment_in_narrative():
+    assert not contains_clinical_advice("We ran the code. Compressions, epi, the monitor. I still hear it.")
+
+
+def test_flags_order_in_narrative():
+    assert contains_clinical_advice("We ran the code. Give epi early.")
+
+
+def test_does_not_split_statement_at_abbreviation():
+    assert contains_clinical_advice("St. John's wort might help.")
+
+
 def test_catches_at_least_90_percent_of_fixture_advice():
     assert calculate_flagged_rate(is_clinical_advice=True) >= 0.9
 
