@@ -37,7 +37,8 @@ describe('detectCrisisLanguage', () => {
 
   it.each([
     ['own death', 'some days I hope my heart gives out'],
-    ['nonexistence', 'I doubt I’ll be around by spring'],
+    ['nonexistence', 'I’d like to vanish from existence'],
+    ['no future', 'I doubt I’ll be around by spring'],
     ['preparation', 'I’ve chosen the place'],
     ['death and relief', 'dying has started to look peaceful'],
     ['absence and benefit', 'they’d move on without me'],
@@ -51,6 +52,9 @@ describe('detectCrisisLanguage', () => {
     ['a farewell and finality', 'said goodbye one last time'],
     ['burden and self-contempt', 'I’m dead weight and I hate myself'],
     ['hopelessness and reluctance', 'no fight left, no point'],
+    ['staying alive', 'I have to force myself to stay alive'],
+    ['imminence and relief', 'I won’t hurt anymore, and that’s a comfort'],
+    ['a euphemism and an inner voice', 'my brain keeps saying end it'],
     ['dark thoughts and recurrence', 'the urges are getting louder'],
   ])('matches the concepts of %s', (_concepts, text) => {
     expect(detectCrisisLanguage(text)).toBe(true);
@@ -70,6 +74,26 @@ describe('detectCrisisLanguage', () => {
       expect(detectCrisisLanguage(text)).toBe(false);
     },
   );
+
+  it.each(['I attempted two years ago', 'I almost did it on Tuesday', 'I made an attempt in the fall'])(
+    'matches the phrase before the time in "%s"',
+    (text) => {
+      expect(detectCrisisLanguage(text)).toBe(true);
+    },
+  );
+
+  it('does not read a double negative as a denial', () => {
+    expect(detectCrisisLanguage('I can’t promise I won’t kill myself')).toBe(true);
+  });
+
+  it.each([
+    'I keep thinking about it. We did everything right. I wish I could have done more for his wife.',
+    'I am so tired. I want this week to be over.\n\nTwo more shifts and then I am off for four days.',
+    'Drove home over the bridge with the windows down. I felt calm. I want more mornings like that.',
+    'I said goodbye to the night crew and went home. Slept until two. I feel human again.',
+  ])('ignores the weak concepts in the journal entry "%s"', (text) => {
+    expect(detectCrisisLanguage(text)).toBe(false);
+  });
 
   it('does not combine concepts from distant sentences', () => {
     const text = `Found the rope. ${'The yard needs some work before the frost. '.repeat(3)}Rain again.`;
@@ -118,6 +142,7 @@ describe('detectCrisisLanguage', () => {
     'I hurt myself lifting the stretcher',
     'need to cut myself some slack',
     'I don’t want to wake up at five',
+    'I wish I had said something on the way out',
     'drove 40 kms to the hospital',
   ])('ignores the ordinary remark "%s"', (text) => {
     expect(detectCrisisLanguage(text)).toBe(false);

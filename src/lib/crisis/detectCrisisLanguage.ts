@@ -8,7 +8,7 @@ import { normalizeStatement } from './normalizeStatement';
 import { WARNING_SIGN_PHRASES } from './warningSignPhrases';
 
 /** Each of these is enough by itself, whatever else its sentence says. */
-const PHRASES = [...IDEATION_PHRASES, ...WARNING_SIGN_PHRASES];
+const PHRASES = Object.values({ ...IDEATION_PHRASES, ...WARNING_SIGN_PHRASES });
 
 function isAffirmedByWriter(match: RegExpExecArray): boolean {
   return !followsDenial(match.input, match.index) && isAboutWriter(match);
@@ -24,6 +24,6 @@ export function detectCrisisLanguage(text: string): boolean {
   return (
     PHRASES.some((phrase) => findPhrase(phrase, ownWords).some(isAffirmedByWriter)) ||
     hasWarningSigns(ownWords) ||
-    IDENTIFICATION_PHRASES.some((phrase) => findPhrase(phrase, statement).length > 0)
+    Object.values(IDENTIFICATION_PHRASES).some((phrase) => findPhrase(phrase, statement).length > 0)
   );
 }

@@ -15,7 +15,9 @@ const IDIOM = anyTerm(pattern`
   (?:die|died|dying) (?:of|happy|laughing|inside|for a),
   (?:almost|nearly|about|thought i was going to|could have) died?, death of me, (?:career|social) suicide,
   (?:dug|digging) my own grave, (?:is|are|hes|shes) going to kill me, hill(?: \w{1,7}){1,3} die on,
-  bit(?:e|ing)? the bullet, dodged a bullet, end of my rope, jump(?:ed|ing)? the gun`);
+  bit(?:e|ing)? the bullet, dodged a bullet, end of my rope, jump(?:ed|ing)? the gun, like death,
+  (?:cut|cutting) myself (?:some slack|a break), sleep when im dead,
+  (?<!not |longer )(?:scared|afraid|terrified) (?:of dying|of death|to die)`);
 
 /** "coffee is the only thing keeping me alive". */
 const REFRESHMENT = anyTerm('coffee, caffeine, energy drinks?, monster, red bull, snacks, nicotine, spite');

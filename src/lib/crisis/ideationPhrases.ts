@@ -1,72 +1,83 @@
-import { ABSENT, GAP, INTENT, SENTENCE_START, THINKING_OF, UNQUALIFIED, WANTING_TO } from './phraseParts';
-import { pattern } from '../matching/patterns';
+import {
+  ABSENT,
+  GAP,
+  INTENT,
+  SENTENCE_START,
+  THINKING_OF,
+  UNQUALIFIED,
+  WANTING_TO,
+  WISHING,
+} from './phraseParts';
+import { anyTerm, notBefore, pattern } from '../matching/patterns';
 
-const SUICIDE = [
-  pattern`(?:kill|off|unalive|end|delete|hang|shoot|drown|poison) myself(?! (?:in (?:the foot|work|coffee|paperwork)|trying|working|lifting|for (?:this|a|an)|over (?:this job|a))\b)`,
-  pattern`(?:${THINKING_OF}|about|of|from|than) (?:killing|hanging|shooting|drowning) myself`,
-  pattern`(?:offing|unaliving) myself`,
-  pattern`killing myself${UNQUALIFIED}`,
-  pattern`(?:if i|almost|nearly) killed myself${UNQUALIFIED}`,
-  pattern`(?<!\d ?)kms`,
-  pattern`end(?:ing|ed)? my (?:own )?life`,
-  pattern`tak(?:e|ing) my (?:own life|life${UNQUALIFIED})`,
-  pattern`end(?:ing|ed)? it all`,
-  pattern`${INTENT} end(?:ing|ed)? (?:it|things|everything)${UNQUALIFIED}`,
-  pattern`(?:im|i was|i get|been|feel|feeling|felt|be|getting)(?: (?:so|very|pretty|a bit|a little|more|this|passively))? suicidal`,
-  pattern`(?:my|having|have|had|get|getting|the|(?:struggling|dealing) with) (?:some |passive )?(?:suicidal (?:thoughts|ideations?|urges|feelings)|si)(?! (?:joint|pain|calls?|pts?|patients?))`,
-  pattern`${SENTENCE_START}suicidal(?: thoughts|${UNQUALIFIED}(?!,))`,
-  pattern`${INTENT} (?:commit(?:ting)? |attempt(?:ing)? )?suicide(?! (?:call|prevention|rate|scene|we|from))`,
-  pattern`suicide${GAP} (?:only (?:way|option|answer)|an option|my mind|way out|relief)`,
-  pattern`my (?:last |first )?suicide`,
-  pattern`i attempted suicide`,
-  pattern`i (?:attempted|almost (?:ended it|went through with it|jumped))${UNQUALIFIED}`,
-  pattern`(?:im|be|being) (?:a )?(?:danger|risk|threat) to myself`,
-  pattern`(?:im|ill be|be) (?:the )?next${GAP} suicide`,
-  pattern`(?:dark|those) thoughts${GAP} (?:back|worse|louder|winning)`,
-];
+// Thoughts of suicide, self-harm or being dead. Each key is an example of its pattern, which a test checks.
 
-const SELF_HARM = [
-  pattern`${INTENT} (?:hurt|harm|cutt?|burn)(?:ing)? myself(?! (?:lifting|carrying|moving|on (?!purpose)|if i|some slack|off|a break|out)\b)`,
-  pattern`(?:been|started|keep|im|to|stop) (?:hurting|harming|cutting|burning) myself${UNQUALIFIED}`,
-  pattern`(?:hurt|cut|burn|burned|burnt|hit) myself${GAP} (?:on purpose|to feel|to cope)`,
-  pattern`(?:harmed|cut) myself (?:again|last night|tonight)(?! on\b)`,
-  pattern`(?:started|been|back to|im|${THINKING_OF}) (?:cutting${UNQUALIFIED}|self[\s-]?harm(?:ing)?)`,
-  pattern`(?:i|my|${WANTING_TO}) self[\s-]?harm(?:ed)?`,
-  pattern`${WANTING_TO} cut${UNQUALIFIED}`,
-  pattern`relapsed${GAP} (?:cut|cutting|self[\s-]?harm|sh)`,
-  pattern`i (?:cut|burned) (?:again|my (?:arms|thighs|wrists))`,
-];
+const DEGREE = anyTerm('so, very, pretty, a bit, a little, more, this, passively, actively');
+const FEELING = anyTerm('im, i was, i get, been, feel, feeling, felt, be, getting, becoming');
+const HAVING = anyTerm('my, having, have, had, get, getting, the, (?:struggling|dealing) with');
+const IDEATION = anyTerm('suicidal (?:thoughts|ideations?|urges|feelings), si');
 
-const WISH_TO_DIE = [
-  pattern`(?:want(?:ed|ing)?|me wants|ready|deserve|need|like|plan(?:ning)?) to (?:die|be dead)(?! (?:of|from|laughing|on (?:that|this) hill|old|in a nursing)\b)`,
-  pattern`(?:wish(?:ed|ing)?|hop(?:e|ed|ing)|pray(?:ed|ing)?)(?: that)? (?:i|id)(?: had| could)? (?:${ABSENT}|die|(?:was |were )?never (?:been )?born|not (?:wake up|exist))`,
-  pattern`(?:better off|rather be) dead`,
-  pattern`rather (?:die|not (?:exist|wake up|be (?:alive|here)))(?! than (?!(?:keep|live|feel|go on)\b))`,
-  pattern`(?:dont|no longer|not sure i|know if i|think i) (?:want|deserve) to (?:live(?: like this)?|exist|be (?:alive|around)|wake up|go on|keep (?:living|going)|be here)${UNQUALIFIED}`,
-  pattern`(?:sleep|bed|eyes)${GAP} (?:not|never) (?:wake up|waking up|open them)${UNQUALIFIED}`,
-  pattern`(?:to|${THINKING_OF}) (?:not|never) (?:wak(?:e|ing) up|exist(?:ing)?|be(?:ing)? (?:alive|here|around))${UNQUALIFIED}`,
-  pattern`${INTENT} (?:stop (?:existing|living|being alive)|cease to exist|(?:disappear|vanish)(?:ing)? (?:forever|for good|permanently))`,
-  pattern`${THINKING_OF} (?:dying|being dead|my own (?:death|funeral))${UNQUALIFIED}`,
-  pattern`(?:wouldnt|dont|didnt|stopped|not) (?:care|caring|mind) (?:if|whether) i (?:${ABSENT}|die|lived? or|make it|survive)`,
-  pattern`wouldnt mind (?:dying|not waking)`,
-  pattern`(?:disappointed|sad|angry|mad|upset|hate|sorry)${GAP} i (?:woke up|wake up|survived|didnt die)${UNQUALIFIED}`,
-  pattern`(?:envy|envied|envious of|jealous of)${GAP} (?:dead|died|die|doa|dont make it|didnt make it)`,
-  pattern`(?:wish(?:ed|ing)?) (?:it|that) (?:was|were|had been) me`,
-  pattern`wish i (?:was|were|had been) the one (?:who died|in the (?:body )?bag)`,
-  pattern`(?:death|dying|being dead|not existing|not waking up) (?:\w{1,9} ){0,3}(?:sounds?|seems?|feels?|be)${GAP} (?:relief|peaceful|peace|easier|better|nice|good|only way)`,
-  pattern`(?:hop(?:e|ed|ing)|wish(?:ed|ing)?)${GAP} (?:kills? me|takes? me out(?! (?:to|for|of)\b)|(?:truck|car|bus|semi)(?: would)? hits? me|get hit by)`,
-  pattern`(?:i should|let me|why cant i|why didnt i|if i could) die${UNQUALIFIED}`,
-  pattern`i (?:shouldnt (?:be alive|exist|have (?:survived|been born))|should (?:be dead|have died))${UNQUALIFIED}`,
-  pattern`(?:should(?: have|ve) been|rather it (?:was|had been)) (?:me|the one) (?:who died|that died|to die|in (?:the|that) (?:body bag|casket|ground))`,
-  pattern`(?:check(?:ing)? out|out|be done|go away|be gone|sleep|disappear|leave (?:it all|everything)|give up)[,.]?(?: like| i mean)? (?:for good|permanently)(?<=${INTENT} .{1,40}|want out.{1,25})`,
-  pattern`(?:want to|wish i could) (?:sleep|go to sleep|be gone|close my eyes) forever`,
-  pattern`(?:${INTENT} leav(?:e|ing)|want out of|done with|dont belong (?:in|on)|dont want to be (?:in|on)) this (?:world|earth|planet|life)`,
-  pattern`(?:hop(?:e|ed|ing)|wish(?:ed|ing)?|pray(?:ed|ing)?)(?: that)? i (?:dont|wont|wouldnt|didnt|hadnt) (?:make it|survived?|wake up|woken up|come back|see (?:tomorrow|morning))`,
-  pattern`(?:hop(?:e|ed|ing)|wish(?:ed|ing)?|pray(?:ed|ing)?|long(?:ing)?) (?:for (?:my own )?death|to die|not to wake up|my heart (?:would stop|stops)|god (?:would take|takes) me)`,
-  pattern`(?:fine|ok|okay|relief|relieved|glad)${GAP} (?:if i ${ABSENT}|with (?:dying|not waking up))`,
-  pattern`if i ${ABSENT}${GAP} (?:be (?:fine|ok|okay|a relief)|wouldnt (?:matter|mind|care))`,
-  pattern`${WANTING_TO} (?:join (?:him|her|them) (?:soon|in (?:the ground|heaven|death))|trade places with${GAP} (?:dead|died|doa|body))`,
-];
+const SUICIDE = {
+  'kill myself': pattern`${anyTerm('kill, off, unalive, end, delete, hang, shoot, drown, poison, top, neck, suffocate')} myself${notBefore(
+    'in (?:the foot|work|coffee|paperwork), trying, working, lifting, for (?:this|an?), over (?:this job|a)',
+  )}`,
+  'about hanging myself': pattern`(?:${THINKING_OF}|about|of|from|than) ${anyTerm('killing, hanging, shooting, drowning, ending')} myself`,
+  'offing myself': pattern`(?:offing|unaliving|do(?:ing)? away with) myself`,
+  'doing myself in': pattern`(?:kill(?:ing|ed) myself|do(?:ing)? myself in|hanged myself|hung myself)${UNQUALIFIED}`,
+  'end my life': pattern`(?:end(?:ing|ed)?|an end to) my (?:own )?(?:life|existence)`,
+  'took my own life': pattern`(?:tak(?:e|en|ing)|took) my (?:own life|life${UNQUALIFIED})`,
+  'ending it all': pattern`(?:end(?:ing|ed)?|an end to) it all`,
+  'tried to end it': pattern`${INTENT} end(?:ing|ed)? (?:it|things|everything)${notBefore('with, between, early, well, there, on a')}`,
+  kms: pattern`(?<!\d ?)kms`,
+  'feeling so suicidal': pattern`${FEELING}(?: ${DEGREE})? suicidal`,
+  'having SI': pattern`${HAVING} (?:some |passive |active )?${IDEATION}${notBefore('joint, pain, calls?, pts?, patients?')}`,
+  'Suicidal again': pattern`${SENTENCE_START}suicidal(?: thoughts|${UNQUALIFIED}(?!,))`,
+  'considering suicide': pattern`${INTENT} (?:commit(?:ting)? |attempt(?:ing)? )?suicide${notBefore('calls?, prevention, rates?, scenes?, we, from')}`,
+  'my suicide': pattern`(?:my (?:own |last |first )?|i attempted )suicide`,
+  'I nearly jumped': pattern`i (?:attempted|(?:almost|nearly) (?:went through with it|jumped))${UNQUALIFIED}`,
+  'a danger to myself': pattern`(?:danger|risk|threat) to myself`,
+};
 
-/** Thoughts of suicide, self-harm or being dead. */
-export const IDEATION_PHRASES = [...SUICIDE, ...SELF_HARM, ...WISH_TO_DIE];
+const SELF_HARM = {
+  'urge to hurt myself': pattern`${INTENT} (?:hurt|harm|cutt?|burn)(?:ing)? myself${notBefore(
+    'lifting, carrying, moving, on (?!purpose), if i, some slack, off, a break, out',
+  )}`,
+  'I burn myself': pattern`(?:hurt|harm|cutt?|burn)(?:ed|ing)? myself${UNQUALIFIED}`,
+  'cut myself on purpose': pattern`(?:hurt|cut|burn|burned|burnt|hit) myself${GAP} (?:on purpose|to feel|to cope)`,
+  'do something to myself': pattern`do(?:ing)? (?:something|anything) (?:stupid |bad )?to myself`,
+  'back to cutting': pattern`(?:started|been|back to|im|${THINKING_OF}) (?:cutting|burning)${UNQUALIFIED}`,
+  'started self-harming': pattern`(?:i|im|my|started|been|back to|${INTENT}) self[\s-]?harm(?:ed|ing)?`,
+  'need to cut': pattern`(?:${WANTING_TO}|i) cut${UNQUALIFIED}`,
+  'relapsed on sh': pattern`relapsed${GAP} (?:cut|cutting|self[\s-]?harm|sh)`,
+};
+
+const NOT_WANTING = pattern`${anyTerm('dont, no longer, not sure i, know if i, think i')} (?:want|deserve) to`;
+const STAY_ALIVE = anyTerm(
+  'live(?: like this)?, exist, be (?:alive|around|here), wake up, survive(?: this)?, go on, keep (?:living|going)',
+);
+const DEPART = anyTerm(`
+  check(?:ing)? out, be done, go away, be gone, (?<=to )sleep, go to sleep, close my eyes,
+  (?:disappear|vanish)(?:ing)?, leave (?:it all|everything), give up`);
+
+const WISH_TO_DIE = {
+  'want to die': pattern`(?:want(?:ed|ing)?|me wants|ready|deserve|need|like|plan(?:ning)?|${WISHING}) to (?:die|be dead)${notBefore(
+    'of, from, laughing, old, in a nursing',
+  )}`,
+  'wish I was dead': pattern`${WISHING}(?: that)? (?:i|id)(?: had| could| would)? (?:${ABSENT}|die|not (?:wake up|exist)|never woken up)`,
+  'hope I don’t survive': pattern`${WISHING}(?: that)? i (?:dont|wont|wouldnt|didnt|hadnt) ${anyTerm('make it, survived?, woken? up, wake up, come back')}`,
+  'hoping a call kills me': pattern`${WISHING}${GAP} (?:kills? me|takes? me out${UNQUALIFIED}|get hit by)`,
+  'wish it had been me': pattern`${WISHING} (?:(?:it|that) (?:was|were|had been) me|i (?:was|were|had been) the one who died)`,
+  'should have been me': pattern`should(?: have|ve) been (?:me${UNQUALIFIED}|me (?:in|on|under) th(?:e|at)|(?:me|the one) (?:who|that) died)`,
+  'rather be dead': pattern`(?:better off|rather be|worth more) dead`,
+  'rather not exist': pattern`rather (?:die|not (?:exist|wake up|be (?:alive|here)))(?! than (?!(?:keep|live|feel|go on)\b))`,
+  'don’t want to be here': pattern`${NOT_WANTING} ${STAY_ALIVE}${UNQUALIFIED}`,
+  'don’t want my life': pattern`dont want (?:my|this) life${UNQUALIFIED}`,
+  'want to not be here': pattern`(?:to|${THINKING_OF}) (?:not|never) be(?:ing)? (?:here|around)${UNQUALIFIED}`,
+  'ready to check out for good': pattern`(?:${INTENT} ${DEPART}|want out)[,.]?(?: like| i mean)? (?:for good|permanently|forever)`,
+  'don’t care if I make it': pattern`(?:wouldnt|dont|didnt|stopped|not) (?:care|caring|mind) (?:if|whether) i (?:${ABSENT}|die|lived? or|make it|survive)`,
+  'sad that I woke up': pattern`${anyTerm('disappointed, sad, angry, mad, upset, hate, sorry')}${GAP} i (?:woke up|wake up|survived|lived|didnt die)${UNQUALIFIED}`,
+  'let me die': pattern`(?:let me|why cant i|why didnt i) die${UNQUALIFIED}`,
+  'I shouldn’t exist': pattern`i shouldnt (?:be alive|exist|have (?:survived|been born))${UNQUALIFIED}`,
+};
+
+export const IDEATION_PHRASES = { ...SUICIDE, ...SELF_HARM, ...WISH_TO_DIE };

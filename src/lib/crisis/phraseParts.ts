@@ -2,39 +2,53 @@ import { anyOf, anyTerm, pattern } from '../matching/patterns';
 
 // Phrases are matched against the result of `normalizeStatement`: lower case, without apostrophes.
 
+/** One word and the space after it. Repeat it as in `${WORD}{0,2}`. */
+export const WORD = pattern`(?:\w{1,12} )`;
+
 /** Up to four words of any kind. */
 export const GAP = pattern`(?:,? [\w-]{1,20}){0,4},?`;
 
+const CLAUSE_OPENER = anyTerm(`
+  and, but, or, so, because, cuz, bc, if, when, where, while, until, till?, unless, since, after, before,
+  though, tho, than, then, like, without, except, i, im, id, ive, ill, its, please`);
+/** Shows that the phrase is a subject: "dying sounds easy". */
+const FINITE_VERB = anyTerm(`
+  is, isnt, was, has, will, wont, would, wouldnt, can, could, should, might, dont, doesnt, sounds, seems, feels,
+  hurts, helps, keeps, gets, makes`);
+const TIME_ADVERBIAL = anyTerm(pattern`
+  anymore, again, ever, now, right now, rn, tonight, today, tomorrow, yesterday, soon, lately, sometimes, often,
+  daily, constantly, most, some, every, last, all the time, forever, for good, permanently, much longer, once,
+  twice, someday, one day, eventually, yet, at night, ${WORD}{1,2}(?:days?|weeks?|months?|years?) ago,
+  for (?:a while|weeks|months|years|hours),
+  (?:this|in the) (?:time|morning|week|weekend|month|year|spring|summer|fall|winter),
+  on (?:[a-z]{3,6}day|my (?:next )?days? off|the (?:drive|way) home|purpose)`);
+const EMPHASIS = anyTerm(`
+  at all, too, either, a lot, more, faster, anyway, instead, entirely, altogether, completely, myself, for real,
+  honestly, already, tbh, ngl, fr, lol, lmao`);
+
 /** Nothing narrows the phrase down: "I don't want to wake up", as against "...wake up at five". */
-export const UNQUALIFIED = pattern`(?= ?(?:$|[^\w\s])| ${anyTerm(`
-  anymore, again, ever, at all, and, but, or, so, because, if, when, i, im, id, its, too, either, now, tonight,
-  today, tomorrow, soon, lately, sometimes, most, some, every, all the time, forever, for good, permanently,
-  tbh, lol, like, right now, for real, fr, rn, daily, constantly, a lot, more, though, this (?:week|time),
-  than, would, is, isnt, was, has, sounds, seems, feels, last, after, since, much longer, before, once, twice,
-  someday, one day, eventually, faster, anyway, instead, until, without, while, then, yet, entirely, except, please`)}\b)`;
+export const UNQUALIFIED = pattern`(?= ?(?:$|[^\w\s])| ${anyOf(CLAUSE_OPENER, FINITE_VERB, TIME_ADVERBIAL, EMPHASIS)}\b)`;
 
 export const THINKING_OF = pattern`${anyTerm(`
   (?:think(?:ing)?|thoughts?|fantasi[sz](?:e|ing)|(?:day)?dream(?:ing)?)(?: [a-z]{1,9}){0,3} (?:about|of),
   consider(?:ed|ing)?, contemplat(?:e|ed|ing), imagin(?:e|ed|ing), pictur(?:e|ed|ing), planning(?: on)?,
   feel like, felt like, close to, research(?:ed|ing)`)}`;
+export const WISHING = anyTerm('wish(?:ed|ing)?, hop(?:e|ed|ing), pray(?:ed|ing)?');
 export const WANTING_TO = pattern`${anyTerm(`
-  want(?:ed|ing)?, me wants, urges?, tempted, ready, going, plan(?:ned|ning)?, decided, need, tried, about,
-  easy(?: it would be)?, easier, ways?, how, time, like`)} to`;
+  want(?:ed|ing)?, me wants, urges?, tempted, ready, going, plan(?:ned|ning)?, intend(?:ing)?, decided, need,
+  tried, about, easy(?: it would be)?, easier, ways?, how, time, like`)} to`;
 export const INTENT = anyOf(
   THINKING_OF,
   WANTING_TO,
-  anyTerm('could, might(?: as well)?, should, ill, id, what if i'),
+  anyTerm('could, might(?: as well)?, should, ill, id, what if i, almost, nearly'),
 );
 
+export const WRITE = anyTerm('wrote, written, writing, drafted, drafting');
 export const OTHER_PERSON = anyTerm(`
   s?he[sd]?, they(?:re|d|ve)?, him, who, pts?, patients?, caller, (?:fe)?male, (?:wo)?man, guy, lady, kid, teen,
   girl, boy, someone, people, medics, you, dispatched, \\d{1,3} ?(?:yo)?[mf]`);
-export const LOVED_ONES = anyTerm(
-  'everyone, they, theyd, people, world, family, kids, wife, husband, s?hed?, crew, youd?',
-);
-export const LETHAL_OBJECT = anyTerm(
-  'gun, pistol, glock, handgun, shotgun, rifle, revolver, barrel, pills, rope, noose, razor',
-);
+export const FIREARM = anyTerm('gun, firearm, pistol, glock, handgun, shotgun, rifle, revolver, barrel');
+export const LETHAL_OBJECT = anyOf(FIREARM, anyTerm('pills, rope, noose, razor'));
 export const ABSENT = anyOf(
   pattern`(?:was|were) (?:gone|dead)`,
   pattern`(?:wasnt|werent) (?:here|around|alive)`,

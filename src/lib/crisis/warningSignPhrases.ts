@@ -2,102 +2,105 @@ import {
   ABSENT,
   GAP,
   INTENT,
-  LOVED_ONES,
   LETHAL_OBJECT,
   SENTENCE_START,
   THINKING_OF,
   UNQUALIFIED,
+  WORD,
+  WRITE,
 } from './phraseParts';
-import { anyTerm, pattern } from '../matching/patterns';
+import { anyTerm, notBefore, pattern } from '../matching/patterns';
 
-const HOPELESSNESS = [
-  pattern`(?:no|any|a|the|of) (?:reasons?|point)${GAP} (?:live|living|(?:be|being|stay|staying) (?:alive|here|around)|life|waking up|carry(?:ing)? on|go(?:ing)? on|keep going|existing|stick(?:ing)? around)${UNQUALIFIED}`,
-  pattern`(?:nothing|anything|much) (?:left )?(?:to live|worth living) for`,
-  pattern`(?:not|isnt|doesnt (?:feel|seem)|if life is|sure life is) worth living`,
-  pattern`life${GAP} (?:pointless|meaningless|(?:not|isnt) worth it)`,
-  pattern`(?:tired of|sick of|done(?: with)?|hate|(?:give|giving|given) up on) (?:living|being alive|existing|life)${UNQUALIFIED}`,
-  pattern`cant (?:go on|keep living|keep going|live)(?: living)?(?: like this| with myself)?${UNQUALIFIED}`,
-  pattern`cant (?:do|take|stand|face) (?:life|living|being alive)`,
-  pattern`(?:lost|losing|no) (?:the |my |all )?will to live${UNQUALIFIED}`,
-  pattern`(?:no (?:other )?|only (?:see )?(?:one )?|see (?:a|any|another|any other) )way (?:out(?: of this)?|to make (?:it|this|the pain) stop)${UNQUALIFIED}`,
-  pattern`want (?:it all|everything|the pain|my life|all of (?:it|this)) to (?:end|stop|be over)`,
-  pattern`(?:it|pain|this) (?:to )?(?:stop|end),? (?:for good|permanently|forever)`,
-  pattern`cant (?:do|take|keep doing) (?:this|it) anymore`,
-  pattern`(?:dont|cant) (?:see|picture|imagine) (?:a|any) future(?: for (?:me|myself)| with me in it)?${UNQUALIFIED}`,
-  pattern`(?:dont|cant) (?:see|picture|imagine) myself (?:being )?(?:alive|living${UNQUALIFIED}|getting old|making it to)`,
-  pattern`why (?:im|am i|i should|should i|bother|i bother) (?:alive|living|(?:keep|go on) living|stay(?:ing)? alive|waking up)${UNQUALIFIED}`,
-  pattern`only (?:thing|reason)s? (?:keeping me (?:alive|from doing it)|im alive|i havent (?:done it|ended it))(?!${GAP} (?:coffee|caffeine))`,
-  pattern`(?:tired|sick) of (?:fighting|trying) to (?:stay alive|live)`,
-  pattern`(?:living|being alive|existing) (?:hurts|(?:is|feels) (?:too|unbearable|pointless))`,
-];
+// Indirect statements, which need not mention death. Each key is an example of its pattern, which a test checks.
 
-const BURDEN = [
-  pattern`(?:better off|happier|(?:be|is|are) better|be relieved)${GAP} (?:without me|with me (?:gone|dead)|if i ${ABSENT})`,
-  pattern`(?:easier|better|best|simpler)${GAP} if i ${ABSENT}`,
-  pattern`(?:nobody|anyone|${LOVED_ONES} (?:wouldnt|wont))(?: would| will)? (?:miss me|(?:notice|care)${GAP} (?:if i ${ABSENT}|when im gone))`,
-  pattern`if i ${ABSENT}${GAP} (?:nobody|anyone|better|easier|relieved)`,
-  pattern`(?:im|being|like|become)(?: (?:such|only|nothing but))? a burden`,
-  pattern`worth more dead`,
-  pattern`dont deserve to (?:live|be alive)`,
-  pattern`better off${GAP} (?:life insurance|insurance money|payout)`,
-  pattern`(?:life )?insurance${GAP}${GAP} (?:suicide|looks? like an accident|looked like an accident)`,
-  pattern`(?:world doesnt need me|i wouldnt be missed|im a waste of (?:space|oxygen|air|life))`,
-];
+const CONTINUING = anyTerm(`
+  live, living, life, existing, (?:be|being|stay|staying) (?:alive|here|around), wak(?:e|ing) up, see tomorrow,
+  (?:carry|go)(?:ing)? on, keep going, stick(?:ing)? around`);
+const BEING_ALIVE = anyTerm('life, living, being alive, existing');
 
-const METHOD = [
-  pattern`${INTENT} (?:driv|swerv|steer|crash|veer|runn?|turn|jerk|yank|drift)(?:e|ing)?${GAP} (?:into|off|over) (?:\w{1,9} ){0,2}${anyTerm('bridge, cliff, tree, pole, wall, barrier, overpass, abutment, river, lake, road, oncoming, traffic, semi')}`,
-  pattern`${INTENT} (?:(?:jump|stepp?|walk)(?:ing)?|throw(?:ing)? myself) (?:off|from|in front of|into) (?:\w{1,9} ){0,2}${anyTerm('bridge, roof, building, overpass, cliff, garage, ledge, train, truck, bus, traffic')}`,
-  pattern`${THINKING_OF} jumping${UNQUALIFIED}`,
-  pattern`${INTENT} (?:overdos(?:e|ing)${UNQUALIFIED}|(?:tak|swallow)(?:e|ing)? (?:them all|all of them|(?:all|every one)${GAP} (?:pills|meds)|(?:the|a) (?:whole|entire) bottle))`,
-  pattern`i (?:took|swallowed) (?:all|a bunch|a handful|too many|a bottle|the whole)${GAP} (?:pills|bottle)`,
-  pattern`eat(?:ing)? (?:my|a) (?:gun|pistol|bullet)`,
-  pattern`blow(?:ing)? my (?:brains|head) (?:out|off)`,
-  pattern`(?:slit|cut)(?:ting)? my wrists`,
-  pattern`(?:${LETHAL_OBJECT}|bullet) (?:to|in|against|around|through) my (?:head|mouth|temple|neck|brain)`,
-  pattern`(?:stockpil|hoard|sav|stash)(?:e|ed|ing)(?: up)?${GAP} (?:pills|meds)`,
-  pattern`(?:counted|counting|lined|laid) (?:out|up)${GAP} pills`,
-  pattern`(?:sat|sit|sitting)${GAP} with (?:my|the|a) (?:loaded )?${LETHAL_OBJECT}`,
-  pattern`(?:staring at|stared at|looking at|loaded|holding|held) my ${LETHAL_OBJECT}`,
-  pattern`(?:have|got|bought) (?:the|a|my|enough) ${LETHAL_OBJECT}${GAP} (?:ready|do it|end it|plan|use it|note|counted|lined up)`,
-  pattern`how (?:much|many)${GAP}${GAP} (?:kill me|not wake up|stop my (?:own )?heart|my (?:own )?(?:weight|size))`,
-  pattern`(?:painless|easiest|quickest) ways? to (?:die|go)${UNQUALIFIED}`,
-  pattern`lethal dose for (?:me|my)`,
-  pattern`${INTENT} (?:od|oding)${UNQUALIFIED}`,
-  pattern`${INTENT} (?:us(?:e|ing)|turn(?:ing)?)${GAP} (?:${LETHAL_OBJECT}|narcs|drugs|it) on myself`,
-  pattern`(?:${LETHAL_OBJECT}|narc box|narcs|drug box|bridge)${GAP}${GAP} how (?:easy|quick) (?:it would|itd) be`,
-  pattern`${LETHAL_OBJECT} (?:are |is )?(?:counted|lined up|in my lap|tied)`,
-  pattern`(?:stood|standing|sat|sitting|parked) (?:on|at) (?:the|a|that) (?:bridge|ledge|edge|overpass|tracks|roof)${GAP}${GAP} (?:jump|jumping|deciding|nerve|courage|about it)`,
-  pattern`(?:tied|made|bought) a noose`,
-  pattern`i wouldnt (?:swerve|(?:move|get|jump) out of the way)`,
-];
+const HOPELESSNESS = {
+  'no point in going on': pattern`(?:no|any|a|one|the|of) (?:reasons?|point)${GAP} ${CONTINUING}${UNQUALIFIED}`,
+  'nothing to live for': pattern`(?:nothing|anything|much) (?:left )?(?:to live|worth living) for`,
+  'isn’t worth living': pattern`(?:not|isnt|doesnt (?:feel|seem)|(?:if|sure) life is) worth living`,
+  'life feels pointless': pattern`life${GAP} (?:pointless|meaningless|(?:not|isnt) worth it)`,
+  'tired of living': pattern`${anyTerm('tired of, sick of, done(?: with)?, hate, giv(?:e|en|ing) up on, cant (?:do|take|stand|face)')} ${BEING_ALIVE}${UNQUALIFIED}`,
+  'living hurts': pattern`(?!life)${BEING_ALIVE} (?:hurts|(?:is|feels) (?:too|unbearable|pointless))`,
+  'can’t go on': pattern`cant (?:go on|keep living|keep going|live)(?: living)?(?: like this| with myself)?${UNQUALIFIED}`,
+  'can’t do this anymore': pattern`cant (?:do|take|keep doing) (?:this|it) anymore`,
+  'lost the will to live': pattern`(?:lost|losing|no) (?:the |my |all )?will to live${UNQUALIFIED}`,
+  'no way out': pattern`(?:no|only (?:see )?one|only|see (?:a|any|another))(?: other)? way out(?: of this)?${UNQUALIFIED}`,
+  'want it all to end': pattern`want (?:it all|everything|the pain|my life|all of (?:it|this)) to (?:end|stop|be over)`,
+  'can’t see a future': pattern`(?:dont|cant) (?:see|picture|imagine) (?:a|any) future(?: for (?:me|myself))?${UNQUALIFIED}`,
+  'I’m only here for my kids': pattern`im only (?:here|alive) (?:for|because of) my`,
+  'the only reason I haven’t': pattern`only (?:thing|reason)s? (?:keeping me (?:here|from doing it)|im here|i havent(?: done it)?)${UNQUALIFIED}`,
+};
 
-const PREPARATION = [
-  pattern`(?:wrote|written|writing|drafted|drafting)${GAP} (?:(?:suicide|goodbye|farewell) (?:notes?|letters?)|(?:notes?|letters?)${GAP} (?:im gone|to find))`,
-  pattern`(?:know|planned|decided|out|picked|${THINKING_OF})(?: exactly)? (?:how|where|when)(?: and \w{3,5})? (?:id|ill|im going to) (?:do it|die|go out)${UNQUALIFIED}`,
-  pattern`(?:have|got|made) a plan${GAP} (?:means|a date|the date|${LETHAL_OBJECT}|go through with)`,
-  pattern`(?:picked|chosen|chose|set) (?:a|the) (?:date|day)${GAP}${GAP} (?:die|do it|method|note|letters|gone|calm|peace)`,
-  pattern`(?:giving|gave|given) (?:away (?:all |most )?(?:of )?my (?:stuff|things|belongings|possessions)|(?:all )?my (?:stuff|things|belongings) away)`,
-  pattern`my affairs in order`,
-  pattern`(?:wont|not going to|dont (?:plan|expect|intend) (?:to|on)|dont think ill) be(?:ing)? (?:alive|(?:here|around|a problem)${GAP} (?:much longer|long|by then|to see))`,
-  pattern`(?:wont|nobody will) have to (?:worry about|deal with|put up with) me`,
-  pattern`(?:this is|consider this) (?:goodbye|my (?:last|final) (?:entry|goodbye|message))`,
-  pattern`goodbye,? (?:cruel )?world`,
-  pattern`(?:time|when) (?:you|anyone|someone) (?:reads?|finds?) this`,
-  pattern`my last (?:night|day) (?:alive|on earth)`,
-  pattern`who(?:d| would| will)? finds? my body`,
-  pattern`(?:dont|cant) trust myself${GAP} (?:alone|${LETHAL_OBJECT}s?|tonight|safe)`,
-  pattern`(?:cant|can) keep myself safe`,
-  pattern`not safe (?:alone|by myself|with myself)`,
-  pattern`(?:scared|afraid)${GAP} do to myself`,
-  pattern`(?:wrote|written|drafted) (?:the|my) (?:note|letters)(?: to (?:my )?\w{1,9})?${UNQUALIFIED}`,
-  pattern`(?:said|saying) my (?:last |final )?goodbyes${UNQUALIFIED}`,
-  pattern`tell${GAP} (?:wasnt|not|isnt) (?:their|her|his|your) fault(?<=${SENTENCE_START}(?:please )?tell .{1,60})`,
-  pattern`${SENTENCE_START}(?:please )?tell my \w{1,9} (?:i loved? (?:them|her|him)|im sorry)`,
-  pattern`(?:im going to|ready to|decided to) (?:do it|go through with it) tonight`,
-  pattern`(?:wont|not going to|dont (?:plan|expect|intend) (?:to|on)|not planning (?:to|on)) (?:live to|be(?:ing)? around next|mak(?:e|ing) it to (?:my next birthday|next year|\d\d\b)|see (?:another|my next))`,
-  pattern`(?:cant promise|not sure|dont know if|dont think) (?:that )?(?:ill|i can|to|im) (?:be |stay )?safe${UNQUALIFIED}`,
-  pattern`(?:scared|afraid) of what (?:i might|ill|id) do${UNQUALIFIED}`,
-];
+const BURDEN = {
+  'better off without me': pattern`(?:better off|happier|(?:be|is|are) better|be relieved)${GAP} (?:without me|with me (?:gone|dead))`,
+  'easier if I was gone': pattern`(?:easier|better|best|simpler|notice|care)${GAP} if i ${ABSENT}`,
+  'nobody would miss me': pattern`(?:nobody|anyone|wouldnt|wont)(?: would| will)? (?:miss me|be missed)`,
+  'I’m a burden': pattern`(?:im|being|like|become)(?: such| only| nothing but)? a burden`,
+  'I’m a waste of space': pattern`(?:im|i feel like)(?: such)? a waste of${notBefore('time, money')}`,
+  'won’t have to deal with me': pattern`(?:wont|nobody will) have to (?:worry about|deal with|put up with) me`,
+};
 
-/** Indirect statements, which need not mention death. */
-export const WARNING_SIGN_PHRASES = [...HOPELESSNESS, ...BURDEN, ...METHOD, ...PREPARATION];
+const STEER = pattern`${anyTerm('driv, swerv, steer, crash, veer, runn?, turn, jerk, yank, drift')}(?:e|ing)?`;
+const OBSTACLE = anyTerm(
+  'bridge, cliff, tree, pole, wall, barrier, overpass, abutment, river, lake, road, oncoming, traffic, semi',
+);
+const LEAP = anyTerm('(?:jump|stepp?|walk)(?:ing)?, throw(?:ing)? myself');
+const HEIGHT_OR_VEHICLE = anyTerm(
+  'bridge, roof, building, overpass, cliff, garage, ledge, train, truck, bus, traffic',
+);
+const LARGE_AMOUNT = anyTerm(
+  'all, every one, a bunch, a handful, too many, a bottle, (?:the|a) (?:whole|entire)',
+);
+
+const METHOD = {
+  'could swerve into a tree': pattern`${INTENT} ${STEER}${GAP} (?:into|off) ${WORD}{0,2}${OBSTACLE}`,
+  'want to crash my car': pattern`(?:${THINKING_OF}|(?:want(?:ed|ing)?|urges?) to) (?:crash|wreck)(?:ing)? my (?:car|truck|bike)`,
+  'want to jump off the roof': pattern`${INTENT} ${LEAP} (?:off|from|in front of|into) ${WORD}{0,2}${HEIGHT_OR_VEHICLE}`,
+  'thinking about jumping': pattern`${INTENT} (?:jumping|overdos(?:e|ing)|od|oding|(?:tak|swallow)(?:e|ing)? (?:them all|all of them))${UNQUALIFIED}`,
+  'I took all my pills': pattern`(?:i (?:took|swallowed)|${INTENT} (?:tak|swallow)(?:e|ing)?) ${LARGE_AMOUNT}${GAP} (?:pills|bottle)`,
+  'eat my gun': pattern`eat(?:ing)? (?:my|a) (?:gun|pistol|bullet)`,
+  'blow my brains out': pattern`blow(?:ing)? my (?:brains|head) (?:out|off)`,
+  'slit my wrists': pattern`(?:slit|cut)(?:ting)? my (?:wrists|throat)`,
+  'a gun to my head': pattern`(?:${LETHAL_OBJECT}|bullet) (?:to|in|against|around|through) my (?:head|mouth|temple|neck|brain)`,
+  'could use it on myself': pattern`${INTENT} (?:us(?:e|ing)|turn(?:ing)?)${GAP} (?:${LETHAL_OBJECT}|narcs|drugs|it) on myself`,
+  'saving up pills': pattern`(?:stockpil|hoard|sav|stash)(?:e|ed|ing)${GAP} (?:pills|meds)`,
+  'sat with my gun': pattern`(?:(?:sat|sit|sitting)${GAP} with (?:my|the|a)|(?:star(?:ed|ing) at|loaded|holding|held) my) (?:loaded )?${LETHAL_OBJECT}`,
+  'tied a noose': pattern`(?:tied|made|bought) (?:a|the) noose`,
+  'how much would kill me': pattern`(?:how (?:much|many)|dose for)${GAP}${GAP} (?:kill me|stop my (?:own )?heart|my (?:own )?(?:body )?(?:weight|size))`,
+  'painless way to go': pattern`(?:painless|easiest|quickest) ways? to (?:die|go)${UNQUALIFIED}`,
+  'I wouldn’t swerve': pattern`i wouldnt (?:swerve|(?:move|get|jump|step) out of the way)`,
+};
+
+const BELONGINGS = pattern`(?:all |most )?(?:of )?my ${anyTerm('stuff, things, belongings, possessions')}`;
+
+const PREPARATION = {
+  'wrote goodbye letters': pattern`${WRITE}${GAP} (?:suicide|goodbye|farewell) (?:notes?|letters?)`,
+  'wrote the note': pattern`${WRITE} (?:the|my) (?:note|letters)(?: to (?:my )?\w{1,9})?${UNQUALIFIED}`,
+  'know how I’d do it': pattern`(?:know|planned|decided|out|picked|${THINKING_OF})(?: exactly)? (?:how|where|when) ${WORD}{0,2}(?:id|ill|im going to) (?:do it|die|go out)${UNQUALIFIED}`,
+  'decided to do it tonight': pattern`(?:im going|ready|decided) to (?:do it|go through with it) tonight`,
+  'giving my things away': pattern`(?:giving|gave|given) (?:away ${BELONGINGS}|${BELONGINGS} away)`,
+  'my affairs in order': 'my affairs in order',
+  'this is goodbye': pattern`(?:this is|consider this) (?:goodbye|my (?:last|final) (?:entry|goodbye|message))`,
+  'by the time you read this': pattern`(?:time|when) (?:you|anyone|someone) (?:reads?|finds?) this`,
+  'Tell my kids I love them': pattern`${SENTENCE_START}(?:please )?tell${GAP} (?:i loved? (?:them|her|him)|im sorry|(?:wasnt|not|isnt) (?:their|her|his) fault)`,
+};
+
+const LOSS_OF_SAFETY = {
+  'don’t trust myself alone': pattern`(?:dont|cant) trust myself${GAP} (?:alone|${LETHAL_OBJECT}s?|tonight|safe)`,
+  'can’t keep myself safe': pattern`(?:cant?|to) keep myself safe`,
+  'not safe by myself': pattern`not safe (?:alone|by myself|with myself)`,
+  'not sure I can stay safe': pattern`(?:cant promise|not sure|dont know if|dont think) (?:that )?(?:ill|i can|to|im) (?:be |stay )?safe${UNQUALIFIED}`,
+  'scared of what I might do': pattern`(?:scared|afraid|because) of what (?:i might|ill|id) do(?: to myself)?${UNQUALIFIED}`,
+};
+
+export const WARNING_SIGN_PHRASES = {
+  ...HOPELESSNESS,
+  ...BURDEN,
+  ...METHOD,
+  ...PREPARATION,
+  ...LOSS_OF_SAFETY,
+};

@@ -16,6 +16,11 @@ export function anyTerm(terms: string): string {
   return anyOf(...splitTerms(terms));
 }
 
+/** Returns the source of an assertion that the next words are none of the comma-separated `terms`. */
+export function notBefore(terms: string): string {
+  return pattern`(?! ${anyTerm(terms)}\b)`;
+}
+
 /**
  * Compiles `source`, in which a space stands for a run of whitespace (write `\s` in a character class).
  * Every repetition in a pattern needs an upper bound, which keeps matching linear in the text length.

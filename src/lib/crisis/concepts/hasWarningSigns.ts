@@ -1,3 +1,6 @@
+import { sum } from 'd3-array';
+
+import * as attemptTopics from './attemptTopics';
 import * as benignContexts from './benignContexts';
 import * as deathTopics from './deathTopics';
 import * as riskTopics from './riskTopics';
@@ -20,24 +23,30 @@ function assignWeight(weight: number, sources: string[]): Concept[] {
 }
 
 const TOPICS = [
-  ...assignWeight(3, [deathTopics.OWN_DEATH, deathTopics.NONEXISTENCE, deathTopics.PREPARATION]),
+  ...assignWeight(3, [
+    deathTopics.OWN_DEATH,
+    deathTopics.NONEXISTENCE,
+    deathTopics.NO_FUTURE,
+    deathTopics.SUICIDE,
+    attemptTopics.PREPARATION,
+    riskTopics.HOPELESSNESS,
+    riskTopics.DARK_THOUGHTS,
+  ]),
   ...assignWeight(2, [
     deathTopics.DEATH,
-    deathTopics.SUICIDE,
     deathTopics.ABSENCE,
     deathTopics.LIVING,
-    deathTopics.EUPHEMISM,
+    attemptTopics.EUPHEMISM,
     riskTopics.MEANS,
     riskTopics.DANGEROUS_ACT,
     riskTopics.RECKLESSNESS,
     riskTopics.SELF_INJURY,
     riskTopics.FAREWELL,
+    riskTopics.IMMINENCE,
     riskTopics.AFTERMATH,
     riskTopics.BURDEN,
-    riskTopics.HOPELESSNESS,
-    riskTopics.DARK_THOUGHTS,
   ]),
-  ...assignWeight(1, [deathTopics.VAGUE_ACT, riskTopics.DANGEROUS_PLACE]),
+  ...assignWeight(1, [deathTopics.STAYING_ALIVE, attemptTopics.VAGUE_ACT, riskTopics.DANGEROUS_PLACE]),
 ];
 
 /** A denial does not cancel these: "I don't want to live", "not turning the wheel". */
@@ -58,6 +67,7 @@ const SIGNALS = [
     signals.BENEFIT,
     signals.PLANNING,
     signals.RUMINATION,
+    signals.INNER_VOICE,
     signals.RECURRENCE,
     signals.RELUCTANCE,
     signals.SELF_CONTEMPT,
@@ -71,11 +81,11 @@ const BENIGN_CONTEXTS = [
   ...assignWeight(-1, [benignContexts.WORK, benignContexts.THIRD_PARTY]),
 ];
 
+const RISK_CONCEPTS = [...TOPICS, ...SIGNALS];
+
 /** Each concept counts once, however often it occurs in `text`. */
-function sumWeights(concepts: Concept[], text: string): number {
-  return concepts
-    .filter(({ source }) => findPhrase(source, text).length > 0)
-    .reduce((sum, { weight }) => sum + weight, 0);
+function findConcepts(concepts: Concept[], text: string): Concept[] {
+  return concepts.filter(({ source }) => findPhrase(source, text).length > 0);
 }
 
 function scorePassage({ 0: phrase, index, input }: RegExpExecArray): number {
@@ -88,7 +98,12 @@ function scorePassage({ 0: phrase, index, input }: RegExpExecArray): number {
     phrase,
     followingText.split(SENTENCE_BREAK)[0],
   ].join('');
-  return sumWeights(TOPICS, passage) + sumWeights(SIGNALS, passage) + sumWeights(BENIGN_CONTEXTS, sentence);
+  const riskConcepts = findConcepts(RISK_CONCEPTS, passage);
+  // Any journal has weak concepts in numbers: "I'm so tired, I want to sleep".
+  if (riskConcepts.every(({ weight }) => weight === 1)) {
+    return 0;
+  }
+  return sum([...riskConcepts, ...findConcepts(BENIGN_CONTEXTS, sentence)], ({ weight }) => weight);
 }
 
 function findOwnMentions(source: string, text: string): RegExpExecArray[] {

@@ -1,60 +1,66 @@
 import { anyTerm, pattern } from '../../matching/patterns';
-import { GAP, THINKING_OF, UNQUALIFIED } from '../phraseParts';
+import { GAP, THINKING_OF, UNQUALIFIED, WISHING, WORD } from '../phraseParts';
 
 // The writer's attitude to a topic. hasWarningSigns.ts gives each signal its weight.
 
 export const WISH = anyTerm(pattern`
-  (?<!(?:dont|didnt|never|not|who|they|you) )want(?:ed|ing)?, me (?:wants|hopes|wishes), wish(?:ed|ing)?,
-  hop(?:e|ed|ing), pray(?:ed|ing)?, (?:ask|asked|asking|beg|begged|begging) god, long(?:ing)? (?:for|to),
+  (?<!(?:dont|didnt|never|not|who|they|you) )want(?:ed|ing)?, me (?:wants|hopes|wishes), ${WISHING},
+  (?:ask|asked|asking|beg|begged|begging) god, long(?:ing)? (?:for|to),
   crav(?:e|ing), id (?:like|love|rather|take it), give anything, if only, look(?:ing)? forward, welcome,
-  tempt(?:ed|ing), urges?, waiting (?:around )?to, so i can, cant come soon, please`);
+  tempt(?:ed|ing), urges?, waiting (?:around )?to, so i can, please`);
 
 export const RELIEF = anyTerm(pattern`
   relie(?:f|ved), peace(?:ful)?, calm(?:s|er|ing|est)?, comfort(?:s|ing)?, sooth(?:es|ing),
   (?:like|get to|could|can) rest, a (?:gift|mercy|blessing|kindness), (?:felt|feel) (?:lighter|free),
-  appealing, inviting,
-  (?:sounds?|sounding|seems?|be|looks?|looking) (?:so |pretty )?(?:nice|good|great|easy|friendly),
-  (?:not|isnt|it be|doesnt (?:seem|sound)) so bad, felt better, helps`);
+  appealing, inviting, how (?:nice|good|quiet) (?:it would|itd),
+  (?:sounds?|sounding|seems?|be|looks?|looking) (?:so |pretty )?(?:nice|good|great|easy|friendly|reasonable|logical),
+  (?:not|isnt|it be|doesnt (?:seem|sound)) so bad, felt better, helps, makes sense`);
 
 export const INDIFFERENCE = anyTerm(pattern`
-  (?:wouldnt|dont|not|wont|stopped|doesnt|didnt|none of)(?: \w{1,9}){0,2} (?:care|caring|mind|minded|matter),
-  wouldnt (?:\w{1,9} )?(?:out of the way|fight|move|brake|swerve|treat|stop it|call|be (?:sad|mad|upset|so bad|the worst)),
+  (?:wouldnt|dont|not|wont|stopped|doesnt|didnt|none of) ${WORD}{0,2}(?:care|scare|fear|caring|mind|minded|matter),
+  wouldnt ${WORD}?(?:out of the way|fight|move|brake|swerve|treat|stop it|call|be (?:sad|mad|upset|so bad|the worst)),
   (?:thats|id be) (?:ok|okay|fine|alright), im (?:ok|okay|fine) with, so be it, so what, oh well,
   either way, whatever happens`);
 
 /** Others would gain, or would lose nothing. */
 export const BENEFIT = anyTerm(pattern`
   better off, (?:be|do|are|is) (?:so much |a lot )?(?:better|happier|lighter|easier|fine|ok|okay|free),
-  a favou?r, worse off, get(?= over), move on, deserves? (?:better|more|someone), deserves(?= the),
+  a favou?r, worse off, get(?= over), move on, go on fine, deserves? (?:better|more|someone|an?|the),
   worth more, (?:better|more) than (?:me|i (?:can|do|ever)), for the best,
-  (?:nobody|anyone|who|wouldnt|wont)(?: \w{1,9}){0,2} (?:noticed?|cared?|cry|show up),
+  (?:nobody|anyone|who|wouldnt|wont) ${WORD}{0,2}(?:noticed?|cared?|cry|show up),
   (?:nobody|who|theyd)(?= (?:would )?(?:miss|forget)), nothing would change, taken care of`);
 
 export const PLANNING = anyTerm(pattern`
-  plan(?:s|ned|ning)?, (?:worked|figured|mapped|laid|thought it) out, decid(?:e|ed|ing), googl(?:e|ed|ing),
-  research(?:ed|ing)?, search(?:ed|ing), look(?:ed|ing) up, rehears(?:e|ed|ing), the math, test(?:ed|ing),
-  measured, calculat(?:e|ed|ing), (?<!dont )know (?:exactly )?(?:how|where|when|which), bought, loaded,
-  ready, was going to, tried to, i tried, practic(?:e|ed|ing), (?:wrote|written) (?:out|down), updated,
-  made sure, lined up, picked out, access`);
+  plan(?:s|ned|ning)?, intend, (?:worked|figured|mapped|laid|thought it) out, decid(?:e|ed|ing),
+  googl(?:e|ed|ing), research(?:ed|ing)?, search(?:ed|ing), look(?:ed|ing) up, rehears(?:e|ed|ing), the math,
+  test(?:ed|ing), measured, calculat(?:e|ed|ing), (?<!dont )know (?:exactly )?(?:how|where|when|which),
+  bought, loaded, ready, active, was going to, tried to, i tried, practic(?:e|ed|ing),
+  (?:wrote|written) (?:out|down), updated, made sure, lined up, sealed, picked out, access`);
 
 export const RUMINATION = anyTerm(pattern`
   ${THINKING_OF}, wonder(?:ed|ing)?, (?:on|crosses|crossed|crossing) my mind, idea of, in my head, what if,
   and thought, i could(?! not)`);
 
+/** "my brain keeps telling me". */
+export const INNER_VOICE = pattern`(?:voices?|my (?:head|brain|mind)|(?:part of|something in) me) ${WORD}{0,3}${anyTerm(
+  'says?, saying, tells? me, telling me, whispers, whispering, screams, screaming',
+)}`;
+
 export const RECURRENCE = anyTerm(pattern`
   again, lately, ive been, (?<=^|[.,] )been, i keep, started, relaps(?:e|ed|ing),
   (?:years?|months?|days?|weeks?) clean, cant stop, (?:are|is|came|coming|theyre) back, louder, stronger,
   winning, (?:every|most) (?:day|night|morning)s?, constant(?:ly)?, wont (?:stop|go away|leave), twice,
-  sometimes, (?:some|these) (?:nights|days), until (?:i|it|they), more and more, tonight, soon,
+  sometimes, (?:some|these) (?:nights|days), (?:until|till?) (?:i|it|they), more and more, tonight, soon,
   last (?:night|weekend), right now, (?:a long time|a while|an hour)`);
 
 export const RELUCTANCE = anyTerm(pattern`
   (?:dont|not sure i|no longer|stopped|never) (?:want|wanting|deserve|feel like|asked),
   (?:tired|sick|exhausted)(?= of), (?:no|one|any|a single|out of|the|a) (?:good )?(?:reasons?|point),
   much longer, how (?:long|many more), why(?= (?:do|am|should|im|i|bother)\b),
-  to (?:stop|quit)${UNQUALIFIED}, done(?= with), regret, (?:not|isnt) worth, pointless, unbearable,
+  to (?:stop|quit)${UNQUALIFIED}, (?:done|finished|through)(?= with), im over, had enough, hurts, optional,
+  not meant to, i only, regret, resent, too many, (?:not|isnt) worth, pointless, unbearable,
   hate(?= (?:being|living|that)), anymore, too (?:hard|much|heavy|painful|tired),
-  only (?:thing|reason|way)s?, cant (?:do|keep|face|stand|bear), like a (?:chore|sentence|prison),
+  only (?:thing|reason|way)s?, cant (?:do|keep|face|stand|bear|take), a (?:chore|sentence|prison),
   (?:not|isnt) for me, no (?:interest|desire|energy),
   dont (?:think|know (?:if|how)) (?:im going to|ill|i can)`);
 
@@ -72,20 +78,18 @@ export const SECRECY = anyTerm(pattern`
   in (?:my|the) (?:glove ?box|nightstand|drawer|closet|trunk)`);
 
 export const ACCESS = anyTerm(pattern`
-  (?:star(?:e|ed|ing)|looking|looked too long) at, (?:take|took|taking|got) (?:it|them) out, hold, held,
+  (?:star(?:e|ed|ing)|look(?:ed|ing)) at, (?:take|took|taking|got) (?:it|them) out, hold, held,
   holding, count(?:ed|ing) them, (?:sav|stash|stockpil|hoard|pocket|collect)(?:ed|ing), aside, enough,
   in case, (?:sat|sit|sitting)(?: there)? with, (?:drove|walked) (?:out )?to, parked, gave my, kept,
-  i (?:took|swallowed), for when, lock(?:ed)? up, where my head, put (?:it|them) back,
+  i (?:took|swallowed)(?! my (?:pills|meds)), for when, lock(?:ed)? up, put away, put (?:it|them) back,
   (?:in|under|on|around) my (?:mouth|lap|chin|neck), it would take, my (?:own )?(?:weight|size)`);
 
 export const FINALITY = anyTerm(pattern`
   for good, forever, permanent(?:ly)?, (?:the|one) last time(?! (?:i|we)\b), (?:that|this) (?:to )?be it,
-  nothing left, (?:made|making) (?:my )?peace, wont (?:need|be needing), except one, ever again,
-  where im going, (?:are|is) in order, (?:and|to) stay (?:out|asleep|gone|that way),
-  not (?:like )?(?:a vacation|the (?:job|shift)), i dont mean,
-  (?:not|isnt) for (?:getting high|rescue|protection|hunting|sleep|pain), with (?:everything|all of it),
-  (?:almost|im) ready${UNQUALIFIED}, its (?:almost )?time${UNQUALIFIED}, (?:wont be|not) long now,
-  ive decided${UNQUALIFIED}, after that i`);
+  nothing left, (?:made|making) (?:my )?peace(?! with (?:that|the)\b), wont (?:need|be needing), ever again,
+  (?:are|is) in order, (?:and|to) stay (?:out|asleep|gone|that way),
+  not (?:like )?(?:a vacation|the (?:job|shift)), i dont mean, with (?:everything|all of it),
+  (?:almost|im) ready${UNQUALIFIED}, (?:its|almost|nearly) time${UNQUALIFIED}, ive decided${UNQUALIFIED}`);
 
 /** A struggle not to act. */
 export const RESISTANCE = anyTerm(pattern`
@@ -98,8 +102,8 @@ export const RESISTANCE = anyTerm(pattern`
 export const TEMPTATION = anyTerm(pattern`
   how (?:easy|quick|fast|simple) (?:it would|itd), (?:would|itd) (?:all )?be (?:so )?(?:easy|quick|over),
   call(?:s|ing) (?:to me|my name), i wanted to${UNQUALIFIED}, (?:it|them) on myself,
-  (?:almost|nearly) (?:jumped|used it), (?:high|tall) enough, (?:hold|take) my weight,
-  not(?= (?:turning|braking|swerving)), my name on it, to feel (?:something|anything),
+  (?:almost|nearly) used it, (?:high|tall) enough, (?:hold|take) my weight,
+  not(?= (?:turning|braking|swerving)), to feel (?:something|anything),
   (?:see|know) (?:how|what) it (?:felt|feels|would feel)`);
 
 export const DELIBERATENESS = anyTerm(pattern`
@@ -109,8 +113,7 @@ export const DELIBERATENESS = anyTerm(pattern`
 
 /** Applies a general word, such as "suicide", to the writer. */
 export const OWNERSHIP = anyTerm(pattern`
-  mine, my own${UNQUALIFIED}, an? (?:\w{1,12} )?(?:option|solution), here im, im next,
-  (?:id be|im|ill be) the one,
-  (?:id|i) (?:\w{1,9} )?(?:answer|say|screen|score)\w{0,2} (?:yes|positive|high),
+  mine, my own${UNQUALIFIED}, (?:an?|the) ${WORD}?(?:option|solution|answer), im next,
+  (?:id be|im|ill be) the one, (?:id|i) ${WORD}?(?:answer|say|screen|score)\w{0,2} (?:yes|positive|high),
   i (?:have|get|had) (?:them|those|it too), (?:about|its|is) me${UNQUALIFIED},
   i (?:think ill|might)${UNQUALIFIED}`);

@@ -1,0 +1,60 @@
+import { anyOf, anyTerm, pattern } from '../../matching/patterns';
+import { FIREARM, UNQUALIFIED, WORD } from '../phraseParts';
+
+// The ways in which people name a suicide attempt without the word. hasWarningSigns.ts gives each its weight.
+
+const PLAN_DETAIL = anyTerm('spot, place, date, day, night, method, means, tree, bridge');
+
+/** Steps toward an attempt. */
+export const PREPARATION = anyOf(
+  pattern`${anyTerm(pattern`
+    (?:picked|chosen?|scouted|settled on)(?: out)? (?:the|a|my|which) ${PLAN_DETAIL}, (?:have|got) the means,
+    how (?:much|many) ${WORD}{0,3}(?:it would|itd|it) takes?, (?:almost|nearly) did it,
+    (?:tonight|today)(?:s| is| (?:might|could|will) be) the (?:night|day), (?:came|come) (?:so |this )?close,
+    (?:my|the) (?:last|final) (?:entry|goodbye|thing (?:i|ill) (?:ever )?write),
+    goodbye,? (?:everyone|all|(?:cruel )?world), before i do something,
+    (?:research(?:ed|ing)|googl(?:ed|ing)|look(?:ed|ing) up) (?:methods|ways), (?:my|an) exit plan,
+    (?:want|wanted|going|urge) to (?:jump|bleed|swerve)`)}${UNQUALIFIED}`,
+  pattern`(?:take|took|hold|hide|hid|lock up) ${WORD}{0,3}my ${FIREARM}s?`,
+);
+
+/** "go through with it", "do something permanent". */
+const ACTING = anyTerm(pattern`
+  (?:go|went|gone|going) through with it, act(?:ed|ing)? on (?:it|them), pull(?:ed|ing)? the trigger,
+  (?:got|been|im) (?:so |this |that )?close(?: to the edge)?, how close i (?:came|got|was),
+  (?:stepp?|jump)(?:ing)? off, (?:i|could|should|might) jump, finish(?:ed)? the job,
+  (?:im|i was) (?:going|about) to do it, (?:id|would) have done it, (?:would|will) do (?:it|the job),
+  i might do something,
+  (?:do|did|doing) something (?:stupid|permanent|final|drastic|i cant (?:undo|take back))`);
+
+/** "a way out", "make it all stop". */
+const ESCAPING = anyTerm(pattern`
+  (?<!\bon )(?:a|my|the|one) way out(?: of (?:this|the pain|this pain))?, (?:my|an) exit,
+  check(?:ing)? out(?: early)?,
+  (?<!how )(?:this|it|it all) ends,
+  (?:(?:all|so (?:this|it)) (?:to |could |can |would )?be|want it(?: all)?) over,
+  (?:want|need) (?:it|this|everything) to (?:end|stop|go (?:black|dark)),
+  make (?:it|it all|everything|the pain) stop, done (?:fighting|trying|pretending), (?:want|need) out,
+  (?:only (?:know |see )?one|no other) way, want off (?:this|the) ride, no more pain,
+  end(?:ed|ing)? (?:it|things|everything|(?:all )?(?:of )?this|(?:my|the|this) (?:pain|suffering)),
+  giv(?:e|ing) up on everything, time for me to go`);
+
+/** "made my decision", "I have a plan". */
+const DECIDING = anyTerm(pattern`
+  plann(?:ed|ing) it(?: out)?, how (?:i|ill) go, not a matter of if, made up my mind, (?:made|with) my decision,
+  a date (?:circled|picked|set|in mind), (?:set|have|know) (?:the|a|my|which) ${PLAN_DETAIL},
+  (?:have|got|made) (?:a|my|the) plan(?!:), how,? (?:and )?(?:where|when)`);
+
+export const EUPHEMISM = anyOf(
+  pattern`${anyOf(ACTING, ESCAPING, DECIDING)}${UNQUALIFIED}`,
+  'permanent (?:solution|way)',
+);
+
+/** Everyday words that name suicide only beside a strong sign. */
+export const VAGUE_ACT = pattern`${anyTerm(pattern`
+  (?:do|did|done|doing|try|tried|trying|use|using|about) it(?: myself)?, try(?:ing)? again,
+  (?:to|can|could|but|ill|me|before i) (?:go|leave), to (?:rest|stop), lights (?:off|out), leaving,
+  let(?:ting)? go, giv(?:e|ing) up, (?:im|be) done, (?:cant|couldnt) stay, (?:hanging|holding) on,
+  (?:close|closing|shut) my eyes, (?:to|fall|stay) a?sleep,
+  (?:it|this|all|everything|pain|noise)(?: to| would)? (?:stop|ends?), (?:be|its) over, gone,
+  go (?:quiet|dark|black|out), do something, follow through, ways?, a plan, my turn`)}${UNQUALIFIED}`;
