@@ -1,4 +1,4 @@
-import { CLAUSE_END_AHEAD, SPELLED_NUMBER } from './numberPatterns';
+import { CLAUSE_END_AHEAD, ORDINAL_SUFFIX, SPELLED_NUMBER, SPELLED_ORDINAL } from './numberPatterns';
 import { DIRECTION, STATE_CODE, STATE_NAME, STREET_WORD } from './streetPatterns';
 import { anyOf, anyTerm, compilePattern, pattern } from '../../matching/patterns';
 import type { TextRange } from '../types';
@@ -9,6 +9,9 @@ const UNIT_LABEL = anyOf(
   DWELLING_LABEL,
   anyTerm('#, unit, flat, lot, space, spc, room, rm, dorm, bldg, building, floor, fl'),
 );
+
+/** "6th fl", "second floor rear". */
+const FLOOR = pattern`(?:\d\d?${ORDINAL_SUFFIX}|${SPELLED_ORDINAL}) (?:floor|flr?)(?: rear| front)?\b`;
 
 export const ZIP_CODE = pattern`\d{5}(?:-\d{4})?\b`;
 const CITY = pattern`(?:${STREET_WORD},? ){1,3}`;
@@ -23,7 +26,7 @@ const TRAILING_DIRECTION = pattern` (?:[ns][ew]\b|${DIRECTION}(?=,? ?${UNIT_LABE
 
 const LEADING_DETAILS = compilePattern(pattern`(?<=(\b${UNIT_LABEL}${UNIT_NUMBER},? (?:at |of )?))`, 'y');
 const TRAILING_DETAILS = compilePattern(
-  pattern`(?:${TRAILING_DIRECTION})?(?:\.?,? ?${UNIT_LABEL}${UNIT_NUMBER}){0,4}(?:${LOCALITY})?`,
+  pattern`(?:${TRAILING_DIRECTION})?(?:\.?,? ?(?:${UNIT_LABEL}${UNIT_NUMBER}|${FLOOR})){0,4}(?:${LOCALITY})?`,
   'y',
 );
 

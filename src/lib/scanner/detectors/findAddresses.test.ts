@@ -41,6 +41,13 @@ describe('findAddresses', () => {
     '{5500 N US 31}',
     'crash at {Kedzie and Belmont}',
     'lives over on {Kedzie}',
+    '{88 E 9 Ave}',
+    '{12 Oak St, 2nd floor rear}',
+    'mail goes to {POB 412}',
+    '{Flatbush Ave / Church Ave}',
+    '{63rd & Kedzie}',
+    'stabbing {47th and Kedzie}',
+    'drove by {640 Larkspur}',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'address')).toBe(markedText);
   });
@@ -59,6 +66,7 @@ describe('findAddresses', () => {
     'HR 120 sinus ST',
     'thanks a lot 2 of us stayed',
     'got to 3 mile run pace',
+    '10th & 11th ribs',
   ])('flags nothing in: %s', (text) => {
     expect(scanText(text)).toEqual([]);
   });

@@ -1,6 +1,6 @@
 import { DWELLING_LABEL, extendAddress, UNIT_NUMBER, ZIP_CODE } from './extendAddress';
+import { findIntersections } from './findIntersections';
 import {
-  CLAUSE_END_AHEAD,
   MILITARY_TIME,
   NO_MEASUREMENT_LABEL_BEHIND,
   NO_UNIT_AHEAD,
@@ -9,9 +9,10 @@ import {
   SPELLED_NUMBER,
 } from './numberPatterns';
 import {
-  AMBIGUOUS_STREET_SUFFIX,
+  ANY_SUFFIX,
   DIRECTION,
   FREQUENT_STREET_NAME,
+  NUMBERED_ROUTE,
   NUMBERED_STREET,
   STATE_CODE,
   STATE_NAME,
@@ -28,18 +29,16 @@ const HOUSE_NUMBER = anyOf(
   HOUSE_DIGITS,
   pattern`\b${SPELLED_NUMBER}(?:[\s-](?:${SPELLED_NUMBER}|${SPELLED_DIGIT}|thousand)){0,4}`,
 );
-const ANY_SUFFIX = anyOf(STREET_SUFFIX, AMBIGUOUS_STREET_SUFFIX);
-
-const NUMBERED_ROUTE = pattern`(?:(?:old|county|state|us|farm|ranch) )?${anyTerm(
-  'highway, hwy, route, rte?, (?:county|co|township) (?:road|rd), cr, sr, fm, us(?=[\\s-]\\d)',
-)}[\s.-]{1,2}(?:\d{1,4}[a-z]?|[a-z])\b`;
 const SUFFIX_FIRST = anyTerm('calle, camino, avenida, paseo, rue, rua, piazza, avenue, ave');
 
-/** "1420 N Maple Ave, Apt 4B, Springfield, IL 62704", "four twelve oak street", "4410 County Road 12". */
+/** Much cheaper than STREET_WORD, so it is tested first. */
+const SUFFIX_AHEAD = pattern`(?=(?:[\w'.-]{1,25} ){1,4}${ANY_SUFFIX})`;
+
+/** "1420 N Maple Ave, Apt 4B, Springfield, IL 62704", "four twelve oak street", "4410 County Road 12", "560 W 148 St". */
 const STREET_ADDRESS = pattern`${HOUSE_NUMBER}(?: block(?: of)?)? ${anyOf(
   pattern`(?:${DIRECTION}\.? )?${NUMBERED_ROUTE}`,
-  pattern`(?:${STREET_WORD} ){1,4}${ANY_SUFFIX}`,
-  pattern`[a-z] ${STREET_SUFFIX}`,
+  pattern`${SUFFIX_AHEAD}(?:${STREET_WORD} ){1,4}${ANY_SUFFIX}`,
+  pattern`(?:[a-z]|${DIRECTION}\.? \d{1,3}) ${STREET_SUFFIX}`,
   pattern`${SUFFIX_FIRST}(?: (?:de|del|la|las|los|du|des|of the)){0,2} ${STREET_WORD}`,
 )}`;
 
@@ -51,8 +50,8 @@ const WITHOUT_SUFFIX = pattern`${HOUSE_DIGITS}(?<=\d\w) ${anyOf(
 )}`;
 
 const RESIDENCE_CUE = anyTerm(`
-  (?:lives?|living|lived|resides?|residing|staying|located|residence|house) (?:at|is), addr(?:ess)?(?: is| was| of)?,
-  (?:dispatched|responded|responding|called|toned|sent)(?: out)? to`);
+  (?:lives?|living|lived|resides?|residing|staying|located|residence|house) (?:at|is),
+  addr(?:ess)?(?: is| was| of)?, (?:dispatched|responded|responding|called|toned|sent)(?: out)? to`);
 
 /** "lives at 88 Larkspur", "dispatched to 450 Kedzie". */
 const AFTER_RESIDENCE_CUE = pattern`${lookBehind(pattern`\b${RESIDENCE_CUE}:? `)}${HOUSE_DIGITS}(?<=\d\w) (?!(?:fe)?male)(?=[a-z]{4})${STREET_WORD}`;
@@ -62,7 +61,7 @@ const WITH_WEAK_SUFFIX = pattern`${lookBehind(pattern`\b(?:at|to|from|past|outsi
 
 /** "at 88 Larkspur", "12 Fox Run". After a time, a capital starts a sentence: "at 1420 Narcan was given". */
 const CAPITALIZED_WITHOUT_SUFFIX = anyOf(
-  pattern`\b(?<=\b(?:[Aa]t|past|outside|behind) )(?!${MILITARY_TIME} (?!\w{4,20} for\b))\d{2,5}(?: [A-Z][a-z]{3,20}){1,2}`,
+  pattern`\b(?<=\b(?:[Aa]t|by|near|past|outside|behind|back to) )(?!${MILITARY_TIME} (?!\w{4,20} for\b))\d{2,5}(?: [A-Z][a-z]{3,20}){1,2}`,
   pattern`\b\d{1,5}(?: [A-Z][a-z]{2,20}){1,2} ${anyTerm('Run, Pass, Point, Walk, Close, Hill, View, Glen, Park')}\b`,
 );
 
@@ -83,52 +82,8 @@ const CAPITALIZED_STREET = pattern`\b(?:[A-Z][a-z]{2,20} )${anyTerm(
   'Street, Avenue, Ave, Road, Rd, Boulevard, Blvd, Lane, Ln, Drive, Parkway, Terrace, Circle',
 )}\b`;
 
-const AND = pattern`(?: (?:and|at) | ?[&/@] ?)`;
-const NAMED_STREET = pattern`(?:${DIRECTION}\.? )?${anyOf(FREQUENT_STREET_NAME, NUMBERED_STREET)}(?: ${ANY_SUFFIX})?`;
-const ANY_STREET = anyOf(
-  pattern`(?:${STREET_WORD} ){1,3}${ANY_SUFFIX}`,
-  pattern`(?:${DIRECTION}\.? )?${STREET_WORD}`,
-);
-
-const INTERSECTION_LABEL = anyTerm('corner, intersection, cross streets?');
-
-/** "corner of Kedzie and Belmont". */
-const LABELLED_INTERSECTION = pattern`\b${INTERSECTION_LABEL}(?: (?:of|at|are|were))?:? ${capture(
-  `${ANY_STREET}${AND}${ANY_STREET}`,
-)}`;
-
-/** "5th and Main", "Oak & Elm", but not "4th and 5th ribs". */
-const INTERSECTION = pattern`\b${NAMED_STREET}${AND}${NAMED_STREET}`;
-const NOT_TWO_ORDINALS = pattern`(?!${NUMBERED_STREET}${AND}${NUMBERED_STREET}(?! ${STREET_SUFFIX}))`;
-
-/** "at 47th and Kedzie", "at Kedzie and Belmont Ave": one side is clearly a street. */
-const CUED_INTERSECTION = pattern`(?:\b(?:at|near|on|mv[ac]|struck|crash|wreck|rollover)|@) (?!first|second|${NUMBERED_STREET}${AND}${NUMBERED_STREET} [a-z])${capture(
-  anyOf(
-    pattern`(?:${NAMED_STREET}|${STREET_WORD} ${STREET_SUFFIX})${AND}${ANY_STREET}`,
-    pattern`${STREET_WORD}${AND}(?:${NAMED_STREET}${CLAUSE_END_AHEAD}|${FREQUENT_STREET_NAME}|${STREET_WORD} ${STREET_SUFFIX})`,
-  ),
-)}`;
-
-/** "crash at Lamar and Oltorf", "lives over on Kedzie": only the cue and the capitals show a street. */
-const CUED_CAPITALIZED_STREET = pattern`\b(?:${anyTerm('[Cc]rash, [Ww]reck, [Rr]ollover, MV[AC], mv[ac], struck')} at|[Ll]ives (?:over |out )?(?:on|off)) ${capture(
-  pattern`[A-Z][a-z]{2,20}(?:${AND}[A-Z][a-z]{2,20}|(?<!at \w{3,21}))\b`,
-)}`;
-
-/** "Route 30 and Gap Rd", "hwy 9 at Elm". */
-const ROUTE_INTERSECTION = pattern`\b${NUMBERED_ROUTE}${AND}${anyOf(
-  NUMBERED_ROUTE,
-  pattern`(?:${STREET_WORD} ){1,2}${ANY_SUFFIX}`,
-  FREQUENT_STREET_NAME,
-)}`;
-
-/** The part of an intersection that shows one side to be a street. */
-const STREET_BESIDE_AND = pattern`${AND}${anyOf(
-  pattern`(?<=\b(?:${FREQUENT_STREET_NAME}|${NUMBERED_STREET}|${ANY_SUFFIX})${AND})`,
-  pattern`(?:\S{1,25} )?(?:${FREQUENT_STREET_NAME}|${NUMBERED_STREET}|${STREET_SUFFIX})`,
-)}`;
-
-/** "PO Box 412", "RR 2 Box 15". */
-const POST_BOX = pattern`\b(?:p\.? ?o\.?|post office|(?:rr|rural route|hc|psc) ?\d{1,4},?) ?box${UNIT_NUMBER}`;
+/** "PO Box 412", "POB 412", "RR 2 Box 15". */
+const POST_BOX = pattern`\b(?:(?:p\.? ?o\.?|post office|(?:rr|rural route|hc|psc) ?\d{1,4},?) ?box|p[om]b)${UNIT_NUMBER}`;
 
 /** "apt 4B". "STE 2 mm" is ST elevation. */
 const DWELLING_ALONE = pattern`\b(?!ste)(?:${DWELLING_LABEL}|(?<!\b(?:a|parking) )lot)(?! (?:a|one)\b|(?<!apt)\.)${UNIT_NUMBER}${NO_UNIT_AHEAD}`;
@@ -168,22 +123,15 @@ const findStreets = createDetector(
       },
       { source: CAPITALIZED_ADDRESS, isCaseSensitive: true, condition: NO_LABEL_BEHIND },
     ],
-    anywhere: [
-      { source: CAPITALIZED_STREET, isCaseSensitive: true, condition: STREET_WORD },
-      { source: CUED_CAPITALIZED_STREET, isCaseSensitive: true },
-    ],
+    anywhere: [{ source: CAPITALIZED_STREET, isCaseSensitive: true, condition: STREET_WORD }],
   },
   { prefilter: pattern` ${STREET_SUFFIX}`, anywhere: [STREET_ALONE] },
-  { prefilter: pattern`\b${INTERSECTION_LABEL}[^,;]{1,90}${AND}`, anywhere: [LABELLED_INTERSECTION] },
-  {
-    prefilter: STREET_BESIDE_AND,
-    anywhere: [{ source: INTERSECTION, condition: NOT_TWO_ORDINALS }, CUED_INTERSECTION],
-  },
-  { prefilter: pattern`\b${NUMBERED_ROUTE}${AND}`, anywhere: [ROUTE_INTERSECTION] },
-  { prefilter: pattern`box|\b(?!ste)(?:${DWELLING_LABEL}|lot)`, anywhere: [POST_BOX, DWELLING_ALONE] },
+  { prefilter: pattern`box|p[om]b|\b(?!ste)(?:${DWELLING_LABEL}|lot)`, anywhere: [POST_BOX, DWELLING_ALONE] },
   { prefilter: pattern`\b(?!ave)${SUFFIX_FIRST} |${JOINED_SUFFIX},? \d`, anywhere: [NUMBER_LAST] },
 );
 
 export function findAddresses(text: PreparedText): TextRange[] {
-  return findStreets(text).map((range) => extendAddress(text.lowerCase, range));
+  return [...findStreets(text), ...findIntersections(text)].map((range) =>
+    extendAddress(text.lowerCase, range),
+  );
 }

@@ -39,6 +39,13 @@ describe('findAges', () => {
     'Mr. Okafor is {71} and independent',
     'would have been {30} today',
     'turning {100} in the spring',
+    '{66}♂ chest pain',
+    'fall, ♀ {34}',
+    'a man of {86} with a hip',
+    'her husband, {seventy}, did CPR',
+    '{eighty two} female',
+    'Maria is only {12} and she knew',
+    '{82F} rectal bleed',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'age')).toBe(markedText);
   });
@@ -69,6 +76,8 @@ describe('findAges', () => {
     'sugar was only 40',
     '2 week old cough',
     'these are 4 years old',
+    'mother of 3',
+    'it is only 12 and I am tired',
   ])('flags nothing in: %s', (text) => {
     expect(scanText(text)).toEqual([]);
   });

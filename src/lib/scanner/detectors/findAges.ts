@@ -8,7 +8,7 @@ import {
   SPELLED_NUMBER,
   SPELLED_ORDINAL,
 } from './numberPatterns';
-import { anyOf, anyTerm, pattern } from '../../matching/patterns';
+import { anyOf, anyTerm, notBefore, pattern } from '../../matching/patterns';
 import { createDetector, lookBehind } from '../createDetector';
 
 /** "under 10" is what redaction writes for a child's age. */
@@ -30,9 +30,9 @@ const SEX_WORD = pattern`${anyTerm('(?:fe)?male, fem, (?:wo|gentle)?man, lady, g
 const PERSON = anyTerm(`
   s?he, who, pt, patient, (?:fe)?male, (?:wo|gentle)?man, lady, guy, dude, boy, girl, kid, kiddo, child, baby,
   infant, toddler, teen, (?:grand)?(?:mother|father|son|daughter|ma|pa), mom, dad, wife, husband, brother,
-  sister, aunt, uncle, driver, passenger, rider, victim, resident, youngest, oldest, niece, nephew, cousin, friend,
-  neighbou?r, (?:mrs?|ms|miss|dr)\\.? [a-z'-]{2,20}`);
-const COPULA = pattern`(?:'?s| is| was| would(?: have|'?ve) been| will be)(?: ${anyTerm('only, just, like, about, maybe, barely, almost, now')}){0,2}`;
+  sister, aunt, uncle, driver, passenger, rider, victim, resident, youngest, oldest, niece, nephew, cousin,
+  friend, twins?, neighbou?r, (?:mrs?|ms|miss|dr)\\.? [a-z'-]{2,20}`);
+const COPULA = pattern`(?:'?s| is| was| would(?: have|'?ve) been| will be|'(?:d|ll) be)(?: ${anyTerm('only, just, like, about, maybe, barely, almost, now')}){0,2}`;
 
 /** Things that have an age but are not people: "a 3 day old wound". */
 const OBJECT = anyTerm(`
@@ -62,7 +62,9 @@ const NO_SIZE_BEHIND = pattern`(?<!\b${anyTerm(`
   catheter, tube, npa, suction, size, apt, apartment, unit, room, rm, bed, seat, gate, medic`)}(?: (?:of|was|is|at|to|only|like)){0,2}[\s.]{1,3})`;
 const NO_SIZE_AHEAD = pattern`(?! ${anyTerm(`
   foley, cath(?:eter)?, coude, npa, nasal, ngt?, ogt?, suction, (?:chest )?tube, bougie, stylet, out, outside,
-  weather, heat, day, night, rectal, oral, temporal, tympanic, axillary, and (?:humid|sunny|raining|windy)`)}\b)`;
+  weather, heat, day, night, rectal, oral, temporal, tympanic, axillary, and (?:humid|sunny|raining|windy)`)}\b${notBefore(
+  'exhaustion, stroke, cramps, bleed(?:ing)?, pain, fx, fracture, swelling, sweats, of',
+)})`;
 
 /** "47yoM", "47 y/o F", "47 y.o.", "47 yoa". */
 const YEARS_OLD_SHORTHAND = pattern`${NUMBER}${JOINER}(?:y[\s./-]{0,2}o|yrs?[\s./]?o)(?:[\s./]{0,2}${SEX_LETTER}|(?<=\.o)\.|(?:a|(?:fe)?male)?\b)`;
@@ -79,7 +81,7 @@ const UNIT_AND_SEX_LETTER = pattern`${NUMBER}${JOINER}(?:${ANY_UNIT}|w/?o|m)[\s.
 /** "47 yr male", "3 wk infant", "82 female". */
 const BEFORE_SEX_WORD = anyOf(
   pattern`${NUMBER}${JOINER}${ANY_UNIT}(?=,? (?:fe)?male\b| (?:${SEX_WORD}|(?:infant|baby)\b))`,
-  pattern`${AGE_START}(?=\d\d)${DIGITS}(?= (?:fe)?male\b)`,
+  pattern`${AGE_START}(?=\d\d|[a-z]{3,5}ty)${NUMBER}(?= (?:fe)?male\b)`,
 );
 
 /** "6mo with a fever", "47y c/o chest pain". */
@@ -92,6 +94,9 @@ const MALE_SHORTHAND = pattern`${AGE_START}${DIGITS}[\s/]?m\b(?![/&']| ${anyTerm
 
 /** "82F", "82 F", "82/F". */
 const FEMALE_SHORTHAND = pattern`${AGE_START}(?:\d\d?|10[0-5](?! ?f (?:fever|temp)))[\s/]?f\b(?!/)${NO_SIZE_AHEAD}`;
+
+/** "66♂", "♀ 34". */
+const BESIDE_SEX_SYMBOL = pattern`${NUMBER}(?= ?[♂♀])|(?<=(?:^|[\w.,] )[♂♀]\ufe0f? ?)${DIGITS}${NUMBER_END}${NO_UNIT_AHEAD}`;
 
 /** "M/47", "female, 82". */
 const SEX_FIRST = pattern`\b[mf]/${DIGITS}${NUMBER_END}`;
@@ -116,12 +121,16 @@ const STATED = pattern`${lookBehind(pattern`\b${PERSON}${COPULA} `)}(?!one\b)${B
 /** "the baby was 6 weeks", "infant 11 months". */
 const STATED_INFANT = pattern`${lookBehind(pattern`\b(?:(?:baby|infant|toddler),?|(?:baby|infant|kid|child|he)${COPULA}) `)}${NUMBER} ${MONTHS_OR_WEEKS}${CLAUSE_END_AHEAD}`;
 
-const AGE_VERB = anyTerm(
-  "i(?:'?m| am| was)(?: only)?, turn(?:s|ed|ing), both, was only, (?<!(?:it|that) )would(?: have|'?ve) been, (?:dead|died|gone|widowed|diagnosed|retired|passed(?: away)?) at",
-);
+const AGE_VERB = anyTerm(`
+  i(?:'?m| am| was)(?: only)?, turn(?:s|ed|ing), both,
+  (?<!(?:it|that) )(?:(?:is|was) only|would(?: have|'?ve) been),
+  (?:dead|died|gone|widowed|diagnosed|retired|passed(?: away)?) at`);
 
 /** "I'm 34", "just turned 90", "dead at 52". */
 const AT_CLAUSE_END = pattern`${lookBehind(pattern`\b${AGE_VERB} `)}(?!one\b)${BARE_AGE}(?! for )(?:${CLAUSE_END_AHEAD}|(?= (?:last|next|this|today|yesterday|tomorrow|(?<=turn\w{1,3} \w{1,9} )[io]n)))`;
+
+/** "a man of 86", but not "a mother of 3". */
+const AFTER_PERSON_OF = pattern`${lookBehind(pattern`\b${anyOf(SEX_WORD, 'child', 'kid', 'widow')} of `)}${BARE_AGE}`;
 
 /** "at 92 she still drives". */
 const BEFORE_PRONOUN = pattern`${lookBehind(pattern`(?:^|[.,] |and |even )at `)}\d\d(?=,? s?he\b)`;
@@ -129,8 +138,12 @@ const BEFORE_PRONOUN = pattern`${lookBehind(pattern`(?:^|[.,] |and |even )at `)}
 /** "her 90th birthday". */
 const BIRTHDAY = pattern`${AGE_START}${anyOf(`${DIGITS}${ORDINAL_SUFFIX}`, SPELLED_ORDINAL)}(?= (?:birthday|b-?day))`;
 
-/** "Harold, 84, fell", "her son (16)". */
-const APPOSITIVE = pattern`${lookBehind(pattern`\b(?:[A-Z][a-z]{2,20}|${PERSON})(?:, | \()|\b[Pp]t `)}\d\d(?=\)|, (?:\d{1,5} (?=[A-Z]))?[a-zA-Z]| (?:was|is|has|had|fell|found|c/o)\b)`;
+const NAME_OR_PERSON = pattern`\b(?:[A-Z][a-z]{2,20}|${PERSON})`;
+const APPOSITIVE_START = lookBehind(pattern`${NAME_OR_PERSON}(?:, | \()|\b[Pp]t `);
+const APPOSITIVE_END = pattern`(?=\)|, (?:\d{1,5} (?=[A-Z]))?[a-zA-Z]| ${anyTerm('was, is, has, had, fell, found, c/o')}\b)`;
+
+/** "Harold, 84, fell", "her son (16)", "her husband, seventy, did CPR". */
+const APPOSITIVE = pattern`${APPOSITIVE_START}(?:10\d|\d\d|(?!one|two)${SPELLED})${APPOSITIVE_END}`;
 
 export const findAges = createDetector(
   {
@@ -153,10 +166,11 @@ export const findAges = createDetector(
   },
   { prefilter: 'old|young|of age', atNumbers: [{ source: UNIT_AND_OLD, condition: NO_OBJECT_BEHIND }] },
   {
-    prefilter: anyOf(SEX_WORD, 'infant', 'baby'),
+    prefilter: anyOf(SEX_WORD, anyTerm('infant, baby, child, kid, widow')),
     atNumbers: [
       { source: BEFORE_SEX_WORD, condition: NO_MEASUREMENT_LABEL_BEHIND + NO_DURATION_BEHIND },
       AFTER_SEX_WORD,
+      AFTER_PERSON_OF,
     ],
   },
   { prefilter: pattern`\bage`, atNumbers: [LABELLED, LABELLED_INFANT, LABELLED_LIST] },
@@ -166,5 +180,6 @@ export const findAges = createDetector(
     prefilter: pattern`\b${AGE_VERB} `,
     atNumbers: [{ source: AT_CLAUSE_END, condition: NO_MEASUREMENT_LABEL_BEHIND }],
   },
+  { prefilter: '[♂♀]', atNumbers: [BESIDE_SEX_SYMBOL] },
   { prefilter: 'birthday|b-?day', atNumbers: [BIRTHDAY] },
 );

@@ -26,6 +26,11 @@ describe('findDates', () => {
     'chest pain since {11/10}',
     'that call {3/14} still bothers me',
     'it happened on the {14th}.',
+    'last dialysis was {3/9}',
+    'same pt as {6/2}',
+    'seen {5-14} and {5-16}',
+    'the {12/6} arrest',
+    '{january second sixty seven}',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'date')).toBe(markedText);
   });
@@ -45,6 +50,7 @@ describe('findDates', () => {
     'got the IV on the 2nd',
     'worked Christmas again',
     'certified since 2015',
+    'fell 1/2 way down',
   ])('flags nothing in: %s', (text) => {
     expect(scanText(text)).toEqual([]);
   });

@@ -10,6 +10,7 @@ import {
   SPELLED_DIGIT,
   SPELLED_NUMBER,
   SPELLED_ORDINAL,
+  TENS_WORDS,
 } from './numberPatterns';
 import { anyOf, anyTerm, pattern } from '../../matching/patterns';
 import { createDetector, lookBehind } from '../createDetector';
@@ -26,7 +27,9 @@ const SPELLED_YEAR = anyOf(
   'two thousand',
 );
 const YEAR = anyOf(FULL_YEAR, pattern`'\d\d`, SPELLED_YEAR);
-const TRAILING_YEAR = pattern`(?:(?:,? (?:of )?|[,./-])${YEAR}|[./-]\d\d|,? \d\d(?= ?(?:$|[.,;)](?!\d))))\b`;
+/** "sixty seven" in a dictated date. */
+const SPELLED_SHORT_YEAR = pattern`(?=${anyOf(...TENS_WORDS)})${SPELLED_NUMBER}${NO_UNIT_AHEAD}`;
+const TRAILING_YEAR = pattern`(?:(?:,? (?:of )?|[,./-])${YEAR}|,? ${SPELLED_SHORT_YEAR}|[./-]\d\d|,? \d\d(?= ?(?:$|[.,;)](?!\d))))\b`;
 
 /** "3/14/52", "14.03.1952", "03-14-1952". */
 const NUMERIC = pattern`(?<!\d|\d[./])${anyOf(
@@ -87,18 +90,29 @@ const RATIO_TOPIC = anyOf(
     murmur, vision, pupils, ns, saline, rotation, schedule`),
 );
 const NO_RATIO_TOPIC_BEHIND = pattern`(?<!\b${RATIO_TOPIC}\b[^.,;\d]{1,12})`;
-const MONTH_AND_DAY_END = pattern`${NUMBER_END}${NO_UNIT_AHEAD}(?! (?:[a-z]{1,9} (?=pain))?(?:${RATIO_TOPIC}|of)\b)`;
+const MONTH_AND_DAY_END = pattern`${NUMBER_END}${NO_UNIT_AHEAD}(?! (?:[a-z]{1,9} (?=pain))?(?:${RATIO_TOPIC}|of|way|tank)\b)`;
 
 const DATE_CUE = anyOf(
   BIRTH_LABEL,
   anyTerm(`
     on, since, until, till?, thru, dated?, dos, doi, lmp, edd, due, admit(?:ted)?, discharged?, d/?c'?d, seen,
-    surgery, appt, appointment, filled, signed, died, funeral, expired, as of, night of, morning of,
+    surgery, appt, appointment, filled, signed, died, funeral, expired, as of, night of, morning of, dialysis,
+    chemo, placed, fell, delivered, diagnosed, visit, (?:in|to)(?: the)? e[dr],
+    (?:ran|saw|transported) (?:him|her),
+    (?:call|code|arrest|pt|patient|guy|lady|kid|house|address) (?:from|as),
     (?:mon|tues|wednes|thurs|fri|satur|sun)day, mon, tues?, wed, thu(?:rs)?, fri`),
 );
 
-/** "discharged 3/4", "on 11/10". */
-const CUED_MONTH_AND_DAY = pattern`${lookBehind(pattern`\b${DATE_CUE}(?: (?:is|was))?[\s:,]{1,3}`)}${MONTH_NUMBER}(?:/|-(?=\d\d))${DAY_NUMBER}${MONTH_AND_DAY_END}`;
+const SHORT_DATE = pattern`${MONTH_NUMBER}(?:/|-(?=\d\d))${DAY_NUMBER}`;
+const EARLIER_DATES = pattern`(?:${SHORT_DATE}(?:,|,? and(?: again)?| &| or) ){0,3}`;
+
+/** "discharged 3/4", "on 11/10", and each date of "seen 5-14 and 5-16". */
+const CUED_MONTH_AND_DAY = pattern`${lookBehind(pattern`\b${DATE_CUE}(?: (?:is|was))?[\s:,]{1,3}${EARLIER_DATES}`)}${SHORT_DATE}${MONTH_AND_DAY_END}`;
+
+/** "the 12/6 arrest". */
+const BEFORE_EVENT = pattern`${lookBehind(pattern`\b(?:the|that|her|his) `)}${SHORT_DATE}(?= ${anyTerm(
+  'call, code, arrest, wreck, crash, fall, visit, admission, surgery, appointment',
+)}\b)`;
 
 /** "3/14", "03/04": a leading zero, or a day that is larger than the usual denominators. */
 const MONTH_AND_DAY = pattern`${NUMBER_START}(?:0[1-9]/${DAY_NUMBER}|(?!9/11|12/1[258] lead)${MONTH_NUMBER}/(?:0[1-9]|1[1-9]|2\d|3[01]))${MONTH_AND_DAY_END}`;
@@ -117,7 +131,11 @@ export const findDates = createDetector(
   { prefilter: FULL_YEAR, atNumbers: [SPACE_SEPARATED, NUMERIC_MONTH_AND_YEAR] },
   {
     prefilter: pattern`\b${MONTH_NUMBER}[/-]${DAY_NUMBER}\b`,
-    atNumbers: [CUED_MONTH_AND_DAY, { source: MONTH_AND_DAY, condition: NO_RATIO_TOPIC_BEHIND }],
+    atNumbers: [
+      CUED_MONTH_AND_DAY,
+      BEFORE_EVENT,
+      { source: MONTH_AND_DAY, condition: NO_RATIO_TOPIC_BEHIND },
+    ],
   },
   { prefilter: BIRTH_LABEL, atNumbers: [BIRTH_DATE] },
   { prefilter: pattern`the \d`, atNumbers: [DAY_ALONE] },

@@ -14,6 +14,7 @@ describe('findEmails', () => {
     'her insta is {@jsmith}',
     '{facebook.com/j.smith.42}',
     '{j r smith at example dot com}',
+    'email is {big al 54 at example dot com}',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'email')).toBe(markedText);
   });

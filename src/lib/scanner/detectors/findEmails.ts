@@ -8,21 +8,22 @@ const TOP_LEVEL_DOMAIN = anyTerm('com, net, org, edu, gov, mil, info, io, co, us
 const DOT = pattern`(?:\.| dot | ?[[(]dot[\])] ?)`;
 const AT = pattern`(?: ?@ ?| at (?:sign )?| ?[[(]at[\])] ?)`;
 
-/** "j.smith+ems@example.org". */
-const STANDARD = pattern`${LOCAL_PART}@[\w-]{1,63}(?:\.[\w-]{1,63}){0,4}\.[a-z]{2,24}\b`;
+const DOMAIN = pattern`[\w-]{1,63}(?:\.[\w-]{1,63}){0,4}\.[a-z]{2,24}\b`;
+
+/** "j.smith+ems@example.org". Any word can start one, so the pattern finds the domain and reads backwards. */
+const STANDARD = `@${DOMAIN}${lookBehind(capture(`${LOCAL_PART}@${DOMAIN}`))}`;
 
 /** Leading letters are initials: "k p reyes". */
 const DICTATED_LOCAL_PART = pattern`(?:(?<![\w'])[a-z] ){0,12}${LOCAL_PART}(?: (?:dot|underscore|dash|hyphen) \w{1,30}| \d{1,4}| ${SPELLED_NUMBER}){0,4}`;
+/** After a cue, every word up to the "at" is part of the address: "email is big al at...". */
+const CUED_LEADING_WORDS = pattern`(?<=\b(?:e-?mail(?: address)?(?: is| was|:)|sen[dt] \w{2,9} to) )(?:[a-z]{1,15} ){1,2}`;
 const DICTATED_DOMAIN = anyOf(
   pattern`(?:[a-z]{1,20} (?=[a-z]{1,20} dot))?(?:[\w-]{1,63}${DOT}){1,3}${TOP_LEVEL_DOMAIN}`,
   PROVIDER,
 );
 
-/**
- * "john dot smith at example dot com", "jsmith [at] example.com", "jsmith @ gmail".
- * Any word can start one, so the pattern finds the last word and reads backwards.
- */
-const DICTATED = pattern`\b${anyOf(TOP_LEVEL_DOMAIN, PROVIDER)}\b${lookBehind(capture(DICTATED_LOCAL_PART + AT + DICTATED_DOMAIN))}`;
+/** "john dot smith at example dot com", "jsmith [at] example.com", "jsmith @ gmail". Also read backwards. */
+const DICTATED = pattern`\b${anyOf(TOP_LEVEL_DOMAIN, PROVIDER)}\b${lookBehind(capture(`(?:${CUED_LEADING_WORDS})?${DICTATED_LOCAL_PART}${AT}${DICTATED_DOMAIN}`))}`;
 
 const SOCIAL_NETWORK = anyTerm(
   'facebook, fb, instagram, insta, ig, tiktok, snap(?:chat)?, twitter, linkedin, venmo',
@@ -34,6 +35,7 @@ const HANDLE = pattern`@(?<!\w@)[a-z]{1,20}_\w{1,20}`;
 const PROFILE_URL = pattern`\b${SOCIAL_NETWORK}\.com/[\w@./-]{0,80}\w`;
 
 export const findEmails = createDetector(
-  { prefilter: pattern`@|\.com/`, anywhere: [STANDARD, LABELLED_HANDLE, HANDLE, PROFILE_URL] },
+  { prefilter: '@', anywhere: [STANDARD, LABELLED_HANDLE, HANDLE] },
+  { prefilter: pattern`\.com/`, anywhere: [PROFILE_URL] },
   { prefilter: pattern`(?:\.|dot\W{1,9})${TOP_LEVEL_DOMAIN}\b|${PROVIDER}`, anywhere: [DICTATED] },
 );

@@ -46,6 +46,11 @@ describe('findNames', () => {
     '{Zbyszko} had an inhaler',
     'gave {Zbyszko} a blanket',
     '{nomvula dlaminiza} restrained driver',
+    '{John Smith} fx hip',
+    'pt {Maria Lopez} hospice',
+    '{Zbyszko} offered us coffee',
+    'held {nkechi}’s hand',
+    'Re: {Chukwuma Pickle}, DOB unknown',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'name')).toBe(markedText);
   });
@@ -87,6 +92,12 @@ describe('findNames', () => {
     'drank a Dr Pepper',
     'ruby red blood',
     'Murphy’s positive',
+    'circle of Willis',
+    'Hunt and Hess 3',
+    'positive Murphy’s',
+    'a Johnny Cash song',
+    'speaks only Somali',
+    'grew Escherichia coli',
   ])('flags nothing in: %s', (text) => {
     expect(scanText(text)).toEqual([]);
   });

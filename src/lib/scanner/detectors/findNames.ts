@@ -2,13 +2,15 @@ import { pattern } from '../../matching/patterns';
 import { capture, createDetector } from '../createDetector';
 import { findNameEnd } from '../names/findNameEnd';
 import {
+  followsAnyCue,
   followsPlacePrefix,
   precedesEponymNoun,
+  precedesEverydayNoun,
   precedesPlaceNoun,
   startsCompoundEponym,
   startsFixedPhrase,
 } from '../names/nameContexts';
-import { isTitledName, isUntitledName } from '../names/nameRules';
+import { canStartName, isTitledName, isUntitledName } from '../names/nameRules';
 import { splitWords, type Word } from '../names/splitWords';
 import type { PreparedText, TextRange } from '../types';
 
@@ -26,10 +28,20 @@ const findInitials = createDetector({
   anywhere: [LABELLED_INITIALS, PATIENT_INITIALS, SPELLED_OUT],
 });
 
-/** Whether the words name a place or a thing after a person: "St. Luke", "Mallory-Weiss tear". */
+/**
+ * Whether the words name a place or a thing after a person: "St. Luke", "Thomas splint". Notes omit punctuation,
+ * so the next word does not cancel a full name ("John Smith fx hip") or a cued one ("wife Maria ER nurse").
+ */
 function isNamedAfterPerson(firstWord: Word, lastWord: Word, text: string): boolean {
+  const startsWithGivenName = firstWord.nameType === 'given';
+  const canBePlace = !startsWithGivenName || !followsAnyCue(text, firstWord.start);
   for (let word: Word | undefined = firstWord; word && word.end <= lastWord.end; word = word.next) {
-    if (precedesEponymNoun(text, word.end) || precedesPlaceNoun(text, word.end)) {
+    const canBeEponym = !startsWithGivenName || word === firstWord;
+    if (
+      precedesEverydayNoun(text, word.end) ||
+      (canBeEponym && precedesEponymNoun(text, word.end)) ||
+      (canBePlace && precedesPlaceNoun(text, word.end))
+    ) {
       return true;
     }
   }
@@ -37,17 +49,16 @@ function isNamedAfterPerson(firstWord: Word, lastWord: Word, text: string): bool
 }
 
 /** The name can be the first word of the phrase ("Jim Beam") or the second ("Epstein-Barr"). */
-function isInFixedPhrase(word: Word, previousWord: Word | undefined, text: string): boolean {
-  return startsFixedPhrase(text, word.start) || startsCompoundEponym(text, (previousWord ?? word).start);
+function isInFixedPhrase(word: Word, text: string): boolean {
+  return startsFixedPhrase(text, word.start) || startsCompoundEponym(text, (word.previous ?? word).start);
 }
 
 export function findNames(text: PreparedText): TextRange[] {
   const { originalCase, lowerCase } = text;
   const ranges = findInitials(text);
   let scannedOffset = 0;
-  const words = splitWords(originalCase);
-  for (const [index, word] of words.entries()) {
-    if (word.start < scannedOffset) {
+  for (const word of splitWords(originalCase)) {
+    if (word.start < scannedOffset || !canStartName(word)) {
       continue;
     }
     const hasTitle = isTitledName(word, lowerCase);
@@ -55,7 +66,7 @@ export function findNames(text: PreparedText): TextRange[] {
       const lastWord = findNameEnd(word, lowerCase);
       scannedOffset = lastWord.end;
       const isPerson = hasTitle || !isNamedAfterPerson(word, lastWord, lowerCase);
-      if (isPerson && !isInFixedPhrase(word, words[index - 1], lowerCase)) {
+      if (isPerson && !isInFixedPhrase(word, lowerCase)) {
         ranges.push({ start: word.start, end: lastWord.end });
       }
     }

@@ -31,6 +31,9 @@ describe('findRecordNumbers', () => {
     'confirmation code {QX7L2M}',
     'reference {AB/44120/26}',
     'member ID, {GM 204 881}, is on file',
+    'job {4418-26}',
+    'incident {4471}',
+    'MRN {250000}',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'record_number')).toBe(markedText);
   });
@@ -48,6 +51,8 @@ describe('findRecordNumbers', () => {
     'plate in 2019 after a fracture',
     'times 1402 1410 1425',
     'pt was E4V5M6',
+    'LZ 100x100',
+    'rolled past 250000',
   ])('flags nothing in: %s', (text) => {
     expect(scanText(text)).toEqual([]);
   });

@@ -15,14 +15,14 @@ import { capture, createDetector, lookBehind } from '../createDetector';
 const IDENTIFIER_LABEL = anyTerm(`
   mrn, med(?:ical)? rec(?:ord)?, ssn?, social(?: security)?, last (?:four|4)(?: of (?:[a-z]{3} )?(?:ssn|social))?,
   id, identifier, acct, account, policy, medicare, medicaid, mbi, insurance, dl, licen[sc]e, lic, passport, vin,
-  e?pcr, fin, csn, npi, serial, s/n, wristband`);
+  e?pcr, fin, csn, npi, serial, s/n, wristband, (?:incident|cad)(?= (?!${MILITARY_TIME})\\d{4})`);
 
 /** Everyday words, which are labels only with "#" or "number", or before a long number: "run #4482". */
 const GENERAL_LABEL = anyTerm(`
   mr, record, chart, run, call, incident, inc, cad, case, report, claim, trip, encounter, visit, member, group,
   plan, subscriber, patient, pt, hospital, booking, inmate, badge, ticket, file, card, ref, reference, rx, tag,
   membership, confirmation, reservation, order, invoice, tracking, loan, permit, certificate, employee, student,
-  customer, accession, specimen, prescription, routing`);
+  customer, accession, specimen, prescription, routing, job, event`);
 
 const NUMBER_WORD = pattern`(?: ?#| (?:number|num|no|nbr|code)\b)`;
 const LABEL_END = pattern`(?: (?:is|was|of|reads?|ends? in|ending(?: in| with)?))?(?:,(?= [a-z]{0,3} ?\d[\d\s-]{4}))?[\s.:=#("-]{0,5}`;
@@ -30,8 +30,8 @@ const LABEL_END = pattern`(?: (?:is|was|of|reads?|ends? in|ending(?: in| with)?)
 /** Letters and digits in groups, with three or more digits together: "A12-345", "XJH 44 82 19". */
 const CODE = pattern`(?:[a-z]{1,5}[/-]|(?!(?:in|at|on|of|for|to|was|is|and|the|x)\b)[a-z]{1,3} )?(?=[a-z\d-]{0,12}\d(?:[\s./-]?\d){2})[a-z\d]{1,24}(?:-[a-z\d]{1,12}|[\s./]\d{1,8}\b(?![/:]\d| ?y/?o)${NO_UNIT_AHEAD}){0,8}`;
 
-/** "run 44821", "reference ML/44120/26", "card 2 1187 00452", "card ending in 4471". */
-const LONG_CODE_AHEAD = pattern`(?=(?::| is)? (?:[a-z]{1,3}[/-]?|(?:\d{1,4} ){1,2})?\d{5}| end(?:s|ing)(?<!(?:call|run|trip) \w{4,6}))`;
+/** "run 44821", "reference ML/44120/26", "card 2 1187 00452", "job 4418-26", "card ending in 4471". */
+const LONG_CODE_AHEAD = pattern`(?=(?::| is)? (?:[a-z]{1,3}[/-]?|(?:\d{1,4} ){1,2})?\d{5}| (?:\d\d-\d{3,4}|\d{4}-\d\d)\b| end(?:s|ing)(?<!(?:call|run|trip) \w{4,6}))`;
 
 const LABELLED = pattern`\b${anyOf(
   `${IDENTIFIER_LABEL}${NUMBER_WORD}?`,
@@ -103,6 +103,8 @@ const NOT_CLINICAL_NOTATION = pattern`${NO_MEASUREMENT_LABEL_BEHIND}(?!${anyOf(
   pattern`(?=\w\D)${MEASUREMENT_LABEL}-?\d{1,3}\b`,
   // Round steps, such as "200-300-360"
   pattern`(?:\d?\d0-){2,5}\d?\d0\b`,
+  // Dimensions, such as "100x100", and round counts, such as "250000"
+  pattern`\d{1,4}x\d{1,4}\b|[1-9]\d{1,2}0000\b`,
   // Obstetric history and COVID-19 with a year
   pattern`g\d\d?-?p\d{4}\b|covid`,
 )})`;

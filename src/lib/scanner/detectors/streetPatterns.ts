@@ -21,11 +21,18 @@ export const STREET_SUFFIX = pattern`${anyOf(
 )}\b(?! (?:rash|rage|drugs?|clothes|medic|conditions)\b)`;
 
 /** Suffixes that have other meanings: "20 min drive", "1 head CT", "3 way stopcock". */
-export const AMBIGUOUS_STREET_SUFFIX = pattern`${anyTerm(`
+const AMBIGUOUS_STREET_SUFFIX = pattern`${anyTerm(`
   lane, drive, dr, court, ct(?! (?:scan|head|angio)), way, place, pl, circle, cir, terrace, terr?, trail, trl,
-  highway, hwy, freeway, fwy, expressway, expy, loop, pike, plaza, square, sq, alley, crescent, cove, crossing,
-  ridge, heights, hollow, bend, row, path, commons, gardens, grove, landing, trace, av, str, concourse, mews, parade,
-  promenade, esplanade, causeway, bypass, quay, wharf, estates`)}\b`;
+  highway, hwy, freeway, fwy, expressway, expy, loop, pike, plaza, square, sq, alley, crescent, cove,
+  crossing, ridge, heights, hollow, bend, row, path, commons, gardens, grove, landing, trace, av, str,
+  concourse, mews, parade, promenade, esplanade, causeway, bypass, quay, wharf, estates`)}\b`;
+
+export const ANY_SUFFIX = anyOf(STREET_SUFFIX, AMBIGUOUS_STREET_SUFFIX);
+
+/** "Route 30", "County Road 12". */
+export const NUMBERED_ROUTE = pattern`(?:(?:old|county|state|us|farm|ranch) )?${anyTerm(
+  'highway, hwy, route, rte?, (?:county|co|township) (?:road|rd), cr, sr, fm, us(?=[\\s-]\\d)',
+)}[\s.-]{1,2}(?:\d{1,4}[a-z]?|[a-z])\b`;
 
 /** Suffixes that are usually ordinary words, and so need a preposition before the house number. */
 export const WEAK_STREET_SUFFIX = pattern`${anyTerm(`

@@ -64,6 +64,16 @@ function isCapitalizedPair(word: Word, nextWord: Word): boolean {
   return isProperNoun(word) && word.wordType === 'common' && nextWord.wordType === null;
 }
 
+/** "Chukwuma Pickle, DOB...": neither part is a listed name, so the words after them decide. */
+function isUnlistedNameAndWord(word: Word, nextWord: Word, text: string): boolean {
+  return (
+    word.casing === 'capitalized' &&
+    isUnknownWord(word) &&
+    isProperNoun(nextWord) &&
+    precedesPersonVerb(text, nextWord.end)
+  );
+}
+
 /** "mark okafor", "MARK OKAFOR". */
 function isUncapitalizedPair(word: Word, nextWord: Word, text: string): boolean {
   if (word.nameType !== 'given' && word.wordType !== null) {
@@ -89,6 +99,9 @@ export function isFullName(word: Word, text: string): boolean {
   }
   if (isLetter(nextWord)) {
     return isGivenNameAndInitial(word, nextWord, text);
+  }
+  if (isUnlistedNameAndWord(word, nextWord, text)) {
+    return true;
   }
   // In "Aunt Mary", the first word is a cue and not a part of the name.
   if (!isPossibleName(nextWord) || followsAnyCue(text, nextWord.start)) {

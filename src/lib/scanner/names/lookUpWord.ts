@@ -25,9 +25,6 @@ const TERMS: WordList = { has: (key) => VOCABULARY.has(key) || PROPER_NOUNS.has(
 /** In a shorter word, a final "s" more often belongs to an abbreviation than to a possessive. */
 const MIN_POSSESSIVE_LENGTH = 5;
 
-const MAX_CACHED_ENTRIES = 5_000;
-const cachedEntries = new Map<string, LexiconEntry>();
-
 function getNameType(key: string): LexiconEntry['nameType'] {
   if (GIVEN_NAMES.has(key) || NICKNAME_SET.has(key)) {
     return 'given';
@@ -60,7 +57,8 @@ function isPossessiveGivenName(key: string): boolean {
   return key.length >= MIN_POSSESSIVE_LENGTH && key.endsWith('s') && GIVEN_NAMES.has(key.slice(0, -1));
 }
 
-function classifyWord(key: string): LexiconEntry {
+/** `key` is a word in lower case, without accents or apostrophes. */
+export function lookUpWord(key: string): LexiconEntry {
   if (/\d/.test(key)) {
     return { nameType: null, wordType: 'term' };
   }
@@ -71,17 +69,4 @@ function classifyWord(key: string): LexiconEntry {
     return { nameType: 'given', wordType };
   }
   return { nameType, wordType };
-}
-
-/** `key` is a word in lower case, without accents or apostrophes. Cached, because most words of a text recur. */
-export function lookUpWord(key: string): LexiconEntry {
-  let entry = cachedEntries.get(key);
-  if (!entry) {
-    if (cachedEntries.size >= MAX_CACHED_ENTRIES) {
-      cachedEntries.clear();
-    }
-    entry = classifyWord(key);
-    cachedEntries.set(key, entry);
-  }
-  return entry;
 }

@@ -1,5 +1,10 @@
 import { anyOf, anyTerm, createOffsetTest, pattern } from '../../matching/patterns';
-import { COMPOUND_EPONYM, FIXED_PHRASE, NAMESAKE_NOUN } from '../vocabulary/namesakes';
+import {
+  CLINICAL_NAMESAKE_NOUN,
+  COMPOUND_EPONYM,
+  EVERYDAY_NAMESAKE_NOUN,
+  FIXED_PHRASE,
+} from '../vocabulary/namesakes';
 
 // Each test takes the lower-case text, and the start of a word (`follows...`) or its end (`precedes...`).
 
@@ -19,8 +24,10 @@ const PATIENT = anyOf(
 
 const CUE_END = pattern`(?:[^\S\n]|[,:("'=-]){1,4}`;
 
+export const HONORIFICS = ['mr', 'mrs', 'mx', 'mister', 'missus'];
+
 /** "Mr", which nothing but a name follows. */
-export const followsHonorific = createOffsetTest(pattern`(?<=\b(?:mrs?|mx|mister|missus)(?:\. ?| ))`);
+export const followsHonorific = createOffsetTest(pattern`(?<=\b${anyOf(...HONORIFICS)}(?:\. ?| ))`);
 
 const TITLE = anyOf(
   anyTerm(`
@@ -54,8 +61,8 @@ export function followsAnyCue(text: string, offset: number): boolean {
 export const followsPersonVerb = createOffsetTest(
   pattern`(?<=\b${anyTerm(`
     (?:spoke|speak|talk|talked|talking|apologized) (?:to|with), told, tell, asked, met, thanked, hugged, dear,
-    pronounced, according to, rip, poor, ran on, picked up, transported, reassured, comforted,
-    (?:staff|family|${RELATIVE}) (?:states|says|said|reports)`)} )`,
+    (?:sat|stayed) with, pronounced, according to, rip, poor, ran on, picked up, transported, reassured,
+    comforted, (?:staff|family|${RELATIVE}) (?:states|says|said|reports)`)} )`,
 );
 
 /** "said", "was found", "'s wife": what only a person does or has. */
@@ -63,9 +70,11 @@ export const precedesPersonVerb = createOffsetTest(
   pattern`(?:'s (?:${RELATIVE}|hands?|face|eyes|voice|name|room|house|chest|funeral)|,? \d{1,3} ?(?:y/?o[mf]?|[mf]|years? old)|,? (?:dob|mrn)| ${anyTerm(`
     said, says, states, stated, told, tells, asked, asks, called, reports, reported, denies, denied, refused,
     refuses, declined, complains, complained, c/o, cried, screamed, yelled, thanked, begged, smiled, laughed,
-    wants, wanted, knows, knew, thinks, lives, lived, died, coded, collapsed, fell, woke, drove, signed, answered,
-    witnessed, presented, presents, found (?:him|her|pt), met us, let us, passed away, didn'?t make it,
-    (?:was|is) (?:found|crying|sitting|lying|alert|scared|diagnosed|admitted|born|dead), kept (?:asking|saying), who`)})\b`,
+    wants, wanted, knows, knew, thinks, lives, lived, died, coded, collapsed, fell, woke, drove, signed,
+    answered, vomited, nodded, whispered, waved, (?:squeezed|grabbed|held) my, hugged, apologized, witnessed,
+    presented, presents, found (?:him|her|pt), met us, let us, passed away, didn'?t make it,
+    (?:was|is) (?:found|crying|sitting|lying|alert|scared|diagnosed|admitted|born|dead),
+    kept (?:asking|saying), who`)})\b`,
 );
 
 const VERB = anyTerm(`
@@ -73,7 +82,7 @@ const VERB = anyTerm(`
   followed, got, sat, stood, left, looked, needed, tried, thought, understood, (?:did|was|would|could)n'?t`);
 
 /** "is", "gave": shows that the word before it is a subject, though not that it is a person. */
-export const precedesVerb = createOffsetTest(pattern` ${VERB}\b`);
+export const precedesVerb = createOffsetTest(pattern` (?:${VERB}|[a-z]{3,9}ed (?:me|us|my|his|her))\b`);
 
 /** A verb, a comma or another ending of a subject. */
 export const precedesPredicate = createOffsetTest(
@@ -102,7 +111,8 @@ export const followsProductCue = createOffsetTest(
 /** "in", "transported to", "St.": a single name after these is a town or a facility. */
 export const followsPlaceCue = createOffsetTest(
   pattern`(?<=\b${anyTerm(`
-    in, near, (?<!(?:look|looked|looking|yelled|mad|angry|snapped) )at, outside, downtown, (?:out|north|south|east|west|town|city) of,
+    in, near, (?<!(?:look|looked|looking|yelled|mad|angry|snapped) )at, outside, downtown,
+    (?:out|north|south|east|west|town|city) of,
     (?:transport|transported|transporting|transfer|transferred|tx|txp|diverted|flown|flew|route|drove|moved|taken|code \\d|pt|him|her) (?:to|from)`)} )`,
 );
 
@@ -114,13 +124,17 @@ export const followsPlacePrefix = createOffsetTest(
 export const precedesPlaceNoun = createOffsetTest(
   pattern`(?:'?s)? ${anyTerm(`
     hospital, medical center, med center, memorial, general, regional, community, university, college, clinic,
-    children'?s, methodist, baptist, presbyterian, health, healthcare, er, ed, icu, trauma center, manor, rehab,
-    nursing, assisted, senior, hospice, pharmacy, county, township, city, valley, creek, river, lake, springs,
-    heights, bridge, elementary, middle school, high school, fire, fd, pd, police, ems, ambulance, inc, llc`)}\b`,
+    children'?s, methodist, baptist, presbyterian, health, healthcare, er, ed, icu, trauma center, manor,
+    rehab, nursing, assisted, senior, hospice, pharmacy, county, township, city, valley, creek, river, lake,
+    springs, heights, bridge, elementary, middle school, high school, fire, fd, pd, police, ems, ambulance,
+    inc, llc, accepted (?:him|her|the pt), (?:is |was )?on (?:divert|diversion|bypass)`)}\b`,
 );
 
 /** "Todd's paralysis", "Thomas splint", "Kelly day". */
-export const precedesEponymNoun = createOffsetTest(pattern`${NAMESAKE_NOUN}\b`);
+export const precedesEponymNoun = createOffsetTest(pattern`${CLINICAL_NAMESAKE_NOUN}\b`);
+
+/** "Allen wrench", "Johnny Cash song". */
+export const precedesEverydayNoun = createOffsetTest(pattern` ${EVERYDAY_NAMESAKE_NOUN}\b`);
 
 /** "Stevens-Johnson", "Jim Beam", "John Doe". Takes the start of the first word. */
 export const startsFixedPhrase = createOffsetTest(FIXED_PHRASE);

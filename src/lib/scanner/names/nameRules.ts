@@ -10,6 +10,7 @@ import {
   followsProductCue,
   followsRelative,
   followsTitle,
+  HONORIFICS,
   precedesHousehold,
   precedesPersonVerb,
   precedesPredicate,
@@ -41,6 +42,16 @@ function leadsToName(word: Word, remainingCount = 2): boolean {
   }
   const isName = isDistinctName(nextWord) || (nextWord.casing === 'capitalized' && isPossibleName(nextWord));
   return isName || leadsToName(nextWord, remainingCount - 1);
+}
+
+/** A necessary condition of every rule below. Most words fail it, which spares them the pattern matching. */
+export function canStartName(word: Word): boolean {
+  return (
+    word.casing === 'capitalized' ||
+    isPossibleName(word) ||
+    leadsToName(word) ||
+    HONORIFICS.includes(word.previous?.key ?? '')
+  );
 }
 
 /** "Mr. Pickle", "Mrs. K", "Dr. Stone", "her name was hope". */
@@ -92,9 +103,13 @@ function isPrefixedName(word: Word): boolean {
   return word.key !== 'st' && (word.casing !== 'lower' || word.wordType !== 'common');
 }
 
-/** "Brown said", "so rusty fell", but not "my hope died". */
+/** "Brown said", "so rusty fell", "nkechi's hand", but not "my hope died". */
 function canBeSubjectName(word: Word, text: string): boolean {
-  if (word.casing === 'capitalized' || isDistinctName(word)) {
+  if (
+    word.casing === 'capitalized' ||
+    isDistinctName(word) ||
+    (isUnknownWord(word) && text[word.end] === "'")
+  ) {
     return true;
   }
   return word.nameType === 'given' && word.wordType === 'common' && !followsDeterminer(text, word.start);
@@ -137,8 +152,5 @@ function isSingleName(word: Word, text: string): boolean {
 }
 
 export function isUntitledName(word: Word, text: string): boolean {
-  if (word.casing !== 'capitalized' && !isPossibleName(word)) {
-    return isPrefixedName(word);
-  }
   return isCuedName(word, text) || isFullName(word, text) || isPrefixedName(word) || isSingleName(word, text);
 }

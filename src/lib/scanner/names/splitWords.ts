@@ -1,6 +1,5 @@
 import { type LexiconEntry, lookUpWord } from './lookUpWord';
 import { ACCENT_FILLER } from '../../matching/foldText';
-import { findMatches } from '../../matching/patterns';
 import type { TextRange } from '../types';
 
 /** A word of the text. Its range leaves out a possessive or contracted ending, such as "'s". */
@@ -12,8 +11,14 @@ export interface Word extends TextRange, LexiconEntry {
   isSentenceStart: boolean;
   /** The text between the previous word and this one. */
   separator: string;
+  previous: Word | undefined;
   next: Word | undefined;
 }
+
+type SpellingTraits = Pick<Word, 'key' | 'nameType' | 'wordType' | 'casing'>;
+
+const MAX_CACHED_SPELLINGS = 10_000;
+const traitsBySpelling = new Map<string, SpellingTraits>();
 
 /** Letters and digits with up to two inner apostrophes ("O'Brien", "didn't"), then a contracted ending. */
 const WORD = /([a-z\d]\w{0,39}(?:'(?!(?:s|d|m|ll|re|ve)\b)[a-z]\w{0,39}){0,2})(?:'[a-z]{1,2}\b|\w*)/gi;
@@ -48,29 +53,55 @@ function ignoreCapitals(words: Word[]): Word[] {
   return words;
 }
 
+function classifySpelling(spelling: string): SpellingTraits {
+  const key = spelling.toLowerCase().replace(IGNORED_CHARACTERS, '');
+  const { nameType, wordType } = lookUpWord(key);
+  return {
+    key,
+    nameType,
+    wordType: wordType ?? (!nameType && BRAND_SPELLING.test(spelling) ? 'term' : null),
+    casing: getCasing(spelling),
+  };
+}
+
+/** Cached, because most words of a text recur, and an editor scans the same text after every change. */
+function getSpellingTraits(spelling: string): SpellingTraits {
+  let traits = traitsBySpelling.get(spelling);
+  if (!traits) {
+    if (traitsBySpelling.size >= MAX_CACHED_SPELLINGS) {
+      traitsBySpelling.clear();
+    }
+    traits = classifySpelling(spelling);
+    traitsBySpelling.set(spelling, traits);
+  }
+  return traits;
+}
+
 /** `text` is the result of `foldText`. */
 export function splitWords(text: string): Word[] {
   const words: Word[] = [];
-  for (const { 1: spelling = '', index: start } of findMatches(WORD, text)) {
-    const previousWord = words.at(-1);
-    const key = spelling.toLowerCase().replace(IGNORED_CHARACTERS, '');
-    const separator = text.slice(previousWord?.end ?? 0, start);
-    const { nameType, wordType } = lookUpWord(key);
+  let previousWord: Word | undefined;
+  for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
+    const spelling = match[1] ?? '';
+    const separator = text.slice(previousWord?.end ?? 0, match.index);
+    const { key, nameType, wordType, casing } = getSpellingTraits(spelling);
     const word: Word = {
-      start,
-      end: start + spelling.length,
+      start: match.index,
+      end: match.index + spelling.length,
       key,
       nameType,
-      wordType: wordType ?? (!nameType && BRAND_SPELLING.test(spelling) ? 'term' : null),
-      casing: getCasing(spelling),
-      isSentenceStart: !previousWord || SENTENCE_BREAK.test(separator),
+      wordType,
+      casing,
+      isSentenceStart: !previousWord || (separator !== ' ' && SENTENCE_BREAK.test(separator)),
       separator,
+      previous: previousWord,
       next: undefined,
     };
     if (previousWord) {
       previousWord.next = word;
     }
     words.push(word);
+    previousWord = word;
   }
   return isTitleCase(words) ? ignoreCapitals(words) : words;
 }

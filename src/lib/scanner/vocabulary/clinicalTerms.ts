@@ -25,7 +25,8 @@ export const CLINICAL_TERMS = [
   kerlix, king, kling, laerdal, libre, lifepak, littmann, lucas, luer, mac, macintosh, magill, masimo, mcgrath,
   medtronic, miller, omnipod, opticom, pelican, philips, physio, pulsara, pyxis, quikclot, reeves, ringer,
   sager, sam, shiley, stryker, tegaderm, toughbook, venturi, xeroform, yankauer, zoll, corpuls, danner, halligan,
-  hurst, leatherman, lifevest, megamover, penrose, purewick, sked, streamlight, trilogy, whelen, zio`,
+  hurst, leatherman, lifevest, megamover, penrose, purewick, sked, streamlight, trilogy, whelen, zio, alaris, 
+  draeger, holmatro, nonin, sapphire`,
   // Brand and street names of drugs
   `abilify, adderall, adenocard, advair, advil, afrin, aleve, allegra, ambien, amidate, ancef, aricept, ativan,
   atrovent, augmentin, bactrim, benadryl, brilinta, bumex, cardene, cardizem, celexa, cialis, cipro, claritin,
@@ -42,7 +43,7 @@ export const CLINICAL_TERMS = [
   dramamine, dulcolax, dupixent, enbrel, excedrin, flagyl, flonase, gvoke, imitrex, keytruda, kloxxado, kratom,
   latuda, lunesta, macrobid, miralax, namenda, nayzilam, neosporin, paxlovid, remeron, rexulti, robaxin,
   robitussin, sinemet, sublocade, subutex, tikosyn, tranq, trelegy, tresiba, ultram, unisom, valtoco, vistaril,
-  vivitrol, vyvanse, zanaflex, zepbound, zithromax`,
+  vivitrol, vyvanse, zanaflex, zepbound, zithromax, activase, andexxa, kcentra, praxbind, tnkase`,
   // Shorthand
   `abd, abg, ac, acls, ada, aed, aemt, afib, aflutter, aka, ali, aloc, als, alt, ama, amb, ami, amio, ams, ana,
   ao, aox, asa, ava, avpu, bg, bgl, bicarb, bilat, bls, bp, brady, bvm, cabg, cad, cal, cam, capno, cath, cc,
@@ -71,5 +72,5 @@ export const CLINICAL_ENDING = compilePattern(
     adol, idol, idate, racetam, grel, oxin, mab, nib, vir, itis, osis, [ae]sis, emia, emic, pnea, pneic, cardia,
     cardic, cardial, algia, pathy, plegia, ph?asia, phagia, [ao]xia, oxic, uria, otomy, ectomy, ostomy, plasty,
     scopy, graphy, gram, thorax, oma, ictal, [eo]tic, tensive, thermic, lytic, genic, vascular, copal, systole,
-    coccus, monas, bacter, idium, ococcal`)}$`,
+    coccus, monas, bacter, idium, ococcal, richia, bacillus, bacterium, virus, myces, monella, gionella`)}$`,
 );

@@ -40,6 +40,13 @@ export const EVERYDAY_TERMS = [
   popeyes, hardees, culvers, whataburger, wegmans, meijer, menards, peloton, roomba, venmo, kronos, zyn,
   hershey, reeses, twix, funyuns, cheetos, nutella, marlboro, dewalt, stihl, ryobi, makita, kubota, polaris,
   peterbilt, kenworth, freightliner, kevlar, nomex, gerber, pavlov, maslow, freud, darwin`,
+  // Languages
+  `amharic, arabic, bengali, burmese, dari, gujarati, khmer, nepali, pashto, punjabi, somali, swahili, tamil,
+  tigrinya, urdu, yiddish`,
+  // Animal breeds
+  'akita, angus, doberman, hereford, holstein, labrador, malinois, pomeranian, rottweiler, shih, tzu, yorkie',
+  // Loanwords
+  'au, lait, deja, vu, faux, pas, carte, bono, vivant, gracias, hola, dolor, ayuda, queso, asada, carne',
   // Radio alphabet
   'alpha, bravo, charlie, delta, echo, omega',
   // Informal spellings

@@ -6,16 +6,19 @@ import { anyOf, anyTerm, pattern } from '../../matching/patterns';
 const CONDITION_NOUN = anyTerm(`
   signs?, syndrome, disease, triad, palsy, paralysis, paresis, phenomenon, reflex, law, lymphoma, sarcoma,
   angina, esophagus, criteria, maneuver, anatomy, gangrene, chorea, ataxia, aphasia, dystrophy, contracture,
-  neuroma, diverticulum, encephalopathy, thyroiditis, malformation, anomaly, equation, razor`);
+  neuroma, diverticulum, encephalopathy, thyroiditis, malformation, anomaly, equation, razor, pouch`);
 
 /** Follows an eponym only without a possessive: "Thomas splint", but not "Thomas's splint". */
 const DEVICE_NOUN = anyTerm(`
   position, formula, method, technique, procedure, fracture, fx, tear, ulcer, cyst, lesion, deformity, nodes?,
-  waves?, respirations, splint, collar, brace, catheter, cath, tube, drain, shunt, pouch, rods?, blade, forceps,
-  clamps?, needle, airway, lens, valve, lift, basket, strap, days?, shift, schedule, act, study, trial, stage,
-  class, type, grade, acid, virus, infection, effect, principle, mask, skin type`);
+  waves?, respirations, splint, collar, brace, catheter, cath, tube, drain, shunt, pouch, rods?, blade,
+  forceps, clamps?, needle, airway, lens, valve, lift, basket, strap, days?, shift, schedule, act, study,
+  trial, stage, class, type, grade, acid, virus, infection, effect, principle, mask, holder, pump, tool,
+  cutters, spreaders, vent, ventilator, stretcher, tourniquet, dressing, bandage, binder, sling, suction,
+  scissors, spots, skin type`);
 
-const EVERYDAY_NOUN = anyTerm(`
+/** Follows a single name or a full one: "Allen wrench", "Johnny Cash song". */
+export const EVERYDAY_NAMESAKE_NOUN = anyTerm(`
   wrench, screwdriver, screws?, jars?, pins?, knot, bush(?:es)?, trees?, hedge, singers?, crackers?, salad,
   sandwich, sauce, tea, ale, whiskey, vodka, movies?, songs?, album, concert, playlist, podcast, novel,
   costume, jersey, stickers?, reruns?, grill, cup, bar, thermos, chainsaw, mower, hoodie, sprinter`);
@@ -26,23 +29,32 @@ const ASSESSMENT = pattern`(?:${anyTerm(`
   depression, suicide, severity, burn, syncope`)} ){0,2}${anyTerm(`
   test, score, scale, rules?, protocol, screen, index, classification, inventory, questionnaire`)}`;
 
-export const NAMESAKE_NOUN = anyOf(
+export const CLINICAL_NAMESAKE_NOUN = anyOf(
   pattern`(?:'?s|')? ${CONDITION_NOUN}`,
-  pattern` ${anyOf(DEVICE_NOUN, EVERYDAY_NOUN, ASSESSMENT)}`,
+  pattern` ${anyOf(DEVICE_NOUN, ASSESSMENT)}`,
   pattern`'s (?:positive|negative)(?! for)`,
+  pattern`(?<=\b(?:positive|negative|pos|neg) [a-z]{3,15})'s`,
   pattern` \d{1,4} ?(?:mg|mcg)`,
 );
 
 /** Eponyms of several words, which medics use without a noun and with or without hyphens. */
 export const COMPOUND_EPONYM = anyTerm(`
-  stevens? johnson, mallory weiss, salter harris, epstein barr, lund (?:and )?browder, le fort, lou gehrig,
-  gr[ae]y turner, jackson pratt, swan ganz, wong baker, osgood schlatter, creutzfeldt jakob, brown sequard,
-  arnold chiari, budd chiari, dandy walker, prader willi, lennox gastaut, ramsay hunt, hunt (?:and )?hess,
-  miller fisher, marie tooth, charcot marie, stokes adams, adams stokes, frank starling, monroe? kellie,
-  dix hallpike, hill sachs, lambert eaton, sturge weber, zollinger ellison, jarisch herxheimer, austin flint,
-  argyll robertson, marcus gunn, kubler ross, dunning kruger, myers briggs, von willebrand, de winter,
-  de quervain, roux en, passy muir, bair hugger, lewis lead,
-  tay sachs, tommy john, miami j\\b, rancho los, wolff? parkinson`).replaceAll(' ', pattern`[\s-]`);
+  stevens? johnson, mallory weiss, salter harris, epstein barr, lund browder, lund and browder, le fort,
+  lou gehrig, gr[ae]y turner, jackson pratt, swan ganz, wong baker, osgood schlatter, creutzfeldt jakob,
+  brown sequard, arnold chiari, budd chiari, dandy walker, prader willi, lennox gastaut, ramsay hunt,
+  hunt hess, hunt and hess, miller fisher, marie tooth, charcot marie, stokes adams, adams stokes,
+  frank starling, monroe? kellie, dix hallpike, hill sachs, lambert eaton, sturge weber, zollinger ellison,
+  jarisch herxheimer, austin flint, argyll robertson, marcus gunn, kubler ross, dunning kruger, myers briggs,
+  von willebrand, de winter, de quervain, roux en, passy muir, bair hugger, lewis lead, kerley b\\b,
+  weber [abc]\\b, tay sachs, tommy john, miami j\\b, rancho los, wolff? parkinson`).replaceAll(
+  ' ',
+  pattern`[\s-]`,
+);
+
+/** "circle of Willis", and the last name of "Hunt and Hess". */
+const TRAILING_EPONYM = pattern`(?<=\b${anyTerm(
+  'angle, bundle, circle, foramen, ligament, loop, pouch, sphincter, tetralogy, triangle',
+)} of )|(?<=hunt and )hess|(?<=lund and )browder`;
 
 const BRAND_OR_CHARACTER = anyTerm(`
   jack daniel, jim beam, johnnie walker, jose cuervo, (?<=captain )morgan, tito'?s, bud light, miller lite,
@@ -57,13 +69,17 @@ const IDIOM = anyTerm(`
   (?<=poison )ivy, (?<=(?:cup of|sloppy|average) )joe, (?<=lazy )susan, (?<=peeping )tom, (?<=porta[\\s-])john,
   (?<=whom it )may, sally port, jerry[\\s-](?:can|rig), murphy bed, phillips head, billy club, jean jacket,
   roger that, jimmy (?:the|a|it|open)\\b, (?<=for )pete'?s sake, debbie downer, (?<=negative )nancy,
-  (?<=nervous )nell, (?<=chatty )cathy, johnny on the spot, patty melt, amber alert`);
+  (?<=nervous )nell, (?<=chatty )cathy, johnny on the spot, patty melt, amber alert, daisy[\\s-]chain`);
+
+const TERRAIN = anyTerm(
+  'ground, soil, beach, bank, shore, shoulder, road, trail, slope, hill, field, lot, floor, bottom',
+);
 
 /** Given names that are also colors, textures or drinks, before a word that shows this meaning. */
 const DESCRIPTION = anyTerm(`
-  (?:ruby|heather|scarlett?|violet|jade|sandy) (?:red|gr[ae]y|green|blond|brown|colou?red|fever),
-  (?:sandy|misty) (?:ground|soil|beach|shoulder|road|morning|night|rain|hair),
+  (?:ruby|heather|scarlett?|violet|jade|sandy|hazel) (?:red|gr[ae]y|green|blond|brown|colou?red|eyes|hair|fever),
+  (?:sandy|misty) (?:${TERRAIN}|morning|night|rain|weather|boots|feet),
   (?:brandy|sherry) (?:bottle|glass|on (?:his|her) breath)`);
 
 /** Whole phrases that are spelled like a person. */
-export const FIXED_PHRASE = anyOf(COMPOUND_EPONYM, BRAND_OR_CHARACTER, IDIOM, DESCRIPTION);
+export const FIXED_PHRASE = anyOf(COMPOUND_EPONYM, TRAILING_EPONYM, BRAND_OR_CHARACTER, IDIOM, DESCRIPTION);
