@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement
 from tailboard.logbook.enums import RecordType
 from tailboard.logbook.models import Call, CheckIn, JournalEntry, LogbookRecord, Shift, SkillEntry
 from tailboard.logbook.schemas import calls, check_ins, journal_entries, shifts, skill_entries
+from tailboard.logbook.schemas.base import Record
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -24,6 +25,12 @@ class RecordDefinition:
     @property
     def sort_column(self) -> ColumnElement[datetime]:
         return self.model.__table__.columns[self.sort_field]
+
+    def fill_omitted_times(self, record: Record, default_time: datetime) -> None:
+        """Default `sort_field` to `default_time`, and the time of a call's skill entries to the call's."""
+        record_time = record.setdefault(self.sort_field, default_time)
+        for skill_entry in record.get("skill_entries", []):
+            skill_entry.setdefault("performed_at", record_time)
 
 
 RECORD_DEFINITIONS = {

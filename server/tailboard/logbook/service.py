@@ -61,6 +61,7 @@ def create_record(user_id: UUID, record_type: RecordType, values: Record) -> Rec
     stored = lock_versions(user_id, [key]).get(key)
     if stored and not stored.is_deleted:
         raise ConflictError("A record with this id already exists.", code="record_exists")
+    RECORD_DEFINITIONS[record_type].fill_omitted_times(values, get_current_time())
     return _save_record(user_id, key, values, stored)
 
 
@@ -68,6 +69,9 @@ def replace_record(user_id: UUID, key: RecordKey, values: Record) -> Record:
     stored = _lock_existing_version(user_id, key)
     if values.get("id", key.id) != key.id:
         raise InvalidInputError(errors={"id": ["Must equal the id in the path."]})
+    definition = RECORD_DEFINITIONS[key.record_type]
+    stored_time = db.session.scalars(select(definition.sort_column).filter_by(id=key.id)).one()
+    definition.fill_omitted_times(values, stored_time)
     return _save_record(user_id, key, values, stored)
 
 

@@ -1,10 +1,12 @@
+import secrets
+
 from marshmallow import fields
 
 from tailboard.fields import StringEnum, Text, Timestamp
 from tailboard.logbook.definitions import RECORD_DEFINITIONS
 from tailboard.logbook.enums import RecordType
-from tailboard.logbook.schemas.base import RecordChangeSchema
-from tailboard.schemas import BaseSchema, ResponseSchema
+from tailboard.logbook.schemas.base import LogbookSchema, RecordChangeSchema
+from tailboard.schemas import ResponseSchema
 from tailboard.sync.fields import CursorField, UnvalidatedRecord
 
 MAX_BATCH_SIZE = 500
@@ -12,7 +14,7 @@ MAX_BATCH_SIZE = 500
 # The service enforces the limit on the sum of all lists, and answers 413.
 BATCH_METADATA = {"maxItems": MAX_BATCH_SIZE}
 
-RecordChangesSchema = BaseSchema.from_dict(
+RecordChangesSchema = LogbookSchema.from_dict(
     {
         record_type.value: fields.List(UnvalidatedRecord(definition.change_schema), metadata=BATCH_METADATA)
         for record_type, definition in RECORD_DEFINITIONS.items()
@@ -33,9 +35,10 @@ class DeletionChangeSchema(RecordChangeSchema):
     record_type = StringEnum(RecordType, required=True)
 
 
-class SyncRequestSchema(BaseSchema):
+class SyncRequestSchema(LogbookSchema):
     cursor = CursorField(load_default=None)
-    device_id = Text(min_length=1, max_length=64, required=True)
+    # Without an id, each request counts as a new device, which can add a conflict copy but loses no text.
+    device_id = Text(min_length=1, max_length=64, load_default=secrets.token_hex)
     changes = fields.Nested(RecordChangesSchema, load_default=dict)
     deletions = fields.List(fields.Nested(DeletionChangeSchema), load_default=list, metadata=BATCH_METADATA)
 

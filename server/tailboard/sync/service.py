@@ -70,6 +70,7 @@ def _validate_records(
                 errors = flatten_field_errors(error.messages)
                 rejected_records.append(RejectedRecord(record_type, raw_record["id"], errors))
             else:
+                definition.fill_omitted_times(record, record["updated_at"])
                 changes.append(_build_change(record_type, record, record, device_id))
     return changes, rejected_records
 

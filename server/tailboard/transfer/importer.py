@@ -48,11 +48,13 @@ def _validate_batches(record_type: RecordType, raw_records: Sequence[Any]) -> It
 
 
 def _validate_record(record_type: RecordType, index: int, raw_record: Any) -> Record:
+    definition = RECORD_DEFINITIONS[record_type]
     try:
-        record: Record = RECORD_DEFINITIONS[record_type].schema.load(raw_record)
+        record: Record = definition.schema.load(raw_record)
     except ValidationError as error:
         errors = flatten_field_errors(error.messages, f"logbook.{record_type}.{index}")
         raise InvalidRecordError(errors=errors) from None
+    definition.fill_omitted_times(record, record["updated_at"])
     return record
 
 

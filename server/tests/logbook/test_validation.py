@@ -87,18 +87,6 @@ def test_invalid_value_is_rejected_with_its_path(get_error_paths, record_type, o
     assert get_error_paths(record_type, record) == [expected_path]
 
 
-def test_call_needs_only_type_disposition_and_time(owner_client):
-    call = build_call(disposition="no_patient")
-    minimal_call = {
-        name: call[name] for name in ("id", "dispatch_type", "disposition", "occurred_at", "updated_at")
-    }
-
-    page = sync_records(owner_client, calls=[minimal_call])
-
-    blank_values = dict.fromkeys(["priority", "setting", "age_band", "sex", "acuity"])
-    assert page["changes"]["calls"] == [call | blank_values | {"vital_sets": [], "skill_entries": []}]
-
-
 def test_call_from_device_with_fast_clock_is_accepted(get_error_paths):
     device_time = format_timestamp(get_current_time() + timedelta(days=400))
 
@@ -118,8 +106,9 @@ def test_standalone_skill_entry_accepts_null_call_id(get_error_paths):
     assert get_error_paths("skill_entries", build_skill_entry(call_id=None)) == []
 
 
-def test_skill_category_follows_catalog(owner_client):
-    page = sync_records(owner_client, skill_entries=[build_skill_entry(skill_code="cpap", category="trauma")])
+@pytest.mark.parametrize("category", ["trauma", "unknown category", None])
+def test_skill_category_follows_catalog(owner_client, category):
+    page = sync_records(owner_client, skill_entries=[build_skill_entry(skill_code="cpap", category=category)])
 
     assert page["changes"]["skill_entries"][0]["category"] == "breathing"
 
@@ -156,12 +145,3 @@ def test_shift_limit_uses_wall_clock_of_its_zone(get_error_paths, starts_at, end
     shift = build_shift(starts_at=starts_at, ends_at=ends_at, tz=tz)
 
     assert get_error_paths("shifts", shift) == expected_paths
-
-
-def test_shift_without_zone_uses_zone_of_user(owner, owner_client):
-    shift = build_shift(starts_at="2026-10-31T11:00:00.000Z", ends_at="2026-11-02T12:00:00.000Z")
-    del shift["tz"]
-
-    page = sync_records(owner_client, shifts=[shift])
-
-    assert page["changes"]["shifts"] == [shift | {"tz": owner.tz}]

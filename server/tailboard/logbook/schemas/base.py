@@ -1,5 +1,6 @@
 """The three forms of a record. Each record type declares its fields and rules once, on its input schema."""
 
+from functools import cached_property
 from typing import Any, ClassVar
 
 from marshmallow import fields, pre_load
@@ -12,15 +13,23 @@ Record = dict[str, Any]
 
 
 class LogbookSchema(BaseSchema):
-    """Accepts and ignores `implied_fields`, whose values follow from the session or the enclosing call."""
+    """Ignores `implied_fields`, whose values the server derives, and reads a null optional field as omitted."""
 
     implied_fields: ClassVar[frozenset[str]] = frozenset({"user_id"})
 
+    @cached_property
+    def non_nullable_optional_fields(self) -> list[str]:
+        return [name for name, field in self.fields.items() if not (field.required or field.allow_none)]
+
     @pre_load
-    def remove_implied_fields(self, data: object, **kwargs: Any) -> object:
-        if not isinstance(data, dict) or self.implied_fields.isdisjoint(data):
+    def remove_ignored_fields(self, data: object, **kwargs: Any) -> object:
+        if not isinstance(data, dict):
             return data
-        return {name: value for name, value in data.items() if name not in self.implied_fields}
+        null_fields = [name for name in self.non_nullable_optional_fields if data.get(name) is None]
+        values = data.copy()
+        for name in (*self.implied_fields, *null_fields):
+            values.pop(name, None)
+        return values
 
 
 class RecordInputSchema(LogbookSchema):

@@ -1,5 +1,6 @@
 from datetime import timedelta
 from typing import Any
+from uuid import uuid4
 
 from marshmallow import ValidationError, fields, validates_schema
 
@@ -27,7 +28,7 @@ DISPOSITIONS_WITHOUT_PATIENT = frozenset({Disposition.CANCELLED, Disposition.NO_
 class VitalSetInputSchema(LogbookSchema):
     implied_fields = frozenset({"user_id", "call_id"})
 
-    id = fields.UUID(required=True)
+    id = fields.UUID(load_default=uuid4)
     offset_min = OptionalInteger(minimum=0, maximum=1440)
     hr = OptionalInteger(minimum=0, maximum=300)
     sbp = OptionalInteger(minimum=0, maximum=300)
@@ -65,7 +66,7 @@ class CallInputSchema(RecordInputSchema):
     acuity = OptionalInteger(minimum=1, maximum=5)
     notes = Text(max_length=10_000, load_default="")
     reflection = Text(max_length=50_000, load_default="")
-    occurred_at = Timestamp(required=True)
+    occurred_at = Timestamp()
     shift_id = fields.UUID(load_default=None)
     status = StringEnum(CallStatus, load_default=CallStatus.SAVED)
     is_hidden_from_home = StrictBoolean(load_default=False)
@@ -85,7 +86,8 @@ class CallInputSchema(RecordInputSchema):
     def validate_occurred_at(self, call: Record, **kwargs: Any) -> None:
         """`updated_at` shows the device's clock, so a clock that runs fast never causes a rejection."""
         server_time = get_current_time()
-        if call["occurred_at"] > max(server_time, call.get("updated_at", server_time)) + MAX_CLOCK_SKEW:
+        latest_time = max(server_time, call.get("updated_at", server_time)) + MAX_CLOCK_SKEW
+        if call.get("occurred_at", server_time) > latest_time:
             raise ValidationError("A call can't be in the future.", "occurred_at")
 
 

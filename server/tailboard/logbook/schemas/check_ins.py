@@ -27,7 +27,7 @@ class CheckInInputSchema(RecordInputSchema):
     )
     note = Text(max_length=2_000, load_default=None)
     call_id = fields.UUID(load_default=None)
-    created_at = Timestamp(required=True)
+    created_at = Timestamp()
 
     @validates_schema
     def validate_has_value(self, check_in: Record, **kwargs: Any) -> None:

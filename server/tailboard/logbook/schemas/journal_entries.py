@@ -9,7 +9,7 @@ class JournalEntryInputSchema(RecordInputSchema):
     body = Text(max_length=50_000, required=True)
     call_id = fields.UUID(load_default=None)
     is_conflict_copy = StrictBoolean(load_default=False)
-    created_at = Timestamp(required=True)
+    created_at = Timestamp()
 
 
 class JournalEntryChangeSchema(RecordChangeSchema, JournalEntryInputSchema):

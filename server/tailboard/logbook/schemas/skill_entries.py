@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import uuid4
 
 from marshmallow import fields, post_load
 
@@ -16,13 +17,13 @@ from tailboard.schemas import ResponseSchema
 
 
 class PerformedSkillSchema(LogbookSchema):
-    implied_fields = frozenset({"user_id", "call_id"})
+    implied_fields = frozenset({"user_id", "call_id", "category"})
 
     skill_code = StringEnum(SkillCode, required=True)
     category = StringEnum(SkillCategory)
     success = StrictBoolean(load_default=None)
     attempt_count = OptionalInteger(minimum=1, maximum=10)
-    performed_at = Timestamp(required=True)
+    performed_at = Timestamp()
 
     @post_load
     def derive_category(self, entry: Record, **kwargs: Any) -> Record:
@@ -32,7 +33,7 @@ class PerformedSkillSchema(LogbookSchema):
 
 
 class CallSkillEntryInputSchema(PerformedSkillSchema):
-    id = fields.UUID(required=True)
+    id = fields.UUID(load_default=uuid4)
 
 
 class CallSkillEntrySchema(ResponseSchema, CallSkillEntryInputSchema):
