@@ -7,6 +7,7 @@ from jwt import Key
 from tailboard.accounts.models import User
 from tailboard.auth.models import DeviceSession
 from tailboard.auth.sessions import find_session
+from tailboard.auth.tokens import find_lost_user_id
 from tailboard.config import Config
 from tailboard.errors import UnauthorizedError
 from tailboard.row_security import bind_user
@@ -41,7 +42,7 @@ def authenticate_token(token: str) -> DeviceSession:
     """Make the owner of `token` the current user of this app context, or raise `UnauthorizedError`."""
     session = find_session(token)
     if session is None:
-        raise UnauthorizedError()
+        raise UnauthorizedError(code="account_lost" if find_lost_user_id(token) else None)
     g.device_session = session
     bind_user(session.user_id)
     return session

@@ -24,17 +24,24 @@ class CodeResendSchema(BaseSchema):
     challenge_id = fields.UUID(required=True)
 
 
-class CodeVerificationSchema(BaseSchema):
+class SessionRequestSchema(BaseSchema):
     challenge_id = fields.UUID(required=True)
     code = Code()
     device_name = Text(max_length=MAX_NAME_LENGTH, strip=True, allow_none=True)
+
+
+class CodeVerificationSchema(SessionRequestSchema):
+    recovery_token = fields.String(
+        allow_none=True,
+        metadata={"description": "A token that got 401 `account_lost`. A registration reuses its user id."},
+    )
 
 
 class PasswordResetRequestSchema(BaseSchema):
     email = Email()
 
 
-class PasswordResetSchema(CodeVerificationSchema):
+class PasswordResetSchema(SessionRequestSchema):
     new_password = NewPassword()
 
 

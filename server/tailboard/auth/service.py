@@ -3,7 +3,7 @@
 Each does the same work and gives the same response whether or not the address is registered.
 """
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from tailboard.accounts.models import User
 from tailboard.accounts.users import assign_verified_email, find_user_by_email
@@ -16,6 +16,7 @@ from tailboard.auth.challenges import (
 from tailboard.auth.models import Challenge, ChallengePurpose
 from tailboard.auth.passwords import hash_password, verify_password
 from tailboard.auth.sessions import SessionGrant, create_session, delete_user_sessions
+from tailboard.auth.tokens import find_lost_user_id
 from tailboard.database import db
 from tailboard.errors import UnauthorizedError
 
@@ -34,10 +35,12 @@ def start_sign_in(email: str, password: str) -> Challenge:
     return start_challenge(ChallengePurpose.SIGN_IN, email, user_id=user.id)
 
 
-def verify_code(challenge_id: UUID, code: str, device_name: str | None = None) -> SessionGrant:
+def verify_code(
+    challenge_id: UUID, code: str, device_name: str | None = None, recovery_token: str | None = None
+) -> SessionGrant:
     challenge = lock_challenge(challenge_id, [ChallengePurpose.REGISTRATION, ChallengePurpose.SIGN_IN])
     consume_challenge(challenge, code)
-    return create_session(challenge.user_id or _create_user(challenge).id, device_name)
+    return create_session(challenge.user_id or _create_user(challenge, recovery_token).id, device_name)
 
 
 def start_password_reset(email: str) -> Challenge:
@@ -62,7 +65,9 @@ def replace_password(user: User, new_password: str, *, excluded_session_id: UUID
     delete_user_sessions(user.id, excluded_session_id=excluded_session_id)
 
 
-def _create_user(challenge: Challenge) -> User:
-    user = User(password_hash=challenge.password_hash)
+def _create_user(challenge: Challenge, recovery_token: str | None) -> User:
+    """Devices store a logbook by user id, so reusing a lost account's id lets them upload it again."""
+    lost_user_id = find_lost_user_id(recovery_token) if recovery_token else None
+    user = User(id=lost_user_id or uuid4(), password_hash=challenge.password_hash)
     assign_verified_email(user, challenge.email)
     return user

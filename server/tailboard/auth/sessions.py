@@ -1,19 +1,17 @@
-"""Device sessions and their tokens."""
+"""Device sessions."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from flask_jwt_extended import create_access_token, decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import PyJWTError
 from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.exc import StaleDataError
 
 from tailboard.accounts.models import User
 from tailboard.auth.models import DeviceSession
+from tailboard.auth.tokens import create_token, read_claims
 from tailboard.clock import get_current_time
 from tailboard.database import db
 from tailboard.errors import UnauthorizedError
@@ -55,17 +53,13 @@ def renew_session(session: DeviceSession) -> SessionGrant:
     except StaleDataError:
         # Another device revoked the session after this request was authenticated.
         raise UnauthorizedError() from None
-    token = create_access_token(
-        str(session.user_id), expires_delta=SESSION_LIFETIME, additional_claims={"sid": str(session.id)}
-    )
-    return SessionGrant(token, session.user)
+    return SessionGrant(create_token(session, SESSION_LIFETIME), session.user)
 
 
 def find_session(token: str) -> DeviceSession | None:
     """Return None when `token` is malformed, forged, expired or revoked."""
-    try:
-        session_id = decode_token(token).get("sid")
-    except (PyJWTError, JWTExtendedException, UnicodeError):
+    session_id = read_claims(token).get("sid")
+    if session_id is None:
         return None
     return db.session.scalar(_ACTIVE_SESSION, {"session_id": session_id})
 

@@ -13,7 +13,7 @@ Record = dict[str, Any]
 
 
 class LogbookSchema(BaseSchema):
-    """Ignores `implied_fields`, whose values the server derives, and reads a null optional field as omitted."""
+    """Ignores `implied_fields`, which the server derives, and reads a null optional field as omitted."""
 
     implied_fields: ClassVar[frozenset[str]] = frozenset({"user_id"})
 
