@@ -56,7 +56,7 @@ def device(config, backup_path):
     return SimpleNamespace(user=user, token=client.token, cursor=cursor, entries=entries)
 
 
-@pytest.fixture(autouse=True)
+@pytest.fixture(scope="module", autouse=True)
 def _restore_into_new_cluster(config, backup_path, device):
     with create_cluster() as cluster, run_postgresql(cluster):
         config = replace(config, database_url=cluster.database_url)
