@@ -1351,6 +1351,8 @@ export type CodeVerification = {
   challenge_id: string;
   code: string;
   device_name?: string | null;
+  /** A token that got 401 `account_lost`. A registration reuses its user id. */
+  recovery_token?: string | null;
 };
 export type CodeResend = {
   challenge_id: string;
@@ -1640,7 +1642,7 @@ export type SyncResponse = {
   superseded_records: RecordReference[];
 };
 export type VitalSetInput = {
-  id: string;
+  id?: string;
   offset_min?: number | null;
   hr?: number | null;
   sbp?: number | null;
@@ -1655,8 +1657,8 @@ export type CallSkillEntryInput = {
   category?: SkillCategory;
   success?: boolean | null;
   attempt_count?: number | null;
-  performed_at: string;
-  id: string;
+  performed_at?: string;
+  id?: string;
 };
 export type CallChange = {
   id: string;
@@ -1671,7 +1673,7 @@ export type CallChange = {
   acuity?: number | null;
   notes?: string;
   reflection?: string;
-  occurred_at: string;
+  occurred_at?: string;
   shift_id?: string | null;
   status?: CallStatus;
   is_hidden_from_home?: boolean;
@@ -1692,7 +1694,7 @@ export type CheckInChange = {
   sleep_hours?: number | null;
   note?: string | null;
   call_id?: string | null;
-  created_at: string;
+  created_at?: string;
   /** The last `updated_at` that the server confirmed to this device, or null if none. When omitted, an older stored version is replaced without a conflict check. */
   base_updated_at?: string | null;
 };
@@ -1703,7 +1705,7 @@ export type JournalEntryChange = {
   body: string;
   call_id?: string | null;
   is_conflict_copy?: boolean;
-  created_at: string;
+  created_at?: string;
   /** The last `updated_at` that the server confirmed to this device, or null if none. When omitted, an older stored version is replaced without a conflict check. */
   base_updated_at?: string | null;
 };
@@ -1726,7 +1728,7 @@ export type SkillEntryChange = {
   category?: SkillCategory;
   success?: boolean | null;
   attempt_count?: number | null;
-  performed_at: string;
+  performed_at?: string;
   is_simulated?: boolean;
   /** The last `updated_at` that the server confirmed to this device, or null if none. When omitted, an older stored version is replaced without a conflict check. */
   base_updated_at?: string | null;
@@ -1748,7 +1750,7 @@ export type DeletionChange = {
 export type SyncRequest = {
   /** An opaque sync position. */
   cursor?: string | null;
-  device_id: string;
+  device_id?: string;
   changes?: RecordChanges;
   deletions?: DeletionChange[];
 };
@@ -1769,7 +1771,7 @@ export type CallInput = {
   acuity?: number | null;
   notes?: string;
   reflection?: string;
-  occurred_at: string;
+  occurred_at?: string;
   shift_id?: string | null;
   status?: CallStatus;
   is_hidden_from_home?: boolean;
@@ -1792,7 +1794,7 @@ export type CheckInInput = {
   sleep_hours?: number | null;
   note?: string | null;
   call_id?: string | null;
-  created_at: string;
+  created_at?: string;
 };
 export type JournalEntryPage = {
   items: JournalEntry[];
@@ -1805,7 +1807,7 @@ export type JournalEntryInput = {
   body: string;
   call_id?: string | null;
   is_conflict_copy?: boolean;
-  created_at: string;
+  created_at?: string;
 };
 export type ShiftPage = {
   items: Shift[];
@@ -1832,7 +1834,7 @@ export type SkillEntryInput = {
   category?: SkillCategory;
   success?: boolean | null;
   attempt_count?: number | null;
-  performed_at: string;
+  performed_at?: string;
   is_simulated?: boolean;
 };
 export type DataExport = {
