@@ -1,5 +1,6 @@
 """Creates and recomputes the bound user's recaps."""
 
+from collections.abc import Sequence
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
@@ -25,17 +26,18 @@ def create_due_recaps(user: User) -> None:
         user_id=user.id, week_start=get_week_start(user.created_at, zone) - WEEK
     )
     db.session.add(cursor)
-    for week_start in list_weeks(cursor.week_start + WEEK, get_latest_due_week(get_current_time(), zone)):
-        db.session.add(WeeklyRecap(user_id=user.id, week_start=week_start))
-        cursor.week_start = week_start
-    _compute_stale_recaps(zone)
+    if due_weeks := list_weeks(cursor.week_start + WEEK, get_latest_due_week(get_current_time(), zone)):
+        recaps = [WeeklyRecap(user_id=user.id, week_start=week_start) for week_start in due_weeks]
+        _compute_recaps(recaps, zone)
+        db.session.add_all(recaps)
+        cursor.week_start = due_weeks[-1]
     db.session.commit()
 
 
 def refresh_recaps(user: User) -> None:
     if db.session.scalar(select(_STALE_RECAPS.exists())):
         _lock_logbook(user)
-        _compute_stale_recaps(ZoneInfo(user.tz))
+        _compute_recaps(db.session.scalars(_STALE_RECAPS).all(), ZoneInfo(user.tz))
         db.session.commit()
 
 
@@ -44,8 +46,8 @@ def _lock_logbook(user: User) -> None:
     reserve_revisions(user.id, revision_count=0)
 
 
-def _compute_stale_recaps(zone: ZoneInfo) -> None:
-    recaps = db.session.scalars(_STALE_RECAPS).all()
+def _compute_recaps(recaps: Sequence[WeeklyRecap], zone: ZoneInfo) -> None:
+    """Read every record between the first and the last of `recaps`, which must be oldest first."""
     if not recaps:
         return
     records_by_week = load_week_records(recaps[0].week_start - BASELINE_PERIOD, recaps[-1].week_start, zone)

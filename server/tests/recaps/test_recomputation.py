@@ -1,3 +1,6 @@
+from datetime import date
+from unittest.mock import ANY, patch
+
 import pytest
 
 from tests.support.sync import sync_records
@@ -37,7 +40,7 @@ def test_late_sync_updates_baseline_of_later_recap(account, calls):
     assert account.get_latest_recap()["stats"]["baseline"]["call_count"] == 1
 
 
-def test_deleted_call_leaves_summary(account, calls):
+def test_deleted_call_is_removed_from_summary(account, calls):
     delete_call(account, calls[0])
 
     assert account.get_latest_recap()["summary"] == "You logged 1 call."
@@ -56,3 +59,13 @@ def test_call_moved_to_another_week_updates_both_recaps(account, calls):
     )
 
     assert account.get_call_counts() == {"2027-01-04": 1, "2026-11-30": 1}
+
+
+def test_new_recap_reads_five_weeks_while_older_recap_is_stale(account, calls):
+    account.run_job("2027-02-01T12:00Z")
+    account.log_calls("2026-12-02T12:00Z")
+
+    with patch("tailboard.recaps.generation.load_week_records", return_value={}) as load_week_records:
+        account.run_job("2027-02-08T12:00Z")
+
+    load_week_records.assert_called_once_with(date(2027, 1, 4), date(2027, 2, 1), ANY)
