@@ -37,6 +37,12 @@ def delete_conversation(call_id: UUID | None) -> None:
     db.session.commit()
 
 
+def delete_call_conversations(call_ids: Sequence[UUID]) -> None:
+    """The caller commits, together with the deletion of the calls."""
+    if call_ids:
+        db.session.execute(delete(AiMessage).where(AiMessage.call_id.in_(call_ids)))
+
+
 def delete_all_conversations() -> None:
     db.session.execute(delete(AiMessage))
     db.session.commit()

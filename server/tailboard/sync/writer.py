@@ -5,8 +5,10 @@ from uuid import UUID
 
 from sqlalchemy import text
 
+from tailboard.companion.history import delete_call_conversations
 from tailboard.database import db
 from tailboard.logbook.definitions import RECORD_DEFINITIONS
+from tailboard.logbook.models import Call
 from tailboard.logbook.repository import delete_records, insert_records
 from tailboard.recaps.invalidation import invalidate_recaps
 from tailboard.sync.changes import Change
@@ -59,3 +61,6 @@ def _write_records(user_id: UUID, results: Sequence[MergeResult]) -> None:
         invalidate_recaps(definition, stored_ids, new_records)
         delete_records(definition.model, stored_ids)
         insert_records(definition.model, user_id, new_records)
+        if definition.model is Call:
+            deleted_ids = [result.change.key.id for result in typed_results if not result.change.record]
+            delete_call_conversations(deleted_ids)

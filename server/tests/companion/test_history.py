@@ -4,6 +4,8 @@ import pytest
 
 from tests.support.commands import run_command
 from tests.support.companion import list_ai_messages, send_ai_message
+from tests.support.records import build_call
+from tests.support.sync import build_deletion, build_edit, sync_records
 from tests.support.tables import find_tables_containing
 from tests.support.users import PASSWORD
 
@@ -40,6 +42,26 @@ def test_deleting_one_conversation_keeps_the_other(expired_client, query, expect
     expired_client.delete("/ai/messages", query_string=query)
 
     assert list_conversation_call_ids(expired_client) == expected_call_ids
+
+
+@pytest.mark.parametrize("is_synced", [True, False])
+def test_deleting_call_deletes_its_conversation(expired_client, is_synced):
+    call = build_call(id=CALL_ID)
+    sync_records(expired_client, calls=[call] if is_synced else [])
+
+    sync_records(expired_client, deletions=[build_deletion("calls", call, minutes=1)])
+
+    assert list_conversation_call_ids(expired_client) == [None]
+
+
+def test_deletion_that_loses_to_later_edit_keeps_conversation(expired_client):
+    call = build_call(id=CALL_ID)
+    sync_records(expired_client, calls=[call])
+    sync_records(expired_client, calls=[build_edit(call, minutes=2)])
+
+    sync_records(expired_client, deletions=[build_deletion("calls", call, minutes=1)])
+
+    assert list_conversation_call_ids(expired_client) == [CALL_ID, None]
 
 
 def test_all_conversations_can_be_deleted(expired_client):

@@ -33,7 +33,7 @@ export function DeleteCallSheet({ call, onClose, onDeleted }: DeleteCallSheetPro
     <ConfirmSheet
       isVisible
       title="Delete this call?"
-      message={`${callName} will be deleted from all your devices, with its vitals, skills, notes and reflection. This can't be undone.`}
+      message={`${callName} will be deleted from all your devices, with its vitals, skills, notes, reflection and any companion conversation. This can't be undone.`}
       confirmLabel="Delete"
       isLoading={isWriting}
       onConfirm={() => runWrite(deleteAndClose, "Couldn't delete the call. Try again.")}

@@ -11,9 +11,9 @@ import { AppRefreshControl } from '@/components/AppRefreshControl';
 import { Button } from '@/components/Button';
 import { Centered } from '@/components/Centered';
 import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet';
-import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryBoundary } from '@/components/QueryBoundary';
+import { RecordListSeparator } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
 import { SectionBand } from '@/components/SectionBand';
 import { useToday } from '@/hooks/useNow';
@@ -29,16 +29,15 @@ export function CompanionHistoryScreen(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const openPaidFeature = usePaidFeature();
-  const query = useListAiConversationsQuery();
+  const query = useListAiConversationsQuery(undefined, { refetchOnMountOrArgChange: true });
   const { isRefreshing, onRefresh } = useQueryRefresh(query);
   const [deleteAllConversations] = useDeleteAllAiConversationsMutation();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const hasConversations = Boolean(query.data?.length);
 
-  function renderConversation({ item, index }: { item: AiMessage; index: number }): ReactElement {
+  function renderConversation({ item }: { item: AiMessage }): ReactElement {
     return (
       <SectionBand>
-        {index > 0 && <Divider />}
         <TopicRow
           callId={item.call_id}
           subtitle={item.text}
@@ -76,6 +75,7 @@ export function CompanionHistoryScreen(): ReactElement {
               data={lastMessages}
               keyExtractor={(message) => message.id}
               renderItem={renderConversation}
+              ItemSeparatorComponent={RecordListSeparator}
               refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
             />
           ) : (

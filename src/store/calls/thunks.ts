@@ -5,6 +5,7 @@ import { type CallDraft, convertDraftToCall, createCallDraft } from '@/lib/calls
 import { createEditDraft, rebaseDraft } from '@/lib/calls/editDraft';
 
 import { callDraftRemoved, selectCallDraftById } from '../callDrafts/slice';
+import { getComposerDraftKey, outgoingMessagesRemoved } from '../companion/slice';
 import { flushPersistedState } from '../persistence/thunks';
 import type { DraftBase } from '../records/conflictCopy';
 import { selectCallById, selectShifts } from '../records/selectors';
@@ -51,7 +52,7 @@ export function changeCall(
   return editRecord('calls', call.id, (storedCall = call) => ({ ...storedCall, ...changes }), draftBase);
 }
 
-/** Also removes the call's drafts, which no screen could open afterwards. */
+/** Also removes the call's drafts and unsent messages, which no screen could open afterwards. */
 export function deleteCall(callId: string): AppThunk<Promise<void>> {
   return async (dispatch) => {
     await dispatch(deleteRecord('calls', callId));
@@ -59,5 +60,7 @@ export function deleteCall(callId: string): AppThunk<Promise<void>> {
     dispatch(textDraftRemoved(`reflection:${callId}`));
     dispatch(textDraftRemoved(`checkInNote:${callId}`));
     dispatch(textDraftRemoved(`shareComment:${callId}`));
+    dispatch(textDraftRemoved(getComposerDraftKey(callId)));
+    dispatch(outgoingMessagesRemoved(callId));
   };
 }

@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { companionApi } from '@/api/companionApi';
 import type { AiMessageInput } from '@/api/generated';
 
+import type { TextDraftKey } from '../textDrafts/slice';
+
 export type OutgoingMessage = Required<AiMessageInput>;
 
 type CompanionState = {
@@ -14,6 +16,10 @@ type CompanionState = {
 const initialState: CompanionState = { hasConsent: false, outbox: [] };
 
 const { getConversation, deleteAiConversation, deleteAllAiConversations } = companionApi.endpoints;
+
+function removeOutgoingMessages(state: CompanionState, callId: string | null): void {
+  state.outbox = state.outbox.filter((message) => message.call_id !== callId);
+}
 
 export const companionSlice = createSlice({
   name: 'companion',
@@ -28,6 +34,9 @@ export const companionSlice = createSlice({
     messageDequeued(state, { payload: messageId }: PayloadAction<string>) {
       state.outbox = state.outbox.filter((message) => message.id !== messageId);
     },
+    outgoingMessagesRemoved(state, { payload: callId }: PayloadAction<string>) {
+      removeOutgoingMessages(state, callId);
+    },
   },
   extraReducers(builder) {
     // The server may have stored a message whose response was lost.
@@ -36,8 +45,7 @@ export const companionSlice = createSlice({
       state.outbox = state.outbox.filter((message) => !storedIds.has(message.id));
     });
     builder.addMatcher(deleteAiConversation.matchFulfilled, (state, { meta }) => {
-      const callId = meta.arg.originalArgs.callId ?? null;
-      state.outbox = state.outbox.filter((message) => message.call_id !== callId);
+      removeOutgoingMessages(state, meta.arg.originalArgs.callId ?? null);
     });
     builder.addMatcher(deleteAllAiConversations.matchFulfilled, (state) => {
       state.outbox = [];
@@ -45,4 +53,9 @@ export const companionSlice = createSlice({
   },
 });
 
-export const { consentChanged, messageQueued, messageDequeued } = companionSlice.actions;
+export const { consentChanged, messageQueued, messageDequeued, outgoingMessagesRemoved } =
+  companionSlice.actions;
+
+export function getComposerDraftKey(callId: string | null): TextDraftKey {
+  return `message:companion:${callId ?? 'general'}`;
+}
