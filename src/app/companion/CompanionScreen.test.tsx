@@ -1,10 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { AiMessage } from '@/api/generated';
 import { buildSharePayload } from '@/lib/sharing/buildSharePayload';
+import { deleteCall } from '@/store/calls/thunks';
 import type { OutgoingMessage } from '@/store/companion/slice';
 import { flushPersistedState } from '@/store/persistence/thunks';
 import { selectCallById } from '@/store/records/selectors';
+import { selectUnsyncedCounts } from '@/store/session/selectors';
 import { buildAiMessage, createCompanionServer, REPLY_TEXT, sendCompanionText } from '@test/companion';
 import { buildCall } from '@test/factories';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
@@ -140,6 +142,18 @@ describe('Companion', () => {
     expect(screen.queryByText(/Long night|Discard this message/)).toBeNull();
   });
 
+  it('removes the unsent text about a call when the call is deleted', async () => {
+    const { server, store } = await openConversation();
+    server.stubOnce(SEND_ROUTE, FAILURE);
+    await sendCompanionText('Long night');
+    await screen.findByRole('button', { name: 'Retry' });
+    fireEvent.changeText(screen.getByLabelText('Message'), 'And then');
+
+    await act(() => store.dispatch(deleteCall(call.id)));
+
+    expect(selectUnsyncedCounts(store.getState()).draftCount).toBe(0);
+  });
+
   it('switches from the Home conversation to a recent call', async () => {
     await renderApp({
       isPro: true,
@@ -177,6 +191,32 @@ describe('Companion', () => {
 
     await screen.findByRole('button', { name: 'Retry' });
     expect(screen.getByText(CRISIS_TITLE)).toBeOnTheScreen();
+  });
+
+  it('shows crisis resources while the identifier review holds the message', async () => {
+    await openConversation();
+
+    await sendCompanionText(`Since 03:15 ${CRISIS_TEXT}`);
+
+    expect(await screen.findByText('Possible patient info')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
+  });
+
+  it('hides the identifier review while Crisis Resources is open', async () => {
+    await openConversation();
+    await sendCompanionText(`Since 03:15 ${CRISIS_TEXT}`);
+
+    await pressButton('More crisis resources');
+
+    expect(screen.queryByText('Possible patient info')).toBeNull();
+  });
+
+  it('shows crisis resources for text that is too long to send', async () => {
+    await openConversation();
+
+    fireEvent.changeText(screen.getByLabelText('Message'), `${'Long night. '.repeat(200)}${CRISIS_TEXT}`);
+
+    expect(await screen.findByText(CRISIS_TITLE)).toBeOnTheScreen();
   });
 
   it('opens a drafted narrative below the existing reflection', async () => {

@@ -8,6 +8,7 @@ import { useAppSelector } from '@/hooks/useAppSelector';
 import { useIsPro } from '@/hooks/useIsPro';
 import { detectCrisisLanguage } from '@/lib/crisis/detectCrisisLanguage';
 import { selectHasPendingReply } from '@/store/companion/selectors';
+import { getComposerDraftKey } from '@/store/companion/slice';
 import { selectCallById } from '@/store/records/selectors';
 
 import { ShortcutChips } from './ShortcutChips';
@@ -45,9 +46,10 @@ export function ConversationFooter({ callId }: ConversationFooterProps): ReactEl
     <>
       <ShortcutChips hasCall={hasCall} isDisabled={hasPendingReply} onSend={sendMessage} />
       <MessageComposer
-        draftKey={`message:companion:${callId ?? 'general'}`}
+        draftKey={getComposerDraftKey(callId)}
         placeholder="In your own words…"
         isStrict
+        isCrisisMatchingEnabled
         isSendDisabled={hasPendingReply}
         onSend={sendText}
       />

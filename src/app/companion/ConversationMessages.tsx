@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -19,6 +20,7 @@ type ConversationMessagesProps = { callId: string | null };
 const OFFLINE_MESSAGE = 'The companion needs a connection.';
 
 export function ConversationMessages({ callId }: ConversationMessagesProps): ReactElement {
+  const isFocused = useIsFocused();
   const query = useGetConversationInfiniteQuery(callId);
   const outgoingMessages = useAppSelector((state) => selectOutgoingMessages(state, callId));
   const hasPendingReply = useAppSelector((state) => selectHasPendingReply(state, callId));
@@ -51,7 +53,8 @@ export function ConversationMessages({ callId }: ConversationMessagesProps): Rea
       header={<TopicCard callId={callId} />}
       footer={outgoingMessages.length === 0 && <ConnectionBanner message={OFFLINE_MESSAGE} />}
       onStartReached={query.hasNextPage ? query.fetchNextPage : undefined}
-      scrollKey={String(hasPendingReply)}
+      // A drafted narrative is added while the Reflection editor covers the list.
+      scrollKey={`${hasPendingReply}:${isFocused}`}
     />
   );
 }

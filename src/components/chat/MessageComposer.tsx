@@ -8,11 +8,13 @@ import { MAX_TEXT_LENGTHS } from '@/constants/limits';
 import { SPACING } from '@/constants/spacing';
 import { useFlagReview } from '@/hooks/useFlagReview';
 import { useTextDraft } from '@/hooks/useTextDraft';
+import { detectCrisisLanguage } from '@/lib/crisis/detectCrisisLanguage';
 import { createReviewedText } from '@/lib/flagReview/flags';
 import { getLengthError } from '@/lib/text/getLengthError';
 import type { TextDraftKey } from '@/store/textDrafts/slice';
 
 import { ComposerInput } from './ComposerInput';
+import { DraftCrisisBanner } from './DraftCrisisBanner';
 import { MessageReviewSheet } from './MessageReviewSheet';
 
 type MessageComposerProps = {
@@ -23,6 +25,8 @@ type MessageComposerProps = {
   onSend: (text: string) => void | Promise<boolean>;
   /** Dates, clock times and ages can only be redacted. */
   isStrict?: boolean;
+  /** Shows crisis resources for unsent text, so that no flag, limit or disabled button delays them. */
+  isCrisisMatchingEnabled?: boolean;
   isSendDisabled?: boolean;
 };
 
@@ -32,6 +36,7 @@ export function MessageComposer({
   placeholder,
   onSend,
   isStrict,
+  isCrisisMatchingEnabled = false,
   isSendDisabled = false,
 }: MessageComposerProps): ReactElement {
   const { draft, changeDraft } = useTextDraft({ draftKey });
@@ -65,6 +70,7 @@ export function MessageComposer({
 
   return (
     <View style={styles.composer}>
+      {isCrisisMatchingEnabled && text !== '' && <DraftCrisisBanner text={text} />}
       <FieldError message={lengthError} />
       <Row style={styles.inputRow}>
         <ComposerInput
@@ -78,6 +84,7 @@ export function MessageComposer({
       <MessageReviewSheet
         isVisible={isReviewing}
         review={review}
+        hasCrisisLanguage={isCrisisMatchingEnabled && isReviewing && detectCrisisLanguage(text)}
         onSend={sendText}
         onClose={() => setIsReviewing(false)}
       />
