@@ -12,7 +12,7 @@ test('every paid entry point of the Calls tab sends a free user to the Paywall',
   }
   await openCallsSegment(page, 'Analytics');
 
-  for (const name of [/^Your recap/, 'Unlock Acuity and call types', 'Unlock Skill exposure']) {
+  for (const name of [/^Your recap/, 'Unlock with Pro']) {
     await getButton(page, name).click();
     await expectAndClosePaywall();
   }
@@ -26,7 +26,7 @@ test('every paid entry point of the Calls tab sends a free user to the Paywall',
 
   await openCallsSegment(page, 'Skills');
   await expectAndClosePaywall();
-  await getButton(page, 'Unlock Skills tracking').click();
+  await getButton(page, 'Unlock with Pro').click();
   await expectAndClosePaywall();
   await getButton(page, /^Skill history/).click();
   await getButton(page, 'Log a skill').click();
@@ -38,7 +38,7 @@ test('a purchase from a locked section lands on the paid charts', async ({ api, 
   await logRoutineCall(page, 'Fall');
   await openCallsSegment(page, 'Analytics');
 
-  await getButton(page, 'Unlock Acuity and call types').click();
+  await getButton(page, 'Unlock with Pro').click();
   await startFreeTrial(page);
 
   await expect(getChartValue(page, 'Urgent: 1 call')).toBeVisible();

@@ -34,7 +34,7 @@ test('a purchase from Skills lands on the map, and a skill logged offline syncs'
   await getButton(page, 'Log a skill').click();
   await getRadio(page, 'IV').click();
   await getRadio(page, 'In the lab').click();
-  await getButton(page, 'Save skill').click();
+  await getButton(page, 'Save').click();
   await expect(getButton(page, 'Access: 1 time')).toBeVisible();
   await page.context().setOffline(false);
 

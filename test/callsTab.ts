@@ -1,11 +1,20 @@
 import type { TestStoreOptions } from './createTestStore';
+import { createFakeServer } from './fakes/createFakeServer';
 import { renderApp } from './renderApp';
 import { pressControl } from './userActions';
 
+type Segment = 'Analytics' | 'Skills';
+
 /** The user is paid unless options say otherwise. */
-export async function renderCallsSegment(segment: 'Analytics' | 'Skills', options: TestStoreOptions = {}) {
+export async function renderCallsSegment(segment: Segment, options: TestStoreOptions = {}) {
   const result = await renderApp({ isPro: true, ...options });
   await pressControl('tab', 'Calls');
   await pressControl('tab', segment);
   return result;
+}
+
+export function renderDuringFirstDownload(segment: Segment) {
+  const server = createFakeServer();
+  server.deferNextResponse('POST /sync');
+  return renderCallsSegment(segment, { server });
 }

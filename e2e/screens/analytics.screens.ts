@@ -1,4 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
+
+import { buildShift } from '@test/factories';
 
 import { grantPro } from '../support/billing';
 import { getButton, getRadio } from '../support/calls';
@@ -6,6 +8,7 @@ import { getChartValue, openCallsSegment } from '../support/callsTab';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { openSettings } from '../support/settings';
+import { signIn } from '../support/signIn';
 
 async function openYearView(page: Page) {
   await openSettings(page);
@@ -48,6 +51,7 @@ test('free analytics', async ({ openDevice }) => {
   const page = await openDevice('medic@example.com');
   await openCallsSegment(page, 'Analytics');
   await getButton(page, /^Your recap/).waitFor();
+  await page.getByRole('heading', { name: 'Calls per week' }).waitFor();
   await captureScreen(page, 'locked');
   await getButton(page, 'All weekly recaps').click();
   await captureScreen(page, 'recap-history-locked');
@@ -94,4 +98,26 @@ test('empty, loading, error and offline states', async ({ api, openDevice }) => 
   await captureScreen(page, 'recap-history-error');
   await getButton(page, 'Retry').click();
   await captureScreen(page, 'recap-history-empty');
+});
+
+test('first download and a long agency name', async ({ api, openDevice }) => {
+  const account = await api.createAccount();
+  await grantPro(api, account);
+  const agencyLabel = 'Northern Tri-County Volunteer Fire, Rescue and Emergency Medical Services Dept 1';
+  await api.sendRequest('POST', '/shifts', {
+    token: account.token,
+    body: buildShift({ agency_label: agencyLabel }),
+  });
+  const page = await openDevice();
+  const heldRoutes: Route[] = [];
+  await page.route(`${api.apiUrl}/sync`, (route) => heldRoutes.push(route), { times: 1 });
+  await signIn(page, api, account.email);
+
+  await openCallsSegment(page, 'Analytics');
+  await captureScreen(page, 'loading');
+  await heldRoutes[0]?.continue();
+
+  await getButton(page, /^Agency/).click();
+  await getRadio(page, agencyLabel).click();
+  await captureScreen(page, 'long-agency');
 });

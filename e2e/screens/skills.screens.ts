@@ -1,8 +1,9 @@
-import { startFreeTrial } from '../support/billing';
+import { grantPro, startFreeTrial } from '../support/billing';
 import { getButton, getRadio } from '../support/calls';
 import { openCallsSegment, openSharedReport } from '../support/callsTab';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { signIn } from '../support/signIn';
 
 test('six months of skills', async ({ openDevice }) => {
   const page = await openDevice('pro@example.com');
@@ -38,7 +39,7 @@ test('skills of a new account', async ({ api, openDevice }) => {
   await captureScreen(page, 'history-empty');
   await getButton(page, 'Go back').click();
 
-  await getButton(page, 'Unlock Skills tracking').click();
+  await getButton(page, 'Unlock with Pro').click();
   await startFreeTrial(page);
   await getButton(page, 'Skills report').click();
   await captureScreen(page, 'report-empty');
@@ -46,9 +47,33 @@ test('skills of a new account', async ({ api, openDevice }) => {
   await captureScreen(page, 'map-empty');
 
   await getButton(page, 'Log a skill').click();
-  await getButton(page, 'Save skill').click();
+  await getButton(page, 'Save').click();
   await captureScreen(page, 'form-error');
   await getRadio(page, 'IV').click();
   await getRadio(page, 'IV: Successful').click();
   await captureScreen(page, 'form');
+  await getButton(page, 'Save, add another').click();
+  await page.getByText('1 skill saved').waitFor();
+  await getRadio(page, 'IV').click();
+  await getRadio(page, 'In the lab').click();
+  await captureScreen(page, 'form-another');
+  await getButton(page, 'Save').click();
+
+  await getButton(page, /^Make a PDF report/).click();
+  await getButton(page, /^Period/).click();
+  await getRadio(page, 'Last 7 days').click();
+  await captureScreen(page, 'report-short-period');
+});
+
+test('first download', async ({ api, openDevice }) => {
+  const account = await api.createAccount();
+  await grantPro(api, account);
+  const page = await openDevice();
+  await page.route(`${api.apiUrl}/sync`, () => {});
+  await signIn(page, api, account.email);
+
+  await openCallsSegment(page, 'Skills');
+  await captureScreen(page, 'loading');
+  await getButton(page, 'Skills report').click();
+  await captureScreen(page, 'report-loading');
 });

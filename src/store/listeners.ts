@@ -5,6 +5,7 @@ import { addFileListeners } from './files/listeners';
 import { addNotificationListeners } from './notifications/listeners';
 import { addPersistenceListeners } from './persistence/listeners';
 import { addPushListeners } from './push/listeners';
+import { addRecapListeners } from './recaps/listeners';
 import { addSessionListeners } from './session/listeners';
 import { addSharingListeners } from './sharing/listeners';
 import { addSocketListeners } from './socket/listeners';
@@ -15,6 +16,7 @@ import type { AppStartListening } from './types';
 export function addListeners(startListening: AppStartListening): void {
   addAppLockListeners(startListening);
   addBillingListeners(startListening);
+  addRecapListeners(startListening);
   addCallListeners(startListening);
   addFileListeners(startListening);
   addNotificationListeners(startListening);

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { deleteCall } from '@/store/calls/thunks';
-import { renderCallsSegment } from '@test/callsTab';
+import { renderCallsSegment, renderDuringFirstDownload } from '@test/callsTab';
 import { buildCall, buildCallSkillEntry, buildShift } from '@test/factories';
 import { installFakeClock } from '@test/fakeClock';
 import { buildShiftTimes, toTimestamp } from '@test/timestamps';
@@ -38,7 +38,7 @@ describe('free user', () => {
   it('sees the paid charts after a purchase from a locked section', async () => {
     await renderCallsSegment('Analytics', { records, isPro: false });
 
-    await pressButton('Unlock Acuity and call types');
+    await pressButton('Unlock with Pro');
     await pressButton('Start free trial');
 
     expect(await screen.findByRole('img', { name: 'Critical: 1 call' })).toBeOnTheScreen();
@@ -51,6 +51,13 @@ it('gives guidance in each empty chart', async () => {
   expect(screen.getByText('Log a call and your weeks start to fill in here.')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'No calls to chart' })).toBeOnTheScreen();
   expect(screen.getByText(/^No skills to chart/)).toBeOnTheScreen();
+});
+
+it('shows a loading state during the first download', async () => {
+  await renderDuringFirstDownload('Analytics');
+
+  expect(screen.getByRole('progressbar', { name: 'Loading your charts' })).toBeOnTheScreen();
+  expect(screen.queryByText('No calls to chart')).toBeNull();
 });
 
 it('charts the last 90 days by default', async () => {

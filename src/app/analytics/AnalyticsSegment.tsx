@@ -19,24 +19,11 @@ export function AnalyticsSegment({ segmentControl }: SegmentProps): ReactElement
   return (
     <Screen title="Calls" tint="calls" layout="sections" subheader={segmentControl} refresh={refresh}>
       <LatestRecapSection />
-      <DownloadBoundary label="Loading your calls">
+      <DownloadBoundary label="Loading your charts">
         <CallsPerWeekSection />
         {isPro && <PaidSections />}
       </DownloadBoundary>
-      {!isPro && (
-        <>
-          <LockedSection
-            icon="speedometer"
-            title="Acuity and call types"
-            message="See what you run and how sick your patients are, for any period and agency."
-          />
-          <LockedSection
-            icon="grid"
-            title="Skill exposure"
-            message="See which kinds of skills you use, and how that changes over time."
-          />
-        </>
-      )}
+      {!isPro && <LockedSection feature="analytics" />}
       <HistoryLinksSection />
     </Screen>
   );

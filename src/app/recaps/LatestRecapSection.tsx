@@ -2,15 +2,21 @@ import type { ReactElement } from 'react';
 
 import { isOfflineError } from '@/api/errors';
 import { useListRecapsQuery } from '@/api/generated';
+import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { TextLink } from '@/components/TextLink';
+import { useIsPro } from '@/hooks/useIsPro';
+import { joinDetails } from '@/lib/calls/formatting';
 import { formatWeekRange } from '@/lib/dates/formatting';
+import { summarizeRecap } from '@/lib/recaps/formatting';
 
-import { RecapRow } from './RecapRow';
+import { useOpenRecap } from './useOpenRecap';
 
 export function LatestRecapSection(): ReactElement {
+  const isPro = useIsPro();
+  const openRecap = useOpenRecap();
   const {
     data: recaps,
     error,
@@ -31,11 +37,12 @@ export function LatestRecapSection(): ReactElement {
   return (
     <Section color="accent" isCompact>
       {latestRecap ? (
-        <RecapRow
-          recap={latestRecap}
-          lockedHint="See the full week with Pro"
+        <ListRow
           title={`Your recap · ${formatWeekRange(latestRecap.week_start)}`}
+          subtitle={joinDetails([summarizeRecap(latestRecap), !isPro && 'See the full week with Pro'])}
           leading={icon}
+          trailing={isPro ? undefined : <Icon name="lock-closed" size={16} color="accent" />}
+          onPress={() => openRecap(latestRecap.id)}
         />
       ) : (
         <ListRow

@@ -4,21 +4,27 @@ import { StyleSheet, View } from 'react-native';
 
 import { type RecapPreview, useListRecapsQuery } from '@/api/generated';
 import { AppRefreshControl } from '@/components/AppRefreshControl';
+import { LockedSection } from '@/components/billing/LockedSection';
+import { Centered } from '@/components/Centered';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { RecordListSeparator } from '@/components/RecordList';
 import { Screen } from '@/components/Screen';
 import { SectionBand } from '@/components/SectionBand';
-import { SPACING } from '@/constants/spacing';
+import { SECTION_GAP, SPACING } from '@/constants/spacing';
+import { useIsPro } from '@/hooks/useIsPro';
 import { useQueryRefresh } from '@/hooks/useQueryRefresh';
-import { formatRecapWeek } from '@/lib/recaps/formatting';
+import { formatRecapWeek, summarizeRecap } from '@/lib/recaps/formatting';
 
 import { DeleteRecapSheet } from './DeleteRecapSheet';
-import { RecapRow } from './RecapRow';
+import { useOpenRecap } from './useOpenRecap';
 
-/** Open to free users too, so that recaps stay deletable after a plan expires. */
+/** A free user cannot open a recap to delete it there, so each of their rows has a delete button. */
 export function RecapHistoryScreen(): ReactElement {
+  const isPro = useIsPro();
+  const openRecap = useOpenRecap();
   const query = useListRecapsQuery(undefined, { refetchOnMountOrArgChange: true });
   const { isRefreshing, onRefresh } = useQueryRefresh(query);
   const [recapToDelete, setRecapToDelete] = useState<RecapPreview | null>(null);
@@ -28,14 +34,23 @@ export function RecapHistoryScreen(): ReactElement {
     return (
       <SectionBand style={styles.band}>
         <View style={styles.row}>
-          <RecapRow recap={recap} title={title} />
+          <ListRow
+            title={title}
+            subtitle={summarizeRecap(recap)}
+            trailing={isPro ? undefined : null}
+            onPress={() => openRecap(recap.id)}
+          />
         </View>
-        <IconButton
-          icon="trash-outline"
-          iconSize={20}
-          label={`Delete recap for ${title}`}
-          onPress={() => setRecapToDelete(recap)}
-        />
+        {!isPro && (
+          <View style={styles.deleteButton}>
+            <IconButton
+              icon="trash-outline"
+              iconSize={20}
+              label={`Delete recap for ${title}`}
+              onPress={() => setRecapToDelete(recap)}
+            />
+          </View>
+        )}
       </SectionBand>
     );
   }
@@ -43,23 +58,28 @@ export function RecapHistoryScreen(): ReactElement {
   return (
     <Screen title="Weekly recaps" leading="back" tint="accent" layout="fixed">
       <QueryBoundary query={query} subject="your recaps">
-        {(recaps) => (
-          <FlashList
-            data={recaps}
-            renderItem={({ item }) => renderRecap(item)}
-            keyExtractor={(recap) => recap.id}
-            ItemSeparatorComponent={RecordListSeparator}
-            ListEmptyComponent={
+        {(recaps) =>
+          recaps.length === 0 ? (
+            <Centered>
               <EmptyState
                 icon="newspaper-outline"
                 title="No recaps yet"
                 message="Log a call, a shift or a check-in this week, and your recap arrives on Monday morning."
               />
-            }
-            maintainVisibleContentPosition={{ disabled: true }}
-            refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
-          />
-        )}
+            </Centered>
+          ) : (
+            <FlashList
+              data={recaps}
+              renderItem={({ item }) => renderRecap(item)}
+              keyExtractor={(recap) => recap.id}
+              ItemSeparatorComponent={RecordListSeparator}
+              ListHeaderComponent={isPro ? null : <LockedSection feature="recap" />}
+              ListHeaderComponentStyle={styles.header}
+              maintainVisibleContentPosition={{ disabled: true }}
+              refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
+            />
+          )
+        }
       </QueryBoundary>
       {recapToDelete && <DeleteRecapSheet recap={recapToDelete} onClose={() => setRecapToDelete(null)} />}
     </Screen>
@@ -67,6 +87,8 @@ export function RecapHistoryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  band: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingRight: SPACING.xs },
+  band: { flexDirection: 'row', alignItems: 'center' },
   row: { flex: 1 },
+  deleteButton: { marginRight: -SPACING.md },
+  header: { marginBottom: SECTION_GAP },
 });

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { isNotFoundError } from '@/api/errors';
 import { useGetRecapQuery } from '@/api/generated';
 import { LockedSection } from '@/components/billing/LockedSection';
+import { Centered } from '@/components/Centered';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
@@ -23,21 +24,17 @@ export function RecapScreen({ route }: StaticScreenProps<{ recapId: string }>): 
 
   function renderContent(): ReactElement {
     if (!isPro) {
-      return (
-        <LockedSection
-          icon="newspaper"
-          title="Full recap"
-          message="See your week beside the weeks before it."
-        />
-      );
+      return <LockedSection feature="recap" />;
     }
     if (isNotFoundError(query.error)) {
       return (
-        <EmptyState
-          icon="newspaper-outline"
-          title="This recap was deleted"
-          message="Go back to see your other weeks."
-        />
+        <Centered>
+          <EmptyState
+            icon="newspaper-outline"
+            title="This recap was deleted"
+            message="Go back to see your other weeks."
+          />
+        </Centered>
       );
     }
     return (
@@ -54,7 +51,7 @@ export function RecapScreen({ route }: StaticScreenProps<{ recapId: string }>): 
       leading="back"
       tint="accent"
       layout="sections"
-      refresh={refresh}
+      refresh={isPro ? refresh : undefined}
     >
       {renderContent()}
       {isConfirmingDelete && query.data && (

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { syncNow } from '@/store/sync/thunks';
 import { renderCallsSegment } from '@test/callsTab';
 import { buildErrorResponse, createFakeServer } from '@test/fakes/createFakeServer';
 import { pressButton } from '@test/userActions';
@@ -58,6 +59,16 @@ describe('latest recap row', () => {
     expect(await screen.findByText('20 calls, 48 hours, 6.1 h average sleep')).toBeOnTheScreen();
   });
 
+  it('shows the recomputed recap after a sync', async () => {
+    const { store } = await renderAnalytics();
+    await screen.findByText(/^20 calls/);
+    server.stub('GET /recaps', { body: [{ ...PREVIEW, call_count: 21 }] });
+
+    await act(() => store.dispatch(syncNow()));
+
+    expect(await screen.findByText(/^21 calls/)).toBeOnTheScreen();
+  });
+
   it('shows a free user only the teaser', async () => {
     server.stub('GET /recaps', { body: [TEASER] });
 
@@ -70,7 +81,7 @@ describe('latest recap row', () => {
     server.stubOnce('GET /recaps', { body: [TEASER] });
     await renderAnalytics({ isPro: false });
 
-    await pressButton('Unlock Skill exposure');
+    await pressButton('Unlock with Pro');
     await pressButton('Start free trial');
 
     expect(await screen.findByText('20 calls, 48 hours, 6.1 h average sleep')).toBeOnTheScreen();

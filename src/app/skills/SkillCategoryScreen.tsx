@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 
 import type { SkillCategory } from '@/api/generated';
+import { LockedSection } from '@/components/billing/LockedSection';
 import { Button } from '@/components/Button';
 import { DividedList } from '@/components/DividedList';
 import { Screen } from '@/components/Screen';
@@ -13,7 +14,6 @@ import { useToday } from '@/hooks/useNow';
 import { type DayRange, formatDayRange } from '@/lib/calls/dayRanges';
 import { selectCategorySkills } from '@/store/skills/selectors';
 
-import { LockedSkillsSection } from './LockedSkillsSection';
 import { SkillSummaryRow } from './SkillSummaryRow';
 import { SkillTotalsRow } from './SkillTotalsRow';
 
@@ -34,7 +34,13 @@ export function SkillCategoryScreen({ route }: SkillCategoryScreenProps): ReactE
       tint="calls"
       layout="sections"
       footer={
-        isPro && <Button label="Log a skill" icon="add" onPress={() => navigation.navigate('SkillForm')} />
+        isPro && (
+          <Button
+            label="Log a skill"
+            icon="add"
+            onPress={() => navigation.navigate('SkillForm', { category })}
+          />
+        )
       }
     >
       {isPro ? (
@@ -51,7 +57,7 @@ export function SkillCategoryScreen({ route }: SkillCategoryScreenProps): ReactE
           </Section>
         </>
       ) : (
-        <LockedSkillsSection />
+        <LockedSection feature="skills" />
       )}
     </Screen>
   );

@@ -5,14 +5,17 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Row';
+import { Touchable } from '@/components/Touchable';
 import { SKILLS } from '@/constants/skills';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useToday } from '@/hooks/useNow';
 import { joinDetails } from '@/lib/calls/formatting';
-import { describeLastPerformed, describeSkillCounts } from '@/lib/skills/formatting';
+import { describeLastPerformed, listSuccessRates } from '@/lib/skills/formatting';
 import type { SkillSummary } from '@/lib/skills/skillSummaries';
 import { formatCount, formatNumber } from '@/lib/text/formatCount';
 import { selectLastPerformedAt } from '@/store/skills/selectors';
+
+import { SuccessRateBar } from './SuccessRateBar';
 
 type SkillSummaryRowProps = { summary: SkillSummary };
 
@@ -22,22 +25,31 @@ export function SkillSummaryRow({ summary }: SkillSummaryRowProps): ReactElement
   const { code, count } = summary;
   // The last entry can lie outside the period that summary covers.
   const lastPerformedAt = useAppSelector((state) => selectLastPerformedAt(state, code));
-  const lines = [...describeSkillCounts(summary), describeLastPerformed(lastPerformedAt, today)];
+  const title = SKILLS[code].label;
+  const subtitle = describeLastPerformed(lastPerformedAt, today);
+  const rates = listSuccessRates(summary);
+  const rateTexts = rates.map(({ label, valueText }) => `${label} ${valueText}`);
 
   return (
-    <ListRow
-      title={SKILLS[code].label}
-      subtitle={lines.join('\n')}
-      aria-label={joinDetails([SKILLS[code].label, formatCount(count, 'time'), ...lines])}
-      trailing={
-        <Row gap="xs">
-          <AppText variant="subheading" color={count === 0 ? 'textSecondary' : 'calls'}>
-            {formatNumber(count)}
-          </AppText>
-          <Icon name="chevron-forward" size={18} color="textSecondary" />
-        </Row>
-      }
+    <Touchable
+      aria-label={joinDetails([title, formatCount(count, 'time'), subtitle, ...rateTexts])}
       onPress={() => navigation.navigate('SkillHistory', { skillCode: code })}
-    />
+    >
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        trailing={
+          <Row gap="xs">
+            <AppText variant="subheading" color={count === 0 ? 'textSecondary' : 'calls'}>
+              {formatNumber(count)}
+            </AppText>
+            <Icon name="chevron-forward" size={18} color="textSecondary" />
+          </Row>
+        }
+      />
+      {rates.map((rate) => (
+        <SuccessRateBar key={rate.label} rate={rate} />
+      ))}
+    </Touchable>
   );
 }

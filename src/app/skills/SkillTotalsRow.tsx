@@ -8,13 +8,12 @@ import { formatNumber } from '@/lib/text/formatCount';
 type SkillTotalsRowProps = { summaries: readonly SkillSummary[] };
 
 export function SkillTotalsRow({ summaries }: SkillTotalsRowProps): ReactElement {
-  const { patientCount, labCount, distinctSkillCount } = calculateSkillTotals(summaries);
+  const { patientCount, labCount } = calculateSkillTotals(summaries);
 
   return (
     <Row>
       <StatTile value={formatNumber(patientCount)} label="On patients" />
       <StatTile value={formatNumber(labCount)} label="In the lab" />
-      <StatTile value={distinctSkillCount} label={`Of ${summaries.length} skills`} />
     </Row>
   );
 }

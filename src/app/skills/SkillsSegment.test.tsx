@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderCallsSegment } from '@test/callsTab';
+import { renderCallsSegment, renderDuringFirstDownload } from '@test/callsTab';
 import { buildCall, buildCallSkillEntry, buildUser } from '@test/factories';
 import { installFakeClock } from '@test/fakeClock';
 import { buildEntryOf } from '@test/skills';
@@ -37,6 +37,13 @@ it('says how to fill an empty map', async () => {
   expect(screen.getByText(/^No skills in this period/)).toBeOnTheScreen();
 });
 
+it('shows a loading state during the first download', async () => {
+  await renderDuringFirstDownload('Skills');
+
+  expect(screen.getByRole('progressbar', { name: 'Loading your skills' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^No skills in this period/)).toBeNull();
+});
+
 it('counts the call skills and standalone entries of the last 12 months', async () => {
   await renderCallsSegment('Skills', { records });
 
@@ -57,7 +64,7 @@ it("shows each skill's count, success rate and last performance", async () => {
 
   await pressButton(/^Access/);
 
-  const name = 'IV · 2 times · 2 on patients · Success 50% (1 of 2) · Last performed yesterday';
+  const name = 'IV · 2 times · Last performed yesterday · Success on patients 50% (1 of 2)';
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 

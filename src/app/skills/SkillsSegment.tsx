@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { SegmentProps } from '@/app/calls/segment';
+import { LockedSection } from '@/components/billing/LockedSection';
 import { Button } from '@/components/Button';
 import { DownloadBoundary } from '@/components/DownloadBoundary';
 import { IconButton } from '@/components/IconButton';
@@ -13,13 +14,13 @@ import { useIsPro } from '@/hooks/useIsPro';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 
 import { CompetencyMapSection } from './CompetencyMapSection';
-import { LockedSkillsSection } from './LockedSkillsSection';
 import { SuggestionsSection } from './SuggestionsSection';
 
 export function SkillsSegment({ segmentControl }: SegmentProps): ReactElement {
   const navigation = useNavigation();
   const isPro = useIsPro();
   const refresh = useSyncRefresh();
+  const openReport = (): void => navigation.navigate('SkillsReport');
 
   return (
     <Screen
@@ -28,15 +29,7 @@ export function SkillsSegment({ segmentControl }: SegmentProps): ReactElement {
       layout="sections"
       subheader={segmentControl}
       refresh={refresh}
-      actions={
-        isPro && (
-          <IconButton
-            icon="share-outline"
-            label="Skills report"
-            onPress={() => navigation.navigate('SkillsReport')}
-          />
-        )
-      }
+      actions={isPro && <IconButton icon="share-outline" label="Skills report" onPress={openReport} />}
       footer={
         isPro && <Button label="Log a skill" icon="add" onPress={() => navigation.navigate('SkillForm')} />
       }
@@ -45,10 +38,18 @@ export function SkillsSegment({ segmentControl }: SegmentProps): ReactElement {
         <DownloadBoundary label="Loading your skills">
           <CompetencyMapSection />
           <SuggestionsSection />
+          <Section isCompact>
+            <ListRow
+              title="Make a PDF report"
+              subtitle="For a preceptor or a new employer"
+              leading={<IconTile icon="document-text" />}
+              onPress={openReport}
+            />
+          </Section>
         </DownloadBoundary>
       ) : (
         <>
-          <LockedSkillsSection />
+          <LockedSection feature="skills" />
           <Section isCompact>
             <ListRow
               title="Skill history"

@@ -2,8 +2,8 @@ import { TASK_OPTIONS } from '@/app/navigation/screenOptions';
 
 import { SkillFormScreen } from './form/SkillFormScreen';
 import { SkillHistoryScreen } from './history/SkillHistoryScreen';
+import { SkillsReportScreen } from './report/SkillsReportScreen';
 import { SkillCategoryScreen } from './SkillCategoryScreen';
-import { SkillsReportScreen } from './SkillsReportScreen';
 
 export const SKILLS_SCREENS = {
   SkillCategory: SkillCategoryScreen,

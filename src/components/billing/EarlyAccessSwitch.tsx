@@ -20,7 +20,7 @@ export function EarlyAccessSwitch(): ReactElement {
     <DividedList>
       <SwitchRow
         title="Early access"
-        subtitle="Try the year view, new in Pro"
+        subtitle="Pro's new year view"
         leading={<IconTile icon="flask" color="accent" />}
         value={hasEarlyAccess}
         onChange={(isEarlyAccessEnabled) =>

@@ -28,7 +28,7 @@ export function SubscriptionSection(): ReactElement {
         />
         <ListRow
           title="Companion conversations"
-          subtitle="Read or delete them, with or without Pro"
+          subtitle="Always free to read and delete"
           leading={<IconTile icon="sparkles" color="accent" />}
           onPress={() => navigation.navigate('CompanionHistory')}
         />

@@ -30,14 +30,16 @@ it('escapes the name', () => {
   expect(html).toContain('<h1>&lt;b&gt;Sam&lt;/b&gt; &quot;O&#39;Neil&quot; &amp; Co</h1>');
 });
 
-it('gives each skill its patient count, rates and lab count', () => {
+it('gives each skill its count and rates on patients and in the lab', () => {
   const html = renderReport([
     buildEntryOf('iv_access', { success: true, attempt_count: 1 }),
     buildEntryOf('iv_access', { success: true, attempt_count: 2 }),
     buildEntryOf('iv_access', { success: false, is_simulated: true }),
   ]);
 
-  expect(html).toContain('IV access</th><td>2</td><td>100% (2 of 2)</td><td>50% (1 of 2)</td><td>1</td>');
+  expect(html).toContain(
+    'IV access</th><td>2</td><td>100% (2 of 2)</td><td>50% (1 of 2)</td><td>1</td><td>0% (0 of 1)</td>',
+  );
 });
 
 it('omits skills and categories without entries', () => {

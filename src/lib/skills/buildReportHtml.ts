@@ -28,17 +28,22 @@ export type SkillsReport = {
   summaries: readonly SkillSummary[];
 };
 
-const COLUMN_TITLES = ['Skill', 'On patients', 'Success', 'First-attempt success', 'In the lab'];
+const COLUMN_TITLES = ['Skill', 'Count', 'Success', 'First attempt', 'Count', 'Success'];
 const EMPTY_CELL = '–';
+
+function formatRateCell(successCount: number, resultCount: number): string {
+  return resultCount === 0 ? EMPTY_CELL : formatRate(successCount, resultCount);
+}
 
 /** Omits lastPerformedAt, because the date of a rare procedure can identify a patient. */
 function renderSkillRow({ code, patient, lab }: SkillSummary): string {
-  const rates = [patient.successCount, patient.firstAttemptSuccessCount].map((count) =>
-    patient.resultCount === 0 ? EMPTY_CELL : formatRate(count, patient.resultCount),
-  );
-  const cells = [formatNumber(patient.count), ...rates, formatNumber(lab.count)].map(
-    (text) => `<td>${text}</td>`,
-  );
+  const cells = [
+    formatNumber(patient.count),
+    formatRateCell(patient.successCount, patient.resultCount),
+    formatRateCell(patient.firstAttemptSuccessCount, patient.resultCount),
+    formatNumber(lab.count),
+    formatRateCell(lab.successCount, lab.resultCount),
+  ].map((text) => `<td>${text}</td>`);
   return `<tr><th scope="row">${escapeHtml(getReportLabel(code))}</th>${cells.join('')}</tr>`;
 }
 
@@ -78,11 +83,14 @@ export function buildReportHtml({ providerName, role, range, today, summaries }:
       verified them. This is not a patient care report, and it holds no patient or call details.
     </p>
     <table>
-      <thead><tr>${COLUMN_TITLES.map((title) => `<th scope="col">${title}</th>`).join('')}</tr></thead>
+      <thead>
+        <tr class="settings"><td></td><th colspan="3">On patients</th><th colspan="2">In the lab</th></tr>
+        <tr>${COLUMN_TITLES.map((title) => `<th scope="col">${title}</th>`).join('')}</tr>
+      </thead>
       ${categories.map(renderCategory).join('\n')}
     </table>
     <footer class="note">
-      <p>Rates cover entries on patients that have a recorded result. A dash means that no result was recorded.</p>
+      <p>Rates cover the entries that have a recorded result. A dash means that no result was recorded.</p>
       <p>Self-reported by ${escapeHtml(providerName)}. Created ${formatDayWithYear(today)} with Tailboard.</p>
     </footer>
   </body>

@@ -7,7 +7,9 @@ import { formatRelativeDay } from '@/lib/dates/formatting';
 import { formatCount, formatNumber } from '@/lib/text/formatCount';
 
 import type { LoggedSkill } from './skillLog';
-import type { SkillCounts, SkillSummary } from './skillSummaries';
+import type { SkillSummary } from './skillSummaries';
+
+export type SuccessRate = { label: string; valueText: string; fraction: number };
 
 const FREQUENCY_WORDS: Record<number, string> = { 1: 'Once', 2: 'Twice' };
 const NEVER_LOGGED_TEXT = 'Not logged yet';
@@ -48,17 +50,18 @@ export function formatRate(numerator: number, denominator: number): string {
   return `${percentage}% (${formatNumber(numerator)} of ${formatNumber(denominator)})`;
 }
 
-function describeCounts({ count, resultCount, successCount }: SkillCounts, settingText: string): string[] {
-  const successText = resultCount > 0 && `Success ${formatRate(successCount, resultCount)}`;
-  return count === 0 ? [] : [joinDetails([`${formatNumber(count)} ${settingText}`, successText])];
-}
-
-/** Returns a line such as `50 on patients · Success 85% (41 of 48)` for each setting that has entries. */
-export function describeSkillCounts({ patient, lab }: SkillSummary): string[] {
+/** Returns a rate for each setting that has a recorded result. */
+export function listSuccessRates({ patient, lab }: SkillSummary): SuccessRate[] {
   return [
-    ...describeCounts(patient, patient.count === 1 ? 'on a patient' : 'on patients'),
-    ...describeCounts(lab, 'in the lab'),
-  ];
+    { label: 'Success on patients', ...patient },
+    { label: 'Success in the lab', ...lab },
+  ]
+    .filter(({ resultCount }) => resultCount > 0)
+    .map(({ label, successCount, resultCount }) => ({
+      label,
+      valueText: formatRate(successCount, resultCount),
+      fraction: successCount / resultCount,
+    }));
 }
 
 function describeSetting({ call, isSimulated }: LoggedSkill): string {

@@ -16,12 +16,15 @@ export const REPORT_STYLES = `
   .totals { display: flex; gap: 8pt; margin: 16pt 1pt 12pt 0; }
   .totals p { flex: 1; border: 1pt solid ${divider}; border-radius: 8pt; padding: 7pt 12pt; }
   .totals strong { display: block; font-size: 17pt; }
-  table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
+  table { width: 100%; border-collapse: collapse; font-size: 9pt; font-variant-numeric: tabular-nums; }
   tbody { page-break-inside: avoid; }
   th, td { border-bottom: 0.5pt solid ${divider}; padding: 3pt 0 3pt 10pt; font-weight: 400; text-align: right; }
   td, thead th { white-space: nowrap; }
   th:first-child { padding-left: 0; text-align: left; }
-  thead th { border-bottom: 1pt solid ${text}; font-size: 9pt; font-weight: 700; }
+  thead th { border-bottom: 1pt solid ${text}; font-weight: 700; }
+  .settings > * { border-bottom: 0; color: ${calls}; text-align: left; }
+  .settings th, tr:not(.settings) > :nth-child(3n + 2) { border-left: 0.5pt solid ${divider}; }
+  tr > :nth-child(4) { padding-right: 10pt; }
   th[scope='rowgroup'] { padding-top: 10pt; color: ${calls}; font-weight: 700; }
   .note { color: ${textSecondary}; font-size: 9pt; }
   table, footer { margin-top: 12pt; }

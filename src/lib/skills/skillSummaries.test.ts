@@ -1,7 +1,7 @@
 import { buildEntryOf, summarizeEntries } from '@test/skills';
 import { toTimestamp } from '@test/timestamps';
 
-import { describeLastPerformed, describeSkillCounts, describeSkillUsage, formatRate } from './formatting';
+import { describeLastPerformed, describeSkillUsage, formatRate, listSuccessRates } from './formatting';
 import { groupByCategory } from './skillSummaries';
 
 function summarizeIvEntries(overridesList) {
@@ -9,18 +9,18 @@ function summarizeIvEntries(overridesList) {
   return summarizeEntries(entries).find(({ code }) => code === 'iv_access');
 }
 
-it('leaves entries without a result out of the success rate', () => {
+it('excludes entries without a result from the success rate', () => {
   const summary = summarizeIvEntries([{ success: true }, { success: false }, { success: null }]);
 
-  expect(describeSkillCounts(summary)).toEqual(['3 on patients · Success 50% (1 of 2)']);
+  expect(listSuccessRates(summary)).toMatchObject([{ valueText: '50% (1 of 2)', fraction: 0.5 }]);
 });
 
-it('keeps lab results apart from results on patients', () => {
+it('separates lab results from results on patients', () => {
   const summary = summarizeIvEntries([{ success: false }, { success: true, is_simulated: true }]);
 
-  expect(describeSkillCounts(summary)).toEqual([
-    '1 on a patient · Success 0% (0 of 1)',
-    '1 in the lab · Success 100% (1 of 1)',
+  expect(listSuccessRates(summary)).toEqual([
+    { label: 'Success on patients', valueText: '0% (0 of 1)', fraction: 0 },
+    { label: 'Success in the lab', valueText: '100% (1 of 1)', fraction: 1 },
   ]);
 });
 

@@ -13,6 +13,8 @@ export interface Preferences {
   appLockTimeoutMs: number;
   /** The device time zone that the user chose not to copy to their profile. */
   declinedTimeZone: string | null;
+  /** The name on the last skills report. A display name is often only a first name. */
+  reportName: string | null;
 }
 
 const initialState: Preferences = {
@@ -23,6 +25,7 @@ const initialState: Preferences = {
   isAppLockEnabled: false,
   appLockTimeoutMs: 0,
   declinedTimeZone: null,
+  reportName: null,
 };
 
 export const preferencesSlice = createSlice({

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { SkillCategory, SkillCode } from '@/api/generated';
-import { COMMON_SKILL_CODES } from '@/constants/skills';
+import { COMMON_SKILL_CODES, SKILL_CODES, SKILLS } from '@/constants/skills';
 import { type DayRange, sliceByDayRange } from '@/lib/calls/dayRanges';
 import { listCallSkills, toLoggedSkill } from '@/lib/skills/skillLog';
 import { groupByCategory, type SkillSummary, summarizeSkills } from '@/lib/skills/skillSummaries';
@@ -52,7 +52,18 @@ export const selectSuggestedSkills = createSelector([selectAllTimeSummaries, sel
   suggestSkills(summaries, user?.role ?? 'other'),
 );
 
-/** The skills that were last logged outside a call, followed by common ones. */
-export const selectShortcutSkillCodes = createSelector([selectSkillEntries], (entries) =>
-  [...new Set([...entries.map((entry) => entry.skill_code), ...COMMON_SKILL_CODES])].slice(0, SHORTCUT_COUNT),
+/** The skills of category. Without one, those last logged outside a call, followed by common ones. */
+export const selectShortcutSkillCodes = createSelector(
+  [selectSkillEntries, (_state: RootState, category: SkillCategory | undefined) => category],
+  (entries, category) =>
+    category
+      ? SKILL_CODES.filter((code) => SKILLS[code].category === category)
+      : [...new Set([...entries.map((entry) => entry.skill_code), ...COMMON_SKILL_CODES])].slice(
+          0,
+          SHORTCUT_COUNT,
+        ),
 );
+
+export function selectIsLastEntrySimulated(state: RootState): boolean {
+  return selectSkillEntries(state)[0]?.is_simulated ?? false;
+}

@@ -5,6 +5,7 @@ import type { LoggedSkill } from '@/lib/skills/skillLog';
 
 import { selectSkillSummaries } from './selectors';
 import { changeCall } from '../calls/thunks';
+import { preferencesChanged } from '../preferences/slice';
 import { selectCallById } from '../records/selectors';
 import { deleteRecord } from '../records/thunks';
 import { selectUser } from '../session/selectors';
@@ -26,7 +27,8 @@ export function deleteLoggedSkill(skill: LoggedSkill): AppThunk<Promise<void>> {
 }
 
 export function shareSkillsReport(providerName: string, range: DayRange | null): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { services }) => {
+  return async (dispatch, getState, { services }) => {
+    dispatch(preferencesChanged({ reportName: providerName }));
     const today = toDayKey(new Date());
     const role = selectUser(getState())?.role ?? null;
     const summaries = selectSkillSummaries(getState(), range);

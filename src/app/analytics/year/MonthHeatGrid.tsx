@@ -21,7 +21,7 @@ type MonthHeatGridProps = {
   onSelectDay: (day: DayKey) => void;
 };
 
-/** A day without calls is an outline, and a future day is not drawn. */
+/** A day without calls has the screen's background color, and a future day is not drawn. */
 export function MonthHeatGrid({
   month,
   maxDayCount,
@@ -46,11 +46,12 @@ export function MonthHeatGrid({
 
   function getDayStyle(day: DayKey): ViewStyle {
     const count = countsByDay.get(day) ?? 0;
-    const { backgroundColor } = getHeatColors(count, maxDayCount, theme);
-    if (day === selectedDay) {
-      return { backgroundColor, borderWidth: 2, borderColor: theme.colors.text };
-    }
-    return count === 0 ? { borderWidth: 1, borderColor: theme.colors.divider } : { backgroundColor };
+    return {
+      backgroundColor:
+        count === 0 ? theme.colors.background : getHeatColors(count, maxDayCount, theme).backgroundColor,
+      borderColor: theme.colors.text,
+      borderWidth: day === selectedDay ? 2 : 0,
+    };
   }
 
   return (

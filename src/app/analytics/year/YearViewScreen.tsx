@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
 import { LockedSection } from '@/components/billing/LockedSection';
+import { DownloadBoundary } from '@/components/DownloadBoundary';
 import { Screen } from '@/components/Screen';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { useIsDownloading } from '@/hooks/useIsDownloading';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useToday } from '@/hooks/useNow';
 import { getYearPageStart } from '@/lib/analytics/yearGrid';
@@ -14,6 +16,7 @@ import { YearGridSection } from './YearGridSection';
 
 export function YearViewScreen(): ReactElement {
   const isPro = useIsPro();
+  const isDownloading = useIsDownloading();
   const today = useToday();
   const [selectedDay, setSelectedDay] = useState(today);
   const grid = useAppSelector((state) => selectYearGrid(state, getYearPageStart(selectedDay, today)));
@@ -25,19 +28,17 @@ export function YearViewScreen(): ReactElement {
       leading="back"
       tint="calls"
       layout="sections"
-      footer={isPro && <DayReadout grid={grid} day={selectedDay} onChange={setSelectedDay} />}
+      footer={
+        isPro && !isDownloading && <DayReadout grid={grid} day={selectedDay} onChange={setSelectedDay} />
+      }
     >
       {isPro ? (
-        <>
+        <DownloadBoundary label="Loading your year">
           <YearGridSection grid={grid} selectedDay={selectedDay} onSelectDay={setSelectedDay} />
           <CareerTotalsSection />
-        </>
+        </DownloadBoundary>
       ) : (
-        <LockedSection
-          icon="calendar"
-          title="Year view"
-          message="See your calls per day and your career totals."
-        />
+        <LockedSection feature="yearView" />
       )}
     </Screen>
   );

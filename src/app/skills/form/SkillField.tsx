@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { SkillCode } from '@/api/generated';
+import type { SkillCategory, SkillCode } from '@/api/generated';
 import { SkillResultFields } from '@/components/calls/SkillResultFields';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
@@ -13,6 +13,7 @@ import { selectShortcutSkillCodes } from '@/store/skills/selectors';
 
 type SkillFieldProps = {
   entryId: string;
+  category: SkillCategory | undefined;
   value: SkillEntryDraft | null;
   error?: string;
   onChange: (draft: SkillEntryDraft) => void;
@@ -23,8 +24,8 @@ const SKILL_OPTIONS = SKILL_CODES.map((code) => ({ value: code, label: SKILLS[co
 );
 
 /** Sets the skill and, for a skill that tracks them, its attempts and success. */
-export function SkillField({ entryId, value, error, onChange }: SkillFieldProps): ReactElement {
-  const shortcutCodes = useAppSelector(selectShortcutSkillCodes);
+export function SkillField({ entryId, category, value, error, onChange }: SkillFieldProps): ReactElement {
+  const shortcutCodes = useAppSelector((state) => selectShortcutSkillCodes(state, category));
   const selectedCode = value?.skill_code ?? null;
 
   function selectSkill(code: SkillCode): void {

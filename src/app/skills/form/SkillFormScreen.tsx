@@ -1,10 +1,11 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
-import type { SkillCode } from '@/api/generated';
+import type { SkillCategory, SkillCode } from '@/api/generated';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { FormExitGuard } from '@/components/FormExitGuard';
 import { Heading } from '@/components/Heading';
 import { PastTimeField } from '@/components/PastTimeField';
@@ -12,27 +13,45 @@ import { Screen } from '@/components/Screen';
 import { Tile } from '@/components/Tile';
 import { TileGrid } from '@/components/TileGrid';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { formatCount } from '@/lib/text/formatCount';
 import { selectSkillEntryById } from '@/store/records/selectors';
 import { selectRecordSyncStatus } from '@/store/sync/selectors';
 
 import { SkillField } from './SkillField';
 import { useSkillForm } from './useSkillForm';
 
-type SkillFormScreenProps = StaticScreenProps<{ entryId?: string; skillCode?: SkillCode } | undefined>;
+/** skillCode preselects a skill, and category selects the shortcuts. */
+type SkillFormScreenProps = StaticScreenProps<
+  { entryId?: string; skillCode?: SkillCode; category?: SkillCategory } | undefined
+>;
 
 export function SkillFormScreen({ route }: SkillFormScreenProps): ReactElement {
+  const navigation = useNavigation();
   const entry = useAppSelector((state) => selectSkillEntryById(state, route.params?.entryId));
-  const { form, entryId, isSaved, submitEntry } = useSkillForm(entry, route.params?.skillCode);
+  const { form, entryId, savedCount, isComplete, saveAndClose, saveAndContinue } = useSkillForm(
+    entry,
+    route.params?.skillCode,
+  );
   const syncStatus = useAppSelector((state) => selectRecordSyncStatus(state, 'skill_entries', entryId));
   const { control, formState, handleSubmit } = form;
 
   return (
     <Screen
       title={entry ? 'Edit skill' : 'Log a skill'}
+      subtitle={savedCount > 0 ? `${formatCount(savedCount, 'skill')} saved` : undefined}
       leading="close"
       tint="calls"
       footer={
-        <Button label="Save skill" isLoading={formState.isSubmitting} onPress={handleSubmit(submitEntry)} />
+        <ButtonRow>
+          {!entry && (
+            <Button label="Save, add another" variant="secondary" onPress={handleSubmit(saveAndContinue)} />
+          )}
+          {savedCount > 0 && !formState.isDirty ? (
+            <Button label="Done" onPress={navigation.goBack} />
+          ) : (
+            <Button label="Save" isLoading={formState.isSubmitting} onPress={handleSubmit(saveAndClose)} />
+          )}
+        </ButtonRow>
       }
     >
       {syncStatus === 'rejected' && (
@@ -43,13 +62,14 @@ export function SkillFormScreen({ route }: SkillFormScreenProps): ReactElement {
           message="It's saved on this phone. Check its time and attempts, then save it again."
         />
       )}
-      <Heading title="What did you do?" description="Interventions on your calls are already counted." />
+      <Heading title="What did you do?" description="Skills on your calls already count." />
       <Controller
         control={control}
         name="draft"
         render={({ field, fieldState }) => (
           <SkillField
             entryId={entryId}
+            category={route.params?.category}
             value={field.value}
             error={fieldState.error?.message}
             onChange={field.onChange}
@@ -83,7 +103,7 @@ export function SkillFormScreen({ route }: SkillFormScreenProps): ReactElement {
           <PastTimeField value={field.value} error={fieldState.error?.message} onChange={field.onChange} />
         )}
       />
-      <FormExitGuard isDirty={formState.isDirty} isComplete={isSaved} />
+      <FormExitGuard isDirty={formState.isDirty} isComplete={isComplete} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { SkillCode, SkillEntry } from '@/api/generated';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
+import { useAppSelector } from '@/hooks/useAppSelector';
 import { useLocalWrite } from '@/hooks/useLocalWrite';
 import { useToast } from '@/hooks/useToast';
 import { createSkillEntryDraft } from '@/lib/calls/skillEntryDraft';
@@ -15,12 +16,17 @@ import {
   toSkillFormValues,
 } from '@/lib/skills/schemas';
 import { saveRecord } from '@/store/records/thunks';
+import { selectIsLastEntrySimulated } from '@/store/skills/selectors';
 
 type SkillForm = {
   form: UseFormReturn<SkillFormValues, unknown, SkillFormRecord>;
   entryId: string;
-  isSaved: boolean;
-  submitEntry: (record: SkillFormRecord) => Promise<void>;
+  /** The number of entries that saveAndContinue has saved. */
+  savedCount: number;
+  isComplete: boolean;
+  saveAndClose: (record: SkillFormRecord) => Promise<void>;
+  /** Starts another entry with the setting and the time of record. */
+  saveAndContinue: (record: SkillFormRecord) => Promise<void>;
 };
 
 /** Edits entry, or creates an entry (of initialSkillCode, if given) when entry is undefined. */
@@ -31,22 +37,39 @@ export function useSkillForm(
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { runWrite } = useLocalWrite();
-  const [isSaved, setIsSaved] = useState(false);
-  const [entryId] = useState(() => entry?.id ?? randomUUID());
+  const isLastEntrySimulated = useAppSelector(selectIsLastEntrySimulated);
+  const [savedCount, setSavedCount] = useState(0);
+  const [isComplete, setIsComplete] = useState(false);
+  const [entryId, setEntryId] = useState(() => entry?.id ?? randomUUID());
   const [defaultValues] = useState<SkillFormValues>(() => {
     const draft = initialSkillCode ? createSkillEntryDraft(entryId, initialSkillCode) : null;
     return entry
       ? toSkillFormValues(entry)
-      : { draft, is_simulated: false, performed_at: new Date().toISOString() };
+      : { draft, is_simulated: isLastEntrySimulated, performed_at: new Date().toISOString() };
   });
   const form = useForm({ resolver: zodResolver(skillFormSchema), defaultValues });
 
-  async function submitEntry(record: SkillFormRecord): Promise<void> {
-    if (await runWrite(() => dispatch(saveRecord('skill_entries', record)))) {
+  function saveEntry(record: SkillFormRecord): Promise<boolean> {
+    return runWrite(async () => {
+      await dispatch(saveRecord('skill_entries', record));
       showToast('Skill saved');
-      setIsSaved(true);
+    });
+  }
+
+  async function saveAndClose(record: SkillFormRecord): Promise<void> {
+    if (await saveEntry(record)) {
+      setIsComplete(true);
     }
   }
 
-  return { form, entryId, isSaved, submitEntry };
+  async function saveAndContinue(record: SkillFormRecord): Promise<void> {
+    if (await saveEntry(record)) {
+      setSavedCount(savedCount + 1);
+      setEntryId(randomUUID());
+      // The skill is cleared, so that a double tap cannot log it twice.
+      form.reset({ draft: null, is_simulated: record.is_simulated, performed_at: record.performed_at });
+    }
+  }
+
+  return { form, entryId, savedCount, isComplete, saveAndClose, saveAndContinue };
 }

@@ -48,7 +48,7 @@ it('edits a standalone entry in place', async () => {
   await pressButton('Edit entry');
 
   await pressControl('radio', 'On a patient');
-  await pressButton('Save skill');
+  await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: /^CPAP .* On a patient$/ })).toBeOnTheScreen();
   expect(selectSkillEntries(store.getState())).toMatchObject([

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import type { SkillCode } from '@/api/generated';
 import { Button } from '@/components/Button';
+import { Centered } from '@/components/Centered';
 import { DownloadBoundary } from '@/components/DownloadBoundary';
 import { EmptyState } from '@/components/EmptyState';
 import { RecordList } from '@/components/RecordList';
@@ -34,16 +35,19 @@ export function SkillHistoryScreen({ route }: SkillHistoryScreenProps): ReactEle
   return (
     <Screen
       title={skillCode ? SKILLS[skillCode].label : 'Skill history'}
-      subtitle={formatCount(skills.length, 'entry', 'entries')}
+      subtitle={skills.length > 0 ? formatCount(skills.length, 'entry', 'entries') : undefined}
       leading="back"
       tint="calls"
       layout="fixed"
       footer={<Button label="Log a skill" icon="add" onPress={() => openForm()} />}
     >
-      <RecordList
-        data={skills}
-        renderItem={({ item }) => <SkillHistoryRow skill={item} onPress={setSelectedSkill} />}
-        ListEmptyComponent={
+      {skills.length > 0 ? (
+        <RecordList
+          data={skills}
+          renderItem={({ item }) => <SkillHistoryRow skill={item} onPress={setSelectedSkill} />}
+        />
+      ) : (
+        <Centered>
           <DownloadBoundary label="Loading your skills">
             <EmptyState
               icon="time-outline"
@@ -51,8 +55,8 @@ export function SkillHistoryScreen({ route }: SkillHistoryScreenProps): ReactEle
               message="Add interventions to a call, or log a skill from the lab or a clinical."
             />
           </DownloadBoundary>
-        }
-      />
+        </Centered>
+      )}
       <SkillActionSheet skill={selectedSkill} onEdit={openForm} onClose={() => setSelectedSkill(null)} />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { subDays } from 'date-fns';
 
-import { renderCallsSegment } from '@test/callsTab';
+import { renderCallsSegment, renderDuringFirstDownload } from '@test/callsTab';
 import { buildCall, buildCallSkillEntry, buildShift, buildUser } from '@test/factories';
 import { pressButton, pressControl } from '@test/userActions';
 
@@ -41,7 +42,37 @@ it('shares the report under the entered name', async () => {
   expect(await shareReport(services)).toContain('<h1>Sam Ortiz, NRP</h1>');
 });
 
-it('leaves out call details, agencies and the email address', async () => {
+it('offers the name of the previous report', async () => {
+  const services = await renderAllTimeReport();
+  fireEvent.changeText(screen.getByLabelText('Name on the report'), 'Sam Ortiz, NRP');
+  await shareReport(services);
+  await pressButton('Close');
+
+  await pressButton(/^Make a PDF report/);
+
+  expect(screen.getByLabelText('Name on the report')).toHaveDisplayValue('Sam Ortiz, NRP');
+});
+
+it('warns that a short period can identify a call', async () => {
+  const call = { ...OLD_CALL, occurred_at: subDays(new Date(), 2).toISOString() };
+  await renderCallsSegment('Skills', { records: { calls: [call] } });
+  await pressButton('Skills report');
+
+  await pressButton('Period: Last 12 months');
+  await pressControl('radio', 'Last 7 days');
+
+  expect(screen.getByText('A call could be recognized')).toBeOnTheScreen();
+});
+
+it('warns that totals are incomplete during the first download', async () => {
+  await renderDuringFirstDownload('Skills');
+
+  await pressButton('Skills report');
+
+  expect(screen.getByText('These totals may be too low')).toBeOnTheScreen();
+});
+
+it('omits call details, agencies and the email address', async () => {
   const services = await renderAllTimeReport();
 
   const html = await shareReport(services);

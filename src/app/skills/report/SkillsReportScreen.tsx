@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DayRangeSheet } from '@/components/DayRangeSheet';
 import { Field } from '@/components/Field';
@@ -17,24 +16,29 @@ import { useDayRange } from '@/hooks/useDayRange';
 import { useLocalWrite } from '@/hooks/useLocalWrite';
 import { usePaidFeature } from '@/hooks/usePaidFeature';
 import { reportFormSchema } from '@/lib/skills/schemas';
+import { calculateSkillTotals } from '@/lib/skills/skillSummaries';
+import { selectPreferences } from '@/store/preferences/slice';
 import { selectUser } from '@/store/session/selectors';
 import { selectSkillSummaries } from '@/store/skills/selectors';
 import { shareSkillsReport } from '@/store/skills/thunks';
 
-import { SkillTotalsRow } from './SkillTotalsRow';
+import { ReportNotices } from './ReportNotices';
+import { SkillTotalsRow } from '../SkillTotalsRow';
 
 export function SkillsReportScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const openPaidFeature = usePaidFeature();
   const user = useAppSelector(selectUser);
+  const { reportName } = useAppSelector(selectPreferences);
   const { isWriting, runWrite } = useLocalWrite();
   const { range, rangeLabel, setRange } = useDayRange('Last 12 months');
   const [isChoosingRange, setIsChoosingRange] = useState(false);
   const summaries = useAppSelector((state) => selectSkillSummaries(state, range));
-  const isEmpty = summaries.every(({ count }) => count === 0);
+  const { patientCount, labCount } = calculateSkillTotals(summaries);
+  const isEmpty = patientCount + labCount === 0;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(reportFormSchema),
-    defaultValues: { providerName: user?.display_name ?? '' },
+    defaultValues: { providerName: reportName ?? user?.display_name ?? '' },
   });
 
   const shareReport = handleSubmit(({ providerName }) =>
@@ -61,7 +65,7 @@ export function SkillsReportScreen(): ReactElement {
     >
       <Heading
         title="Show your experience"
-        description="Counts and success rates for a preceptor or a new employer, marked as self-reported."
+        description="Self-reported counts and success rates, for a preceptor or a new employer."
       />
       <FormTextField
         control={control}
@@ -80,12 +84,7 @@ export function SkillsReportScreen(): ReactElement {
         </Touchable>
       </Field>
       <SkillTotalsRow summaries={summaries} />
-      <Banner
-        icon="shield-checkmark"
-        color="wellness"
-        title="Totals only"
-        message="Calls, their dates, your agencies, your journal and your check-ins are left out. The PDF is made on this phone."
-      />
+      <ReportNotices range={range} hasPatientSkills={patientCount > 0} />
       {isChoosingRange && (
         <DayRangeSheet value={range} onChange={setRange} onClose={() => setIsChoosingRange(false)} />
       )}
