@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { Community } from '@/api/generated';
-import { AppText } from '@/components/AppText';
 import { ChannelChat } from '@/components/channel/ChannelChat';
+import { ChannelNotice } from '@/components/channel/ChannelNotice';
 
 import { useCloseCommunity } from './useCloseCommunity';
 
@@ -15,11 +15,7 @@ export function ChatTab({ community }: ChatTabProps): ReactElement {
     <ChannelChat
       channelId={community.id}
       canModerate={community.is_admin}
-      header={
-        <AppText variant="caption" color="textSecondary" align="center">
-          Current and future members can read this.
-        </AppText>
-      }
+      header={<ChannelNotice>Current and future members can read this.</ChannelNotice>}
       emptyState={{
         title: 'No messages yet',
         message: 'Say hello. This phone checks each message for patient info before it goes out.',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useToast } from '@/hooks/useToast';
-import { discardUnsentText } from '@/store/chat/sending';
+import { discardUnsentText } from '@/store/chat/unsentText';
 
 type CommunityExits = {
   /** After the user left or deleted the community. */

@@ -8,7 +8,7 @@ export function NoSupportersBanner(): ReactElement {
       icon="moon"
       color="warning"
       title="No supporter is available right now"
-      message="You can still send a request. It waits until someone is back. Crisis help answers around the clock."
+      message="You can still send a request. It waits until someone is back."
     />
   );
 }

@@ -1,11 +1,12 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
+import { selectUnsyncedCounts } from '@/store/session/selectors';
 import { syncNow } from '@/store/sync/thunks';
 import { fillRequiredFields, saveFromAnyStep } from '@test/callFlows';
 import { buildProfile } from '@test/communityFactories';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
 import { buildSupportRequest } from '@test/supportFactories';
-import { renderPeerSupport, stubRequestChange } from '@test/supportScreens';
+import { renderPeerSupport, stubRequestChange, stubSupportRequests } from '@test/supportScreens';
 import { pressButton, pressControl } from '@test/userActions';
 
 const CREATE_ROUTE = 'POST /support/requests';
@@ -59,9 +60,9 @@ describe('the request form', () => {
     await pressButton('Ask for a check-in');
     await pressButton('Send request');
 
-    expect(await screen.findByText('You are anonymous in this thread')).toBeOnTheScreen();
+    expect(await screen.findByText("You're anonymous")).toBeOnTheScreen();
     expect(server.getRequests(CREATE_ROUTE).map(({ body }) => body)).toEqual([
-      { kind: 'check_in', anonymous: true, message: '' },
+      { kind: 'check_in', anonymous: true, message: '', idempotency_key: expect.any(String) },
     ]);
   });
 
@@ -87,7 +88,7 @@ describe('the request form', () => {
     await pressButton('Send request');
 
     expect(server.getRequests(CREATE_ROUTE).map(({ body }) => body)).toEqual([
-      { kind: 'talk', anonymous: true, message: '' },
+      { kind: 'talk', anonymous: true, message: '', idempotency_key: expect.any(String) },
     ]);
   });
 
@@ -121,6 +122,19 @@ describe('the request form', () => {
 
     expect(await screen.findByText('Error supporter_unavailable')).toBeOnTheScreen();
     expect(getMessageInput()).toHaveDisplayValue('Rough week.');
+  });
+
+  it('repeats its idempotency key in a retry', async () => {
+    const { server } = await renderPeerSupport();
+    server.stub(CREATE_ROUTE, buildErrorResponse(503, 'service_unavailable'));
+    await pressButton('Request support');
+    await pressButton('Send request');
+    await screen.findByText('Error service_unavailable');
+
+    await pressButton('Send request');
+
+    const [firstAttempt, retry] = server.getRequests(CREATE_ROUTE);
+    expect(retry?.body).toEqual(firstAttempt?.body);
   });
 
   it('says that the device is offline', async () => {
@@ -188,5 +202,34 @@ describe('an own request', () => {
 
     expect(await screen.findByText('This conversation is no longer available.')).toBeOnTheScreen();
     expect(screen.getByText('Talk to someone who gets it')).toBeOnTheScreen();
+  });
+});
+
+describe('a draft in a thread that the other side closes', () => {
+  async function renderClosedThread() {
+    const request = buildSupportRequest({ state: 'accepted' });
+    const { server, services, store } = await renderPeerSupport({ requests: [request] });
+    await pressButton(/Talking with Dana/);
+    await fireEventAsync.changeText(await screen.findByLabelText('Message'), 'One more thing');
+    stubSupportRequests(server, [{ ...request, state: 'closed' }]);
+    await act(async () =>
+      services.socket.emitEvent('request:update', { request_id: request.id, state: 'closed' }),
+    );
+    return { store };
+  }
+
+  it('stays visible', async () => {
+    await renderClosedThread();
+
+    expect(await screen.findByText('One more thing')).toBeOnTheScreen();
+  });
+
+  it('can be discarded', async () => {
+    const { store } = await renderClosedThread();
+
+    await pressButton('Discard text');
+    await pressButton('Discard');
+
+    expect(selectUnsyncedCounts(store.getState()).draftCount).toBe(0);
   });
 });

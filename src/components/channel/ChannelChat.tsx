@@ -9,7 +9,7 @@ import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useNotFoundEffect } from '@/hooks/useNotFoundEffect';
 import { useGetChannelHistoryQuery } from '@/store/chat/chatApi';
-import { discardUnsentText, sendMessage } from '@/store/chat/sending';
+import { sendMessage } from '@/store/chat/sending';
 import { selectIsSocketConnected } from '@/store/socket/slice';
 
 import { ChannelMessages, type ChannelMessagesProps } from './ChannelMessages';
@@ -20,7 +20,7 @@ type ChannelChatProps = Omit<ChannelMessagesProps, 'history'> & {
   composerAccessory?: ReactNode;
   /** Replaces the composer. */
   readOnlyNotice?: ReactNode;
-  /** The user has no access to the channel. The caller closes the screen with a message. */
+  /** The user has no access to the channel. The caller discards its unsent text and closes the screen. */
   onRefused: () => void;
 };
 
@@ -36,10 +36,7 @@ export function ChannelChat({
   const isConnected = useAppSelector(selectIsSocketConnected);
   const historyQuery = useGetChannelHistoryQuery(channelId, { refetchOnMountOrArgChange: true });
 
-  useNotFoundEffect(historyQuery, () => {
-    dispatch(discardUnsentText(channelId));
-    onRefused();
-  });
+  useNotFoundEffect(historyQuery, onRefused);
 
   return (
     <>

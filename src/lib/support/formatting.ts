@@ -16,8 +16,7 @@ export function getPeerName(request: SupportRequest): string | null {
   return wasAccepted ? getDisplayName(request.supporter) : null;
 }
 
-export function getPeerRoleLabel(request: SupportRequest): string | undefined {
-  const role = request.is_requester ? request.supporter?.role : request.requester_role;
+export function getRequesterRoleLabel({ requester_role: role }: SupportRequest): string | undefined {
   return role ? ROLE_LABELS[role] : undefined;
 }
 
@@ -54,24 +53,23 @@ export function summarizeRequest(
 /** Says who receives a request. preferredSupporter is null when it goes to every supporter. */
 export function describeRouting(preferredSupporter: PublicProfile | null): string {
   return preferredSupporter
-    ? `It goes to ${getDisplayName(preferredSupporter)} first. If it's still open after ${ESCALATION_HOURS} hours, every supporter sees it and gets a reminder.`
-    : `It goes to every available supporter. If it's still open after ${ESCALATION_HOURS} hours, they each get a reminder.`;
+    ? `If the request is still open after ${ESCALATION_HOURS} hours, every supporter sees it and gets a reminder.`
+    : `Every supporter sees the request, and gets a reminder if it's still open after ${ESCALATION_HOURS} hours.`;
 }
 
-export function describeThreadPrivacy(request: SupportRequest): Notice {
+/** The subtitle of a thread: what the supporter knows of the user, or the requester's role. */
+export function getThreadSubtitle(request: SupportRequest): string | undefined {
   if (!request.is_requester) {
-    return {
-      title: 'Private between the two of you',
-      message: request.anonymous
-        ? "They chose to stay anonymous. Don't ask for a name, station or agency."
-        : 'No other supporter, crew or agency can read this.',
-    };
+    return getRequesterRoleLabel(request);
   }
-  const reader = getPeerName(request) ?? 'the supporter who accepts';
-  return {
-    title: request.anonymous ? 'You are anonymous in this thread' : 'Your name and role are shown',
-    message: `This stays between you and ${reader}. If it can't wait, use Crisis help.`,
-  };
+  return request.anonymous ? "You're anonymous" : 'Your name is shown';
+}
+
+export function describeThreadPrivacy(request: SupportRequest): string {
+  if (!request.is_requester && request.anonymous) {
+    return "They chose to stay anonymous.\nDon't ask for a name, station or agency.";
+  }
+  return `Private between you and ${getPeerName(request) ?? 'one supporter'}.`;
 }
 
 export function describeEmptyThread(request: SupportRequest): Notice {

@@ -52,3 +52,7 @@ export function selectOutgoingMessage(state: RootState, id: string): OutgoingMes
 export function selectOutgoingMessageCount(state: RootState): number {
   return state.outbox.ids.length;
 }
+
+export function selectOutboxChannelIds(state: RootState): string[] {
+  return selectAll(state.outbox).map((message) => message.channel_id);
+}

@@ -9,10 +9,8 @@ import {
   deliveryStarted,
   outgoingMessagesRemoved,
   selectOutgoingMessage,
-  selectOutgoingMessages,
 } from './outboxSlice';
 import { receiveMessage } from './receiving';
-import { textDraftRemoved } from '../textDrafts/slice';
 import type { AppThunk } from '../types';
 
 type NewMessage = { channelId: string; kind?: MessageKind; body?: string };
@@ -64,13 +62,5 @@ export function deleteMessage(args: DeleteMessageApiArg): AppThunk<Promise<void>
     } else {
       await dispatch(api.endpoints.deleteMessage.initiate(args, { track: false })).unwrap();
     }
-  };
-}
-
-/** Erases the draft and the failed messages of a channel that the user can no longer open. */
-export function discardUnsentText(channelId: string): AppThunk {
-  return (dispatch, getState) => {
-    dispatch(textDraftRemoved(`message:${channelId}`));
-    dispatch(outgoingMessagesRemoved(selectOutgoingMessages(getState(), channelId).map(({ id }) => id)));
   };
 }

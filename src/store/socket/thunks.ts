@@ -4,6 +4,7 @@ import type { ServerEventHandlers } from '@/api/socket';
 
 import { socketClosed, socketConnected, socketFailed, socketOpened } from './slice';
 import { receiveMessage } from '../chat/receiving';
+import { discardUnreachableText } from '../chat/unsentText';
 import { selectToken } from '../session/selectors';
 import type { AppDispatch, AppThunk } from '../types';
 
@@ -16,10 +17,15 @@ function createEventHandlers(dispatch: AppDispatch): ServerEventHandlers {
 
   return {
     message: (message) => dispatch(receiveMessage(message)),
-    'community:update': ({ community_id: id }) =>
-      dispatch(invalidateTags(['communities', { type: 'chat', id }])),
+    'community:update': ({ community_id: id }) => {
+      dispatch(invalidateTags(['communities', { type: 'chat', id }]));
+      void dispatch(discardUnreachableText());
+    },
     'request:new': refetchSupportRequests,
-    'request:update': refetchSupportRequests,
+    'request:update': () => {
+      refetchSupportRequests();
+      void dispatch(discardUnreachableText());
+    },
     reminder: refetchSupportRequests,
   };
 }
@@ -33,6 +39,7 @@ export function openSocket(): AppThunk {
         dispatch(socketConnected());
         // The server does not replay the events that it emitted while this device was disconnected.
         dispatch(invalidateTags(['chat', 'communities', 'moderation', 'sharing', 'support']));
+        void dispatch(discardUnreachableText());
       },
       onFailure: () => dispatch(socketFailed()),
       onTokenRejected: (token) => dispatch(tokenRejected({ token })),

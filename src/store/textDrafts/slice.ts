@@ -44,6 +44,14 @@ export function selectHasTextDraft(state: RootState, key: TextDraftKey): boolean
   return key in state.textDrafts.draftsByKey;
 }
 
+/** Returns the id part of each stored key of one kind. */
+export function selectTextDraftIds(state: RootState, kind: 'message' | 'reply'): string[] {
+  const prefix = `${kind}:`;
+  return Object.keys(state.textDrafts.draftsByKey)
+    .filter((key) => key.startsWith(prefix))
+    .map((key) => key.slice(prefix.length));
+}
+
 export function selectTextDraftCount(state: RootState): number {
   return Object.keys(state.textDrafts.draftsByKey).length;
 }

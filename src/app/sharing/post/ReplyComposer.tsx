@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { useCreateReplyMutation } from '@/api/generated';
+import { type ReplyInput, useCreateReplyMutation } from '@/api/generated';
 import { MessageComposer } from '@/components/chat/MessageComposer';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { useIdempotentRequest } from '@/hooks/useIdempotentRequest';
 import { useServerWrite } from '@/hooks/useServerWrite';
 import { selectIsOffline } from '@/store/connectivity/slice';
 
@@ -12,10 +13,13 @@ type ReplyComposerProps = { sharedCallId: string; onSent: () => void };
 export function ReplyComposer({ sharedCallId, onSent }: ReplyComposerProps): ReactElement {
   const isOffline = useAppSelector(selectIsOffline);
   const [createReply] = useCreateReplyMutation();
+  const submitReply = useIdempotentRequest((replyInput: ReplyInput) =>
+    createReply({ sharedCallId, replyInput }).unwrap(),
+  );
   const { runWrite } = useServerWrite();
 
   async function sendReply(body: string): Promise<void> {
-    await createReply({ sharedCallId, replyInput: { body } }).unwrap();
+    await submitReply({ body });
     onSent();
   }
 

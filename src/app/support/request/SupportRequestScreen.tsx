@@ -3,13 +3,14 @@ import { type ReactElement, useState } from 'react';
 
 import {
   type PublicProfile,
+  type SupportRequestInput,
   type SupportRequestKind,
   useCreateSupportRequestMutation,
 } from '@/api/generated';
-import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { ConnectionBanner } from '@/components/ConnectionBanner';
 import { CrisisCard } from '@/components/crisis/CrisisCard';
+import { Heading } from '@/components/Heading';
 import { FlagReviewCard } from '@/components/scanner/FlagReviewCard';
 import { ReviewedSaveButtons } from '@/components/scanner/ReviewedSaveButtons';
 import { Screen } from '@/components/Screen';
@@ -17,6 +18,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
 import { REQUEST_KIND_VALUES, REQUEST_KINDS } from '@/constants/support';
 import { useHasCrisisLanguage } from '@/hooks/useHasCrisisLanguage';
+import { useIdempotentRequest } from '@/hooks/useIdempotentRequest';
 import { useMessageDraft } from '@/hooks/useMessageDraft';
 import { useScrollToFlags } from '@/hooks/useScrollToFlags';
 
@@ -35,6 +37,9 @@ const KIND_OPTIONS = REQUEST_KIND_VALUES.map((value) => ({ value, label: REQUEST
 export function SupportRequestScreen({ route }: SupportRequestScreenProps): ReactElement {
   const navigation = useNavigation();
   const [createRequest] = useCreateSupportRequestMutation();
+  const submitRequest = useIdempotentRequest((supportRequestInput: SupportRequestInput) =>
+    createRequest({ supportRequestInput }).unwrap(),
+  );
   const [kind, setKind] = useState(route.params.kind);
   const [isAnonymous, setIsAnonymous] = useState(route.params.isAnonymous);
   const [supporter, setSupporter] = useState(route.params.supporter ?? null);
@@ -43,13 +48,12 @@ export function SupportRequestScreen({ route }: SupportRequestScreenProps): Reac
   const scrollRef = useScrollToFlags(review);
 
   async function sendRequest(message: string): Promise<void> {
-    const supportRequestInput = {
+    const request = await submitRequest({
       kind,
       anonymous: isAnonymous,
       preferred_supporter_id: supporter?.id,
       message,
-    };
-    const request = await createRequest({ supportRequestInput }).unwrap();
+    });
     if (navigation.isFocused()) {
       navigation.dispatch(StackActions.replace('SupportThread', { requestId: request.id }));
     }
@@ -67,11 +71,9 @@ export function SupportRequestScreen({ route }: SupportRequestScreenProps): Reac
     >
       <FlagReviewCard review={review} />
       <ConnectionBanner message="Sending needs a connection. Your message stays on this phone until then." />
-      <Banner
-        icon="help-buoy"
-        color="danger"
-        title="This is not an emergency service"
-        message="Supporters are peers, and a reply can take hours. If it can't wait, use Crisis help."
+      <Heading
+        title="What would help?"
+        description="Supporters are peers, not an emergency service. If it can't wait, use Crisis help."
       />
       <SegmentedControl label="Kind of request" options={KIND_OPTIONS} value={kind} onChange={setKind} />
       <SupporterPicker supporter={supporter} onChange={setSupporter} />
@@ -84,7 +86,7 @@ export function SupportRequestScreen({ route }: SupportRequestScreenProps): Reac
         label="First message (optional)"
         multiline
         placeholder={REQUEST_KINDS[kind].placeholder}
-        hint="Only the supporter who accepts can read it. Wording can identify a person, so leave out stations, partners and well-known calls."
+        hint="Only the supporter who accepts reads it. Wording can identify a person, so leave out stations and partners."
       />
     </Screen>
   );

@@ -8,7 +8,7 @@ import {
 } from '@/api/generated';
 import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { discardUnsentText } from '@/store/chat/sending';
+import { discardUnsentText } from '@/store/chat/unsentText';
 
 const CONFIRMATIONS = {
   cancel: {

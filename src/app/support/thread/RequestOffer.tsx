@@ -14,7 +14,7 @@ import { useDayAndTime } from '@/hooks/useDayAndTime';
 import { useNow } from '@/hooks/useNow';
 import { useServerWrite } from '@/hooks/useServerWrite';
 import { joinDetails } from '@/lib/calls/formatting';
-import { getPeerRoleLabel, summarizeRequest } from '@/lib/support/formatting';
+import { getRequesterRoleLabel, summarizeRequest } from '@/lib/support/formatting';
 import { isOverdue } from '@/lib/support/requestStates';
 import { selectIsOffline } from '@/store/connectivity/slice';
 
@@ -64,7 +64,7 @@ export function RequestOffer({ request }: RequestOfferProps): ReactElement {
       <ConnectionBanner message="Accepting a request needs a connection." />
       <EmptyState
         icon={request.anonymous ? 'eye-off-outline' : 'person-outline'}
-        title={joinDetails([title, getPeerRoleLabel(request)])}
+        title={joinDetails([title, getRequesterRoleLabel(request)])}
         message={subtitle}
       />
       {isEscalated && (

@@ -1,19 +1,18 @@
 import { type ReactElement, useState } from 'react';
 
 import type { SupportRequest } from '@/api/generated';
-import { Banner } from '@/components/Banner';
 import { ChannelChat } from '@/components/channel/ChannelChat';
+import { ChannelNotice } from '@/components/channel/ChannelNotice';
 import { Screen } from '@/components/Screen';
 import {
   describeEmptyThread,
-  describeRouting,
   describeThreadPrivacy,
   getPeerName,
-  getPeerRoleLabel,
+  getThreadSubtitle,
 } from '@/lib/support/formatting';
 import { hasEnded } from '@/lib/support/requestStates';
 
-import { EndedThreadBanner } from './EndedThreadBanner';
+import { EndedThreadFooter } from './EndedThreadFooter';
 import { type EndAction, EndRequestSheet } from './EndRequestSheet';
 import { SendCrisisResourcesChip } from './SendCrisisResourcesChip';
 import { ThreadMenu } from './ThreadMenu';
@@ -24,28 +23,16 @@ export function SupportThread({ request, onRefused }: SupportThreadProps): React
   const [actionToConfirm, setActionToConfirm] = useState<EndAction | null>(null);
   const title = getPeerName(request) ?? 'Your request';
 
-  const header = (
-    <>
-      <Banner
-        icon={request.anonymous ? 'eye-off' : 'lock-closed'}
-        color="wellness"
-        {...describeThreadPrivacy(request)}
-      />
-      {request.state === 'open' && (
-        <Banner
-          icon="hourglass"
-          color="crew"
-          title="Waiting for a supporter"
-          message={describeRouting(request.preferred_supporter)}
-        />
-      )}
-    </>
+  const composerAccessory = request.is_requester ? (
+    request.state === 'open' && <ChannelNotice>Waiting for a supporter. It can take hours.</ChannelNotice>
+  ) : (
+    <SendCrisisResourcesChip channelId={request.id} />
   );
 
   return (
     <Screen
       title={title}
-      subtitle={request.is_requester && request.anonymous ? "You're anonymous" : getPeerRoleLabel(request)}
+      subtitle={getThreadSubtitle(request)}
       leading="back"
       tint="crew"
       layout="fixed"
@@ -54,10 +41,10 @@ export function SupportThread({ request, onRefused }: SupportThreadProps): React
       <ChannelChat
         channelId={request.id}
         peerName={title}
-        header={header}
+        header={<ChannelNotice>{describeThreadPrivacy(request)}</ChannelNotice>}
         emptyState={describeEmptyThread(request)}
-        composerAccessory={!request.is_requester && <SendCrisisResourcesChip channelId={request.id} />}
-        readOnlyNotice={hasEnded(request) && <EndedThreadBanner request={request} />}
+        composerAccessory={composerAccessory}
+        readOnlyNotice={hasEnded(request) && <EndedThreadFooter request={request} />}
         onBlockPeer={request.state === 'accepted' ? () => setActionToConfirm('block') : undefined}
         onRefused={onRefused}
       />

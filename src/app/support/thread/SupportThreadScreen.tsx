@@ -8,7 +8,7 @@ import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useNotFoundEffect } from '@/hooks/useNotFoundEffect';
 import { useToast } from '@/hooks/useToast';
 import { canAccept } from '@/lib/support/requestStates';
-import { discardUnsentText } from '@/store/chat/sending';
+import { discardUnsentText } from '@/store/chat/unsentText';
 
 import { RequestOffer } from './RequestOffer';
 import { SupportThread } from './SupportThread';
