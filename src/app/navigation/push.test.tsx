@@ -83,16 +83,25 @@ describe('a push', () => {
     expect(await screen.findByRole('heading', { name: community.name })).toBeOnTheScreen();
   });
 
-  it('closes a sheet route instead of opening above it', async () => {
+  it('leaves an open check-in on screen', async () => {
     const services = createPushServices();
     await renderApp({ services });
     await pressButton('Check in');
 
     await act(async () => services.push.triggerPush(buildOpenedPush('support_message', REQUEST.id)));
-    await pressButton('Go back');
 
-    expect(await screen.findByRole('button', { name: 'Log call' })).toBeOnTheScreen();
-    expect(screen.queryByText('How are you doing?')).toBeNull();
+    expect(screen.getByText('How are you doing?')).toBeOnTheScreen();
+  });
+
+  it('opens its thread after the check-in closes', async () => {
+    const services = createPushServices();
+    await renderApp({ services });
+    await pressButton('Check in');
+
+    await act(async () => services.push.triggerPush(buildOpenedPush('support_message', REQUEST.id)));
+    await pressButton('Not now');
+
+    expect(await screen.findByText('Dana accepted')).toBeOnTheScreen();
   });
 
   it('does not navigate when it only arrives', async () => {
