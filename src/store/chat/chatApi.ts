@@ -18,6 +18,8 @@ export const chatApi = api
       joinCommunity: { invalidatesTags: ['chat', 'communities'] },
       unblockUser: { invalidatesTags: ['chat', 'communities', 'moderation', 'sharing'] },
       blockUser: { invalidatesTags: ['communities', 'moderation', 'sharing'] },
+      // A report shows the current text of its content, so deleting that content makes it stale.
+      listReports: { providesTags: ['chat', 'moderation', 'sharing'] },
     },
   })
   .injectEndpoints({

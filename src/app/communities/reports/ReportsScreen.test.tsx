@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { Report } from '@/api/generated';
 import { buildReport } from '@test/communityFactories';
 import { renderCommunity } from '@test/communityFlows';
+import { buildSharedCall } from '@test/sharingFactories';
 import { pressButton } from '@test/userActions';
 
 async function renderReport(overrides: Partial<Report>) {
@@ -14,7 +15,7 @@ async function renderReport(overrides: Partial<Report>) {
     return { status: 204 };
   });
   await pressButton('1 report to review');
-  return { server, dismissRoute };
+  return { server, report, dismissRoute };
 }
 
 it.each([
@@ -50,4 +51,22 @@ it('dismisses a report whose content is already deleted', async () => {
   await pressButton('Dismiss report');
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+});
+
+it('marks a reported post as deleted after the admin opens and removes it', async () => {
+  const { server, report } = await renderReport({ content_type: 'shared_call', shared_call_id: 'content' });
+  server.stub('GET /shared-calls/content', {
+    body: buildSharedCall({ id: 'content', community_id: 'community' }),
+  });
+  server.stub('DELETE /shared-calls/content', () => {
+    server.stub('GET /communities/community/reports', { body: [{ ...report, text: null }] });
+    return { status: 204 };
+  });
+
+  await pressButton('View post');
+  await pressButton('Post options');
+  await pressButton('Remove post');
+  await pressButton('Remove');
+
+  expect(await screen.findByText('Already deleted')).toBeOnTheScreen();
 });
