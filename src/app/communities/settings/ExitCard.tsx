@@ -14,7 +14,7 @@ const LEAVE_CONTENT = {
   verb: 'Leave',
   icon: 'exit-outline',
   subtitle: 'You can rejoin with the code',
-  warning: "Your messages and shared calls stay. You can only delete them while you're a member.",
+  warning: 'What you posted stays. You can still withdraw a shared call later, but not a message or reply.',
   successMessage: 'You left the community',
 } as const;
 

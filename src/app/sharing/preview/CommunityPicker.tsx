@@ -4,6 +4,7 @@ import { getErrorMessage, isOfflineError } from '@/api/errors';
 import { useListCommunitiesQuery } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
+import { IconTile } from '@/components/IconTile';
 import { LoadingState } from '@/components/LoadingState';
 import { OptionSheet } from '@/components/OptionSheet';
 import { RecipientField } from '@/components/RecipientField';
@@ -16,22 +17,28 @@ export function CommunityPicker({ form }: CommunityPickerProps): ReactElement {
   const { community, communities = [] } = form;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  if (!community) {
+  if (communities.length === 0) {
     return <MissingCommunityNotice />;
   }
   return (
     <>
       <RecipientField
         label="Posting to"
-        name={community.name}
-        avatar={<Avatar id={community.id} name={community.name} shape="square" />}
+        name={community?.name ?? 'Choose a community'}
+        avatar={
+          community ? (
+            <Avatar id={community.id} name={community.name} shape="square" />
+          ) : (
+            <IconTile icon="people" />
+          )
+        }
         onPress={() => setIsPickerOpen(true)}
       />
       <OptionSheet
         isVisible={isPickerOpen}
         title="Post to"
         options={communities.map(({ id, name }) => ({ value: id, label: name }))}
-        value={community.id}
+        value={community?.id ?? ''}
         onChange={form.selectCommunity}
         onClose={() => setIsPickerOpen(false)}
       />

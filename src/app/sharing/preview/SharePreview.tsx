@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { useScrollToFlags } from '@/hooks/useScrollToFlags';
 
 import { CommunityPicker } from './CommunityPicker';
+import { FormerCommunityPost } from './FormerCommunityPost';
 import { ShareFields } from './ShareFields';
 import { ShareFooter } from './ShareFooter';
 import { useShareForm } from './useShareForm';
@@ -29,6 +30,9 @@ export function SharePreview({ call }: SharePreviewProps): ReactElement {
     >
       <FlagReviewCard review={form.comment.review} />
       <ConnectionBanner message="Posting needs a connection. Your comment stays on this phone until then." />
+      {form.formerShares.map((share) => (
+        <FormerCommunityPost key={share.shared_call_id} share={share} />
+      ))}
       <CommunityPicker form={form} />
       {form.isShared ? (
         <Centered>

@@ -134,3 +134,25 @@ it('opens the existing post instead of sharing twice', async () => {
   expect(await screen.findByText('No replies yet')).toBeOnTheScreen();
   expect(server.getRequests(SHARE_ROUTE)).toEqual([]);
 });
+
+it('withdraws a post from a community of which the user is no longer a member', async () => {
+  const { server } = await renderPreview({ shares: [buildCallShare({ shared_call_id: POST.id })] });
+  server.stub(`DELETE /shared-calls/${POST.id}`, { status: 204 });
+
+  await pressButton('Withdraw post');
+  await pressButton('Withdraw');
+
+  expect(await screen.findByText('Post withdrawn')).toBeOnTheScreen();
+});
+
+it('offers the stored post when a retry is refused as a duplicate', async () => {
+  const { server } = await renderPreview();
+  server.stub(SHARE_ROUTE, () => {
+    server.stub(`GET /calls/${CALL.id}/shares`, { body: [buildCallShare({ community_id: COMMUNITY.id })] });
+    return buildErrorResponse(409, 'already_shared');
+  });
+
+  await pressButton('Post');
+
+  expect(await screen.findByRole('button', { name: 'View post' })).toBeOnTheScreen();
+});

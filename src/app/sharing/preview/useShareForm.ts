@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import {
   type Call,
+  type CallShare,
   type Community,
   type SharePayload,
   useListCallSharesQuery,
@@ -20,6 +21,8 @@ export type ShareForm = {
   selectCommunity: (communityId: string) => void;
   /** Whether the call already has a post in community. */
   isShared: boolean;
+  /** The call's posts in communities of which the user is no longer a member. */
+  formerShares: CallShare[];
   omittedFields: OmittableField[];
   toggleField: (field: OmittableField) => void;
   payload: SharePayload;
@@ -33,16 +36,20 @@ export function useShareForm(call: Call): ShareForm {
   const showToast = useToast();
   const [shareCall] = useShareCallMutation();
   const { data: communities } = useListCommunitiesQuery();
-  const { data: shares } = useListCallSharesQuery({ callId: call.id }, { refetchOnMountOrArgChange: true });
-  const [community, setCommunity] = useState<Community>();
+  const { data: shares = [] } = useListCallSharesQuery(
+    { callId: call.id },
+    { refetchOnMountOrArgChange: true },
+  );
+  const [communityId, setCommunityId] = useState<string>();
   const [omittedFields, setOmittedFields] = useState<OmittableField[]>([]);
   const comment = useMessageDraft(`shareComment:${call.id}`, { isStrict: true });
+  const community = communities?.find(({ id }) => id === communityId);
   const payload = buildSharePayload(call, omittedFields);
-  const existingShare = shares?.find((share) => share.community_id === community?.id);
+  const existingShare = shares.find((share) => share.community_id === community?.id);
 
   // The default is stored, so that a refetch in another order never changes the audience.
-  if (!community && communities?.[0]) {
-    setCommunity(communities[0]);
+  if (communityId === undefined && communities?.[0]) {
+    setCommunityId(communities[0].id);
   }
 
   function toggleField(field: OmittableField): void {
@@ -68,15 +75,16 @@ export function useShareForm(call: Call): ShareForm {
         openPost(post.id);
       });
     } else {
-      showToast("Your communities haven't loaded yet.", 'error');
+      showToast(communities ? 'Choose a community first.' : "Your communities haven't loaded yet.", 'error');
     }
   }
 
   return {
     communities,
     community,
-    selectCommunity: (communityId) => setCommunity(communities?.find(({ id }) => id === communityId)),
+    selectCommunity: setCommunityId,
     isShared: existingShare !== undefined,
+    formerShares: shares.filter((share) => communities?.every(({ id }) => id !== share.community_id)),
     omittedFields,
     toggleField,
     payload,
