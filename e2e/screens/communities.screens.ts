@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
-
+import { getButton } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';
+import { captureLoadingAndError, captureWithText } from '../support/captureStates';
 import {
   createCommunity,
   getComposer,
@@ -10,14 +10,6 @@ import {
 } from '../support/communities';
 import { expect, test } from '../support/fixtures';
 
-const clickButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-async function captureWithText(page: Page, text: string, name: string) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test('a member reads and writes in a community', async ({ openDevice }) => {
   const page = await openDevice('medic@example.com');
   await page.getByRole('tab', { name: 'Crew' }).click();
@@ -25,15 +17,15 @@ test('a member reads and writes in a community', async ({ openDevice }) => {
   await openCommunity(page, 'B Shift, Station 4');
   await captureWithText(page, "I'll bring cornbread.", 'chat');
 
-  await clickButton(page, /I'll bring cornbread/);
+  await getButton(page, /I'll bring cornbread/).click();
   await captureWithText(page, 'Copy text', 'message-actions');
   await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 20 } });
   await getComposer(page).fill('Anyone hear how Mr. Alvarez is doing? His wife is at 555-201-3344');
-  await clickButton(page, 'Send');
+  await getButton(page, 'Send').click();
   await captureWithText(page, 'Possible patient info', 'chat-flags');
-  await clickButton(page, 'Redact all');
+  await getButton(page, 'Redact all').click();
   await captureWithText(page, 'Ready to send', 'chat-flags-resolved');
-  await clickButton(page, 'Edit');
+  await getButton(page, 'Edit').click();
 
   await page.context().setOffline(true);
   await captureWithText(page, "You're offline", 'chat-offline');
@@ -41,8 +33,8 @@ test('a member reads and writes in a community', async ({ openDevice }) => {
   await captureWithText(page, 'needs a connection to load members', 'members-offline');
   await page.context().setOffline(false);
   await captureWithText(page, 'ask the admin', 'members');
-  await clickButton(page, 'Community settings');
-  await clickButton(page, /^Leave community/);
+  await getButton(page, 'Community settings').click();
+  await getButton(page, /^Leave community/).click();
   await captureWithText(page, 'Leave B Shift', 'leave');
 });
 
@@ -50,24 +42,28 @@ test('a new user joins or creates a community', async ({ api, openDevice }) => {
   const page = await openDevice((await api.createAccount()).email);
   await page.getByRole('tab', { name: 'Crew' }).click();
   await captureWithText(page, 'No communities yet', 'list-empty');
-  await clickButton(page, 'Join by code');
+  await getButton(page, 'Join by code').click();
   await page.getByRole('textbox', { name: 'Join code' }).fill('ACDE-3467');
-  await clickButton(page, 'Join community');
+  await getButton(page, 'Join community').click();
   await captureWithText(page, 'No community has that code', 'join-error');
-  await clickButton(page, 'Close');
+  await getButton(page, 'Close').click();
 
-  await clickButton(page, 'Create');
+  await getButton(page, 'Create').click();
   await captureWithText(page, 'Who is it for?', 'create');
   await page
     .getByRole('textbox', { name: 'Name' })
     .fill('Tri-County Volunteer Ambulance and Rescue, Night Crew');
-  await clickButton(page, 'Create community');
+  await getButton(page, 'Create community').click();
   await captureWithText(page, 'Share invite', 'created');
-  await page.route('**/channels/*/messages*', (route) => route.fulfill({ status: 500 }), { times: 1 });
-  await page.getByRole('tab', { name: 'Chat' }).click();
-  await captureWithText(page, "Couldn't load messages", 'chat-error');
-  await clickButton(page, 'Retry');
+  await captureLoadingAndError(page, '**/channels/*/messages*', 'chat', () =>
+    page.getByRole('tab', { name: 'Chat' }).click(),
+  );
   await captureWithText(page, 'Say hello', 'chat-empty');
+
+  await captureLoadingAndError(page, '**/communities', 'list', async () => {
+    await page.reload();
+    await page.getByRole('tab', { name: 'Crew' }).click();
+  });
 });
 
 test('a message waits for its acknowledgement and fails', async ({ api, openDevice }) => {
@@ -90,7 +86,7 @@ test('a message waits for its acknowledgement and fails', async ({ api, openDevi
   await captureWithText(page, 'Sending…', 'chat-sending');
   await page.getByRole('button', { name: 'Retry' }).waitFor();
   await captureScreen(page, 'chat-failed');
-  await clickButton(page, 'Go back');
+  await getButton(page, 'Go back').click();
   await page.context().setOffline(true);
   await captureWithText(page, "You're offline", 'list-offline');
 });
@@ -106,35 +102,35 @@ test('an admin moderates a community', async ({ api, openDevice }) => {
   const page = await openDevice(admin.email);
   await openCommunity(page, community.name);
 
-  await clickButton(page, /^Alex: /);
-  await clickButton(page, 'Report message');
+  await getButton(page, /^Alex: /).click();
+  await getButton(page, 'Report message').click();
   await page.getByRole('radio', { name: 'Patient info' }).click();
   await page.getByRole('textbox', { name: 'Details' }).fill('Everyone in town knows who that is.');
   await captureScreen(page, 'report');
-  await clickButton(page, 'Send report');
-  await clickButton(page, '1 report to review');
+  await getButton(page, 'Send report').click();
+  await getButton(page, '1 report to review').click();
   await captureWithText(page, 'The reporter wrote', 'reports');
-  await clickButton(page, 'Go back');
+  await getButton(page, 'Go back').click();
 
   await page.getByRole('tab', { name: 'Members' }).click();
-  await clickButton(page, /^Alex/);
+  await getButton(page, /^Alex/).click();
   await captureWithText(page, 'Make admin', 'member-actions');
-  await clickButton(page, 'Remove from community');
-  await clickButton(page, 'Remove member');
+  await getButton(page, 'Remove from community').click();
+  await getButton(page, 'Remove member').click();
   await captureWithText(page, 'Allow back', 'members-admin');
-  await clickButton(page, /^Luis/);
-  await clickButton(page, 'Block');
+  await getButton(page, /^Luis/).click();
+  await getButton(page, 'Block').click();
   await captureWithText(page, 'Block Luis?', 'block');
-  await clickButton(page, 'Block');
+  await getButton(page, 'Block').click();
 
-  await clickButton(page, 'Community settings');
+  await getButton(page, 'Community settings').click();
   await captureWithText(page, 'Delete community', 'settings-admin');
-  await clickButton(page, /^Edit community/);
+  await getButton(page, /^Edit community/).click();
   await captureWithText(page, 'Who is it for?', 'edit');
-  await clickButton(page, 'Save');
-  await clickButton(page, /^Reports/);
-  await clickButton(page, 'Remove message');
-  await clickButton(page, 'Remove');
+  await getButton(page, 'Save').click();
+  await getButton(page, /^Reports/).click();
+  await getButton(page, 'Remove message').click();
+  await getButton(page, 'Remove').click();
   await captureWithText(page, 'Nothing to review', 'reports-empty');
 });
 
@@ -147,9 +143,11 @@ test('a user unblocks a member', async ({ api, openDevice }) => {
   await api.sendRequest('PUT', `/blocks/${member.id}`, { token: account.token });
   const page = await openDevice(account.email);
 
-  await clickButton(page, 'Settings');
-  await clickButton(page, 'Blocked users');
+  await getButton(page, 'Settings').click();
+  await captureLoadingAndError(page, '**/blocks', 'blocked-users', () =>
+    getButton(page, 'Blocked users').click(),
+  );
   await captureWithText(page, 'Unblock', 'blocked-users');
-  await clickButton(page, 'Unblock Alex');
+  await getButton(page, 'Unblock Alex').click();
   await captureWithText(page, 'Nobody is blocked', 'blocked-users-empty');
 });

@@ -1,5 +1,9 @@
+import { subHours } from 'date-fns';
+
 import { getButton } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';
+import { captureLoadingAndError, captureWithText } from '../support/captureStates';
+import { getComposer } from '../support/communities';
 import { expect, test } from '../support/fixtures';
 import { getVisibleText } from '../support/getVisibleText';
 import { openPeerSupport, selectThreadAction } from '../support/peerSupport';
@@ -11,7 +15,9 @@ test('conversation', async ({ api, openDevice }) => {
   await expect(getButton(page, /^Priya/)).toBeVisible();
   await captureScreen(page, 'overview');
 
-  await getButton(page, /You are anonymous in this thread/).click();
+  await captureLoadingAndError(page, '**/support/requests/*', 'thread', () =>
+    getButton(page, /You are anonymous in this thread/).click(),
+  );
   await expect(getVisibleText(page, 'Did you get any rest?')).toBeVisible();
   await captureScreen(page, 'thread');
 
@@ -87,4 +93,44 @@ test('supporter', async ({ openDevice }) => {
   await getButton(page, 'Go back').click();
   await page.getByRole('switch', { name: 'Taking requests' }).click();
   await captureScreen(page, 'inbox-paused');
+});
+
+test('a named request for one supporter', async ({ api, openDevice }) => {
+  const { token } = await api.createAccount({ display_name: 'Marguerite Okonkwo-Vanderbilt' });
+  const supporter = await api.signIn('supporter2@example.com');
+  const request = await api.sendRequest('POST', '/support/requests', {
+    token,
+    body: { kind: 'talk', anonymous: false, preferred_supporter_id: supporter.id, message: 'Rough week.' },
+  });
+  const requestPath = `/support/requests/${request.id}`;
+  const page = await openDevice(supporter.email);
+  const requestRow = getButton(page, /^Marguerite/);
+
+  await captureLoadingAndError(page, '**/support/requests', 'overview', async () => {
+    await page.reload();
+    await openPeerSupport(page);
+  });
+  await captureWithText(page, 'For you', 'inbox-directed');
+  await requestRow.click();
+  await captureWithText(page, 'They asked for you', 'offer-directed');
+
+  await getButton(page, 'Go back').click();
+  await page.route(
+    `**${requestPath}`,
+    async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({
+        response,
+        json: { ...(await response.json()), created_at: subHours(new Date(), 25) },
+      });
+    },
+    { times: 1 },
+  );
+  await requestRow.click();
+  await captureWithText(page, 'Waiting for over 24 hours', 'offer-overdue');
+
+  await getButton(page, 'Accept').click();
+  await getComposer(page).fill('I have time now, if you still want to talk it through.');
+  await api.sendRequest('POST', `${requestPath}/close`, { token });
+  await captureWithText(page, "You hadn't sent this", 'thread-closed');
 });

@@ -1,13 +1,14 @@
 import { getButton } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';
+import { captureLoadingAndError, captureWithText } from '../support/captureStates';
 import { createCommunity } from '../support/communities';
 import { expect, test } from '../support/fixtures';
 import { getVisibleText } from '../support/getVisibleText';
 import { createCall, openSharedCalls, openSharePreview } from '../support/sharing';
 
 test('share preview', async ({ api, openDevice }) => {
-  const account = await api.createAccount();
-  await createCommunity(api, account);
+  const [admin, account] = await Promise.all([api.createAccount(), api.createAccount()]);
+  const community = await createCommunity(api, admin, account);
   await createCall(api, account);
   const page = await openDevice(account.email);
   const commentInput = page.getByRole('textbox', { name: 'Comment' });
@@ -32,6 +33,9 @@ test('share preview', async ({ api, openDevice }) => {
   await getButton(page, /^Share with a community/).click();
   await expect(getButton(page, 'View post')).toBeVisible();
   await captureScreen(page, 'preview-already-shared');
+
+  await api.sendRequest('DELETE', `/communities/${community.id}/membership`, { token: account.token });
+  await captureWithText(page, 'Still shared in', 'preview-former-community');
 
   await getButton(page, 'Close').click();
   await getButton(page, 'Delete call').click();
@@ -68,11 +72,13 @@ test('shared calls', async ({ openDevice }) => {
   const page = await openDevice('admin@example.com');
   const discussedPost = getButton(page, /\d replies$/).first();
 
-  await openSharedCalls(page, 'B Shift, Station 4');
+  await captureLoadingAndError(page, '**/communities/*/shared-calls*', 'feed', () =>
+    openSharedCalls(page, 'B Shift, Station 4'),
+  );
   await expect(discussedPost).toBeVisible();
   await captureScreen(page, 'feed');
 
-  await discussedPost.click();
+  await captureLoadingAndError(page, '**/shared-calls/*', 'post', () => discussedPost.click());
   await expect(page.getByRole('heading', { name: /\d replies/ })).toBeVisible();
   await captureScreen(page, 'post');
 
