@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { flushPersistedState } from '@/store/persistence/thunks';
 import { selectCalls } from '@/store/records/selectors';
@@ -8,7 +8,7 @@ import { buildCall } from '@test/factories';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
 import { renderApp } from '@test/renderApp';
 import { buildCallShare } from '@test/sharingFactories';
-import { pressButton } from '@test/userActions';
+import { pressButton, pressControl } from '@test/userActions';
 
 const CALL = buildCall();
 const SHARE = buildCallShare();
@@ -36,7 +36,7 @@ it('withdraws the post by default', async () => {
 it('leaves the post up when the offer is declined', async () => {
   const { server, store } = await renderDeleteSheet();
 
-  await fireEventAsync(await screen.findByLabelText('Also withdraw my post'), 'valueChange', false);
+  await pressControl('switch', 'Also withdraw my post');
   await pressButton('Delete');
 
   await screen.findByText('Call deleted');

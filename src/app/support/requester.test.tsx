@@ -70,7 +70,7 @@ describe('the request form', () => {
     const supporter = buildProfile({ display_name: 'Luis' });
     const { server } = await renderPeerSupport({ supporters: [supporter] });
 
-    await fireEventAsync(await screen.findByLabelText('Stay anonymous'), 'valueChange', false);
+    await pressControl('switch', 'Stay anonymous');
     await pressButton(/Luis/);
     await pressButton('Send request');
 

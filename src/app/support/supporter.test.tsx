@@ -5,7 +5,7 @@ import type { SupportRequest } from '@/api/generated';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
 import { buildSupportRequest } from '@test/supportFactories';
 import { renderPeerSupport, stubRequestChange, stubSupportRequests } from '@test/supportScreens';
-import { pressButton } from '@test/userActions';
+import { pressButton, pressControl } from '@test/userActions';
 
 const OPEN_REQUEST = buildSupportRequest({ is_requester: false });
 const ACCEPTED_REQUEST = buildSupportRequest({ id: OPEN_REQUEST.id, is_requester: false, state: 'accepted' });
@@ -85,7 +85,7 @@ it('shows a pause before the server confirms it', async () => {
   const { server } = await renderInbox();
   const sendResponse = server.deferNextResponse('PUT /support/availability');
 
-  await fireEventAsync(await screen.findByLabelText('Taking requests'), 'valueChange', false);
+  await pressControl('switch', 'Taking requests');
 
   expect(await screen.findByText(/^Paused/)).toBeOnTheScreen();
   await act(async () => sendResponse({ body: { is_paused: true, requests: [] } }));
@@ -97,7 +97,7 @@ it('reverts a pause that could not be sent', async () => {
   const availabilitySwitch = await screen.findByLabelText('Taking requests');
   server.setReachable(false);
 
-  await fireEventAsync(availabilitySwitch, 'valueChange', false);
+  await fireEventAsync.press(availabilitySwitch);
 
   await screen.findByText(/Check your connection/);
   expect(screen.queryByText(/^Paused/)).toBeNull();

@@ -1,5 +1,4 @@
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
-import { Switch } from 'react-native';
 
 import { renderCommunity } from '@test/communityFlows';
 import { flushPromises } from '@test/fakeClock';
@@ -55,11 +54,10 @@ it('moves the mute switch back when the request fails', async () => {
   const { server, path } = await renderSettings();
   server.stub(`PUT ${path}/membership`, { status: 500 });
 
-  await fireEventAsync(screen.getByLabelText('Mute'), 'valueChange', true);
+  await fireEventAsync.press(screen.getByRole('switch', { name: 'Mute' }));
 
   await screen.findByText(/Something went wrong/);
-  // Testing Library's role queries do not recognize Android's native switch.
-  expect(screen.UNSAFE_getByType(Switch).props.value).toBe(false);
+  expect(screen.getByRole('switch', { name: 'Mute' })).not.toBeChecked();
 });
 
 it('closes with a message when the user is removed', async () => {
