@@ -61,9 +61,9 @@ export function CallDetailScreen({ route }: StaticScreenProps<{ callId: string }
           <CallCompanionRow callId={callId} />
         </DividedList>
       </Section>
-      <ShareCallSection callId={callId} />
       <CallJournalSection callId={callId} />
       <FollowUpSwitchSection call={call} />
+      <ShareCallSection callId={callId} />
       <CallOptionsSection call={call} />
     </Screen>
   );

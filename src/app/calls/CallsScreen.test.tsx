@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { addHours, subHours } from 'date-fns';
 
 import { selectCalls } from '@/store/records/selectors';
 import { saveRecord, saveRecords } from '@/store/records/thunks';
@@ -49,6 +50,25 @@ it('groups calls under their shift', async () => {
 
   expect(screen.getByRole('heading', { name: 'Tue, Jun 10, 2025 · County EMS' })).toBeOnTheScreen();
   expect(screen.getByText('2 calls')).toBeOnTheScreen();
+});
+
+it('names the weekday of a call after midnight', async () => {
+  await renderCallsTab();
+
+  expect(screen.getByRole('button', { name: /^Fall · .* · Wed · / })).toBeOnTheScreen();
+});
+
+it('does not head an ongoing shift with the earlier day on which it started', async () => {
+  const now = new Date();
+  const shift = buildShift({
+    starts_at: subHours(now, 26).toISOString(),
+    ends_at: addHours(now, 2).toISOString(),
+  });
+  await renderApp({ records: { calls: [buildCall({ occurred_at: now.toISOString() })], shifts: [shift] } });
+
+  await pressControl('tab', 'Calls');
+
+  expect(screen.getByRole('heading', { name: /^Current shift/ })).toBeOnTheScreen();
 });
 
 it.each([

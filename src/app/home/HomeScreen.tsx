@@ -24,17 +24,20 @@ import { SyncBanner } from './SyncBanner';
 import { SyncStatusLine } from './SyncStatusLine';
 import { TimeZoneOffer } from './TimeZoneOffer';
 
+/** The number of characters that fit on one line beside the header's buttons. */
+const MAX_GREETING_LENGTHS = { narrow: 11, regular: 16 };
+
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const user = useAppSelector(selectUser);
-  const isNarrowWindow = useIsNarrowWindow();
+  const maxGreetingLength = MAX_GREETING_LENGTHS[useIsNarrowWindow() ? 'narrow' : 'regular'];
   const refresh = useSyncRefresh();
 
   return (
     <Screen
       overline={formatLongDay(toDayKey(now))}
-      title={formatGreeting(isNarrowWindow ? null : user?.display_name, now)}
+      title={formatGreeting(user?.display_name, now, maxGreetingLength)}
       actions={
         <IconButton
           icon="settings-outline"

@@ -13,7 +13,7 @@ export function NoCallsState(): ReactElement {
   const isDownloading = useIsDownloading();
   const message = isFirstDownload
     ? 'Calls from your other devices appear once this phone connects.'
-    : 'Your agency never sees what you log here.';
+    : 'Your agency never sees what you log\u00A0here.';
 
   return (
     <Section color="calls">

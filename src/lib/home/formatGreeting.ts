@@ -8,8 +8,10 @@ function getSalutation(hour: number): string {
   return hour < 17 ? 'Afternoon' : 'Evening';
 }
 
-/** `Evening, Sam`. Uses only the first word of displayName, so that it fits in the header. */
-export function formatGreeting(displayName: string | null | undefined, now: Date): string {
+/** `Evening, Sam`. A greeting that exceeds maxLength shortens to `Hi, Sam`, and then to `Evening`. */
+export function formatGreeting(displayName: string | null | undefined, now: Date, maxLength: number): string {
+  const salutation = getSalutation(now.getHours());
   const [firstName] = (displayName ?? '').trim().split(/\s+/);
-  return [getSalutation(now.getHours()), firstName].filter(Boolean).join(', ');
+  const candidates = firstName ? [`${salutation}, ${firstName}`, `Hi, ${firstName}`] : [];
+  return candidates.find((greeting) => greeting.length <= maxLength) ?? salutation;
 }

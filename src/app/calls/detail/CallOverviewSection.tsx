@@ -12,13 +12,7 @@ import { CALL_TYPES } from '@/constants/callTypes';
 import { SPACING } from '@/constants/spacing';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useDayAndTime } from '@/hooks/useDayAndTime';
-import {
-  formatOutcome,
-  formatPatient,
-  formatPriority,
-  formatScene,
-  joinDetails,
-} from '@/lib/calls/formatting';
+import { formatOutcome, formatPatient, formatPriority, formatScene } from '@/lib/calls/formatting';
 import { selectCallShift } from '@/store/calls/selectors';
 
 type CallOverviewSectionProps = { call: Call };
@@ -31,6 +25,7 @@ export function CallOverviewSection({ call }: CallOverviewSectionProps): ReactEl
     { label: 'Priority', value: formatPriority(call.priority) },
     { label: 'Scene', value: formatScene(call) },
     { label: 'Patient', value: formatPatient(call) },
+    { label: 'Agency', value: shift?.agency_label ?? '' },
   ];
 
   return (
@@ -39,10 +34,7 @@ export function CallOverviewSection({ call }: CallOverviewSectionProps): ReactEl
         <Row gap="md" style={styles.header}>
           <AcuityBadge acuity={call.acuity} size={48} />
           <View style={styles.heading}>
-            <Heading
-              title={CALL_TYPES[call.dispatch_type].label}
-              description={joinDetails([dayAndTime, shift?.agency_label])}
-            />
+            <Heading title={CALL_TYPES[call.dispatch_type].label} description={dayAndTime} />
           </View>
         </Row>
         {details.map((detail) => detail.value !== '' && <DetailRow key={detail.label} {...detail} />)}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
 import { SPACING } from '@/constants/spacing';
-import { useToday } from '@/hooks/useNow';
+import { useIsFuture, useToday } from '@/hooks/useNow';
 import { joinDetails } from '@/lib/calls/formatting';
 import type { CallGroupHeader } from '@/lib/calls/groupCalls';
 import { toDayKey } from '@/lib/dates/dayKeys';
@@ -16,12 +16,14 @@ type CallGroupHeadingProps = { header: CallGroupHeader };
 export function CallGroupHeading({ header }: CallGroupHeadingProps): ReactElement {
   const today = useToday();
   const { shift, startsAt, callCount } = header;
+  const startDay = toDayKey(startsAt);
+  const isOngoingOvernight = useIsFuture(shift?.ends_at ?? null) && startDay < today;
 
   return (
     <Row style={styles.heading}>
       <AppText role="heading" variant="label" color="textSecondary" numberOfLines={2} style={styles.title}>
         {joinDetails([
-          formatRelativeDay(toDayKey(startsAt), today),
+          isOngoingOvernight ? 'Current shift' : formatRelativeDay(startDay, today),
           shift && (shift.agency_label || 'On shift'),
         ])}
       </AppText>

@@ -5,7 +5,11 @@ import type { Call } from '@/api/generated';
 import { CallRow } from '@/components/calls/CallRow';
 import { RecordListSeparator } from '@/components/RecordList';
 import { SectionBand } from '@/components/SectionBand';
+import { useAppSelector } from '@/hooks/useAppSelector';
 import { type CallListItem, isGroupHeader } from '@/lib/calls/groupCalls';
+import { toDayKey } from '@/lib/dates/dayKeys';
+import { formatWeekday } from '@/lib/dates/formatting';
+import { selectCallShift } from '@/store/calls/selectors';
 
 type CallListRowProps = { call: Call; onLongPress: (call: Call) => void };
 
@@ -13,11 +17,16 @@ type CallListSeparatorProps = { leadingItem: CallListItem; trailingItem: CallLis
 
 export function CallListRow({ call, onLongPress }: CallListRowProps): ReactElement {
   const navigation = useNavigation();
+  const shift = useAppSelector((state) => selectCallShift(state, call));
+  const day = toDayKey(call.occurred_at);
+  // The group's heading names only the day on which the shift started.
+  const isAfterStartDay = shift !== null && day > toDayKey(shift.starts_at);
 
   return (
     <SectionBand>
       <CallRow
         call={call}
+        dayLabel={isAfterStartDay ? formatWeekday(day) : undefined}
         onPress={() => navigation.navigate('CallDetail', { callId: call.id })}
         onLongPress={() => onLongPress(call)}
       />

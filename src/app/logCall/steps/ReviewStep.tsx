@@ -9,22 +9,32 @@ import { DividedList } from '@/components/DividedList';
 import { Heading } from '@/components/Heading';
 import { FlagReviewCard } from '@/components/scanner/FlagReviewCard';
 import { useDayAndTime } from '@/hooks/useDayAndTime';
+import { isEditDraft } from '@/lib/calls/callDraft';
 import { summarizeSteps } from '@/lib/calls/summarizeDraft';
 import { findFirstInvalidStep, getStepError } from '@/lib/calls/validation';
 import { formatFlagCount } from '@/lib/flagReview/flags';
 
-import type { WizardProps } from '../useWizard';
+import type { Wizard, WizardProps } from '../useWizard';
+
+function getTitle({ draft, errors, review }: Wizard): string {
+  if (review.flags.length > 0) {
+    return formatFlagCount(review.flags.length);
+  }
+  if (findFirstInvalidStep(errors)) {
+    return 'Not quite finished';
+  }
+  return isEditDraft(draft) ? 'What needs changing?' : 'Ready to save';
+}
 
 export function ReviewStep({ wizard }: WizardProps): ReactElement {
   const { draft, errors, review, jumpToStep } = wizard;
   const navigation = useNavigation();
   const dayAndTime = useDayAndTime(draft.fields.occurred_at);
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const titleWithoutFlags = findFirstInvalidStep(errors) ? 'Not quite finished' : 'Ready to save';
 
   return (
     <>
-      <Heading title={review.flags.length > 0 ? formatFlagCount(review.flags.length) : titleWithoutFlags} />
+      <Heading title={getTitle(wizard)} />
       <FlagReviewCard review={review} />
       <Card isCompact>
         <DividedList>
