@@ -62,6 +62,16 @@ describe('general check-in', () => {
     expect(getCheckIns()).toMatchObject([{ created_at: createdAt.toISOString() }]);
   });
 
+  it('does not save a note with a phone number before its review', async () => {
+    const getCheckIns = await renderSheet();
+    typeNote('Call the daughter at 555-201-3344');
+
+    await pressButton('Save check-in');
+
+    expect(screen.getByRole('heading', { name: 'Possible patient info' })).toBeOnTheScreen();
+    expect(getCheckIns()).toEqual([]);
+  });
+
   it('closes with one press when no note was typed', async () => {
     await renderSheet();
 

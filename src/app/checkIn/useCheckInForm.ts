@@ -48,6 +48,7 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
   const showToast = useToast();
   const { isWriting, runWrite } = useLocalWrite();
   const [savedCheckIn] = useState(useAppSelector((state) => selectCheckInById(state, params.checkInId)));
+  const [id] = useState(() => savedCheckIn?.id ?? randomUUID());
   const [values, setValues] = useState<CheckInValues>(savedCheckIn ?? EMPTY_CHECK_IN_VALUES);
   const [sleepText, setSleepText] = useState(String(values.sleep_hours ?? ''));
   const [wasBlocked, setWasBlocked] = useState(false);
@@ -55,9 +56,9 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
     draftKey: `checkInNote:${params.checkInId ?? params.callId ?? 'general'}`,
     savedText: savedCheckIn?.note ?? '',
   });
-  const review = useFlagReview(draft, changeDraft);
   const kind = savedCheckIn?.kind ?? (params.callId ? 'post_call' : 'general');
   const isPostCall = kind === 'post_call';
+  const review = useFlagReview(draft, changeDraft, { isPersonal: !isPostCall });
   const sleepError = parseSleepHours(sleepText).error;
   const isEmpty = !sleepError && isCheckInEmpty(values, draft.text);
   const createdAt = values.created_at ?? now.toISOString();
@@ -87,15 +88,13 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
   async function writeCheckIn(): Promise<void> {
     const checkIn = {
       ...values,
-      id: savedCheckIn?.id ?? randomUUID(),
+      id,
       kind,
       created_at: values.created_at ?? new Date().toISOString(),
       call_id: savedCheckIn?.call_id ?? params.callId ?? null,
       note: draft.text.trim() || null,
     };
-    await dispatch(
-      editRecord('check_ins', checkIn.id, () => checkIn, { field: 'note', text: draft.baseText }),
-    );
+    await dispatch(editRecord('check_ins', id, () => checkIn, { field: 'note', text: draft.baseText }));
     removeDraft();
     showToast('Check-in saved');
   }
@@ -106,7 +105,7 @@ export function useCheckInForm(params: { callId?: string; checkInId?: string }):
       setWasBlocked(true);
       return false;
     }
-    return !hasChanges || ((!isPostCall || review.checkText()) && runWrite(writeCheckIn));
+    return !hasChanges || (review.checkText() && runWrite(writeCheckIn));
   }
 
   return {
