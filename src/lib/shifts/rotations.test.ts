@@ -88,11 +88,24 @@ describe('planRotation', () => {
     expect(planRotation(buildSeries({ agencyLabel: '' }), rotationShifts).newShifts).toEqual([]);
   });
 
+  it('plans identical records on two devices that have not synced', () => {
+    const otherDeviceShifts = expandRotation(buildRotation());
+
+    expect(planRotation([], otherDeviceShifts)).toEqual(planRotation([], rotationShifts));
+  });
+
+  it('does not refill the day of a shift that was moved for a trade', () => {
+    const [lastShift, ...earlierShifts] = buildSeries();
+    const tradedShift = { ...lastShift, ...buildShiftTimes('2028-04-20T07:00', '2028-04-21T07:00') };
+
+    expect(planRotation([tradedShift, ...earlierShifts], rotationShifts).newShifts).toEqual([]);
+  });
+
   it('extends an existing series with the missing shifts', () => {
     const plan = planRotation(buildSeries({ monthCount: 1 }), rotationShifts);
 
     expect(plan.newShifts).toHaveLength(112);
-    expect(plan.existingSeriesId).toBe(SERIES_ID);
+    expect(plan.seriesId).toBe(SERIES_ID);
   });
 
   it.each([

@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns';
+import { v5 as uuidV5 } from 'uuid';
 
 import type { Shift } from '@/api/generated';
 import type { DayPattern } from '@/constants/rotations';
@@ -7,7 +8,7 @@ import { addMonthsToKey } from '@/lib/dates/months';
 
 import { normalizeAgencyLabel } from './agencyLabels';
 import { areShiftTimesValid } from './shiftForm';
-import { findOverlappingShifts, getShiftWindow } from './shiftLookup';
+import { findOverlappingShifts, getShiftWindow, type ShiftTimes } from './shiftLookup';
 import { applySchedule, inferShiftType, type ShiftSchedule } from './shiftSchedule';
 
 export type Rotation = {
@@ -19,15 +20,25 @@ export type Rotation = {
   agencyLabel: string;
 };
 
-export type PlannedShift = Pick<Shift, 'starts_at' | 'ends_at' | 'type' | 'agency_label'>;
+export type PlannedShift = Pick<Shift, 'id' | 'starts_at' | 'ends_at' | 'type' | 'agency_label'>;
 
 export type RotationPlan = {
   /** Newest first. */
   newShifts: PlannedShift[];
   duplicateCount: number;
-  /** The series of the duplicates, which newShifts extend; null when they start a new series. */
-  existingSeriesId: string | null;
+  /** The series of the duplicates, or else the id of the rotation's first shift. Null for an empty rotation. */
+  seriesId: string | null;
 };
+
+const SHIFT_ID_NAMESPACE = '6f1d2c0e-8a4b-4c57-9d3e-2b7a5e90c1f4';
+
+/**
+ * The id derives from the scheduled times. Two offline devices that apply one rotation therefore write the same
+ * records, and a shift that was moved for a trade still identifies its original day.
+ */
+function deriveShiftId({ starts_at, ends_at }: ShiftTimes): string {
+  return uuidV5(`${starts_at}/${ends_at}`, SHIFT_ID_NAMESPACE);
+}
 
 /** Returns every shift of the rotation, newest first like the store's list. */
 export function expandRotation({
@@ -40,11 +51,14 @@ export function expandRotation({
   const endDay = addMonthsToKey(firstDay, monthCount);
   const dayCount = differenceInCalendarDays(parseDayKey(endDay), parseDayKey(firstDay));
   const type = inferShiftType(schedule);
-  const shifts = listDays(firstDay, dayCount)
+  const shiftTimes = listDays(firstDay, dayCount)
     .filter((_, dayIndex) => dayPattern[dayIndex % dayPattern.length])
-    .map((day) => ({ ...applySchedule(day, schedule), type, agency_label: agencyLabel }));
-  // A shift inside the hour that the spring clock change skips has no duration.
-  return shifts.filter(areShiftTimesValid).reverse();
+    .map((day) => applySchedule(day, schedule))
+    // A shift inside the hour that the spring clock change skips has no duration.
+    .filter(areShiftTimesValid);
+  return shiftTimes
+    .reverse()
+    .map((times) => ({ ...times, id: deriveShiftId(times), type, agency_label: agencyLabel }));
 }
 
 /** A duplicate has identical times, or overlaps plannedShift at the same agency. */
@@ -61,16 +75,18 @@ export function planRotation(
   existingShifts: readonly Shift[],
   rotationShifts: readonly PlannedShift[],
 ): RotationPlan {
-  const plan: RotationPlan = { newShifts: [], duplicateCount: 0, existingSeriesId: null };
+  const existingShiftsById = new Map(existingShifts.map((shift) => [shift.id, shift]));
+  const plan: RotationPlan = { newShifts: [], duplicateCount: 0, seriesId: null };
   for (const plannedShift of rotationShifts) {
-    const duplicate = findDuplicate(existingShifts, plannedShift);
+    const duplicate = existingShiftsById.get(plannedShift.id) ?? findDuplicate(existingShifts, plannedShift);
     if (duplicate) {
       plan.duplicateCount += 1;
-      plan.existingSeriesId ??= duplicate.series_id;
+      plan.seriesId ??= duplicate.series_id;
     } else {
       plan.newShifts.push(plannedShift);
     }
   }
+  plan.seriesId ??= rotationShifts.at(-1)?.id ?? null;
   return plan;
 }
 

@@ -1,3 +1,4 @@
+import { descending, greatest, sort } from 'd3-array';
 import { minutesInHour } from 'date-fns/constants';
 
 import type { Shift, ShiftType } from '@/api/generated';
@@ -9,12 +10,8 @@ import { getShiftSchedule, type ShiftSchedule } from './shiftSchedule';
 const MAX_AGENCY_SUGGESTIONS = 4;
 
 /** Recency uses updated_at, because a rotation's future shifts would always come first by starts_at. */
-function sortByLastSaved(shifts: readonly Shift[]): Shift[] {
-  return [...shifts].sort((first, second) => Date.parse(second.updated_at) - Date.parse(first.updated_at));
-}
-
 export function findLastSavedShift(shifts: readonly Shift[]): Shift | undefined {
-  return sortByLastSaved(shifts)[0];
+  return greatest(shifts, (shift) => shift.updated_at);
 }
 
 /** Returns the schedule of the last saved shift of this type, or the type's default. */
@@ -30,7 +27,8 @@ export function suggestSchedule(shifts: readonly Shift[], type: ShiftType): Shif
 /** Returns distinct, non-empty agency labels, most recently saved first. */
 export function suggestAgencyLabels(shifts: readonly Shift[]): string[] {
   const labelsByKey = new Map<string, string>();
-  for (const { agency_label } of sortByLastSaved(shifts)) {
+  const sortedShifts = sort(shifts, (first, second) => descending(first.updated_at, second.updated_at));
+  for (const { agency_label } of sortedShifts) {
     const key = normalizeAgencyLabel(agency_label);
     if (key !== '' && !labelsByKey.has(key)) {
       labelsByKey.set(key, agency_label);

@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import type { Shift } from '@/api/generated';
 import { expandRotation, planRotation, type Rotation } from '@/lib/shifts/rotations';
 import type { ShiftFormValues } from '@/lib/shifts/shiftForm';
@@ -27,9 +25,9 @@ export function saveShift(shiftId: string, values: ShiftFormValues): AppThunk<Pr
 /** Resolves to the number of added shifts, which excludes those that are already stored. */
 export function applyRotation(rotation: Rotation): AppThunk<Promise<number>> {
   return async (dispatch, getState) => {
-    const { newShifts, existingSeriesId } = planRotation(selectShifts(getState()), expandRotation(rotation));
-    const seriesFields = { series_id: existingSeriesId ?? randomUUID(), tz: getDeviceTimeZone() };
-    const shifts = newShifts.map((shift) => ({ ...shift, ...seriesFields, id: randomUUID() }));
+    const { newShifts, seriesId } = planRotation(selectShifts(getState()), expandRotation(rotation));
+    const tz = getDeviceTimeZone();
+    const shifts = newShifts.map((shift) => ({ ...shift, series_id: seriesId, tz }));
     await dispatch(saveRecords('shifts', shifts));
     return shifts.length;
   };
