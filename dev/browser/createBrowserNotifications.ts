@@ -5,11 +5,12 @@ const TAP_EVENT = 'notificationtap';
 
 /**
  * A browser cannot schedule a notification, so this stand-in logs the schedule. To simulate a tap, dispatch a
- * TAP_EVENT on window with a logged target as its detail.
+ * TAP_EVENT on window with a logged target as its detail. To deny permission, set `notificationPermission` to
+ * `denied` in localStorage.
  */
 export function createBrowserNotifications(): NotificationService {
   return {
-    hasPermission: async () => true,
+    hasPermission: async () => localStorage.getItem('notificationPermission') !== 'denied',
     requestPermission: async () => {},
     replaceScheduled: async (notifications) => console.debug('Scheduled notifications:', notifications),
     clearAll: async () => {},

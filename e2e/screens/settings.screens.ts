@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { TEST_PASSWORD } from '@test/server/testApi';
 
@@ -6,6 +6,8 @@ import { getButton, logRoutineCall } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { downloadExport, enableAppLock, openSettings, restoreFile, setVisibility } from '../support/settings';
+
+const LONG_NAME = 'Alexandria Konstantinopoulos-Featherstonehaugh de la Cruz y Montgomery-Whitfield';
 
 /** Goes from one screen of Settings to another. */
 async function switchToRow(page: Page, rowTitle: string) {
@@ -69,6 +71,7 @@ test('backup, export and restore', async ({ openDevice }) => {
   const content = await downloadExport(page);
 
   await switchToRow(page, 'Restore');
+  await captureScreen(page, 'restore');
   await restoreFile(page, 'not an export');
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'restore-wrong-file');
@@ -82,6 +85,8 @@ test('backup, export and restore', async ({ openDevice }) => {
   await captureScreen(page, 'devices-offline');
   await switchToRow(page, 'Backup');
   await captureScreen(page, 'backup-offline');
+  await switchToRow(page, 'Export');
+  await captureScreen(page, 'export-offline');
 });
 
 test('rejected records and the time zone offer', async ({ api, openDevice }) => {
@@ -115,4 +120,42 @@ test('app lock', async ({ openDevice }) => {
   await page.reload();
   await getButton(page, 'Unlock').waitFor();
   await captureScreen(page, 'locked');
+
+  await page.evaluate(() => localStorage.setItem('passcode', 'none'));
+  await getButton(page, 'Unlock').click();
+  await captureScreen(page, 'locked-no-passcode');
+  await getButton(page, 'Turn off app lock').click();
+  await openSettings(page, 'App lock');
+  await page.getByRole('switch', { name: 'Lock Tailboard' }).click();
+  await captureScreen(page, 'app-lock-no-passcode');
+});
+
+test('long names, denied notifications and failed requests', async ({ api, openDevice }) => {
+  const { email } = await api.createAccount({ display_name: LONG_NAME });
+  const page = await openDevice(email);
+  await openSettings(page);
+  await captureScreen(page, 'settings-long-name');
+  await page.evaluate(() => localStorage.setItem('notificationPermission', 'denied'));
+  await page.getByRole('switch', { name: 'End-of-shift reminder' }).click();
+  await getButton(page, /^Email/).scrollIntoViewIfNeeded();
+  await page.getByText('Notifications are off').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'notifications-denied');
+
+  const devicesRoute = new Promise<Route>((resolve) => void page.route('**/devices', resolve));
+  await getButton(page, 'Signed-in devices').click();
+  await captureScreen(page, 'devices-loading');
+  await (await devicesRoute).fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
+  await page.getByText("Couldn't load your devices").waitFor();
+  await captureScreen(page, 'devices-error');
+});
+
+test('account deleted on another phone', async ({ api, openDevice }) => {
+  const { email, token } = await api.createAccount();
+  const page = await openDevice(email);
+  await api.sendRequest('DELETE', '/account', { token, body: { password: TEST_PASSWORD } });
+  await page.reload();
+  await page.getByText('You were signed out').waitFor();
+  await captureScreen(page, 'session-expired');
+  await getButton(page, 'Erase this copy').click();
+  await captureScreen(page, 'erase-copy');
 });

@@ -1,5 +1,5 @@
 import { selectIsOffline } from '@/store/connectivity/slice';
-import { selectExpiredEmail } from '@/store/session/selectors';
+import { selectExpiredAccount } from '@/store/session/selectors';
 import { createTestStore } from '@test/createTestStore';
 import { advanceClock, flushPromises, installFakeClock } from '@test/fakeClock';
 import { buildErrorResponse, createFakeServer } from '@test/fakes/createFakeServer';
@@ -40,7 +40,7 @@ it('does not treat a 401 without a token as an expired session', async () => {
 
   await store.dispatch(getProfile());
 
-  expect(selectExpiredEmail(store.getState())).toBeNull();
+  expect(selectExpiredAccount(store.getState())).toBeNull();
 });
 
 it("replaces a proxy's HTML error page with a generic message", async () => {

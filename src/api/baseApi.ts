@@ -30,7 +30,7 @@ const sendRequest: BaseQueryFn<string | FetchArgs, unknown, RequestError> = asyn
     api.dispatch(requestSettled({ hasResponse: !isOfflineError(error) }));
   }
   if (error?.status === 401 && token !== null) {
-    api.dispatch(tokenRejected({ token }));
+    api.dispatch(tokenRejected({ token, code: error.code }));
   }
   return error ? { error } : { data: result.data };
 };

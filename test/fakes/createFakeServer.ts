@@ -35,7 +35,10 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
 
 /** Answers the app's requests with stubs. A route is a method and a path, such as `POST /auth/verify`. */
 export function createFakeServer() {
-  const stubs = new Map<string, Stub>([['POST /sync', { body: buildSyncResponse() }]]);
+  const stubs = new Map<string, Stub>([
+    ['POST /auth/sign-out', { status: 204 }],
+    ['POST /sync', { body: buildSyncResponse() }],
+  ]);
   const oneTimeStubs = new Map<string, Stub>();
   const requestsByRoute = new Map<string, FakeRequest[]>();
   let isReachable = true;

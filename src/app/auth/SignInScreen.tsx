@@ -3,24 +3,25 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useStartSignInMutation } from '@/api/generated';
-import { Banner } from '@/components/Banner';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { signInSchema } from '@/lib/auth/schemas';
-import { selectExpiredEmail } from '@/store/session/selectors';
+import { selectExpiredAccount } from '@/store/session/selectors';
 
 import { AuthScreen } from './AuthScreen';
 import { CredentialFields } from './CredentialFields';
+import { EraseLogbookPrompt } from './EraseLogbookPrompt';
+import { ExpiredAccountBanner } from './ExpiredAccountBanner';
 import { CURRENT_PASSWORD_FIELD_PROPS, EMAIL_FIELD_PROPS } from './fieldProps';
 import { LinkPrompt } from './LinkPrompt';
 import { useAuthForm } from './useAuthForm';
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
-  const expiredEmail = useAppSelector(selectExpiredEmail);
+  const expiredAccount = useAppSelector(selectExpiredAccount);
   const [startSignIn] = useStartSignInMutation();
   const form = useAuthForm({
     schema: signInSchema,
-    defaultValues: { email: expiredEmail ?? '', password: '' },
+    defaultValues: { email: expiredAccount?.email ?? '', password: '' },
     onSubmit: async (credentials) => {
       const challenge = await startSignIn({ credentials }).unwrap();
       navigation.navigate('CodeEntry', { challengeId: challenge.challenge_id, email: credentials.email });
@@ -36,14 +37,7 @@ export function SignInScreen(): ReactElement {
       submitLabel="Continue"
       form={form}
     >
-      {expiredEmail !== null && (
-        <Banner
-          icon="time-outline"
-          color="warning"
-          title="You were signed out"
-          message="Nothing was lost. Your entries are still on this phone, and they back up after you sign in."
-        />
-      )}
+      {expiredAccount && <ExpiredAccountBanner account={expiredAccount} />}
       <CredentialFields
         form={form}
         emailProps={EMAIL_FIELD_PROPS}
@@ -59,6 +53,7 @@ export function SignInScreen(): ReactElement {
         label="Create an account"
         onPress={() => navigation.navigate('Register')}
       />
+      {expiredAccount && <EraseLogbookPrompt account={expiredAccount} />}
     </AuthScreen>
   );
 }

@@ -7,7 +7,7 @@ import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useToast } from '@/hooks/useToast';
 import { selectUnsyncedCounts } from '@/store/session/selectors';
-import { signOut } from '@/store/session/thunks';
+import { signOut } from '@/store/session/endSession';
 
 import { UnsyncedDataBanners } from './UnsyncedDataBanners';
 

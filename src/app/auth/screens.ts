@@ -1,5 +1,5 @@
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { selectExpiredEmail } from '@/store/session/selectors';
+import { selectExpiredAccount } from '@/store/session/selectors';
 
 import { CodeEntryScreen } from './CodeEntryScreen';
 import { LockoutScreen } from './LockoutScreen';
@@ -12,7 +12,7 @@ import { WelcomeScreen } from './WelcomeScreen';
 
 /** Without Welcome, an expired session opens at SignIn. */
 function useIsWelcomeEnabled(): boolean {
-  return useAppSelector(selectExpiredEmail) === null;
+  return useAppSelector(selectExpiredAccount) === null;
 }
 
 export const AUTH_SCREENS = {

@@ -1,10 +1,11 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { selectCalls } from '@/store/records/selectors';
 import { saveRecords } from '@/store/records/thunks';
 import { selectSessionStatus } from '@/store/session/selectors';
 import { syncNow } from '@/store/sync/thunks';
 import { buildCall, buildUser } from '@test/factories';
+import { buildErrorResponse } from '@test/fakes/createFakeServer';
 import { renderApp } from '@test/renderApp';
 import { renderWithStore } from '@test/renderWithStore';
 import { pressButton } from '@test/userActions';
@@ -55,14 +56,46 @@ describe('sign-out with unsynced records', () => {
 });
 
 describe('expired session', () => {
-  it('opens Sign-in with the email address and says that nothing was lost', async () => {
-    const user = buildUser();
-    const { store, server } = await renderApp({ user });
-    server.stub('POST /sync', { status: 401, body: { code: 'unauthorized', message: 'Sign in again.' } });
+  const user = buildUser();
 
-    await act(() => store.dispatch(syncNow()));
+  async function rejectToken(errorCode) {
+    const app = await renderApp({ user, token: 'rejected-token' });
+    app.server.stub('POST /sync', buildErrorResponse(401, errorCode));
+    await act(() => app.store.dispatch(syncNow()));
+    return app;
+  }
+
+  it('opens Sign-in with the email address and says that nothing was lost', async () => {
+    await rejectToken('unauthorized');
 
     expect(await screen.findByText(/Nothing was lost/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(user.email);
+  });
+
+  it('erases the kept logbook and its address after confirmation', async () => {
+    const { services } = await rejectToken('unauthorized');
+
+    await pressButton('Erase this copy');
+    await pressButton('Erase');
+
+    await waitFor(() => expect(screen.getByLabelText('Email')).toHaveDisplayValue(''));
+    expect(services.database.files.size).toBe(0);
+  });
+
+  it('registers a lost account again with its recovery token', async () => {
+    const { server } = await rejectToken('account_lost');
+    server.stub('POST /auth/register', { body: { challenge_id: 'challenge-1' } });
+
+    await pressButton('Create it again');
+    await userEvent.paste(screen.getByLabelText('Email'), user.email);
+    await userEvent.paste(screen.getByLabelText('Password'), 'valid-password');
+    await pressButton('Continue');
+    await fireEventAsync.changeText(await screen.findByLabelText('6-digit code'), '123456');
+
+    await waitFor(() =>
+      expect(server.getRequests('POST /auth/verify')).toMatchObject([
+        { body: { recovery_token: 'rejected-token' } },
+      ]),
+    );
   });
 });

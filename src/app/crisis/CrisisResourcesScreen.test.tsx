@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { signOut } from '@/store/session/thunks';
+import { signOut } from '@/store/session/endSession';
 import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
 

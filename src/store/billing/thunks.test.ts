@@ -11,7 +11,8 @@ import { createFakeServices } from '@test/fakes/createFakeServices';
 import { selectEntitlement } from './slice';
 import { purchasePlan, refreshEntitlement } from './thunks';
 import { flushPersistedState } from '../persistence/thunks';
-import { completeSignIn, signOut } from '../session/thunks';
+import { signOut } from '../session/endSession';
+import { completeSignIn } from '../session/thunks';
 
 function deferResult(mock: jest.Mock) {
   let resolveResult: (entitlement: Entitlement) => void;

@@ -1,6 +1,6 @@
 import { createTestStore } from '@test/createTestStore';
 
-import { signOut } from '../session/thunks';
+import { signOut } from '../session/endSession';
 
 it('deletes temporary files when the account opens and again when it closes', async () => {
   const { store, services } = await createTestStore();

@@ -8,7 +8,7 @@ import { flushPromises } from '@test/fakeClock';
 import { requestNotificationPermission } from './thunks';
 import { preferencesChanged } from '../preferences/slice';
 import { deleteRecord, saveRecord } from '../records/thunks';
-import { expireSession, signOut } from '../session/thunks';
+import { expireSession, signOut } from '../session/endSession';
 
 const TOKEN = 'token';
 
@@ -77,7 +77,7 @@ describe('notification listeners', () => {
   it('keeps reminders when the session expires', async () => {
     const { store, services } = await createStoreWithReminder({ shifts: [shift] });
 
-    await store.dispatch(expireSession(TOKEN));
+    await store.dispatch(expireSession({ token: TOKEN }));
 
     expect(await getScheduledTimes(services)).toEqual([shift.ends_at]);
   });

@@ -1,5 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 
+import type { ExpiredAccount } from './expiredAccounts';
 import type { RecordRow } from '../records/types';
 
 /** All of the account's local data has loaded. The persisted slices are already restored. */
@@ -10,4 +11,6 @@ export const accountOpened = createAction<{ rows: RecordRow[]; lastSyncedAt: str
 export type CloseReason = 'signedOut' | 'expired';
 
 /** Resets every slice. After `expired`, the account's data stays on the device for the next sign-in. */
-export const accountClosed = createAction<{ reason: CloseReason; email: string }>('session/accountClosed');
+export const accountClosed = createAction<{ reason: CloseReason; expiredAccount: ExpiredAccount | null }>(
+  'session/accountClosed',
+);

@@ -2,16 +2,25 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { tokenRejected } from '@/api/actions';
 
-import { accountOpened } from './actions';
+import { accountClosed, accountOpened } from './actions';
+import { expireSession } from './endSession';
+import { revokeQueuedTokens } from './revocationQueue';
 import { selectSessionStatus } from './selectors';
-import { expireSession, renewSession, restoreSession } from './thunks';
+import { noSessionFound } from './slice';
+import { renewSession, restoreSession } from './thunks';
+import { networkChanged } from '../connectivity/slice';
 import { appActivated } from '../lifecycle/actions';
 import type { AppStartListening } from '../types';
 
 export function addSessionListeners(startListening: AppStartListening): void {
   startListening({
     actionCreator: tokenRejected,
-    effect: (action, { dispatch }) => dispatch(expireSession(action.payload.token)),
+    effect: (action, { dispatch }) => dispatch(expireSession(action.payload)),
+  });
+
+  startListening({
+    matcher: isAnyOf(accountClosed, accountOpened, appActivated, networkChanged, noSessionFound),
+    effect: (_action, { dispatch }) => dispatch(revokeQueuedTokens()),
   });
 
   startListening({

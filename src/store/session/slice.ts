@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Session, User } from '@/api/generated';
 
 import { accountClosed, accountOpened } from './actions';
+import type { ExpiredAccount } from './expiredAccounts';
 
 export type SessionStatus =
   /** Reading the stored session. */
@@ -20,11 +21,11 @@ interface SessionState {
   status: SessionStatus;
   token: string | null;
   user: User | null;
-  /** The address of the account whose token the server rejected, until the next sign-in. */
-  expiredEmail: string | null;
+  /** Null while a user is signed in. */
+  expiredAccount: ExpiredAccount | null;
 }
 
-const initialState: SessionState = { status: 'starting', token: null, user: null, expiredEmail: null };
+const initialState: SessionState = { status: 'starting', token: null, user: null, expiredAccount: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -33,9 +34,13 @@ export const sessionSlice = createSlice({
     sessionChanged(state, action: PayloadAction<Session>) {
       state.token = action.payload.token;
       state.user = action.payload.user;
-      state.expiredEmail = null;
+      state.expiredAccount = null;
     },
-    sessionStatusChanged(state, action: PayloadAction<Exclude<SessionStatus, 'ready'>>) {
+    noSessionFound(state, action: PayloadAction<{ expiredAccount: ExpiredAccount | null }>) {
+      state.status = 'signedOut';
+      state.expiredAccount = action.payload.expiredAccount;
+    },
+    sessionStatusChanged(state, action: PayloadAction<'loading' | 'storageError' | 'missingKey'>) {
       state.status = action.payload;
     },
   },
@@ -45,9 +50,9 @@ export const sessionSlice = createSlice({
     });
     builder.addCase(accountClosed, (state, action) => {
       state.status = 'signedOut';
-      state.expiredEmail = action.payload.reason === 'expired' ? action.payload.email : null;
+      state.expiredAccount = action.payload.expiredAccount;
     });
   },
 });
 
-export const { sessionChanged, sessionStatusChanged } = sessionSlice.actions;
+export const { noSessionFound, sessionChanged, sessionStatusChanged } = sessionSlice.actions;

@@ -1,6 +1,8 @@
 import type { Session } from '@/api/generated';
 import type { Services } from '@/services/Services';
 
+import { clearExpiredAccounts } from './expiredAccounts';
+
 const SESSION_KEY = 'session';
 const INSTALLATION_MARKER_KEY = 'installed';
 const FORMAT_VERSION = 1;
@@ -28,6 +30,7 @@ export async function readSession({ secureStorage }: Services): Promise<Session 
 export async function deleteSessionOfPreviousInstallation(services: Services): Promise<void> {
   if ((await services.keyValueStorage.getItem(INSTALLATION_MARKER_KEY)) === null) {
     await deleteSession(services);
+    await clearExpiredAccounts(services);
     await services.keyValueStorage.setItem(INSTALLATION_MARKER_KEY, 'true');
   }
 }

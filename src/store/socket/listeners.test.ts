@@ -3,7 +3,7 @@ import { createTestStore } from '@test/createTestStore';
 import { emitAppState } from '@test/emitAppState';
 import { flushPromises } from '@test/fakeClock';
 
-import { signOut } from '../session/thunks';
+import { signOut } from '../session/endSession';
 
 it('does not connect while signed out', async () => {
   const { services } = await createTestStore({ user: null });

@@ -9,7 +9,7 @@ import { selectSyncSummary } from './selectors';
 import { syncNow } from './thunks';
 import { selectIsOffline } from '../connectivity/slice';
 import { saveRecord } from '../records/thunks';
-import { signOut } from '../session/thunks';
+import { signOut } from '../session/endSession';
 
 installFakeClock();
 

@@ -5,6 +5,7 @@ import { toDayKey } from '@/lib/dates/dayKeys';
 import type { PickedFile, SharedFile } from '@/services/files';
 
 import { selectIsContentHidden } from '../appLock/slice';
+import { selectIsOffline } from '../connectivity/slice';
 import { selectToken, selectUnsyncedCounts } from '../session/selectors';
 import { syncNow } from '../sync/thunks';
 import type { AppThunk } from '../types';
@@ -18,12 +19,15 @@ export type RestoreOutcome = TransferOutcome & { result?: ImportResult };
 /** Equals the server's limit, which it can report only after the upload has started. */
 const MAX_IMPORT_MEGABYTES = 64;
 
-/** Resolves with true when the server then has everything that this device has. */
-export function syncBeforeExport(): AppThunk<Promise<boolean>> {
+/** `incomplete` means that this device still has records or drafts that the server lacks. */
+export function syncBeforeExport(): AppThunk<Promise<'complete' | 'incomplete' | 'offline'>> {
   return async (dispatch, getState) => {
     await dispatch(syncNow());
+    if (selectIsOffline(getState())) {
+      return 'offline';
+    }
     const { recordCount, draftCount } = selectUnsyncedCounts(getState());
-    return recordCount + draftCount === 0;
+    return recordCount + draftCount === 0 ? 'complete' : 'incomplete';
   };
 }
 

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { selectCalls } from '@/store/records/selectors';
 import { syncNow } from '@/store/sync/thunks';
@@ -47,7 +47,7 @@ it('erases the device when a sync gets 401 before the deletion is confirmed', as
 
   sendResponse({ status: 204 });
 
-  expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Account deleted')).toBeOnTheScreen());
   expect(await readStoredCalls(services)).toEqual([]);
 });
 

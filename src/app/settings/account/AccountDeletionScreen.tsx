@@ -63,6 +63,11 @@ export function AccountDeletionScreen(): ReactElement {
           title="Communities you run"
           subtitle="The longest-standing member becomes admin"
         />
+        <SettingsRow
+          icon="copy"
+          title="Copies on your other phones"
+          subtitle="Encrypted and closed. Erase them from each phone's sign-in screen."
+        />
       </SettingsGroup>
       {isConfirming && <AccountDeletionSheet onClose={() => setIsConfirming(false)} />}
     </Screen>

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/Sheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useToast } from '@/hooks/useToast';
 import { accountDeletionSchema } from '@/lib/auth/schemas';
-import { deleteAccount } from '@/store/session/thunks';
+import { deleteAccount } from '@/store/session/endSession';
 
 /** Visible while mounted, so that closing it discards the typed password. */
 export function AccountDeletionSheet({ onClose }: { onClose: () => void }): ReactElement {

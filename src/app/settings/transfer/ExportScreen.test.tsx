@@ -74,6 +74,17 @@ it('says when the server is unreachable', async () => {
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
 });
 
+it('does not offer a partial export while the server is unreachable', async () => {
+  const { store, server } = await openExport();
+  server.setReachable(false);
+  await act(() => store.dispatch(saveRecord('calls', buildCall())));
+
+  await pressButton('Export');
+
+  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+  expect(screen.queryByText('Not in this export')).toBeNull();
+});
+
 it('says when the file cannot be written', async () => {
   const { shareFile } = await openExport();
   shareFile.mockRejectedValue(new Error('No space left on device'));

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { OFFLINE_ERROR } from '@/api/errors';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { shareExport, syncBeforeExport } from '@/store/transfer/thunks';
 
@@ -27,10 +28,13 @@ export function useExport(): ExportControls {
     const controller = new AbortController();
     controllerRef.current = controller;
     setState({ phase: 'running' });
-    if (isIncompleteAllowed || (await dispatch(syncBeforeExport()))) {
-      setState({ phase: 'idle', ...(await dispatch(shareExport(controller))) });
-    } else {
+    const syncResult = await dispatch(syncBeforeExport());
+    if (syncResult === 'offline') {
+      setState({ phase: 'idle', errorMessage: OFFLINE_ERROR.message });
+    } else if (syncResult === 'incomplete' && !isIncompleteAllowed) {
       setState({ phase: 'incomplete' });
+    } else {
+      setState({ phase: 'idle', ...(await dispatch(shareExport(controller))) });
     }
   }
 

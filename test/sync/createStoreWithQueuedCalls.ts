@@ -1,0 +1,20 @@
+import type { User } from '@/api/generated';
+import { saveRecords } from '@/store/records/thunks';
+
+import { createTestStore } from '../createTestStore';
+import { buildCall } from '../factories';
+import { flushPromises } from '../fakeClock';
+
+export async function createStoreWithQueuedCalls(user: User, callCount: number) {
+  const { store, services, server } = await createTestStore({ user });
+  server.setReachable(false);
+  await store.dispatch(
+    saveRecords(
+      'calls',
+      Array.from({ length: callCount }, () => buildCall()),
+    ),
+  );
+  await flushPromises();
+  server.setReachable(true);
+  return { store, services, server };
+}
