@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { renderWithStore } from '@test/renderWithStore';
@@ -42,6 +42,15 @@ it('hides the screen behind it from screen readers', async () => {
   await pressButton('More');
 
   expect(screen.queryByRole('button', { name: 'More' })).toBeNull();
+});
+
+it('announces its title when it opens', async () => {
+  await renderWithStore(<DeletionFlow />);
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await pressButton('More');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Entry');
 });
 
 it('unmounts its content after a backdrop press', async () => {
