@@ -7,7 +7,14 @@ import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
 
-export type FieldProps = { label: string; isLabelHidden?: boolean; hint?: string; error?: string };
+export type FieldProps = {
+  label: string;
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string;
+  /** Takes the parent's unused height. */
+  isExpanded?: boolean;
+};
 
 /** Lays out a form control with its label above, and its error or hint below. */
 export function Field({
@@ -15,10 +22,11 @@ export function Field({
   isLabelHidden = false,
   hint,
   error,
+  isExpanded = false,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isExpanded && styles.expandedField]}>
       {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
       {children}
       <FieldError message={error} />
@@ -33,4 +41,5 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
+  expandedField: { flexGrow: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { CONTAINER_PADDING, SPACING } from '@/constants/spacing';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useTint } from '@/hooks/useTint';
 
 import { AppText } from './AppText';
@@ -24,6 +25,9 @@ type SectionProps = {
   children: ReactNode;
 };
 
+/** A longer title wraps beside the detail or action instead of moving it to the next line. */
+const MIN_TITLE_WIDTH = 140;
+
 export function Section({
   color,
   icon,
@@ -34,12 +38,13 @@ export function Section({
   children,
 }: SectionProps): ReactElement {
   const tint = useTint(color);
+  const fontScale = useFontScale();
 
   return (
     <SectionBand color={tint} style={isCompact ? styles.compactSection : styles.section}>
       {title !== undefined && (
         <Row isWrapping style={[styles.header, isCompact && styles.compactHeader]}>
-          <Row style={styles.title}>
+          <Row style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
             {icon && <Icon name={icon} size={17} color={tint} />}
             <AppText role="heading" variant="sectionTitle" color={tint} style={styles.title}>
               {title}
@@ -65,5 +70,5 @@ const styles = StyleSheet.create({
   compactSection: { paddingVertical: SPACING.xs },
   header: { justifyContent: 'space-between' },
   compactHeader: { paddingTop: CONTAINER_PADDING - SPACING.xs },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -81,6 +81,7 @@ export function TextEditorScreen({
       <TextField
         label={`Your ${noun}`}
         isLabelHidden
+        isExpanded
         multiline
         autoFocus={editor.draft.text === ''}
         placeholder={placeholder}
@@ -107,5 +108,5 @@ export function TextEditorScreen({
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 260 },
+  input: { minHeight: 180 },
 });

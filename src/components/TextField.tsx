@@ -27,6 +27,7 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
+  isExpanded,
   characterLimit = Infinity,
   isPassword = false,
   icon,
@@ -42,10 +43,17 @@ export function TextField({
   const validBorderColor = isFocused ? colors.primary : colors.outline;
 
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={visibleError}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={visibleError}
+      isExpanded={isExpanded}
+    >
       <View
         style={[
           styles.box,
+          isExpanded && styles.expandedBox,
           { backgroundColor: colors.surface, borderColor: visibleError ? colors.danger : validBorderColor },
         ]}
       >
@@ -87,6 +95,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     paddingLeft: SPACING.md,
   },
+  expandedBox: { flexGrow: 1 },
   // No lineHeight: it misaligns the text of a single-line input on iOS.
   input: {
     flex: 1,
@@ -98,5 +107,10 @@ const styles = StyleSheet.create({
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,
   },
-  multilineInput: { minHeight: 112, lineHeight: TYPOGRAPHY.body.lineHeight, textAlignVertical: 'top' },
+  multilineInput: {
+    alignSelf: 'stretch',
+    minHeight: 112,
+    lineHeight: TYPOGRAPHY.body.lineHeight,
+    textAlignVertical: 'top',
+  },
 });

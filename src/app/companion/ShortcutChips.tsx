@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import type { AiIntent } from '@/api/generated';
 import { Chip } from '@/components/Chip';
+import { ScrollingRow } from '@/components/ScrollingRow';
 import type { IconName } from '@/constants/icons';
-import { SPACING } from '@/constants/spacing';
 
 import { CallPickerChip } from './CallPickerChip';
 
@@ -39,13 +38,7 @@ export function ShortcutChips({ hasCall, isDisabled, onSend }: ShortcutChipsProp
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <ScrollingRow gap="xs">
       {!hasCall && <CallPickerChip />}
       {(hasCall ? CALL_SHORTCUTS : GENERAL_SHORTCUTS).map((shortcut) => (
         <Chip
@@ -56,14 +49,6 @@ export function ShortcutChips({ hasCall, isDisabled, onSend }: ShortcutChipsProp
           onPress={() => sendShortcut(shortcut)}
         />
       ))}
-    </ScrollView>
+    </ScrollingRow>
   );
 }
-
-const HIT_SLOP = 6;
-
-const styles = StyleSheet.create({
-  // The row reaches the screen's edges, and includes the chips' hitSlop, which a ScrollView would clip.
-  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -HIT_SLOP },
-  chips: { gap: 6, paddingHorizontal: SPACING.lg, paddingVertical: HIT_SLOP },
-});

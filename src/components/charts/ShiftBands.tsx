@@ -11,7 +11,7 @@ type ShiftBandsProps = { spans: readonly ShiftSpan[]; scaleX: TrendScales['scale
 const BAND_RADIUS = 6;
 
 /** From the top of the plot to its bottom. A band is faint behind the lines and distinct at the day axis. */
-const GRADIENT_OPACITIES = [0.02, 0.04, 0.07, 0.22];
+const GRADIENT_OPACITIES = [0.03, 0.07, 0.17];
 
 /** A Skia element that shades the on-duty time of a trend chart. */
 export function ShiftBands({ spans, scaleX, color }: ShiftBandsProps): ReactElement {

@@ -25,7 +25,7 @@ export function ShiftReminderSwitch(): ReactElement {
     <>
       <SwitchRow
         title="End-of-shift reminder"
-        subtitle="A silent prompt to check in as your shift ends"
+        subtitle="A silent nudge to check in"
         leading={<IconTile icon="alarm" />}
         value={isEnabled}
         onChange={handleChange}
