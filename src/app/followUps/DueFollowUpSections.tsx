@@ -28,7 +28,8 @@ export function DueFollowUpSections(): ReactElement[] {
       icon="heart"
       title="Follow-up"
       action={{
-        label: 'Hide for today',
+        label: 'Dismiss',
+        'aria-label': 'Dismiss follow-up',
         onPress: () => dispatch(followUpDismissed({ callId: call.id, day })),
       }}
     >

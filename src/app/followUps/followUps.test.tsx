@@ -72,10 +72,10 @@ it.each([
   expect(screen.getByRole(expectedRole, { name: expectedName })).toBeOnTheScreen();
 });
 
-it("hides the card and today's notification, and keeps the later ones", async () => {
+it("dismisses the card and today's notification, and keeps the later ones", async () => {
   const { notifications } = await renderCall(3);
 
-  await pressButton('Hide for today');
+  await pressButton('Dismiss follow-up');
 
   expect(queryHomeCard()).not.toBeOnTheScreen();
   expect(notifications.getScheduled()).toHaveLength(2);

@@ -12,7 +12,7 @@ type PromptThemeChipsProps = {
 
 export function PromptThemeChips({ selectedTheme, onSelect }: PromptThemeChipsProps): ReactElement {
   return (
-    <ScrollingRow>
+    <ScrollingRow gap="xs">
       {PROMPT_THEME_NAMES.map((theme) => (
         <Chip
           key={theme}

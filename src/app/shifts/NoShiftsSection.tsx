@@ -4,8 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { LoadingState } from '@/components/LoadingState';
 import { Section } from '@/components/Section';
-import { useAppSelector } from '@/hooks/useAppSelector';
-import { selectIsFirstDownload, selectSyncSummary } from '@/store/sync/selectors';
+import { useIsDownloading } from '@/hooks/useIsDownloading';
 
 import { AddShiftsSheet } from './AddShiftsSheet';
 
@@ -13,14 +12,12 @@ type NoShiftsSectionProps = { title: string };
 
 export function NoShiftsSection({ title }: NoShiftsSectionProps): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
-  const isDownloading = useAppSelector(
-    (state) => selectIsFirstDownload(state) && selectSyncSummary(state).status === 'syncing',
-  );
+  const isDownloading = useIsDownloading();
 
   if (isDownloading) {
     return (
       <Section color="shifts">
-        <LoadingState label="Getting your shifts" />
+        <LoadingState label="Loading your shifts" />
       </Section>
     );
   }

@@ -1,4 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Inset } from '@/components/Inset';
@@ -7,6 +9,7 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { useIsDownloading } from '@/hooks/useIsDownloading';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import type { DayKey } from '@/lib/dates/dayKeys';
 import { selectIsOffline } from '@/store/connectivity/slice';
@@ -21,15 +24,19 @@ import { NoShiftsSection } from './NoShiftsSection';
 export function ShiftsScreen(): ReactElement {
   const shifts = useAppSelector(selectShifts);
   const isOffline = useAppSelector(selectIsOffline);
+  const isDownloading = useIsDownloading();
+  const scrollRef = useRef<ScrollView>(null);
   const refresh = useSyncRefresh();
   const [openDay, setOpenDay] = useState<DayKey | null>(null);
   const [isAdding, setIsAdding] = useState(false);
+  useScrollToTop(scrollRef);
 
   return (
     <Screen
       title="Shifts"
       tint="shifts"
       layout="sections"
+      scrollRef={scrollRef}
       refresh={refresh}
       actions={
         <IconButton
@@ -50,8 +57,8 @@ export function ShiftsScreen(): ReactElement {
         <MonthCalendar shifts={shifts} onDayPress={setOpenDay} />
       </Section>
       {shifts.length === 0 && <NoShiftsSection title="No shifts yet" />}
-      <WeeklyLoadSections />
-      <Section icon="notifications" title="Reminder">
+      {!isDownloading && <WeeklyLoadSections />}
+      <Section>
         <ShiftReminderSwitch />
       </Section>
       {openDay && <DaySheet day={openDay} onClose={() => setOpenDay(null)} />}

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectCheckIns } from '@/store/records/selectors';
 import { buildCall } from '@test/factories';
+import { createFakeServer } from '@test/fakes/createFakeServer';
 import { renderApp } from '@test/renderApp';
 import { pressButton, pressControl } from '@test/userActions';
 import { buildNightShift, buildNightShiftRecords, buildPastCheckIn, getPastTimestamp } from '@test/wellness';
@@ -31,6 +32,16 @@ it('offers a new user a check-in', async () => {
   await pressButton('Check in now');
 
   expect(screen.getByRole('heading', { name: 'How are you doing?' })).toBeOnTheScreen();
+});
+
+it('reports no missing data during the first download', async () => {
+  const server = createFakeServer();
+  server.deferNextResponse('POST /sync');
+
+  await renderWellnessTab({ server });
+
+  expect(screen.getByText('Loading your check-ins')).toBeOnTheScreen();
+  expect(screen.queryByText('No clear pattern yet')).toBeNull();
 });
 
 describe('chart', () => {

@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TREND_DAY_COUNTS } from '@/constants/trends';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { useIsDownloading } from '@/hooks/useIsDownloading';
 import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { selectCheckIns } from '@/store/records/selectors';
 
@@ -23,6 +24,7 @@ export function WellnessScreen(): ReactElement {
   const refresh = useSyncRefresh();
   const [dayCount, setDayCount] = useState<number>(TREND_DAY_COUNTS[0]);
   const hasCheckIns = useAppSelector((state) => selectCheckIns(state).length > 0);
+  const isDownloading = useIsDownloading();
   useScrollToTop(scrollRef);
 
   return (
@@ -44,9 +46,9 @@ export function WellnessScreen(): ReactElement {
       }
     >
       {hasCheckIns ? <TrendSection dayCount={dayCount} /> : <NoCheckInsSection />}
-      <TopPatternSection />
+      {!isDownloading && <TopPatternSection />}
       <JournalSection />
-      <RecoverySection />
+      {!isDownloading && <RecoverySection />}
       {hasCheckIns && <RecentCheckInsSection />}
     </Screen>
   );

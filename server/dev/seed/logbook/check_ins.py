@@ -11,7 +11,7 @@ from tailboard.logbook.enums import CheckInKind, ShiftType
 from tailboard.logbook.schemas.base import Record
 
 DAILY_PROBABILITY = 0.82
-POST_CALL_PROBABILITY = 0.12
+POST_CALL_PROBABILITY = 0.3
 NOTE_PROBABILITY = 0.15
 RESTED_SLEEP_HOURS = 7.5
 SLEEP_HOURS_AFTER_SHIFT: dict[ShiftType | None, float] = {

@@ -34,7 +34,8 @@ export function DaySheet({ day, onClose }: DaySheetProps): ReactElement {
       footer={
         <ButtonRow>
           <Button
-            label="Start a rotation"
+            label="Rotation"
+            aria-label="Start a rotation"
             variant="secondary"
             onPress={() => navigation.navigate('Rotation', { day })}
           />

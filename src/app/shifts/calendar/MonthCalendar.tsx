@@ -41,7 +41,11 @@ export function MonthCalendar({ shifts, selectedDay, onDayPress }: MonthCalendar
     .runOnJS(true)
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .failOffsetY([-SCROLL_ACTIVATION_DISTANCE, SCROLL_ACTIVATION_DISTANCE])
-    .onEnd((event) => moveMonth(-Math.sign(event.translationX)));
+    .onEnd((event, isCompleted) => {
+      if (isCompleted) {
+        moveMonth(-Math.sign(event.translationX));
+      }
+    });
 
   return (
     <View>

@@ -11,13 +11,24 @@ import { Touchable } from '@/components/Touchable';
 import { CYCLE_LENGTH_LIMITS, type DayPattern } from '@/constants/rotations';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
+import { addDaysToKey, type DayKey } from '@/lib/dates/dayKeys';
+import { formatWeekday } from '@/lib/dates/formatting';
 import { formatCount } from '@/lib/text/formatCount';
 import { playSelectionHaptic } from '@/services/haptics';
 
-type CycleEditorProps = { value: DayPattern; onChange: (dayPattern: DayPattern) => void; error?: string };
+type CycleEditorProps = {
+  value: DayPattern;
+  firstDay: DayKey;
+  onChange: (dayPattern: DayPattern) => void;
+  error?: string;
+};
 
-export function CycleEditor({ value, onChange, error }: CycleEditorProps): ReactElement {
+export function CycleEditor({ value, firstDay, onChange, error }: CycleEditorProps): ReactElement {
   const { colors } = useTheme();
+
+  function formatCycleDay(dayIndex: number): string {
+    return formatWeekday(addDaysToKey(firstDay, dayIndex));
+  }
 
   function resizeCycle(length: number): void {
     onChange(Array.from({ length }, (_, dayIndex) => value[dayIndex] ?? false));
@@ -46,13 +57,13 @@ export function CycleEditor({ value, onChange, error }: CycleEditorProps): React
           <View key={dayIndex} style={styles.column}>
             <Touchable
               role="checkbox"
-              aria-label={`Work on day ${dayIndex + 1}`}
+              aria-label={`Work on day ${dayIndex + 1}, ${formatCycleDay(dayIndex)}`}
               aria-checked={hasShift}
               onPress={() => toggleDay(dayIndex)}
               style={[styles.day, { backgroundColor: hasShift ? colors.shifts : colors.surfaceRaised }]}
             >
-              <ChartLabel variant="sectionTitle" color={hasShift ? 'background' : 'text'}>
-                {dayIndex + 1}
+              <ChartLabel variant="label" color={hasShift ? 'background' : 'text'}>
+                {formatCycleDay(dayIndex)}
               </ChartLabel>
               <ChartLabel color={hasShift ? 'background' : 'textSecondary'}>
                 {hasShift ? 'On' : 'Off'}

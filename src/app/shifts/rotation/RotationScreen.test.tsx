@@ -1,20 +1,16 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { selectShifts } from '@/store/records/selectors';
 import { pickDateTime } from '@test/pickers';
 import { installShiftClock, renderShiftsTab } from '@test/shiftScreens';
 import { buildShiftTimes } from '@test/timestamps';
-import { pressButton } from '@test/userActions';
+import { pressButton, pressControl } from '@test/userActions';
 
 installShiftClock();
 
 async function openRotation() {
   await pressButton('Add shifts');
   await pressButton('A repeating rotation');
-}
-
-async function pressRadio(name) {
-  await userEvent.press(screen.getByRole('radio', { name }));
 }
 
 describe('RotationScreen', () => {
@@ -28,7 +24,7 @@ describe('RotationScreen', () => {
     ];
 
     for (const [role, name] of taps) {
-      await userEvent.press(await screen.findByRole(role, { name }));
+      await pressControl(role, name);
     }
 
     await screen.findByText('122 shifts added');
@@ -42,7 +38,7 @@ describe('RotationScreen', () => {
     await renderShiftsTab();
     await openRotation();
 
-    await pressRadio(/^24\/72/);
+    await pressControl('radio', /^24\/72/);
     await pressButton('Sunday, January 24');
 
     expect(screen.getAllByRole('button', { name: /24 h shift$/ })).toHaveLength(2);
@@ -65,12 +61,12 @@ describe('RotationScreen', () => {
     const { store } = await renderShiftsTab();
     await openRotation();
 
-    await pressRadio(/^My own cycle/);
+    await pressControl('radio', /^My own cycle/);
     await pressButton('Increase cycle length');
-    await userEvent.press(screen.getByRole('checkbox', { name: 'Work on day 8' }));
+    await pressControl('checkbox', 'Work on day 8, Fri');
     await pressButton('Starts');
     await pickDateTime(new Date('2027-01-22T18:30'));
-    await pressRadio('1 month');
+    await pressControl('radio', '1 month');
     await pressButton('Add 3 shifts');
 
     await screen.findByText('3 shifts added');
@@ -85,7 +81,7 @@ describe('RotationScreen', () => {
   it('refuses a custom cycle without a work day', async () => {
     await renderShiftsTab();
     await openRotation();
-    await pressRadio(/^My own cycle/);
+    await pressControl('radio', /^My own cycle/);
 
     await pressButton('Nothing to add');
 

@@ -28,9 +28,8 @@ export function RotationScreen({ route }: StaticScreenProps<{ day: DayKey } | un
   const today = useToday();
   const { is24Hour } = useTimeFormat();
   const scrollRef = useRef<ScrollView>(null);
-  const { form, isSaved, rotationCode, rotationShifts, plan, changePreset, submitRotation } = useRotationForm(
-    route.params?.day ?? today,
-  );
+  const { form, isSaved, rotationCode, firstDay, rotationShifts, plan, changePreset, submitRotation } =
+    useRotationForm(route.params?.day ?? today);
   const { control, formState } = form;
 
   function revealPatternError(errors: FieldErrors<RotationFormValues>): void {
@@ -69,7 +68,12 @@ export function RotationScreen({ route }: StaticScreenProps<{ day: DayKey } | un
           control={control}
           name="dayPattern"
           render={({ field, fieldState }) => (
-            <CycleEditor value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+            <CycleEditor
+              value={field.value}
+              firstDay={firstDay}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
           )}
         />
       )}

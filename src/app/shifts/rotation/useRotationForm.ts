@@ -23,6 +23,7 @@ type RotationForm = {
   form: UseFormReturn<RotationFormValues>;
   isSaved: boolean;
   rotationCode: RotationCode;
+  firstDay: DayKey;
   /** Every shift of the rotation, including those that plan skips as duplicates. */
   rotationShifts: PlannedShift[];
   plan: RotationPlan;
@@ -69,6 +70,7 @@ export function useRotationForm(initialDay: DayKey): RotationForm {
     form,
     isSaved,
     rotationCode,
+    firstDay,
     rotationShifts,
     plan: planRotation(shifts, rotationShifts),
     changePreset,

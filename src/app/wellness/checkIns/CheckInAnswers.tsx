@@ -10,13 +10,17 @@ import { listCheckInAnswers } from '@/lib/checkIns/summarizeCheckIn';
 
 type CheckInAnswersProps = { checkIn: CheckIn };
 
+const TILES_PER_LINE = 4;
+
 export function CheckInAnswers({ checkIn }: CheckInAnswersProps): ReactElement {
   const { colors } = useTheme();
+  const answers = listCheckInAnswers(checkIn);
+  const flexGrow = answers.length === TILES_PER_LINE ? 1 : 0;
 
   return (
     <Row isWrapping gap="xs" style={styles.row}>
-      {listCheckInAnswers(checkIn).map(({ label, text, color }) => (
-        <View key={label} style={[styles.tile, { backgroundColor: colors.surfaceRaised }]}>
+      {answers.map(({ label, text, color }) => (
+        <View key={label} style={[styles.tile, { flexGrow, backgroundColor: colors.surfaceRaised }]}>
           <AppText variant="micro" color="textSecondary">
             {label}
           </AppText>
