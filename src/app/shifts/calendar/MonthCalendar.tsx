@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Shift } from '@/api/generated';
-import { AppText } from '@/components/AppText';
 import { ChartLabel } from '@/components/charts/ChartLabel';
 import { IconButton } from '@/components/IconButton';
+import { LiveText } from '@/components/LiveText';
 import { SPACING } from '@/constants/spacing';
 import { useToday } from '@/hooks/useNow';
 import type { DayKey } from '@/lib/dates/dayKeys';
@@ -50,15 +50,14 @@ export function MonthCalendar({ shifts, selectedDay, onDayPress }: MonthCalendar
   return (
     <View>
       <View style={styles.header}>
-        <AppText
+        <LiveText
           role="heading"
-          aria-live="polite"
           variant="subheading"
           maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={styles.column}
         >
           {formatMonth(monthStart)}
-        </AppText>
+        </LiveText>
         {monthStart !== getMonthStart(today) && (
           <IconButton
             icon="today-outline"
