@@ -17,15 +17,18 @@ const TOAST_KINDS = {
   error: { icon: 'alert-circle', color: 'danger', durationMs: 6000, playHaptic: playErrorHaptic },
 } as const;
 
-const DEFAULT_ANCHOR: ToastAnchor = { edge: 'bottom', offset: 0 };
+/** A top anchor takes precedence. Otherwise the toast must clear every bottom anchor. */
+function resolveAnchor(anchors: ToastAnchor[]): ToastAnchor {
+  const topAnchor = anchors.find(({ edge }) => edge === 'top');
+  return topAnchor ?? { edge: 'bottom', offset: Math.max(0, ...anchors.map(({ offset }) => offset)) };
+}
 
 /** Shows one toast at a time: above the focused screen's footer, or at the top while a sheet is open. */
 export function ToastHost({ children }: ToastHostProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<{ message: string; kind: ToastKind } | null>(null);
   const [anchors, setAnchors] = useState<ToastAnchor[]>([]);
-  const { edge, offset } =
-    anchors.find((anchor) => anchor.edge === 'top') ?? anchors.at(-1) ?? DEFAULT_ANCHOR;
+  const { edge, offset } = resolveAnchor(anchors);
 
   const showToast = useCallback<ShowToast>((message, kind = 'success') => {
     TOAST_KINDS[kind].playHaptic();

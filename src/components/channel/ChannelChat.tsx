@@ -1,5 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isNotFoundError } from '@/api/errors';
 import { MessageComposer } from '@/components/chat/MessageComposer';
@@ -8,6 +10,7 @@ import { SPACING } from '@/constants/spacing';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useNotFoundEffect } from '@/hooks/useNotFoundEffect';
+import { useToastAnchor } from '@/hooks/useToastAnchor';
 import { useGetChannelHistoryQuery } from '@/store/chat/chatApi';
 import { sendMessage } from '@/store/chat/sending';
 import { selectIsSocketConnected } from '@/store/socket/slice';
@@ -33,10 +36,14 @@ export function ChannelChat({
 }: ChannelChatProps): ReactElement {
   const { channelId } = messagesProps;
   const dispatch = useAppDispatch();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [footerHeight, setFooterHeight] = useState(0);
   const isConnected = useAppSelector(selectIsSocketConnected);
   const historyQuery = useGetChannelHistoryQuery(channelId, { refetchOnMountOrArgChange: true });
 
   useNotFoundEffect(historyQuery, onRefused);
+  useToastAnchor(isFocused, { edge: 'bottom', offset: insets.bottom + footerHeight });
 
   return (
     <>
@@ -49,7 +56,7 @@ export function ChannelChat({
           {(history) => <ChannelMessages {...messagesProps} history={history} />}
         </QueryBoundary>
       </View>
-      <View style={styles.footer}>
+      <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footer}>
         {historyQuery.data && (
           <ChannelStatusBanner
             hasCatchUpFailed={historyQuery.isError && !isNotFoundError(historyQuery.error)}
