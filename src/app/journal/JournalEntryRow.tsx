@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { RecordRow } from '@/components/RecordRow';
@@ -20,7 +20,12 @@ type JournalEntryRowProps = { header: JournalEntryHeader };
 export function JournalEntryRow({ header }: JournalEntryRowProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const preview = useAppSelector((state) => selectEntryPreview(state, header.id));
+  const isFocused = useIsFocused();
+  // Beneath the editor the preview is not updated, so that a keystroke re-renders no row.
+  const preview = useAppSelector(
+    (state) => selectEntryPreview(state, header.id),
+    (previousPreview, nextPreview) => !isFocused || previousPreview === nextPreview,
+  );
   const hasDraft = useAppSelector((state) => selectHasTextDraft(state, `journal:${header.id}`));
   const syncStatus = useAppSelector((state) => selectRecordSyncStatus(state, 'journal_entries', header.id));
 
