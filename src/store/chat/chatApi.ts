@@ -58,8 +58,10 @@ export function updateChannelHistory(
 ): AppThunk {
   return (dispatch) => {
     dispatch(
-      chatApi.util.updateQueryData('getChannelHistory', channelId, (history) => {
-        Object.assign(history, getChanges(current(history)));
+      chatApi.util.updateQueryData('getChannelHistory', channelId, (draft) => {
+        // RTK Query would deep-copy every message to apply a mutation of draft, but not a returned value.
+        const history = current(draft);
+        return { ...history, ...getChanges(history) };
       }),
     );
   };
