@@ -1,29 +1,29 @@
+import { bisector } from 'd3-array';
+
 /**
- * Inserts `additions`, in any order, into `sortedRecords` in one pass. Ties are ordered by id, so that
- * every device lists them alike.
+ * Inserts `additions`, in any order, into `sortedRecords` with one binary search each. Ties are ordered by
+ * id, so that every device lists them alike.
  */
 export function mergeNewestFirst<Item extends { id: string }>(
   sortedRecords: readonly Item[],
   additions: readonly Item[],
   getTimestamp: (record: Item) => string,
 ): Item[] {
-  function isNewer(record: Item, other: Item): boolean {
+  function compareNewestFirst(record: Item, other: Item): number {
     const timestamp = getTimestamp(record);
     const otherTimestamp = getTimestamp(other);
-    return timestamp === otherTimestamp ? record.id > other.id : timestamp > otherTimestamp;
+    const isNewer = timestamp === otherTimestamp ? record.id > other.id : timestamp > otherTimestamp;
+    return isNewer ? -1 : 1;
   }
 
-  // Oldest first, so that pop() returns the newest addition.
-  const remainingAdditions = [...additions].sort((left, right) => (isNewer(left, right) ? 1 : -1));
+  const { left: findInsertionIndex } = bisector(compareNewestFirst);
   const mergedRecords: Item[] = [];
-  for (const record of sortedRecords) {
-    let addition = remainingAdditions.at(-1);
-    while (addition !== undefined && isNewer(addition, record)) {
-      mergedRecords.push(addition);
-      remainingAdditions.pop();
-      addition = remainingAdditions.at(-1);
-    }
-    mergedRecords.push(record);
+  let startIndex = 0;
+  for (const addition of [...additions].sort(compareNewestFirst)) {
+    const endIndex = findInsertionIndex(sortedRecords, addition, startIndex);
+    sortedRecords.slice(startIndex, endIndex).forEach((record) => mergedRecords.push(record));
+    mergedRecords.push(addition);
+    startIndex = endIndex;
   }
-  return mergedRecords.concat(remainingAdditions.reverse());
+  return mergedRecords.concat(sortedRecords.slice(startIndex));
 }
