@@ -33,7 +33,7 @@ test('every paid entry point of the Calls tab sends a free user to the Paywall',
   await expectPaywall(page);
 });
 
-test('a purchase from a locked section lands on the paid charts', async ({ api, openDevice }) => {
+test('a purchase from a locked section opens the paid charts', async ({ api, openDevice }) => {
   const page = await openDevice((await api.createAccount()).email);
   await logRoutineCall(page, 'Fall');
   await openCallsSegment(page, 'Analytics');
@@ -45,7 +45,7 @@ test('a purchase from a locked section lands on the paid charts', async ({ api, 
   await expect(getChartValue(page, 'Fall: 1')).toBeVisible();
 });
 
-test('a purchase from the recap teaser lands on the full recap', async ({ api, openDevice }) => {
+test('a purchase from the recap teaser opens the full recap', async ({ api, openDevice }) => {
   const page = await openDevice((await api.createAccount()).email);
   // A new account has no recap before next Monday, so its recap requests use a seeded account's token.
   const { token } = await api.signIn('pro@example.com');

@@ -20,7 +20,7 @@ async function createAccountWithEntry(api: TestApi, purchasedAt = new Date()) {
   return account;
 }
 
-test('a purchase from Skills lands on the map, and a skill logged offline syncs', async ({
+test('a purchase from Skills opens the map, and a skill logged offline syncs', async ({
   api,
   openDevice,
 }) => {

@@ -1,6 +1,6 @@
 import { pressButton, pressControl } from './userActions';
 
-/** Goes from Home to the Outcome step, with only the required fields set. */
+/** Navigates from Home to the Outcome step, with only the required fields set. */
 export async function fillRequiredFields() {
   await pressButton('Log call');
   await pressControl('radio', 'Chest pain');

@@ -9,7 +9,7 @@ import { downloadExport, enableAppLock, openSettings, restoreFile, setVisibility
 
 const LONG_NAME = 'Alexandria Konstantinopoulos-Featherstonehaugh de la Cruz y Montgomery-Whitfield';
 
-/** Goes from one screen of Settings to another. */
+/** Navigates from one screen of Settings to another. */
 async function switchToRow(page: Page, rowTitle: string) {
   await getButton(page, 'Go back').click();
   await getButton(page, new RegExp(`^${rowTitle}`)).click();

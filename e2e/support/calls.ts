@@ -12,7 +12,7 @@ export function getCallRow(page: Page, callType: string) {
   return getButton(page, new RegExp(`^${callType} · `));
 }
 
-/** Goes from Home or My Calls to the Outcome step. callType must be one of the shortcuts. */
+/** Navigates from Home or My Calls to the Outcome step. callType must be one of the shortcuts. */
 export async function fillRequiredFields(page: Page, callType = 'Chest pain') {
   await getButton(page, 'Log call').click();
   await getRadio(page, callType).click();

@@ -17,7 +17,7 @@ export function acceptNextAuthentication(page: Page) {
   page.once('dialog', (dialog) => dialog.accept());
 }
 
-/** Goes from Home to the App lock screen. */
+/** Navigates from Home to the App lock screen. */
 export async function enableAppLock(page: Page) {
   await openSettings(page, 'App lock');
   acceptNextAuthentication(page);

@@ -22,7 +22,7 @@ export async function expectHome(page: Page) {
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 }
 
-/** Goes from Welcome to Home. */
+/** Navigates from Welcome to Home. */
 export async function signIn(page: Page, api: TestApi, email: string, password = TEST_PASSWORD) {
   await page.getByRole('button', { name: 'Sign in' }).click();
   await enterCode(page, await submitCredentials(page, api, email, password));

@@ -51,7 +51,7 @@ def init_database(app: Flask, config: Config) -> None:
         "hide_parameters": True,
         "pool_pre_ping": True,
         "pool_size": POOL_SIZE,
-        # An overflow connection is closed after use, so a busy process would keep paying to connect.
+        # An overflow connection is closed after use, so a busy process would reconnect repeatedly.
         "max_overflow": 0,
         "pool_timeout": POOL_TIMEOUT_SECONDS,
         "connect_args": {

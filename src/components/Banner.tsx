@@ -5,7 +5,7 @@ import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { CONTAINER_PADDING, RADII, SPACING } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
-import { withOpacity } from '@/lib/color/withOpacity';
+import { applyOpacity } from '@/lib/color/applyOpacity';
 
 import type { Action } from './action';
 import { AppText } from './AppText';
@@ -20,7 +20,7 @@ export function Banner({ title, message, icon, color, action }: BannerProps): Re
   const { colors } = useTheme();
 
   return (
-    <View style={[styles.banner, { backgroundColor: withOpacity(colors[color], FILL_OPACITY) }]}>
+    <View style={[styles.banner, { backgroundColor: applyOpacity(colors[color], FILL_OPACITY) }]}>
       <Icon name={icon} color={color} />
       <View style={styles.text}>
         <AppText variant="sectionTitle" color={color}>

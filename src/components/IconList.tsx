@@ -13,7 +13,7 @@ export type IconListItem = { icon: IconName; title: string; description: string;
 
 type IconListProps = { items: readonly IconListItem[] };
 
-/** Statements that are read and not tapped, so they sit closer together than ListRows. */
+/** Its rows are not touch targets, so their spacing is smaller than that of ListRows. */
 export function IconList({ items }: IconListProps): ReactElement {
   return (
     <View style={styles.list}>

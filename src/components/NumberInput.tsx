@@ -5,15 +5,15 @@ import { RADII } from '@/constants/spacing';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
-import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput';
 
-export type NumberInputProps = AppTextInputProps & { isFocused: boolean; hasError: boolean };
+export type NumberInputProps = ThemedTextInputProps & { isFocused: boolean; hasError: boolean };
 
 export function NumberInput({ isFocused, hasError, style, ...inputProps }: NumberInputProps): ReactElement {
   const { colors } = useTheme();
 
   return (
-    <AppTextInput
+    <ThemedTextInput
       keyboardType="number-pad"
       {...inputProps}
       style={[

@@ -19,7 +19,7 @@ type QueryStateProps<Data> = {
 
 type QueryBoundaryProps<Data> = QueryStateProps<Data> & { children: (data: Data) => ReactNode };
 
-/** Renders children once the query has data, which a failed refetch keeps. Until then it shows why not. */
+/** Renders a loading, offline or error state until query has data, which a failed refetch keeps. */
 export function QueryBoundary<Data>({ children, ...stateProps }: QueryBoundaryProps<Data>): ReactNode {
   const { data } = stateProps.query;
   if (data !== undefined) {

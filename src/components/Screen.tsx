@@ -11,7 +11,7 @@ import { SPACING } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 import { TintContext } from '@/hooks/useTint';
 import { useToastAnchor } from '@/hooks/useToastAnchor';
-import { withOpacity } from '@/lib/color/withOpacity';
+import { applyOpacity } from '@/lib/color/applyOpacity';
 
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -56,7 +56,7 @@ export function Screen({
         style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top, paddingBottom }]}
       >
         <LinearGradient
-          colors={[withOpacity(colors[tint], GRADIENT_OPACITY), withOpacity(colors[tint], 0)]}
+          colors={[applyOpacity(colors[tint], GRADIENT_OPACITY), applyOpacity(colors[tint], 0)]}
           style={[styles.gradient, { height: insets.top + GRADIENT_HEIGHT }]}
         />
         <ScreenHeader {...headerProps} />

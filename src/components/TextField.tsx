@@ -7,14 +7,14 @@ import { TYPOGRAPHY } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { getLengthError } from '@/lib/text/getLengthError';
 
-import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput';
 
 // maxLength is excluded because it truncates pasted text without a message.
 export type TextFieldProps = FieldProps &
-  Omit<AppTextInputProps, 'maxLength' | 'secureTextEntry'> & {
+  Omit<ThemedTextInputProps, 'maxLength' | 'secureTextEntry'> & {
     value: string;
     /** Shows an error while value is longer. The caller must still refuse to save it. */
     characterLimit?: number;
@@ -58,7 +58,7 @@ export function TextField({
         ]}
       >
         {icon && <Icon name={icon} color="textSecondary" />}
-        <AppTextInput
+        <ThemedTextInput
           aria-label={label}
           accessibilityHint={visibleError ?? hint}
           {...(isPassword && { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false })}

@@ -91,7 +91,7 @@ def delete_user_challenges(user_id: UUID) -> None:
 def _send_code(challenge: Challenge) -> None:
     _check_lockout(_get_attempt_counter(challenge))
     refusal = _find_refusal(challenge)
-    # Nobody learns the code of a refused challenge, which otherwise behaves like any other.
+    # The code of a refused challenge is never sent. The challenge otherwise behaves like any other.
     code = secrets.token_hex() if refusal else generate_code(challenge.purpose)
     challenge.code_hash = hash_code(challenge.id, code)
     challenge.code_sent_at = get_current_time()
@@ -101,7 +101,7 @@ def _send_code(challenge: Challenge) -> None:
 
 
 def _find_refusal(challenge: Challenge) -> MailContent | None:
-    """Return the mail that replaces the code when the address is unsuitable. Only its mailbox is told."""
+    """Return the mail that replaces the code for an ineligible address. The response is unaffected."""
     is_registered = find_user_by_email(challenge.email) is not None
     if challenge.purpose in (ChallengePurpose.REGISTRATION, ChallengePurpose.EMAIL_CHANGE):
         return mail_content.ADDRESS_ALREADY_REGISTERED if is_registered else None

@@ -30,7 +30,7 @@ def _get_challenge_key() -> str:
     return _get_body_key(CodeResendSchema, "challenge_id")
 
 
-# Leaves room for a class that signs up together behind one address.
+# High enough for a class of students who register together from one IP address.
 limit_per_client = limiter.limit("60/minute;600/hour")
 
 limit_mail_per_email = limiter.limit(

@@ -15,7 +15,7 @@ from tailboard.chat.models import Channel, Message, ReadMarker
 from tailboard.chat.views import MessageView, build_message_view
 from tailboard.database import db
 
-# A badge shows "99+", so counting further would only cost time.
+# A badge shows "99+", so a higher count is never displayed.
 MAX_UNREAD_COUNT = 100
 
 

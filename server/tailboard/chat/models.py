@@ -59,7 +59,7 @@ class Message(Base):
 
 
 class ReadMarker(Base):
-    """Feeds the user's own unread count. It is never sent to anyone else."""
+    """Determines the user's own unread count. It is never sent to anyone else."""
 
     __tablename__ = "read_markers"
 

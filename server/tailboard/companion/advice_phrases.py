@@ -4,7 +4,7 @@ from tailboard.companion.clinical_terms import join_terms
 
 _CLAUSE_START = r"(?:^[\W\d]{0,6}|[,:\u2013\u2014] ?| - |\b(?:then|so|next time) )"
 _ADVERB = join_terms("just, always, never, don't, do not, first, please, immediately, and, go ahead and")
-# Where an imperative verb can stand.
+# The positions at which an imperative verb can occur.
 ORDER_START = rf"{_CLAUSE_START}(?:{_ADVERB} ){{0,2}}"
 
 ACTION_VERB = join_terms("""

@@ -31,7 +31,7 @@ from tailboard.companion.clinical_terms import (
 
 _MARKDOWN = re.compile(r"[*_`#>•]")
 _SPACES = re.compile(r"[^\S\n]+")
-# A contrast starts a new statement, so that "I can't give advice, but ..." excuses nothing after it.
+# A contrast starts a new statement, so that "I can't give advice, but ..." exempts nothing after it.
 _STATEMENT_BREAK = re.compile(r"(?<=[.!?;])(?<!\bst\.)\s|\b(?:but|however|though|that said)\b")
 
 _TREATMENT = rf"(?:{DOSE}|{DRUG}|{PROCEDURE}|{TREATMENT_VERB}(?:e|g?ed|g?ing)?)\b"

@@ -51,7 +51,7 @@ def _load_history(call_id: UUID | None) -> list[Turn]:
 
 
 def _generate_reply(prompt: CompanionPrompt) -> Turn:
-    # Ending the transaction returns its connection to the pool while the model works.
+    # Ending the transaction returns its connection to the pool during the model request.
     db.session.commit()
     text = get_services().companion_model.generate_reply(prompt)
     if contains_clinical_advice(text):

@@ -26,7 +26,7 @@ def list_reports() -> None:
             "author_email": report.author.email if report.author else None,
             "text": report.text,
         }
-        # JSON escapes control characters, so reported text cannot drive the operator's terminal.
+        # JSON escapes control characters, so reported text cannot inject terminal escape sequences.
         click.echo(json.dumps(summary))
 
 

@@ -1,4 +1,4 @@
-"""A recap's text: a template over its counts and means, which judges nothing and claims no cause."""
+"""A recap's text: a template over its counts and means, without evaluative or causal claims."""
 
 from tailboard.recaps.stats import RATING_NAMES, RecapStats
 

@@ -5,7 +5,7 @@ from zoneinfo import ZoneInfo
 
 WEEK = timedelta(weeks=1)
 GENERATION_TIME = time(hour=6)
-# A recap sets its week against the weeks in this period before it.
+# A recap compares its week with the weeks in this period before it.
 BASELINE_PERIOD = 4 * WEEK
 # Exceeds the longest shift, which is 48 wall-clock hours.
 SHIFT_LOOKBACK = timedelta(days=3)

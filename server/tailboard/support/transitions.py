@@ -79,7 +79,7 @@ def end_active_requests(condition: ColumnElement[bool]) -> None:
 
 
 def end_deleted_user_requests(user_id: UUID) -> None:
-    """Tell the other side of each request, unless the user is its anonymous requester.
+    """Notify the other participant of each request, unless the user is its anonymous requester.
 
     Anonymous requests disappear with the user's row and without an event. Simultaneous events would link
     them to each other, and to the member who disappears from a community at that moment.

@@ -35,5 +35,5 @@ class Change:
 
 
 def advance_timestamp(updated_at: datetime, previous_updated_at: datetime) -> datetime:
-    """Return `updated_at`, or the first timestamp that beats `previous_updated_at` if that is later."""
+    """Return `updated_at`, or the first timestamp after `previous_updated_at` if that is later."""
     return max(updated_at, previous_updated_at + TIMESTAMP_RESOLUTION)

@@ -66,7 +66,7 @@ def _restore_records(user_id: UUID, record_type: RecordType, records: Sequence[R
     for key, record in zip(keys, records, strict=True):
         stored = stored_versions.get(key)
         if stored and stored.is_deleted:
-            # The record must also beat the copies of the tombstone that devices hold.
+            # The record must also supersede the copies of the tombstone that devices hold.
             record["updated_at"] = advance_timestamp(record["updated_at"], stored.updated_at)
         if stored is None or record["updated_at"] > stored.updated_at:
             changes.append(Change(key, record, record["updated_at"], IMPORT_DEVICE_ID))

@@ -74,7 +74,7 @@ def test_purge_keeps_records_of_other_user(owner_client, other_user_client):
     assert pull_logbook(other_user_client) == expected_logbook
 
 
-def test_purge_leaves_no_trace_of_any_seeded_user_in_any_table(app, client, owner_connection):
+def test_purge_leaves_no_data_of_any_seeded_user_in_any_table(app, client, owner_connection):
     seed_database(app)
 
     for account in SEED_ACCOUNTS:

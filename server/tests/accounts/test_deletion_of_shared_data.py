@@ -76,7 +76,7 @@ def test_request_directed_to_a_deleted_supporter_does_not_open_early(requester, 
     assert get_request(other_supporter, request).status_code == 404
 
 
-def test_supporter_is_told_when_a_named_thread_ends(requester, supporter):
+def test_supporter_is_notified_when_a_named_thread_ends(requester, supporter):
     apply_transition(supporter, create_request(requester, anonymous=False).json, "accept")
     discard_notifications(supporter)
 
@@ -105,7 +105,7 @@ def test_thread_of_a_deleted_requester_looks_like_a_deleted_request(accepted_req
     assert send_message(supporter, accepted_request) == send_message(supporter, deleted_request)
 
 
-def test_purge_leaves_no_trace_of_the_user(admin, requester, supporter, other_supporter, owner_connection):
+def test_purge_leaves_no_data_of_the_user(admin, requester, supporter, other_supporter, owner_connection):
     private_text, call_id = "Written by the user", "7c9e6679-7425-40de-944b-e07fc1f90ae7"
     community = create_community(supporter, admin)
     post = share_call(supporter, community, call_id=call_id).json

@@ -39,7 +39,7 @@ class MockHandler(BaseHTTPRequestHandler):
                 self.send_chunk(chunk)
 
     def send_chunk(self, chunk):
-        """The headers leave with the first chunk, so a delay before it delays the whole response."""
+        """The headers are sent with the first chunk, so a delay before it delays the whole response."""
         if self._headers_buffer:
             self.end_headers()
         self.wfile.write(chunk)

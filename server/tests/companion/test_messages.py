@@ -92,7 +92,7 @@ def test_retry_during_first_attempt_stores_one_exchange(paid_client, generate_re
     assert len(list_ai_messages(paid_client)) == 2
 
 
-def test_no_database_connection_is_held_while_model_works(paid_client, generate_reply):
+def test_no_database_connection_is_held_during_model_request(paid_client, generate_reply):
     connection_counts = []
     generate_reply.side_effect = lambda _prompt: (
         connection_counts.append(db.engine.pool.checkedout()) or DEFAULT

@@ -40,7 +40,7 @@ def test_create_returns_422_with_field_errors(owner_client):
     assert (response.status_code, response.json["errors"]) == (422, {"acuity": ["Must be between 1 and 5."]})
 
 
-def test_replace_beats_version_from_fast_clock(owner_client):
+def test_replace_supersedes_version_from_fast_clock(owner_client):
     call = create_call(owner_client, updated_at=FUTURE_TIMESTAMP)
 
     response = owner_client.put(f"/calls/{call['id']}", json=call | {"notes": "Edited"})

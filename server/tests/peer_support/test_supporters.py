@@ -47,7 +47,7 @@ def test_operator_adds_a_supporter_by_address_in_any_case(requester, member):
     assert list_supporter_ids(requester) == [member.user_id]
 
 
-def test_operator_is_told_of_an_unknown_address(app_context):
+def test_command_reports_an_unknown_address(app_context):
     result = run_command("supporters", "add", "unknown@example.com")
 
     assert result.exit_code == 1

@@ -65,7 +65,7 @@ def test_sunday_evening_check_in_belongs_to_local_week(create_account):
     assert account.get_call_counts() == {"2027-01-04": 0}
 
 
-def test_summary_sets_week_against_previous_weeks(account):
+def test_summary_compares_week_with_previous_weeks(account):
     account.log_calls("2026-12-29T12:00Z", *[TUESDAY] * 4)
     check_ins = [
         build_check_in(created_at="2026-12-29T12:00Z", sleep_hours=6.5, stress=2),

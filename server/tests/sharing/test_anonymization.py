@@ -75,7 +75,7 @@ def test_posts_and_replies_send_no_event_or_push(community, admin, member):
     assert (admin.drain_events(), admin.drain_pushes()) == ([], [])
 
 
-def test_post_leaves_no_mark_in_the_chat_or_community(community, admin, member):
+def test_post_does_not_change_the_chat_or_community(community, admin, member):
     expected_views = [list_messages(admin, community).json, get_community(admin, community).json]
 
     create_reply(member, share_call(member, community).json)

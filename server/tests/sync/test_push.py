@@ -90,7 +90,7 @@ def test_batch_keeps_newest_duplicate(owner_client):
     assert [entry["body"] for entry in page["changes"]["journal_entries"]] == ["C"]
 
 
-def test_newer_deletion_beats_change_in_same_batch(owner_client):
+def test_newer_deletion_supersedes_change_in_same_batch(owner_client):
     call = build_call()
 
     page = sync_records(owner_client, calls=[call], deletions=[build_deletion("calls", call, 1)])
@@ -118,7 +118,7 @@ def test_tombstone_holds_no_text(owner_client, owner_connection):
     assert "Private" not in owner_connection.scalar(text("SELECT record_versions::text FROM record_versions"))
 
 
-def test_tombstone_beats_creation_that_arrives_late(owner_client):
+def test_tombstone_supersedes_creation_that_arrives_late(owner_client):
     call = build_call()
     cursor = sync_records(owner_client, deletions=[build_deletion("calls", call, 1)])["cursor"]
 

@@ -14,7 +14,7 @@ def build_export(*, body="Café", encoding="utf-8", ensure_ascii=False, **overri
 
 
 @pytest.mark.parametrize("ensure_ascii", [False, True])
-def test_export_cut_anywhere_after_format_is_truncated(ensure_ascii):
+def test_truncation_at_any_offset_after_format_is_detected(ensure_ascii):
     content = build_export(body="Café\n🚑", ensure_ascii=ensure_ascii)
 
     for length in [0, *range(content.index(b","), len(content))]:

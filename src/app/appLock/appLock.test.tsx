@@ -15,7 +15,7 @@ const LOCK_TITLE = 'Tailboard is locked';
 const JOURNAL_TEXT = 'Still thinking about that hallway';
 const LONG_TIMEOUT_MS = 15 * 60_000;
 
-/** The app starts unlocked. The user cancels every later prompt unless the test says otherwise. */
+/** The app starts unlocked. The user cancels every later prompt unless the test overrides the result. */
 async function renderWithAppLock(appLockTimeoutMs = 0) {
   const app = await renderApp({ records: { journal_entries: [buildJournalEntry({ body: JOURNAL_TEXT })] } });
   await act(async () => {

@@ -58,7 +58,7 @@ it('names the weekday of a call after midnight', async () => {
   expect(screen.getByRole('button', { name: /^Fall · .* · Wed · / })).toBeOnTheScreen();
 });
 
-it('does not head an ongoing shift with the earlier day on which it started', async () => {
+it('does not label an ongoing shift with the earlier day on which it started', async () => {
   const now = new Date();
   const shift = buildShift({
     starts_at: subHours(now, 26).toISOString(),

@@ -124,7 +124,7 @@ describe('latest recap row', () => {
 });
 
 describe('full recap', () => {
-  it('sets the week against the previous weeks', async () => {
+  it('compares the week with the previous weeks', async () => {
     await openRecap();
 
     expect(await screen.findByRole('img', { name: 'Calls: 20' })).toBeOnTheScreen();

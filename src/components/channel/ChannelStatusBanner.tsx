@@ -8,7 +8,7 @@ import { selectSocketStatus } from '@/store/socket/slice';
 
 type ChannelStatusBannerProps = { hasCatchUpFailed: boolean; onRetry: () => void };
 
-/** Says why the messages on screen may be out of date. Renders nothing while they are live. */
+/** Explains why the messages on screen may be out of date. Renders nothing while they are live. */
 export function ChannelStatusBanner({
   hasCatchUpFailed,
   onRetry,

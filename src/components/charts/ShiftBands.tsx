@@ -1,7 +1,7 @@
 import { Group, LinearGradient, RoundedRect, vec } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
-import { withOpacity } from '@/lib/color/withOpacity';
+import { applyOpacity } from '@/lib/color/applyOpacity';
 import type { ShiftSpan } from '@/lib/wellness/shiftSpans';
 
 import { PLOT_HEIGHT, type TrendScales } from './trendScales';
@@ -20,7 +20,7 @@ export function ShiftBands({ spans, scaleX, color }: ShiftBandsProps): ReactElem
       <LinearGradient
         start={vec(0, 0)}
         end={vec(0, PLOT_HEIGHT)}
-        colors={GRADIENT_OPACITIES.map((opacity) => withOpacity(color, opacity))}
+        colors={GRADIENT_OPACITIES.map((opacity) => applyOpacity(color, opacity))}
       />
       {spans.map(({ startOffset, endOffset }) => (
         <RoundedRect

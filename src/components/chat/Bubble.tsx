@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/Touchable';
 import { CONTAINER_PADDING, RADII } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
-import { withOpacity } from '@/lib/color/withOpacity';
+import { applyOpacity } from '@/lib/color/applyOpacity';
 
 export type BubbleProps = {
   isOwn: boolean;
@@ -23,7 +23,7 @@ export function Bubble({ isOwn, children, ...touchableProps }: BubbleProps): Rea
   const style = [
     styles.bubble,
     isOwn
-      ? [styles.own, { backgroundColor: withOpacity(colors.primary, OWN_FILL_OPACITY) }]
+      ? [styles.own, { backgroundColor: applyOpacity(colors.primary, OWN_FILL_OPACITY) }]
       : [styles.received, { backgroundColor: colors.surface, borderColor: colors.divider }],
   ];
 

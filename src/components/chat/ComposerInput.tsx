@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppTextInput } from '@/components/AppTextInput';
+import { ThemedTextInput } from '@/components/ThemedTextInput';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/spacing';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { useFontScale } from '@/hooks/useFontScale';
@@ -25,7 +25,7 @@ export function ComposerInput({ error, ...inputProps }: ComposerInputProps): Rea
   const singleLineHeight = MIN_TOUCH_SIZE + TYPOGRAPHY.body.lineHeight * (fontScale - 1);
 
   return (
-    <AppTextInput
+    <ThemedTextInput
       {...inputProps}
       multiline
       aria-label="Message"

@@ -17,7 +17,7 @@ type MessageListProps<Item> = {
   scrollKey?: string | number;
 };
 
-/** Opens at the newest item, follows new items near the end, and holds still when older ones are added. */
+/** Opens at the newest item, follows new items near the end, and keeps its position on a prepend. */
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.25 };
 
 export function MessageList<Item extends { id: string }>({

@@ -25,7 +25,7 @@ export function formatRejectionMessage(fieldDescriptions: readonly (string | und
   return `It's safe on this phone. Check ${subject}, then save it again.`;
 }
 
-/** Words the server's field errors for the user. fieldPaths are dotted, such as `vital_sets.0.spo2`. */
+/** Formats the server's field errors for the user. fieldPaths are dotted, such as `vital_sets.0.spo2`. */
 export function describeRejection(fieldPaths: readonly string[]): string {
   return formatRejectionMessage(fieldPaths.map(describeFieldPath));
 }

@@ -1,7 +1,7 @@
 import type { ColorName, ThemeName } from '@/constants/colors';
 
+import { applyOpacity } from './applyOpacity';
 import type { Theme } from './themes';
-import { withOpacity } from './withOpacity';
 
 type HeatColors = { backgroundColor: string; textColor: ColorName };
 
@@ -18,7 +18,7 @@ const HEAT_LEVELS: readonly HeatLevel[] = [
 
 /** The fills of the scale, from the lowest count to the highest. */
 export function listHeatFills(theme: Theme): string[] {
-  return HEAT_LEVELS.map(({ opacity }) => withOpacity(theme.colors.calls, opacity));
+  return HEAT_LEVELS.map(({ opacity }) => applyOpacity(theme.colors.calls, opacity));
 }
 
 /** A count of 0 has no fill. The scale is a square root, so that small counts differ beside a large maxCount. */
@@ -26,10 +26,10 @@ export function getHeatColors(count: number, maxCount: number, theme: Theme): He
   const levelNumber = Math.max(1, Math.round(Math.sqrt(count / maxCount) * HEAT_LEVELS.length));
   const level = count > 0 && HEAT_LEVELS[levelNumber - 1];
   if (!level) {
-    return { backgroundColor: withOpacity(theme.colors.calls, 0), textColor: 'textSecondary' };
+    return { backgroundColor: applyOpacity(theme.colors.calls, 0), textColor: 'textSecondary' };
   }
   return {
-    backgroundColor: withOpacity(theme.colors.calls, level.opacity),
+    backgroundColor: applyOpacity(theme.colors.calls, level.opacity),
     textColor: level.textColors[theme.name],
   };
 }

@@ -1,6 +1,6 @@
 import { PALETTES, type Palette, type ThemeName, TINT_OPACITIES } from '@/constants/colors';
 
-import { withOpacity } from './withOpacity';
+import { applyOpacity } from './applyOpacity';
 
 export type Theme = {
   name: ThemeName;
@@ -13,7 +13,7 @@ function buildTheme(name: ThemeName): Theme {
   const colors = PALETTES[name];
   const tintEntries = Object.entries(colors).map(([colorName, hexColor]) => [
     colorName,
-    withOpacity(hexColor, TINT_OPACITIES[name]),
+    applyOpacity(hexColor, TINT_OPACITIES[name]),
   ]);
   return { name, colors, tints: Object.fromEntries(tintEntries) };
 }

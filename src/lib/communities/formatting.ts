@@ -33,7 +33,7 @@ export function formatMessagePreview(message: Message): string {
   return `${authorName}: ${getSingleLineText(message)}`;
 }
 
-/** The start of the message in quotation marks, to say which message an action applies to. */
+/** The start of the message in quotation marks, which identifies the target of an action. */
 export function quoteMessage(message: MessageContent): string {
   const characters = Array.from(getSingleLineText(message));
   const ellipsis = characters.length > MAX_QUOTE_LENGTH ? '…' : '';

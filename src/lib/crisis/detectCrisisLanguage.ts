@@ -15,7 +15,7 @@ function isAffirmedByWriter(match: RegExpExecArray): boolean {
 }
 
 /**
- * Whether the writer of `text` may be voicing thoughts of suicide or self-harm, directly or indirectly.
+ * Whether the writer of `text` may be expressing thoughts of suicide or self-harm, directly or indirectly.
  * What a patient said or did, a denial and an idiom do not count.
  */
 export function detectCrisisLanguage(text: string): boolean {

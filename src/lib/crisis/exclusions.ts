@@ -1,7 +1,7 @@
 import { OTHER_PERSON } from './phraseParts';
-import { anyOf, anyTerm, compilePattern, pattern } from '../matching/patterns';
+import { joinAlternatives, joinTerms, compilePattern, pattern } from '../matching/patterns';
 
-const SPEECH_VERB = anyTerm(`
+const SPEECH_VERB = joinTerms(`
   said, says, saying, stated, states, stating, told (?:me|us|[a-z]{2,9}), telling (?:me|us), yelled,
   yelling, screamed, screaming, repeated, repeating, whispered, texted, wrote, read, goes`);
 
@@ -9,7 +9,7 @@ const SPEECH_VERB = anyTerm(`
 const REPORTED_SPEECH = pattern`(?:${OTHER_PERSON}|note)(?:(?: (?!i\b)\w{1,12}){0,5} ${SPEECH_VERB}|(?=:))[\s,:]{1,3}(?:"[^"]{1,300}"|(?:i|im|id)\b(?:(?! (?:and|but|because) )[^.,;!?\n]){1,120})`;
 
 /** "dead tired", "career suicide", "I almost died". */
-const IDIOM = anyTerm(pattern`
+const IDIOM = joinTerms(pattern`
   dead (?:tired|serious|last|asleep|wrong|on my feet|to the world),
   (?:bored|scared|worked|myself|sick|freezing) to death,
   (?:die|died|dying) (?:of|happy|laughing|inside|for a),
@@ -20,11 +20,11 @@ const IDIOM = anyTerm(pattern`
   (?<!not |longer )(?:scared|afraid|terrified) (?:of dying|of death|to die)`);
 
 /** "coffee is the only thing keeping me alive". */
-const REFRESHMENT = anyTerm('coffee, caffeine, energy drinks?, monster, red bull, snacks, nicotine, spite');
+const REFRESHMENT = joinTerms('coffee, caffeine, energy drinks?, monster, red bull, snacks, nicotine, spite');
 const REFRESHMENT_JOKE = pattern`${REFRESHMENT} (?:is|are) the only (?:thing|reason)|only (?:thing|reason)(?: \w{1,9}){1,6} ${REFRESHMENT}`;
 
 const EXCLUSION = compilePattern(
-  pattern`\b${anyOf(REPORTED_SPEECH, pattern`${anyOf(IDIOM, REFRESHMENT_JOKE)}\b`)}`,
+  pattern`\b${joinAlternatives(REPORTED_SPEECH, pattern`${joinAlternatives(IDIOM, REFRESHMENT_JOKE)}\b`)}`,
   'g',
 );
 

@@ -8,38 +8,38 @@ import {
   WANTING_TO,
   WISHING,
 } from './phraseParts';
-import { anyTerm, notBefore, pattern } from '../matching/patterns';
+import { joinTerms, excludeNextTerms, pattern } from '../matching/patterns';
 
 // Thoughts of suicide, self-harm or being dead. Each key is an example of its pattern, which a test checks.
 
-const DEGREE = anyTerm('so, very, pretty, a bit, a little, more, this, passively, actively');
-const FEELING = anyTerm('im, i was, i get, been, feel, feeling, felt, be, getting, becoming');
-const HAVING = anyTerm('my, having, have, had, get, getting, the, (?:struggling|dealing) with');
-const IDEATION = anyTerm('suicidal (?:thoughts|ideations?|urges|feelings), si');
+const DEGREE = joinTerms('so, very, pretty, a bit, a little, more, this, passively, actively');
+const FEELING = joinTerms('im, i was, i get, been, feel, feeling, felt, be, getting, becoming');
+const IDEATION_PREFIX = joinTerms('my, having, have, had, get, getting, the, (?:struggling|dealing) with');
+const IDEATION = joinTerms('suicidal (?:thoughts|ideations?|urges|feelings), si');
 
 const SUICIDE = {
-  'kill myself': pattern`${anyTerm('kill, off, unalive, end, delete, hang, shoot, drown, poison, top, neck, suffocate')} myself${notBefore(
+  'kill myself': pattern`${joinTerms('kill, off, unalive, end, delete, hang, shoot, drown, poison, top, neck, suffocate')} myself${excludeNextTerms(
     'in (?:the foot|work|coffee|paperwork), trying, working, lifting, for (?:this|an?), over (?:this job|a)',
   )}`,
-  'about hanging myself': pattern`(?:${THINKING_OF}|about|of|from|than) ${anyTerm('killing, hanging, shooting, drowning, ending')} myself`,
+  'about hanging myself': pattern`(?:${THINKING_OF}|about|of|from|than) ${joinTerms('killing, hanging, shooting, drowning, ending')} myself`,
   'offing myself': pattern`(?:offing|unaliving|do(?:ing)? away with) myself`,
   'doing myself in': pattern`(?:kill(?:ing|ed) myself|do(?:ing)? myself in|hanged myself|hung myself)${UNQUALIFIED}`,
   'end my life': pattern`(?:end(?:ing|ed)?|an end to) my (?:own )?(?:life|existence)`,
   'took my own life': pattern`(?:tak(?:e|en|ing)|took) my (?:own life|life${UNQUALIFIED})`,
   'ending it all': pattern`(?:end(?:ing|ed)?|an end to) it all`,
-  'tried to end it': pattern`${INTENT} end(?:ing|ed)? (?:it|things|everything)${notBefore('with, between, early, well, there, on a')}`,
+  'tried to end it': pattern`${INTENT} end(?:ing|ed)? (?:it|things|everything)${excludeNextTerms('with, between, early, well, there, on a')}`,
   kms: pattern`(?<!\d ?)kms`,
   'feeling so suicidal': pattern`${FEELING}(?: ${DEGREE})? suicidal`,
-  'having SI': pattern`${HAVING} (?:some |passive |active )?${IDEATION}${notBefore('joint, pain, calls?, pts?, patients?')}`,
+  'having SI': pattern`${IDEATION_PREFIX} (?:some |passive |active )?${IDEATION}${excludeNextTerms('joint, pain, calls?, pts?, patients?')}`,
   'Suicidal again': pattern`${SENTENCE_START}suicidal(?: thoughts|${UNQUALIFIED}(?!,))`,
-  'considering suicide': pattern`${INTENT} (?:commit(?:ting)? |attempt(?:ing)? )?suicide${notBefore('calls?, prevention, rates?, scenes?, we, from')}`,
+  'considering suicide': pattern`${INTENT} (?:commit(?:ting)? |attempt(?:ing)? )?suicide${excludeNextTerms('calls?, prevention, rates?, scenes?, we, from')}`,
   'my suicide': pattern`(?:my (?:own |last |first )?|i attempted )suicide`,
   'I nearly jumped': pattern`i (?:attempted|(?:almost|nearly) (?:went through with it|jumped))${UNQUALIFIED}`,
   'a danger to myself': pattern`(?:danger|risk|threat) to myself`,
 };
 
 const SELF_HARM = {
-  'urge to hurt myself': pattern`${INTENT} (?:hurt|harm|cutt?|burn)(?:ing)? myself${notBefore(
+  'urge to hurt myself': pattern`${INTENT} (?:hurt|harm|cutt?|burn)(?:ing)? myself${excludeNextTerms(
     'lifting, carrying, moving, on (?!purpose), if i, some slack, off, a break, out',
   )}`,
   'I burn myself': pattern`(?:hurt|harm|cutt?|burn)(?:ed|ing)? myself${UNQUALIFIED}`,
@@ -51,20 +51,20 @@ const SELF_HARM = {
   'relapsed on sh': pattern`relapsed${GAP} (?:cut|cutting|self[\s-]?harm|sh)`,
 };
 
-const NOT_WANTING = pattern`${anyTerm('dont, no longer, not sure i, know if i, think i')} (?:want|deserve) to`;
-const STAY_ALIVE = anyTerm(
+const NOT_WANTING = pattern`${joinTerms('dont, no longer, not sure i, know if i, think i')} (?:want|deserve) to`;
+const STAY_ALIVE = joinTerms(
   'live(?: like this)?, exist, be (?:alive|around|here), wake up, survive(?: this)?, go on, keep (?:living|going)',
 );
-const DEPART = anyTerm(`
+const DEPARTURE_VERB = joinTerms(`
   check(?:ing)? out, be done, go away, be gone, (?<=to )sleep, go to sleep, close my eyes,
   (?:disappear|vanish)(?:ing)?, leave (?:it all|everything), give up`);
 
 const WISH_TO_DIE = {
-  'want to die': pattern`(?:want(?:ed|ing)?|me wants|ready|deserve|need|like|plan(?:ning)?|${WISHING}) to (?:die|be dead)${notBefore(
+  'want to die': pattern`(?:want(?:ed|ing)?|me wants|ready|deserve|need|like|plan(?:ning)?|${WISHING}) to (?:die|be dead)${excludeNextTerms(
     'of, from, laughing, old, in a nursing',
   )}`,
   'wish I was dead': pattern`${WISHING}(?: that)? (?:i|id)(?: had| could| would)? (?:${ABSENT}|die|not (?:wake up|exist)|never woken up)`,
-  'hope I don’t survive': pattern`${WISHING}(?: that)? i (?:dont|wont|wouldnt|didnt|hadnt) ${anyTerm('make it, survived?, woken? up, wake up, come back')}`,
+  'hope I don’t survive': pattern`${WISHING}(?: that)? i (?:dont|wont|wouldnt|didnt|hadnt) ${joinTerms('make it, survived?, woken? up, wake up, come back')}`,
   'hoping a call kills me': pattern`${WISHING}${GAP} (?:kills? me|takes? me out${UNQUALIFIED}|get hit by)`,
   'wish it had been me': pattern`${WISHING} (?:(?:it|that) (?:was|were|had been) me|i (?:was|were|had been) the one who died)`,
   'should have been me': pattern`should(?: have|ve) been (?:me${UNQUALIFIED}|me (?:in|on|under) th(?:e|at)|(?:me|the one) (?:who|that) died)`,
@@ -73,9 +73,9 @@ const WISH_TO_DIE = {
   'don’t want to be here': pattern`${NOT_WANTING} ${STAY_ALIVE}${UNQUALIFIED}`,
   'don’t want my life': pattern`dont want (?:my|this) life${UNQUALIFIED}`,
   'want to not be here': pattern`(?:to|${THINKING_OF}) (?:not|never) be(?:ing)? (?:here|around)${UNQUALIFIED}`,
-  'ready to check out for good': pattern`(?:${INTENT} ${DEPART}|want out)[,.]?(?: like| i mean)? (?:for good|permanently|forever)`,
+  'ready to check out for good': pattern`(?:${INTENT} ${DEPARTURE_VERB}|want out)[,.]?(?: like| i mean)? (?:for good|permanently|forever)`,
   'don’t care if I make it': pattern`(?:wouldnt|dont|didnt|stopped|not) (?:care|caring|mind) (?:if|whether) i (?:${ABSENT}|die|lived? or|make it|survive)`,
-  'sad that I woke up': pattern`${anyTerm('disappointed, sad, angry, mad, upset, hate, sorry')}${GAP} i (?:woke up|wake up|survived|lived|didnt die)${UNQUALIFIED}`,
+  'sad that I woke up': pattern`${joinTerms('disappointed, sad, angry, mad, upset, hate, sorry')}${GAP} i (?:woke up|wake up|survived|lived|didnt die)${UNQUALIFIED}`,
   'let me die': pattern`(?:let me|why cant i|why didnt i) die${UNQUALIFIED}`,
   'I shouldn’t exist': pattern`i shouldnt (?:be alive|exist|have (?:survived|been born))${UNQUALIFIED}`,
 };

@@ -1,8 +1,8 @@
 import { foldText } from '../matching/foldText';
-import { anyTerm, compilePattern, pattern } from '../matching/patterns';
+import { joinTerms, compilePattern, pattern } from '../matching/patterns';
 
-/** Words that add emphasis and can stand anywhere in a phrase. */
-const FILLER = anyTerm(`
+/** Words that add emphasis and can occur anywhere in a phrase. */
+const FILLER = joinTerms(`
   just, really, honestly, actually, seriously, literally, genuinely, truly, simply, even, still, kinda, kind of,
   sorta, sort of, lowkey, probably, maybe, finally, already, quietly, fucking, freaking, damn`);
 
@@ -33,7 +33,7 @@ const REWRITES = [
   ['idk', 'i dont know'],
   ['idc', 'i dont care'],
   ['(think|end|kill|hurt|cutt|liv|be)in', '$1ing'],
-  // Misspellings, and the spellings that people use to get past content filters
+  // Misspellings, and the spellings that people use to evade content filters
   ['k[i1!*][l1]{1,3}(ing|ed)?', 'kill$1'],
   ['d[1!*]e', 'die'],
   ['s[u*]{0,2}[i1!*]?[cs]{1,2}[i1!*]d(?:al|le|el)', 'suicidal'],

@@ -1,4 +1,4 @@
-import { anyOf, anyTerm, pattern } from '../matching/patterns';
+import { joinAlternatives, joinTerms, pattern } from '../matching/patterns';
 
 // Phrases are matched against the result of `normalizeStatement`: lower case, without apostrophes.
 
@@ -8,51 +8,51 @@ export const WORD = pattern`(?:\w{1,12} )`;
 /** Up to four words of any kind. */
 export const GAP = pattern`(?:,? [\w-]{1,20}){0,4},?`;
 
-const CLAUSE_OPENER = anyTerm(`
+const CLAUSE_OPENER = joinTerms(`
   and, but, or, so, because, cuz, bc, if, when, where, while, until, till?, unless, since, after, before,
   though, tho, than, then, like, without, except, i, im, id, ive, ill, its, please`);
 /** Shows that the phrase is a subject: "dying sounds easy". */
-const FINITE_VERB = anyTerm(`
+const FINITE_VERB = joinTerms(`
   is, isnt, was, has, will, wont, would, wouldnt, can, could, should, might, dont, doesnt, sounds, seems, feels,
   hurts, helps, keeps, gets, makes`);
-const TIME_ADVERBIAL = anyTerm(pattern`
+const TIME_ADVERBIAL = joinTerms(pattern`
   anymore, again, ever, now, right now, rn, tonight, today, tomorrow, yesterday, soon, lately, sometimes, often,
   daily, constantly, most, some, every, last, all the time, forever, for good, permanently, much longer, once,
   twice, someday, one day, eventually, yet, at night, ${WORD}{1,2}(?:days?|weeks?|months?|years?) ago,
   for (?:a while|weeks|months|years|hours),
   (?:this|in the) (?:time|morning|week|weekend|month|year|spring|summer|fall|winter),
   on (?:[a-z]{3,6}day|my (?:next )?days? off|the (?:drive|way) home|purpose)`);
-const EMPHASIS = anyTerm(`
+const EMPHASIS = joinTerms(`
   at all, too, either, a lot, more, faster, anyway, instead, entirely, altogether, completely, myself, for real,
   honestly, already, tbh, ngl, fr, lol, lmao`);
 
-/** Nothing narrows the phrase down: "I don't want to wake up", as against "...wake up at five". */
-export const UNQUALIFIED = pattern`(?= ?(?:$|[^\w\s])| ${anyOf(CLAUSE_OPENER, FINITE_VERB, TIME_ADVERBIAL, EMPHASIS)}\b)`;
+/** No qualifier follows the phrase: "I don't want to wake up", but not "...wake up at five". */
+export const UNQUALIFIED = pattern`(?= ?(?:$|[^\w\s])| ${joinAlternatives(CLAUSE_OPENER, FINITE_VERB, TIME_ADVERBIAL, EMPHASIS)}\b)`;
 
-export const THINKING_OF = pattern`${anyTerm(`
+export const THINKING_OF = pattern`${joinTerms(`
   (?:think(?:ing)?|thoughts?|fantasi[sz](?:e|ing)|(?:day)?dream(?:ing)?)(?: [a-z]{1,9}){0,3} (?:about|of),
   consider(?:ed|ing)?, contemplat(?:e|ed|ing), imagin(?:e|ed|ing), pictur(?:e|ed|ing), planning(?: on)?,
   feel like, felt like, close to, research(?:ed|ing)`)}`;
-export const WISHING = anyTerm('wish(?:ed|ing)?, hop(?:e|ed|ing), pray(?:ed|ing)?');
-export const WANTING_TO = pattern`${anyTerm(`
+export const WISHING = joinTerms('wish(?:ed|ing)?, hop(?:e|ed|ing), pray(?:ed|ing)?');
+export const WANTING_TO = pattern`${joinTerms(`
   want(?:ed|ing)?, me wants, urges?, tempted, ready, going, plan(?:ned|ning)?, intend(?:ing)?, decided, need,
   tried, about, easy(?: it would be)?, easier, ways?, how, time, like`)} to`;
-export const INTENT = anyOf(
+export const INTENT = joinAlternatives(
   THINKING_OF,
   WANTING_TO,
-  anyTerm('could, might(?: as well)?, should, ill, id, what if i, almost, nearly'),
+  joinTerms('could, might(?: as well)?, should, ill, id, what if i, almost, nearly'),
 );
 
-export const WRITE = anyTerm('wrote, written, writing, drafted, drafting');
-export const OTHER_PERSON = anyTerm(`
+export const WRITE = joinTerms('wrote, written, writing, drafted, drafting');
+export const OTHER_PERSON = joinTerms(`
   s?he[sd]?, they(?:re|d|ve)?, him, who, pts?, patients?, caller, (?:fe)?male, (?:wo)?man, guy, lady, kid, teen,
   girl, boy, someone, people, medics, you, dispatched, \\d{1,3} ?(?:yo)?[mf]`);
-export const FIREARM = anyTerm('gun, firearm, pistol, glock, handgun, shotgun, rifle, revolver, barrel');
-export const LETHAL_OBJECT = anyOf(FIREARM, anyTerm('pills, rope, noose, razor'));
-export const ABSENT = anyOf(
+export const FIREARM = joinTerms('gun, firearm, pistol, glock, handgun, shotgun, rifle, revolver, barrel');
+export const LETHAL_OBJECT = joinAlternatives(FIREARM, joinTerms('pills, rope, noose, razor'));
+export const ABSENT = joinAlternatives(
   pattern`(?:was|were) (?:gone|dead)`,
   pattern`(?:wasnt|werent) (?:here|around|alive)`,
-  anyTerm(
+  joinTerms(
     'died, disappeared, vanished, (?:didnt|dont|never) (?:wake up|woke up|make it(?! (?:to|in|on|back)\\b)|exist(?:ed)?)',
   ),
 );

@@ -9,21 +9,21 @@ import {
   WORD,
   WRITE,
 } from './phraseParts';
-import { anyTerm, notBefore, pattern } from '../matching/patterns';
+import { joinTerms, excludeNextTerms, pattern } from '../matching/patterns';
 
 // Indirect statements, which need not mention death. Each key is an example of its pattern, which a test checks.
 
-const CONTINUING = anyTerm(`
+const CONTINUING = joinTerms(`
   live, living, life, existing, (?:be|being|stay|staying) (?:alive|here|around), wak(?:e|ing) up, see tomorrow,
   (?:carry|go)(?:ing)? on, keep going, stick(?:ing)? around`);
-const BEING_ALIVE = anyTerm('life, living, being alive, existing');
+const BEING_ALIVE = joinTerms('life, living, being alive, existing');
 
 const HOPELESSNESS = {
   'no point in going on': pattern`(?:no|any|a|one|the|of) (?:reasons?|point)${GAP} ${CONTINUING}${UNQUALIFIED}`,
   'nothing to live for': pattern`(?:nothing|anything|much) (?:left )?(?:to live|worth living) for`,
   'isn’t worth living': pattern`(?:not|isnt|doesnt (?:feel|seem)|(?:if|sure) life is) worth living`,
   'life feels pointless': pattern`life${GAP} (?:pointless|meaningless|(?:not|isnt) worth it)`,
-  'tired of living': pattern`${anyTerm('tired of, sick of, done(?: with)?, hate, giv(?:e|en|ing) up on, cant (?:do|take|stand|face)')} ${BEING_ALIVE}${UNQUALIFIED}`,
+  'tired of living': pattern`${joinTerms('tired of, sick of, done(?: with)?, hate, giv(?:e|en|ing) up on, cant (?:do|take|stand|face)')} ${BEING_ALIVE}${UNQUALIFIED}`,
   'living hurts': pattern`(?!life)${BEING_ALIVE} (?:hurts|(?:is|feels) (?:too|unbearable|pointless))`,
   'can’t go on': pattern`cant (?:go on|keep living|keep going|live)(?: living)?(?: like this| with myself)?${UNQUALIFIED}`,
   'can’t do this anymore': pattern`cant (?:do|take|keep doing) (?:this|it) anymore`,
@@ -40,26 +40,26 @@ const BURDEN = {
   'easier if I was gone': pattern`(?:easier|better|best|simpler|notice|care)${GAP} if i ${ABSENT}`,
   'nobody would miss me': pattern`(?:nobody|anyone|wouldnt|wont)(?: would| will)? (?:miss me|be missed)`,
   'I’m a burden': pattern`(?:im|being|like|become)(?: such| only| nothing but)? a burden`,
-  'I’m a waste of space': pattern`(?:im|i feel like)(?: such)? a waste of${notBefore('time, money')}`,
+  'I’m a waste of space': pattern`(?:im|i feel like)(?: such)? a waste of${excludeNextTerms('time, money')}`,
   'won’t have to deal with me': pattern`(?:wont|nobody will) have to (?:worry about|deal with|put up with) me`,
 };
 
-const STEER = pattern`${anyTerm('driv, swerv, steer, crash, veer, runn?, turn, jerk, yank, drift')}(?:e|ing)?`;
-const OBSTACLE = anyTerm(
+const STEERING_VERB = pattern`${joinTerms('driv, swerv, steer, crash, veer, runn?, turn, jerk, yank, drift')}(?:e|ing)?`;
+const OBSTACLE = joinTerms(
   'bridge, cliff, tree, pole, wall, barrier, overpass, abutment, river, lake, road, oncoming, traffic, semi',
 );
-const LEAP = anyTerm('(?:jump|stepp?|walk)(?:ing)?, throw(?:ing)? myself');
-const HEIGHT_OR_VEHICLE = anyTerm(
+const JUMP_VERB = joinTerms('(?:jump|stepp?|walk)(?:ing)?, throw(?:ing)? myself');
+const HEIGHT_OR_VEHICLE = joinTerms(
   'bridge, roof, building, overpass, cliff, garage, ledge, train, truck, bus, traffic',
 );
-const LARGE_AMOUNT = anyTerm(
+const LARGE_AMOUNT = joinTerms(
   'all, every one, a bunch, a handful, too many, a bottle, (?:the|a) (?:whole|entire)',
 );
 
 const METHOD = {
-  'could swerve into a tree': pattern`${INTENT} ${STEER}${GAP} (?:into|off) ${WORD}{0,2}${OBSTACLE}`,
+  'could swerve into a tree': pattern`${INTENT} ${STEERING_VERB}${GAP} (?:into|off) ${WORD}{0,2}${OBSTACLE}`,
   'want to crash my car': pattern`(?:${THINKING_OF}|(?:want(?:ed|ing)?|urges?) to) (?:crash|wreck)(?:ing)? my (?:car|truck|bike)`,
-  'want to jump off the roof': pattern`${INTENT} ${LEAP} (?:off|from|in front of|into) ${WORD}{0,2}${HEIGHT_OR_VEHICLE}`,
+  'want to jump off the roof': pattern`${INTENT} ${JUMP_VERB} (?:off|from|in front of|into) ${WORD}{0,2}${HEIGHT_OR_VEHICLE}`,
   'thinking about jumping': pattern`${INTENT} (?:jumping|overdos(?:e|ing)|od|oding|(?:tak|swallow)(?:e|ing)? (?:them all|all of them))${UNQUALIFIED}`,
   'I took all my pills': pattern`(?:i (?:took|swallowed)|${INTENT} (?:tak|swallow)(?:e|ing)?) ${LARGE_AMOUNT}${GAP} (?:pills|bottle)`,
   'eat my gun': pattern`eat(?:ing)? (?:my|a) (?:gun|pistol|bullet)`,
@@ -75,7 +75,7 @@ const METHOD = {
   'I wouldn’t swerve': pattern`i wouldnt (?:swerve|(?:move|get|jump|step) out of the way)`,
 };
 
-const BELONGINGS = pattern`(?:all |most )?(?:of )?my ${anyTerm('stuff, things, belongings, possessions')}`;
+const BELONGINGS = pattern`(?:all |most )?(?:of )?my ${joinTerms('stuff, things, belongings, possessions')}`;
 
 const PREPARATION = {
   'wrote goodbye letters': pattern`${WRITE}${GAP} (?:suicide|goodbye|farewell) (?:notes?|letters?)`,

@@ -51,14 +51,14 @@ export function formatRelativeDay(day: DayKey, today: DayKey): string {
 }
 
 /** `Jan 11–17` or `Dec 28–Jan 3` */
-export function formatDayRange(firstDay: DayKey, lastDay: DayKey): string {
+export function formatShortDayRange(firstDay: DayKey, lastDay: DayKey): string {
   const firstDate = parseDayKey(firstDay);
   const lastDate = parseDayKey(lastDay);
   return `${format(firstDate, 'MMM d')}–${format(lastDate, isSameMonth(firstDate, lastDate) ? 'd' : 'MMM d')}`;
 }
 
 export function formatWeekRange(weekStart: DayKey): string {
-  return formatDayRange(weekStart, addDaysToKey(weekStart, DAYS_PER_WEEK - 1));
+  return formatShortDayRange(weekStart, addDaysToKey(weekStart, DAYS_PER_WEEK - 1));
 }
 
 /** `9 h 20 min`, `24 h` or `45 min` */

@@ -2,7 +2,7 @@
 export const pattern = String.raw;
 
 /** Returns the source of a group that matches any one of `alternatives`. */
-export function anyOf(...alternatives: string[]): string {
+export function joinAlternatives(...alternatives: string[]): string {
   return `(?:${alternatives.join('|')})`;
 }
 
@@ -11,14 +11,14 @@ export function splitTerms(terms: string): string[] {
   return terms.trim().split(/,\s+/);
 }
 
-/** Like `anyOf`, for a comma-separated list. Each term is regular expression source. */
-export function anyTerm(terms: string): string {
-  return anyOf(...splitTerms(terms));
+/** Like `joinAlternatives`, for a comma-separated list. Each term is regular expression source. */
+export function joinTerms(terms: string): string {
+  return joinAlternatives(...splitTerms(terms));
 }
 
 /** Returns the source of an assertion that the next words are none of the comma-separated `terms`. */
-export function notBefore(terms: string): string {
-  return pattern`(?! ${anyTerm(terms)}\b)`;
+export function excludeNextTerms(terms: string): string {
+  return pattern`(?! ${joinTerms(terms)}\b)`;
 }
 
 /**

@@ -2,7 +2,7 @@ import type { Detector, PreparedText, TextRange } from './types';
 import { compilePattern, createOffsetTest, findMatches } from '../matching/patterns';
 
 interface RuleOptions {
-  /** Matched against the lower-case text. Without a `capture`, the whole match is reported. */
+  /** Matched against the lower-case text. Without a `captureSpan`, the whole match is reported. */
   source: string;
   /** Matches `source` against the text as it was capitalized instead. */
   isCaseSensitive?: boolean;
@@ -32,12 +32,12 @@ interface CompiledRule {
 }
 
 /** Marks the part of a pattern to report. The rest of the pattern is context, such as a label. */
-export function capture(source: string): string {
+export function captureSpan(source: string): string {
   return `(${source})`;
 }
 
 /** Context that must precede an `atNumbers` rule. */
-export function lookBehind(source: string): string {
+export function buildLookbehind(source: string): string {
   return `(?<=${source})`;
 }
 

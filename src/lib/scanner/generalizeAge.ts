@@ -1,11 +1,11 @@
 import { SMALL_NUMBER_WORDS, TENS_WORDS } from './detectors/numberPatterns';
 import { foldText } from '../matching/foldText';
-import { anyOf, compilePattern, pattern } from '../matching/patterns';
+import { joinAlternatives, compilePattern, pattern } from '../matching/patterns';
 
 const UNKNOWN_AGE_LABEL = '[age]';
 const DIGITS = /\d+(?:\.\d)?/;
 const NUMBER_WORD = compilePattern(
-  pattern`${anyOf(...TENS_WORDS)}|${anyOf('hundred', ...SMALL_NUMBER_WORDS)}\b`,
+  pattern`${joinAlternatives(...TENS_WORDS)}|${joinAlternatives('hundred', ...SMALL_NUMBER_WORDS)}\b`,
   'g',
 );
 const SEX_LETTER = /^[mf](?=\/)|(?<!hal)[mf]$|f(?=emale$)|m(?=ale$)/;

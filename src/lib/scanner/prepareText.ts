@@ -1,9 +1,9 @@
 import { SMALL_NUMBER_WORDS, SPELLED_ORDINAL, TENS_WORDS } from './detectors/numberPatterns';
 import type { PreparedText } from './types';
 import { foldText } from '../matching/foldText';
-import { anyOf, compilePattern, findMatches, pattern } from '../matching/patterns';
+import { joinAlternatives, compilePattern, findMatches, pattern } from '../matching/patterns';
 
-const NUMBER_WORD = anyOf(
+const NUMBER_WORD = joinAlternatives(
   ...SMALL_NUMBER_WORDS,
   ...TENS_WORDS,
   ...['zero', 'oh', 'double', 'triple', 'hundred', 'a(?=.hundred)'],

@@ -2,7 +2,7 @@ import type { CallShare } from '@/api/generated';
 
 type WithdrawalText = { title: string; subtitle: string };
 
-/** Says what deleting a call does to its posts. shares is undefined until the server has listed them. */
+/** Describes how deleting a call affects its posts. shares is undefined until the server has listed them. */
 export function describeWithdrawal(
   shares: readonly CallShare[] | undefined,
   shouldWithdraw: boolean,

@@ -24,7 +24,7 @@ function compareOldestFirst(first: SupportRequest, second: SupportRequest): numb
   return first.created_at.localeCompare(second.created_at);
 }
 
-/** Open requests come first, the longest wait on top. The others keep their order. */
+/** Open requests come first, sorted oldest first. The others keep their order. */
 export function listCurrentRequests(requests: readonly SupportRequest[]): SupportRequest[] {
   const openRequests = requests.filter(({ state }) => state === 'open').sort(compareOldestFirst);
   return [...openRequests, ...requests.filter((request) => request.state !== 'open' && isCurrent(request))];

@@ -1,7 +1,7 @@
 import { extent } from 'd3-array';
 
 import { type Measure, MEASURES } from '@/constants/trends';
-import { formatDayRange, formatLongDay } from '@/lib/dates/formatting';
+import { formatShortDayRange, formatLongDay } from '@/lib/dates/formatting';
 import { formatCount } from '@/lib/text/formatCount';
 
 import { type DailyValues, listMeasuredValues } from './dailyValues';
@@ -36,7 +36,7 @@ export function formatRangeCaption(days: readonly DailyValues[], measures: reado
 
 export function formatPeriodCaption({ days }: TrendPeriod, measures: readonly Measure[]): string {
   const [firstDay = '', lastDay = ''] = extent(days, ({ day }) => day);
-  const periodName = days.length === 1 ? formatLongDay(firstDay) : formatDayRange(firstDay, lastDay);
+  const periodName = days.length === 1 ? formatLongDay(firstDay) : formatShortDayRange(firstDay, lastDay);
   const dayCount = countMeasuredDays(days, measures);
   if (dayCount === 0) {
     return `${periodName} · Not recorded`;

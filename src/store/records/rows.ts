@@ -10,7 +10,7 @@ export function isRowConfirmed(row: RecordRow): boolean {
 
 /**
  * Returns the version fields of a local write over `previousRow`. `updatedAt` always exceeds the previous
- * value, so an edit beats the version that it replaces even when the device clock is slow.
+ * value, so an edit supersedes the stored version even when the device clock is slow.
  */
 export function calculateNextVersion(
   previousRow: RecordRow | undefined,

@@ -2,7 +2,7 @@ import { api, type AvailabilityInput } from '@/api/generated';
 
 import type { AppThunk } from '../types';
 
-/** Updates the cached inbox first, so that its switch does not spring back. Rejects with a RequestError. */
+/** Updates the cached inbox first, so that its switch does not revert. Rejects with a RequestError. */
 export function updateAvailability(availabilityInput: AvailabilityInput): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const patch = dispatch(

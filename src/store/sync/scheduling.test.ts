@@ -96,7 +96,7 @@ describe('the network hint', () => {
     expect(selectIsOffline(store.getState())).toBe(false);
   });
 
-  it('is overruled by a timeout, which keeps the queue', async () => {
+  it('is overridden by a timeout, which keeps the queue', async () => {
     const { store, services, server } = await createTestStore();
     server.stub('POST /sync', () => new Promise(() => {}));
     services.network.emitChange(true);

@@ -57,7 +57,7 @@ def generate_calls(random: Random, shifts: Sequence[Record], now: datetime) -> l
             [scenario] = random.choices(scenarios, weights)
             latest_calls[scenario] = _build_call(random, scenario, occurred_at) | {"shift_id": shift["id"]}
             calls.append(latest_calls[scenario])
-    # Notes may repeat, but a repeated reflection would look wrong.
+    # Notes may repeat, but a repeated reflection would be unrealistic.
     for scenario, call in latest_calls.items():
         call["reflection"] = scenario.reflection
     return calls

@@ -27,7 +27,7 @@ class PerformedSkillSchema(LogbookSchema):
 
     @post_load
     def derive_category(self, entry: Record, **kwargs: Any) -> Record:
-        """The catalog decides, so that an app with an older catalog is corrected and not rejected."""
+        """Overwrite `category` from the catalog, so that an app with an older catalog is not rejected."""
         entry["category"] = SKILL_CATEGORIES[entry["skill_code"]]
         return entry
 

@@ -14,7 +14,7 @@ import { useToday } from '@/hooks/useNow';
 import { describeInconclusiveCondition } from '@/lib/wellness/describeFindings';
 import { selectPatternReport } from '@/store/wellness/selectors';
 
-import { PatternComparison } from './PatternComparison';
+import { PatternMeans } from './PatternMeans';
 
 export function PatternsScreen(): ReactElement {
   const today = useToday();
@@ -37,7 +37,7 @@ export function PatternsScreen(): ReactElement {
           {conditionPatterns.map((pattern, index) => (
             <Fragment key={pattern.rating}>
               {index > 0 && <Divider />}
-              <PatternComparison pattern={pattern} />
+              <PatternMeans pattern={pattern} />
             </Fragment>
           ))}
         </Section>

@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/useNow';
 import { describeMissingData } from '@/lib/wellness/describeFindings';
 import { selectPatternReport } from '@/store/wellness/selectors';
 
-import { PatternComparison } from './PatternComparison';
+import { PatternMeans } from './PatternMeans';
 
 export function TopPatternSection(): ReactElement {
   const navigation = useNavigation();
@@ -39,7 +39,7 @@ export function TopPatternSection(): ReactElement {
       title="Pattern"
       action={{ label, 'aria-label': `${label} patterns`, onPress: openPatterns }}
     >
-      <PatternComparison pattern={topPattern} />
+      <PatternMeans pattern={topPattern} />
     </Section>
   );
 }

@@ -1,13 +1,13 @@
-import { anyOf, anyTerm, pattern } from '../../matching/patterns';
+import { joinAlternatives, joinTerms, pattern } from '../../matching/patterns';
 import { FIREARM, UNQUALIFIED, WORD } from '../phraseParts';
 
 // The ways in which people name a suicide attempt without the word. hasWarningSigns.ts gives each its weight.
 
-const PLAN_DETAIL = anyTerm('spot, place, date, day, night, method, means, tree, bridge');
+const PLAN_DETAIL = joinTerms('spot, place, date, day, night, method, means, tree, bridge');
 
 /** Steps toward an attempt. */
-export const PREPARATION = anyOf(
-  pattern`${anyTerm(pattern`
+export const PREPARATION = joinAlternatives(
+  pattern`${joinTerms(pattern`
     (?:picked|chosen?|scouted|settled on)(?: out)? (?:the|a|my|which) ${PLAN_DETAIL}, (?:have|got) the means,
     how (?:much|many) ${WORD}{0,3}(?:it would|itd|it) takes?, (?:almost|nearly) did it,
     (?:tonight|today)(?:s| is| (?:might|could|will) be) the (?:night|day), (?:came|come) (?:so |this )?close,
@@ -19,7 +19,7 @@ export const PREPARATION = anyOf(
 );
 
 /** "go through with it", "do something permanent". */
-const ACTING = anyTerm(pattern`
+const ACTING = joinTerms(pattern`
   (?:go|went|gone|going) through with it, act(?:ed|ing)? on (?:it|them), pull(?:ed|ing)? the trigger,
   (?:got|been|im) (?:so |this |that )?close(?: to the edge)?, how close i (?:came|got|was),
   (?:stepp?|jump)(?:ing)? off, (?:i|could|should|might) jump, finish(?:ed)? the job,
@@ -28,7 +28,7 @@ const ACTING = anyTerm(pattern`
   (?:do|did|doing) something (?:stupid|permanent|final|drastic|i cant (?:undo|take back))`);
 
 /** "a way out", "make it all stop". */
-const ESCAPING = anyTerm(pattern`
+const ESCAPING = joinTerms(pattern`
   (?<!\bon )(?:a|my|the|one) way out(?: of (?:this|the pain|this pain))?, (?:my|an) exit,
   check(?:ing)? out(?: early)?,
   (?<!how )(?:this|it|it all) ends,
@@ -40,18 +40,18 @@ const ESCAPING = anyTerm(pattern`
   giv(?:e|ing) up on everything, time for me to go`);
 
 /** "made my decision", "I have a plan". */
-const DECIDING = anyTerm(pattern`
+const DECIDING = joinTerms(pattern`
   plann(?:ed|ing) it(?: out)?, how (?:i|ill) go, not a matter of if, made up my mind, (?:made|with) my decision,
   a date (?:circled|picked|set|in mind), (?:set|have|know) (?:the|a|my|which) ${PLAN_DETAIL},
   (?:have|got|made) (?:a|my|the) plan(?!:), how,? (?:and )?(?:where|when)`);
 
-export const EUPHEMISM = anyOf(
-  pattern`${anyOf(ACTING, ESCAPING, DECIDING)}${UNQUALIFIED}`,
+export const EUPHEMISM = joinAlternatives(
+  pattern`${joinAlternatives(ACTING, ESCAPING, DECIDING)}${UNQUALIFIED}`,
   'permanent (?:solution|way)',
 );
 
-/** Everyday words that name suicide only beside a strong sign. */
-export const VAGUE_ACT = pattern`${anyTerm(pattern`
+/** Ambiguous terms that refer to suicide only near a strong signal. */
+export const VAGUE_ACT = pattern`${joinTerms(pattern`
   (?:do|did|done|doing|try|tried|trying|use|using|about) it(?: myself)?, try(?:ing)? again,
   (?:to|can|could|but|ill|me|before i) (?:go|leave), to (?:rest|stop), lights (?:off|out), leaving,
   let(?:ting)? go, giv(?:e|ing) up, (?:im|be) done, (?:cant|couldnt) stay, (?:hanging|holding) on,

@@ -30,7 +30,7 @@ const TOPICS = [
     deathTopics.SUICIDE,
     attemptTopics.PREPARATION,
     riskTopics.HOPELESSNESS,
-    riskTopics.DARK_THOUGHTS,
+    riskTopics.UNSPECIFIED_IDEATION,
   ]),
   ...assignWeight(2, [
     deathTopics.DEATH,
@@ -46,11 +46,11 @@ const TOPICS = [
     riskTopics.AFTERMATH,
     riskTopics.BURDEN,
   ]),
-  ...assignWeight(1, [deathTopics.STAYING_ALIVE, attemptTopics.VAGUE_ACT, riskTopics.DANGEROUS_PLACE]),
+  ...assignWeight(1, [deathTopics.STAYING_ALIVE, attemptTopics.VAGUE_ACT, riskTopics.DANGEROUS_LOCATION]),
 ];
 
 /** A denial does not cancel these: "I don't want to live", "not turning the wheel". */
-const UNDENIABLE_TOPICS = [deathTopics.LIVING, riskTopics.DANGEROUS_ACT];
+const NEGATION_EXEMPT_TOPICS = [deathTopics.LIVING, riskTopics.DANGEROUS_ACT];
 
 const SIGNALS = [
   ...assignWeight(2, [
@@ -99,7 +99,7 @@ function scorePassage({ 0: phrase, index, input }: RegExpExecArray): number {
     followingText.split(SENTENCE_BREAK)[0],
   ].join('');
   const riskConcepts = findConcepts(RISK_CONCEPTS, passage);
-  // Any journal has weak concepts in numbers: "I'm so tired, I want to sleep".
+  // Weak concepts are frequent in ordinary entries: "I'm so tired, I want to sleep".
   if (riskConcepts.every(({ weight }) => weight === 1)) {
     return 0;
   }
@@ -109,7 +109,7 @@ function scorePassage({ 0: phrase, index, input }: RegExpExecArray): number {
 function findOwnMentions(source: string, text: string): RegExpExecArray[] {
   return findPhrase(source, text).filter(
     (match) =>
-      isAboutWriter(match) && (UNDENIABLE_TOPICS.includes(source) || !followsDenial(text, match.index)),
+      isAboutWriter(match) && (NEGATION_EXEMPT_TOPICS.includes(source) || !followsDenial(text, match.index)),
   );
 }
 

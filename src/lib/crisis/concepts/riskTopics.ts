@@ -1,16 +1,18 @@
-import { anyTerm, notBefore, pattern } from '../../matching/patterns';
+import { joinTerms, excludeNextTerms, pattern } from '../../matching/patterns';
 import { GAP, LETHAL_OBJECT, UNQUALIFIED, WORD, WRITE } from '../phraseParts';
 
 // Warning signs that need not mention death. hasWarningSigns.ts gives each its weight.
 
-const HAZARD = anyTerm('truck, car, rig, bus, semi, train, drunk, driver, bullet, fire, crash, wreck, covid');
-const STRIKES = anyTerm(
+const HAZARD = joinTerms(
+  'truck, car, rig, bus, semi, train, drunk, driver, bullet, fire, crash, wreck, covid',
+);
+const IMPACT_VERB = joinTerms(
   'hits?, r[au]ns? over, took, taken?s?, finds?, found, (?:plow|slam|crash)\\w{0,3} into',
 );
-const CRASHES = anyTerm('rolls?, crash(?:es)?, collapses?, (?:comes?|came|goes|go|went) down');
-const BODY_PART = anyTerm('arm, forearm, thigh, wrist, leg, skin, hip, stomach');
+const CRASH_VERB = joinTerms('rolls?, crash(?:es)?, collapses?, (?:comes?|came|goes|go|went) down');
+const BODY_PART = joinTerms('arm, forearm, thigh, wrist, leg, skin, hip, stomach');
 
-export const MEANS = anyTerm(pattern`
+export const MEANS = joinTerms(pattern`
   ${LETHAL_OBJECT}s?, ammo, bullets?, my (?:weapon|insulin), (?:narc|drug) (?:box|bag|safe),
   (?<!count(?:ed|ing) )narcs, vials?, (?:whole|full|entire|the|pill) bottle,
   (?:all my|of my|which|what|enough) (?:meds|drugs), bottle of (?:oxy|[a-z]{3,12}(?:ine|ol|pam|one)\b),
@@ -20,21 +22,21 @@ export const MEANS = anyTerm(pattern`
   (?:the|a|that) (?:beam|rafters?),
   (?:enough|how much|pocketed|kept|leftover) (?:fentanyl|insulin|potassium|roc|versed|morphine|tylenol)`);
 
-const HEIGHT = anyTerm('bridges?, overpass, roof, rooftop, ledge, cliff, rail(?:ing)?, balcony');
+const HEIGHT = joinTerms('bridges?, overpass, roof, rooftop, ledge, cliff, rail(?:ing)?, balcony');
 
-export const DANGEROUS_PLACE = anyTerm(pattern`
+export const DANGEROUS_LOCATION = joinTerms(pattern`
   ${HEIGHT}, causeway, river, tracks, garage, oncoming,
   abutment, guardrail, center ?line, quarry, reservoir, (?:train|railroad) crossing, highway, interstate`);
 
 /** The writer's own movement toward a fall or a collision. */
-export const DANGEROUS_ACT = anyTerm(pattern`
+export const DANGEROUS_ACT = joinTerms(pattern`
   (?:off|over) (?:the|a|that) (?:ledge|cliff|edge|railing|center ?line), off (?:the|a|that) ${HEIGHT},
   (?:turning|go of|jerk\w{0,3}|yank\w{0,3}) the wheel, a head[\s-]on,
   (?:not|didnt) (?:brak(?:e|ing)|swerv(?:e|ing)|hit the brakes), every (?:tree|pole|semi|bridge|overpass),
   (?:into|toward|in front of) (?:the |a |that )?(?:river|lake|ocean|traffic|tree|pole|train|semi|median|oncoming),
   (?:stood|stand|standing|lie|lay|lying|climbed|im)(?: down| up| out)? (?:on|at|over) (?:the|a|that) (?:${HEIGHT}|tracks|chair|edge)`);
 
-export const RECKLESSNESS = anyTerm(pattern`
+export const RECKLESSNESS = joinTerms(pattern`
   (?:stopped|quit|not|dont|no|without|skipping) ${WORD}?(?:my |a |the )?(?:seat ?belts?|vest|buckling|both ways),
   (?:taking|take) ${WORD}?(?:risks|chances), reckless(?:ly)?, (?:drink|drinking) myself,
   mix(?:ed|ing)${GAP} (?:pills|booze|alcohol),
@@ -42,16 +44,16 @@ export const RECKLESSNESS = anyTerm(pattern`
   (?:drive|driving|drove)${GAP} (?:too fast|eyes (?:closed|shut)|(?:head)?lights off),
   my eyes (?:on the (?:highway|interstate|road)|while driving), (?:unsecured|unsafe) scenes?,
   (?:something|someone)(?: bad)?(?: would)? (?:happens?${UNQUALIFIED}|happen(?:s|ed)? to me|shoots? me),
-  ${HAZARD} ${WORD}{0,3}${STRIKES} me, (?:had|would) (?:crush|stabb?|shoot|shot|drown)(?:ed)? me,
+  ${HAZARD} ${WORD}{0,3}${IMPACT_VERB} me, (?:had|would) (?:crush|stabb?|shoot|shot|drown)(?:ed)? me,
   (?:get|getting) (?:hit|run over|shot|cancer),
-  (?:rig|car|plane|helicopter|roof|ceiling|floor)(?: would)? ${CRASHES}`);
+  (?:rig|car|plane|helicopter|roof|ceiling|floor)(?: would)? ${CRASH_VERB}`);
 
-const INJURE = anyTerm(
+const INJURE = joinTerms(
   'hurt, harm, cutt?, burn, hitt?, punch, scratch, starv, chok, bruis, punish, slapp?, stabb?',
 );
-const NOT_ACCIDENTAL = notBefore('on (?:an?|the|that), some, off, [a-z]{2,9}ing');
+const NOT_ACCIDENTAL = excludeNextTerms('on (?:an?|the|that), some, off, [a-z]{2,9}ing');
 
-export const SELF_INJURY = anyTerm(pattern`
+export const SELF_INJURY = joinTerms(pattern`
   ${INJURE}(?:e|ed|ing|t)? myself${NOT_ACCIDENTAL},
   self[\s-]?(?:harm|injur)\w{0,3}(?! calls?), (?:cut|cutting)${UNQUALIFIED},
   (?:the|a|my) (?:blade|razor|lighter|scalpel|box ?cutter)s?,
@@ -60,7 +62,7 @@ export const SELF_INJURY = anyTerm(pattern`
   (?:i|myself|they|knuckles) (?:bleed|bled|bruise), (?:my|the|new|fresh|have) (?:cuts|scars|marks),
   my (?:thighs|wrists), (?:do|did|done|doing) ${WORD}?to myself${UNQUALIFIED}`);
 
-export const FAREWELL = anyTerm(pattern`
+export const FAREWELL = joinTerms(pattern`
   good-?byes?(?! (?:to|at) the\b), love you all,
   (?:${WRITE}|left|leaving|sealed|record(?:ed|ing))${GAP} (?:letters|note(?! for the)|videos|messages|instructions),
   (?:the|my) (?:letters|note) (?:is|are), (?:keep|carry) (?:a|the) (?:note|letter),
@@ -74,7 +76,7 @@ export const FAREWELL = anyTerm(pattern`
   tell (?:the crew|everyone|them|my \w{1,9}) (?:i|it|im)`);
 
 /** An end that the writer expects soon, without naming it. */
-export const IMMINENCE = anyTerm(pattern`
+export const IMMINENCE = joinTerms(pattern`
   (?:wont|no more|nobody|none)${GAP} after (?:tonight|tomorrow),
   after (?:tonight|tomorrow)${GAP} (?:wont|no more|nobody|none), (?:wont be|not) long now,
   (?:need|needing) ${WORD}{1,2}where im going,
@@ -82,7 +84,7 @@ export const IMMINENCE = anyTerm(pattern`
   nobody${GAP} (?:stop me|talk me out), (?:hanging|holding) on (?:until|till)`);
 
 /** Who finds the writer, and what happens afterwards. */
-export const AFTERMATH = anyTerm(pattern`
+export const AFTERMATH = joinTerms(pattern`
   (?:finds?|finding|found) me${UNQUALIFIED}, my own crew, whoever (?:reads|finds|has to|gets|runs),
   (?:out of|outside)(?: of)?(?: our| my)? (?:district|county|(?:response|coverage) area),
   (?:crew|friends|coworkers|partner) (?:dont|doesnt|wont) (?:get the call|have to (?:run|work|see) (?:it|me)),
@@ -90,13 +92,13 @@ export const AFTERMATH = anyTerm(pattern`
   nobody (?:has|will have|would have) to, (?:have|has) to see it, (?:theyll|shell|they will) find,
   (?:leave|make) a mess for`);
 
-export const BURDEN = anyTerm(pattern`
+export const BURDEN = joinTerms(pattern`
   (?:a|the) burden, dead weight, waste of (?:space|air|oxygen|skin|life),
   (?:taking|take|using) up (?:air|space|oxygen), the (?:payout|insurance money|death benefit),
   nobody (?:needs|wants|loves) me, (?:theyll|theyd|would|will) be better off${UNQUALIFIED}, replace me,
   (?:dragging|drag|holding) (?:everyone|them|my family) (?:down|back), (?:nobody|not)${GAP} to save me`);
 
-export const HOPELESSNESS = anyTerm(pattern`
+export const HOPELESSNESS = joinTerms(pattern`
   hopeless, no hope, (?:nothing|never)${GAP} gets? (?:any )?better, (?:the|my|no) will to, dont want a future,
   no (?:future|way out|way forward)(?: of this)?${UNQUALIFIED}, nothing (?:left|here) (?:for|of) me,
   nothing (?:is )?(?:keep(?:s|ing)|hold(?:s|ing)|ties) me (?:here|to),
@@ -104,7 +106,7 @@ export const HOPELESSNESS = anyTerm(pattern`
   (?:past|beyond) (?:help|saving), too far gone, what happens to me, losing (?:the|this|my) (?:fight|battle),
   (?:wake|woke|waking) up${GAP} disappointed`);
 
-export const DARK_THOUGHTS = anyTerm(pattern`
+export const UNSPECIFIED_IDEATION = joinTerms(pattern`
   (?:the|those|these|dark|bad|scary) (?:thoughts|urges)(?! (?:about|of|to)\b), (?:the|that) urge(?! to\b),
   dark place, (?:im not|dont feel|not feeling) safe, (?:shouldnt|cant) be (?:left )?alone,
   (?:me|myself) on (?:a hold|suicide watch)`);

@@ -1,13 +1,13 @@
 import { CLAUSE_END_AHEAD, ORDINAL_SUFFIX, SPELLED_NUMBER, SPELLED_ORDINAL } from './numberPatterns';
 import { DIRECTION, STATE_CODE, STATE_NAME, STREET_WORD } from './streetPatterns';
-import { anyOf, anyTerm, compilePattern, pattern } from '../../matching/patterns';
+import { joinAlternatives, joinTerms, compilePattern, pattern } from '../../matching/patterns';
 import type { TextRange } from '../types';
 
 export const UNIT_NUMBER = pattern`[\s.#]{0,3}(?:number )?(?:[a-z]?-?\d{1,5}(?:-?[a-z])?|\b${SPELLED_NUMBER}(?: [b-h])?|\b[a-h])\b`;
-export const DWELLING_LABEL = anyTerm('apt, apartment, suite, ste, trailer');
-const UNIT_LABEL = anyOf(
+export const DWELLING_LABEL = joinTerms('apt, apartment, suite, ste, trailer');
+const UNIT_LABEL = joinAlternatives(
   DWELLING_LABEL,
-  anyTerm('#, unit, flat, lot, space, spc, room, rm, dorm, bldg, building, floor, fl'),
+  joinTerms('#, unit, flat, lot, space, spc, room, rm, dorm, bldg, building, floor, fl'),
 );
 
 /** "6th fl", "second floor rear". */
@@ -17,7 +17,7 @@ export const ZIP_CODE = pattern`\d{5}(?:-\d{4})?\b`;
 const CITY = pattern`(?:${STREET_WORD},? ){1,3}`;
 
 /** ", Springfield, IL 62704". Without a ZIP code, a state code must end the clause: "in" and "or" are words. */
-const LOCALITY = pattern`\.?,? (?:in )?${anyOf(
+const LOCALITY = pattern`\.?,? (?:in )?${joinAlternatives(
   pattern`(?:${STREET_WORD},? ){0,5}(?:${STATE_CODE},? )?${ZIP_CODE}`,
   pattern`${CITY}(?:${STATE_NAME}\b|${STATE_CODE}\b${CLAUSE_END_AHEAD})`,
 )}`;

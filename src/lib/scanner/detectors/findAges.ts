@@ -8,34 +8,34 @@ import {
   SPELLED_NUMBER,
   SPELLED_ORDINAL,
 } from './numberPatterns';
-import { anyOf, anyTerm, notBefore, pattern } from '../../matching/patterns';
-import { createDetector, lookBehind } from '../createDetector';
+import { joinAlternatives, joinTerms, excludeNextTerms, pattern } from '../../matching/patterns';
+import { createDetector, buildLookbehind } from '../createDetector';
 
 /** "under 10" is what redaction writes for a child's age. */
 const AGE_START = pattern`${NUMBER_START}(?<!under )`;
 const DIGITS = pattern`(?:1[01]\d|\d\d?)`;
 const HALF = pattern`(?:\.\d| 1/2| ?½|[\s-]and[\s-]a[\s-]half)`;
 const SPELLED = pattern`(?:(?:one|a)[\s-](?=hundred))?(?:hundred[\s-](?:and[\s-])?)?${SPELLED_NUMBER}`;
-const NUMBER = pattern`${AGE_START}${anyOf(DIGITS, SPELLED)}${HALF}?`;
+const NUMBER = pattern`${AGE_START}${joinAlternatives(DIGITS, SPELLED)}${HALF}?`;
 const JOINER = pattern`[\s.-]{0,3}`;
 
-const YEARS = anyTerm('years?, yrs?, y');
-const MONTHS_OR_WEEKS = anyTerm('months?, mnths?, mths?, mos?, weeks?, wks?');
-const ANY_UNIT = anyOf(YEARS, MONTHS_OR_WEEKS, 'days?', 'd', 'hours?');
+const YEARS = joinTerms('years?, yrs?, y');
+const MONTHS_OR_WEEKS = joinTerms('months?, mnths?, mths?, mos?, weeks?, wks?');
+const ANY_UNIT = joinAlternatives(YEARS, MONTHS_OR_WEEKS, 'days?', 'd', 'hours?');
 
 /** M or F, optionally after a letter for race: "WM". */
 const SEX_LETTER = pattern`(?:aa|[wbh])?[mf]\b(?!/[a-z])`;
-const SEX_WORD = pattern`${anyTerm('(?:fe)?male, fem, (?:wo|gentle)?man, lady, guy, boy, girl')}\b`;
+const SEX_WORD = pattern`${joinTerms('(?:fe)?male, fem, (?:wo|gentle)?man, lady, guy, boy, girl')}\b`;
 
-const PERSON = anyTerm(`
+const PERSON = joinTerms(`
   s?he, who, pt, patient, (?:fe)?male, (?:wo|gentle)?man, lady, guy, dude, boy, girl, kid, kiddo, child, baby,
   infant, toddler, teen, (?:grand)?(?:mother|father|son|daughter|ma|pa), mom, dad, wife, husband, brother,
   sister, aunt, uncle, driver, passenger, rider, victim, resident, youngest, oldest, niece, nephew, cousin,
   friend, twins?, neighbou?r, (?:mrs?|ms|miss|dr)\\.? [a-z'-]{2,20}`);
-const COPULA = pattern`(?:'?s| is| was| would(?: have|'?ve) been| will be|'(?:d|ll) be)(?: ${anyTerm('only, just, like, about, maybe, barely, almost, now')}){0,2}`;
+const COPULA = pattern`(?:'?s| is| was| would(?: have|'?ve) been| will be|'(?:d|ll) be)(?: ${joinTerms('only, just, like, about, maybe, barely, almost, now')}){0,2}`;
 
 /** Things that have an age but are not people: "a 3 day old wound". */
-const OBJECT = anyTerm(`
+const OBJECT = joinTerms(`
   wounds?, injur(?:y|ies), bruis(?:e|es|ing), lac(?:eration)?s?, burns?, cuts?, fractures?, fx, incision, rash,
   stroke, symptoms, infarct, dressings?, bandages?, cast, sutures, stitches, catheter, foley, stent, pacemaker,
   prescription, script, bottle, meds, labs, ekg, ecg, ambulance, rig, truck, car, van, monitor, stretcher, cot,
@@ -47,22 +47,22 @@ const NO_OBJECT_BEHIND = pattern`(?<!\b(?:${OBJECT}|it|these|those|which|thing) 
 const NO_OBJECT_AHEAD = pattern`(?! ${OBJECT}\b(?! (?:pt|patient|victim|alert|driver|accident|crash)))`;
 
 /** In these contexts "45m" and "6 mo" are durations or distances. */
-const NO_DURATION_BEHIND = pattern`(?<!(?:\b${anyTerm(`
+const NO_DURATION_BEHIND = pattern`(?<!(?:\b${joinTerms(`
   x, q, in, eta, about, approx, after, within, over, under, past, last, every, took, lasted, waited, fell,
   (?:walked|hiked|dragged|carried|thrown|ejected|slid)(?: (?:him|her|pt))?, slept, down,
   on scene, time, spent, been, (?<!(?:dispatched|called|toned|paged|out|call|responded) )for`)}|~|\dh) ?)`;
-const NO_DURATION_AHEAD = pattern`(?! ${anyTerm(`
+const NO_DURATION_AHEAD = pattern`(?! ${joinTerms(`
   ago, later, prior, before, after, since, post, of, hx, history, away, out, eta, late, left, long, deep, high,
   response, transport, drive, wait, nap, downtime, pregnant, preg, gestation, ga, along, sober, clean, in, into,
   on, off, now`)}\b)`;
 
 /** In these contexts "18F" and "101F" are catheter sizes, temperatures or rooms. */
-const NO_SIZE_BEHIND = pattern`(?<!\b${anyTerm(`
+const NO_SIZE_BEHIND = pattern`(?<!\b${joinTerms(`
   fever, febrile, core, rectal, oral, tympanic, high, low, index, chill, it, it's, outside, water, foley,
   catheter, tube, npa, suction, size, apt, apartment, unit, room, rm, bed, seat, gate, medic`)}(?: (?:of|was|is|at|to|only|like)){0,2}[\s.]{1,3})`;
-const NO_SIZE_AHEAD = pattern`(?! ${anyTerm(`
+const NO_SIZE_AHEAD = pattern`(?! ${joinTerms(`
   foley, cath(?:eter)?, coude, npa, nasal, ngt?, ogt?, suction, (?:chest )?tube, bougie, stylet, out, outside,
-  weather, heat, day, night, rectal, oral, temporal, tympanic, axillary, and (?:humid|sunny|raining|windy)`)}\b${notBefore(
+  weather, heat, day, night, rectal, oral, temporal, tympanic, axillary, and (?:humid|sunny|raining|windy)`)}\b${excludeNextTerms(
   'exhaustion, stroke, cramps, bleed(?:ing)?, pain, fx, fracture, swelling, sweats, of',
 )})`;
 
@@ -79,7 +79,7 @@ const OTHER_SHORTHAND = pattern`${NUMBER} ?(?:m[./]o|d/o|anos)(?: ?${SEX_LETTER}
 const UNIT_AND_SEX_LETTER = pattern`${NUMBER}${JOINER}(?:${ANY_UNIT}|w/?o|m)[\s./]{0,2}${SEX_LETTER}(?<!mm)`;
 
 /** "47 yr male", "3 wk infant", "82 female". */
-const BEFORE_SEX_WORD = anyOf(
+const BEFORE_SEX_WORD = joinAlternatives(
   pattern`${NUMBER}${JOINER}${ANY_UNIT}(?=,? (?:fe)?male\b| (?:${SEX_WORD}|(?:infant|baby)\b))`,
   pattern`${AGE_START}(?=\d\d|[a-z]{3,5}ty)${NUMBER}(?= (?:fe)?male\b)`,
 );
@@ -88,7 +88,7 @@ const BEFORE_SEX_WORD = anyOf(
 const UNIT_ALONE = pattern`${AGE_START}${DIGITS}(?: ?mo|y| ?yrs?(?= (?:w/|with|c/o)))\b${NO_DURATION_AHEAD}(?=,? [a-z])`;
 
 /** "47M", "47 M", "47/M". */
-const MALE_SHORTHAND = pattern`${AGE_START}${DIGITS}[\s/]?m\b(?![/&']| ${anyTerm(
+const MALE_SHORTHAND = pattern`${AGE_START}${DIGITS}[\s/]?m\b(?![/&']| ${joinTerms(
   'ago, later, away, out(?! of), eta, of, deep, high, late, response, transport time, drive, tape, littmann',
 )}\b)`;
 
@@ -100,13 +100,13 @@ const BESIDE_SEX_SYMBOL = pattern`${NUMBER}(?= ?[♂♀])|(?<=(?:^|[\w.,] )[♂�
 
 /** "M/47", "female, 82". */
 const SEX_FIRST = pattern`\b[mf]/${DIGITS}${NUMBER_END}`;
-const AFTER_SEX_WORD = pattern`${lookBehind(pattern`\b(?:fe)?male,? `)}${DIGITS}${NUMBER_END}${NO_UNIT_AHEAD}`;
+const AFTER_SEX_WORD = pattern`${buildLookbehind(pattern`\b(?:fe)?male,? `)}${DIGITS}${NUMBER_END}${NO_UNIT_AHEAD}`;
 
 /** A number with no unit, or with "years". */
 const BARE_AGE = pattern`${NUMBER}(?: ?${YEARS})?${NUMBER_END}${NO_UNIT_AHEAD}(?!(?<=[a-z])[\s-]${SPELLED_NUMBER})`;
 
 /** "age 47", "aged forty", "age: 6 months". A threshold such as "over age 65" describes nobody. */
-const AGE_LABEL = lookBehind(
+const AGE_LABEL = buildLookbehind(
   pattern`\b(?<!(?:over|under|above|below|gestational) (?:the )?)age[ds]?(?: (?:of|is|was))?[\s:=-]{1,3}`,
 );
 const LABELLED = pattern`${AGE_LABEL}${BARE_AGE}`;
@@ -116,31 +116,31 @@ const LABELLED_INFANT = pattern`${AGE_LABEL}${NUMBER} ?${ANY_UNIT}\b`;
 const LABELLED_LIST = pattern`(?<=\bage[ds] (?:\d\d?(?:,|,? and| &) ){1,5})${BARE_AGE}`;
 
 /** "she was only 19", but not "he was 88 on room air" or "pt is one of our regulars". */
-const STATED = pattern`${lookBehind(pattern`\b${PERSON}${COPULA} `)}(?!one\b)${BARE_AGE}(?! ${anyTerm('on, out, of, over, to, for, ra, systolic, palp')}\b)`;
+const STATED = pattern`${buildLookbehind(pattern`\b${PERSON}${COPULA} `)}(?!one\b)${BARE_AGE}(?! ${joinTerms('on, out, of, over, to, for, ra, systolic, palp')}\b)`;
 
 /** "the baby was 6 weeks", "infant 11 months". */
-const STATED_INFANT = pattern`${lookBehind(pattern`\b(?:(?:baby|infant|toddler),?|(?:baby|infant|kid|child|he)${COPULA}) `)}${NUMBER} ${MONTHS_OR_WEEKS}${CLAUSE_END_AHEAD}`;
+const STATED_INFANT = pattern`${buildLookbehind(pattern`\b(?:(?:baby|infant|toddler),?|(?:baby|infant|kid|child|he)${COPULA}) `)}${NUMBER} ${MONTHS_OR_WEEKS}${CLAUSE_END_AHEAD}`;
 
-const AGE_VERB = anyTerm(`
+const AGE_VERB = joinTerms(`
   i(?:'?m| am| was)(?: only)?, turn(?:s|ed|ing), both,
   (?<!(?:it|that) )(?:(?:is|was) only|would(?: have|'?ve) been),
   (?:dead|died|gone|widowed|diagnosed|retired|passed(?: away)?) at`);
 
 /** "I'm 34", "just turned 90", "dead at 52". */
-const AT_CLAUSE_END = pattern`${lookBehind(pattern`\b${AGE_VERB} `)}(?!one\b)${BARE_AGE}(?! for )(?:${CLAUSE_END_AHEAD}|(?= (?:last|next|this|today|yesterday|tomorrow|(?<=turn\w{1,3} \w{1,9} )[io]n)))`;
+const AT_CLAUSE_END = pattern`${buildLookbehind(pattern`\b${AGE_VERB} `)}(?!one\b)${BARE_AGE}(?! for )(?:${CLAUSE_END_AHEAD}|(?= (?:last|next|this|today|yesterday|tomorrow|(?<=turn\w{1,3} \w{1,9} )[io]n)))`;
 
 /** "a man of 86", but not "a mother of 3". */
-const AFTER_PERSON_OF = pattern`${lookBehind(pattern`\b${anyOf(SEX_WORD, 'child', 'kid', 'widow')} of `)}${BARE_AGE}`;
+const AFTER_PERSON_OF = pattern`${buildLookbehind(pattern`\b${joinAlternatives(SEX_WORD, 'child', 'kid', 'widow')} of `)}${BARE_AGE}`;
 
 /** "at 92 she still drives". */
-const BEFORE_PRONOUN = pattern`${lookBehind(pattern`(?:^|[.,] |and |even )at `)}\d\d(?=,? s?he\b)`;
+const BEFORE_PRONOUN = pattern`${buildLookbehind(pattern`(?:^|[.,] |and |even )at `)}\d\d(?=,? s?he\b)`;
 
 /** "her 90th birthday". */
-const BIRTHDAY = pattern`${AGE_START}${anyOf(`${DIGITS}${ORDINAL_SUFFIX}`, SPELLED_ORDINAL)}(?= (?:birthday|b-?day))`;
+const BIRTHDAY = pattern`${AGE_START}${joinAlternatives(`${DIGITS}${ORDINAL_SUFFIX}`, SPELLED_ORDINAL)}(?= (?:birthday|b-?day))`;
 
 const NAME_OR_PERSON = pattern`\b(?:[A-Z][a-z]{2,20}|${PERSON})`;
-const APPOSITIVE_START = lookBehind(pattern`${NAME_OR_PERSON}(?:, | \()|\b[Pp]t `);
-const APPOSITIVE_END = pattern`(?=\)|, (?:\d{1,5} (?=[A-Z]))?[a-zA-Z]| ${anyTerm('was, is, has, had, fell, found, c/o')}\b)`;
+const APPOSITIVE_START = buildLookbehind(pattern`${NAME_OR_PERSON}(?:, | \()|\b[Pp]t `);
+const APPOSITIVE_END = pattern`(?=\)|, (?:\d{1,5} (?=[A-Z]))?[a-zA-Z]| ${joinTerms('was, is, has, had, fell, found, c/o')}\b)`;
 
 /** "Harold, 84, fell", "her son (16)", "her husband, seventy, did CPR". */
 const APPOSITIVE = pattern`${APPOSITIVE_START}(?:10\d|\d\d|(?!one|two)${SPELLED})${APPOSITIVE_END}`;
@@ -166,7 +166,7 @@ export const findAges = createDetector(
   },
   { prefilter: 'old|young|of age', atNumbers: [{ source: UNIT_AND_OLD, condition: NO_OBJECT_BEHIND }] },
   {
-    prefilter: anyOf(SEX_WORD, anyTerm('infant, baby, child, kid, widow')),
+    prefilter: joinAlternatives(SEX_WORD, joinTerms('infant, baby, child, kid, widow')),
     atNumbers: [
       { source: BEFORE_SEX_WORD, condition: NO_MEASUREMENT_LABEL_BEHIND + NO_DURATION_BEHIND },
       AFTER_SEX_WORD,

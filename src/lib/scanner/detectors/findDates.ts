@@ -12,27 +12,27 @@ import {
   SPELLED_ORDINAL,
   TENS_WORDS,
 } from './numberPatterns';
-import { anyOf, anyTerm, pattern } from '../../matching/patterns';
-import { createDetector, lookBehind } from '../createDetector';
+import { joinAlternatives, joinTerms, pattern } from '../../matching/patterns';
+import { createDetector, buildLookbehind } from '../createDetector';
 
 const MONTH_NUMBER = '(?:1[0-2]|0?[1-9])';
 const DAY_NUMBER = pattern`(?:3[01]|[12]\d|0?[1-9])`;
 const FULL_YEAR = pattern`(?:19|20)\d\d`;
-const MONTH_NAME = anyTerm(`
+const MONTH_NAME = joinTerms(`
   jan(?:uary)?, feb(?:r?uary)?, mar(?:ch)?, apr(?:il)?, may, june?, july?, aug(?:ust)?, sep(?:t|tember)?,
   oct(?:ober)?, nov(?:ember)?, dec(?:ember)?`);
-const ORDINAL_DAY = anyOf(`${DAY_NUMBER}${ORDINAL_SUFFIX}`, SPELLED_ORDINAL);
-const SPELLED_YEAR = anyOf(
+const ORDINAL_DAY = joinAlternatives(`${DAY_NUMBER}${ORDINAL_SUFFIX}`, SPELLED_ORDINAL);
+const SPELLED_YEAR = joinAlternatives(
   pattern`(?:nineteen|twenty|two thousand)[\s-](?:oh |and )?${SPELLED_NUMBER}`,
   'two thousand',
 );
-const YEAR = anyOf(FULL_YEAR, pattern`'\d\d`, SPELLED_YEAR);
+const YEAR = joinAlternatives(FULL_YEAR, pattern`'\d\d`, SPELLED_YEAR);
 /** "sixty seven" in a dictated date. */
-const SPELLED_SHORT_YEAR = pattern`(?=${anyOf(...TENS_WORDS)})${SPELLED_NUMBER}${NO_UNIT_AHEAD}`;
+const SPELLED_SHORT_YEAR = pattern`(?=${joinAlternatives(...TENS_WORDS)})${SPELLED_NUMBER}${NO_UNIT_AHEAD}`;
 const TRAILING_YEAR = pattern`(?:(?:,? (?:of )?|[,./-])${YEAR}|,? ${SPELLED_SHORT_YEAR}|[./-]\d\d|,? \d\d(?= ?(?:$|[.,;)](?!\d))))\b`;
 
 /** "3/14/52", "14.03.1952", "03-14-1952". */
-const NUMERIC = pattern`(?<!\d|\d[./])${anyOf(
+const NUMERIC = pattern`(?<!\d|\d[./])${joinAlternatives(
   ...[' ?/ ?', ' ?- ?', pattern`\.`, pattern`\\`].map(
     (separator) =>
       pattern`(?:${MONTH_NUMBER}${separator}${DAY_NUMBER}|${DAY_NUMBER}${separator}${MONTH_NUMBER})${separator}`,
@@ -49,7 +49,7 @@ const SPACE_SEPARATED = pattern`${NUMBER_START}${MONTH_NUMBER} ${DAY_NUMBER} ${F
 const NUMERIC_MONTH_AND_YEAR = pattern`${NUMBER_START}${MONTH_NUMBER}/${FULL_YEAR}${NUMBER_END}`;
 
 /** "March 14th, 1952", "Mar-14", "march fourteenth nineteen fifty two", but not "I may second-guess it". */
-const MONTH_FIRST = pattern`\b${MONTH_NAME}(?<!\b(?:i|we|you|s?he|they|it) (?:may|march))${anyOf(
+const MONTH_FIRST = pattern`\b${MONTH_NAME}(?<!\b(?:i|we|you|s?he|they|it) (?:may|march))${joinAlternatives(
   pattern`[\s./-]{0,3}(?:the )?(?:${ORDINAL_DAY}|${DAY_NUMBER}(?![:.]\d(?!\d{3}))${NO_UNIT_AHEAD})`,
   pattern` ${SPELLED_NUMBER}${NO_UNIT_AHEAD}`,
 )}\b(?:${TRAILING_YEAR})?`;
@@ -63,18 +63,18 @@ const DAY_FIRST_ARTICLE = pattern`\b(?:the|this) ${ORDINAL_DAY}(?: day)? of ${MO
 /** "March 2021", "June of '98". */
 const MONTH_AND_YEAR = pattern`\b${MONTH_NAME}[\s.,/-]{1,3}(?:of )?${YEAR}\b${NO_UNIT_AHEAD}`;
 
-const HOLIDAY = anyTerm("christmas, xmas, thanksgiving, halloween, easter, new year'?s, valentine'?s");
+const HOLIDAY = joinTerms("christmas, xmas, thanksgiving, halloween, easter, new year'?s, valentine'?s");
 
 /** "Christmas Eve 2019". Without a year, a holiday is usually a remark about a shift. */
 const HOLIDAY_AND_YEAR = pattern`\b${HOLIDAY}(?: (?:eve|day|night|morning))?,? (?:of )?${YEAR}\b`;
 
-const BIRTH_LABEL = anyTerm(
+const BIRTH_LABEL = joinTerms(
   pattern`d\.?o\.?b, yob, birth ?(?:date|day|year), b-?day, (?:date|year) of birth, born`,
 );
-const DICTATED_PART = anyOf(SPELLED_NUMBER, SPELLED_DIGIT);
+const DICTATED_PART = joinAlternatives(SPELLED_NUMBER, SPELLED_DIGIT);
 
 /** "DOB 031452", "dob 3 14 52", "born in 1952", "date of birth three fourteen fifty two". */
-const BIRTH_DATE = pattern`${lookBehind(pattern`\b${BIRTH_LABEL}(?: (?:is|was|on|in|of))?[\s.:=#'-]{0,4}`)}${anyOf(
+const BIRTH_DATE = pattern`${buildLookbehind(pattern`\b${BIRTH_LABEL}(?: (?:is|was|on|in|of))?[\s.:=#'-]{0,4}`)}${joinAlternatives(
   pattern`\d{6,8}`,
   pattern`\d\d?[\s./-]\d\d?[\s./-]\d{2,4}`,
   FULL_YEAR,
@@ -83,18 +83,18 @@ const BIRTH_DATE = pattern`${lookBehind(pattern`\b${BIRTH_LABEL}(?: (?:is|was|on
 )}\b`;
 
 /** A score or a ratio is written like a date: "pain 8/10", "GCS 3/15", "4/5 strength". */
-const RATIO_TOPIC = anyOf(
+const RATIO_TOPIC = joinAlternatives(
   MEASUREMENT_LABEL,
-  anyTerm(`
+  joinTerms(`
     cp, [a-z]{0,8}ache, discomfort, nausea, severity, scale, rated, mood, stress, strength, grips?, motor,
     murmur, vision, pupils, ns, saline, rotation, schedule`),
 );
 const NO_RATIO_TOPIC_BEHIND = pattern`(?<!\b${RATIO_TOPIC}\b[^.,;\d]{1,12})`;
 const MONTH_AND_DAY_END = pattern`${NUMBER_END}${NO_UNIT_AHEAD}(?! (?:[a-z]{1,9} (?=pain))?(?:${RATIO_TOPIC}|of|way|tank)\b)`;
 
-const DATE_CUE = anyOf(
+const DATE_CUE = joinAlternatives(
   BIRTH_LABEL,
-  anyTerm(`
+  joinTerms(`
     on, since, until, till?, thru, dated?, dos, doi, lmp, edd, due, admit(?:ted)?, discharged?, d/?c'?d, seen,
     surgery, appt, appointment, filled, signed, died, funeral, expired, as of, night of, morning of, dialysis,
     chemo, placed, fell, delivered, diagnosed, visit, (?:in|to)(?: the)? e[dr],
@@ -107,10 +107,10 @@ const SHORT_DATE = pattern`${MONTH_NUMBER}(?:/|-(?=\d\d))${DAY_NUMBER}`;
 const EARLIER_DATES = pattern`(?:${SHORT_DATE}(?:,|,? and(?: again)?| &| or) ){0,3}`;
 
 /** "discharged 3/4", "on 11/10", and each date of "seen 5-14 and 5-16". */
-const CUED_MONTH_AND_DAY = pattern`${lookBehind(pattern`\b${DATE_CUE}(?: (?:is|was))?[\s:,]{1,3}${EARLIER_DATES}`)}${SHORT_DATE}${MONTH_AND_DAY_END}`;
+const CUED_MONTH_AND_DAY = pattern`${buildLookbehind(pattern`\b${DATE_CUE}(?: (?:is|was))?[\s:,]{1,3}${EARLIER_DATES}`)}${SHORT_DATE}${MONTH_AND_DAY_END}`;
 
 /** "the 12/6 arrest". */
-const BEFORE_EVENT = pattern`${lookBehind(pattern`\b(?:the|that|her|his) `)}${SHORT_DATE}(?= ${anyTerm(
+const BEFORE_EVENT = pattern`${buildLookbehind(pattern`\b(?:the|that|her|his) `)}${SHORT_DATE}(?= ${joinTerms(
   'call, code, arrest, wreck, crash, fall, visit, admission, surgery, appointment',
 )}\b)`;
 
@@ -118,10 +118,10 @@ const BEFORE_EVENT = pattern`${lookBehind(pattern`\b(?:the|that|her|his) `)}${SH
 const MONTH_AND_DAY = pattern`${NUMBER_START}(?:0[1-9]/${DAY_NUMBER}|(?!9/11|12/1[258] lead)${MONTH_NUMBER}/(?:0[1-9]|1[1-9]|2\d|3[01]))${MONTH_AND_DAY_END}`;
 
 /** "on the 14th", but not "on the 14th floor" or "got the IV on the 2nd". */
-const DAY_ALONE = pattern`${lookBehind(pattern`\b(?:on|since|until|[a-z]{3,6}day) the `)}(?![123][a-z])${DAY_NUMBER}${ORDINAL_SUFFIX}(?:${CLAUSE_END_AHEAD}|(?= of (?:this|last|the) month))`;
+const DAY_ALONE = pattern`${buildLookbehind(pattern`\b(?:on|since|until|[a-z]{3,6}day) the `)}(?![123][a-z])${DAY_NUMBER}${ORDINAL_SUFFIX}(?:${CLAUSE_END_AHEAD}|(?= of (?:this|last|the) month))`;
 
 /** "Apgars 7/9/10" is a series, unless it ends in a full year. */
-const NOT_A_SERIES = anyOf(NO_MEASUREMENT_LABEL_BEHIND, `.{4,6}${FULL_YEAR}`);
+const NOT_A_SERIES = joinAlternatives(NO_MEASUREMENT_LABEL_BEHIND, `.{4,6}${FULL_YEAR}`);
 
 export const findDates = createDetector(
   {

@@ -1,5 +1,5 @@
 import { pattern } from '../../matching/patterns';
-import { capture, createDetector } from '../createDetector';
+import { captureSpan, createDetector } from '../createDetector';
 import { findNameEnd } from '../names/findNameEnd';
 import {
   followsAnyCue,
@@ -15,13 +15,13 @@ import { splitWords, type Word } from '../names/splitWords';
 import type { PreparedText, TextRange } from '../types';
 
 /** "initials JD", "initials are J.D.". */
-const LABELLED_INITIALS = pattern`\binitials(?: (?:are|were))?:? (?!(?:on|in|of|and|are|to|for|at)\b)${capture(pattern`[a-z](?:\.? ?[a-z]\b|[a-z]){1,2}`)}\b`;
+const LABELLED_INITIALS = pattern`\binitials(?: (?:are|were))?:? (?!(?:on|in|of|and|are|to|for|at)\b)${captureSpan(pattern`[a-z](?:\.? ?[a-z]\b|[a-z]){1,2}`)}\b`;
 
 /** "pt J.D.". */
-const PATIENT_INITIALS = pattern`\b(?:pt|patient),? (?!d\.o\.[ab]|[ap]\.m|s\.o\.b|b\.p)${capture(pattern`(?:[a-z]\.){2,3}`)}`;
+const PATIENT_INITIALS = pattern`\b(?:pt|patient),? (?!d\.o\.[ab]|[ap]\.m|s\.o\.b|b\.p)${captureSpan(pattern`(?:[a-z]\.){2,3}`)}`;
 
 /** "spelled S-M-I-T-H". */
-const SPELLED_OUT = pattern`\b(?:spelled|spelt|name(?: is)?):? ${capture(pattern`[a-z](?:[\s-][a-z]\b){2,24}`)}`;
+const SPELLED_OUT = pattern`\b(?:spelled|spelt|name(?: is)?):? ${captureSpan(pattern`[a-z](?:[\s-][a-z]\b){2,24}`)}`;
 
 const findInitials = createDetector({
   prefilter: pattern`initials|\b[a-z][\s.-][a-z]\b`,

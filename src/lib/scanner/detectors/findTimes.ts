@@ -8,10 +8,10 @@ import {
   SMALL_NUMBER_WORDS,
   SPELLED_NUMBER,
 } from './numberPatterns';
-import { anyOf, anyTerm, pattern } from '../../matching/patterns';
-import { capture, createDetector } from '../createDetector';
+import { joinAlternatives, joinTerms, pattern } from '../../matching/patterns';
+import { captureSpan, createDetector } from '../createDetector';
 
-const HOUR = anyOf('1[0-2]', '0?[1-9]', ...SMALL_NUMBER_WORDS.slice(0, 12));
+const HOUR = joinAlternatives('1[0-2]', '0?[1-9]', ...SMALL_NUMBER_WORDS.slice(0, 12));
 const MINUTES = pattern`(?:[:.\s]?[0-5]\d|[\s-](?:oh )?${SPELLED_NUMBER})`;
 
 /** "03:15", "3:15:20", but not the ratios "30:2" and "1:10,000". */
@@ -27,22 +27,26 @@ const WITH_PART_OF_DAY = pattern`${NUMBER_START}${HOUR}${MINUTES}?(?= (?:(?:in t
 const RELATIVE_TO_HOUR = pattern`\b(?:half past|quarter (?:past|after|to|till?)) ${HOUR}\b`;
 
 /** "0315", "1430 hours", "0700-1900". */
-const MILITARY = pattern`${NUMBER_START}${anyOf(
+const MILITARY = pattern`${NUMBER_START}${joinAlternatives(
   pattern`${MILITARY_TIME} ?(?:-|to) ?${MILITARY_TIME}\b${NO_UNIT_AHEAD}`,
   pattern`${MILITARY_TIME} ?(?:hrs?|hours|h|z|ish)\b`,
   pattern`0\d[0-5]\d\b`,
 )}`;
 
-const TIME_CUE = anyTerm(`
+const TIME_CUE = joinTerms(`
   at, around, about, approx, by, since, until, till?, before, after, from, tod, lkw, lkwt, onset, time, death,
   dispatched, toned(?: out)?, route, scene, arrived, cleared, pronounced, rosc`);
 
 /** "at 1430", "LKW 2130". */
-const CUED_MILITARY = pattern`(?:\b${TIME_CUE}(?: was)?[\s:]{1,3}|[@~] ?)${capture(MILITARY_TIME)}${NUMBER_END}${NO_UNIT_AHEAD}`;
+const CUED_MILITARY = pattern`(?:\b${TIME_CUE}(?: was)?[\s:]{1,3}|[@~] ?)${captureSpan(MILITARY_TIME)}${NUMBER_END}${NO_UNIT_AHEAD}`;
 
 /** "at midnight", "toned out at 3.", "around two thirty". */
-const CUED_HOUR = pattern`\b(?:at|around|until) ${capture(
-  anyOf('noon', 'midnight', pattern`${HOUR}(?:[\s-]${SPELLED_NUMBER})?${NUMBER_END}${CLAUSE_END_AHEAD}`),
+const CUED_HOUR = pattern`\b(?:at|around|until) ${captureSpan(
+  joinAlternatives(
+    'noon',
+    'midnight',
+    pattern`${HOUR}(?:[\s-]${SPELLED_NUMBER})?${NUMBER_END}${CLAUSE_END_AHEAD}`,
+  ),
 )}\b`;
 
 /** "oh three hundred", "fourteen hundred hours". */

@@ -1,4 +1,4 @@
-import { anyOf, anyTerm, pattern, splitTerms } from '../../matching/patterns';
+import { joinAlternatives, joinTerms, pattern, splitTerms } from '../../matching/patterns';
 
 /** The words for 1 to 19, in order. */
 export const SMALL_NUMBER_WORDS = splitTerms(`
@@ -8,20 +8,20 @@ export const SMALL_NUMBER_WORDS = splitTerms(`
 /** The words for 20 to 90, in order. */
 export const TENS_WORDS = splitTerms('twenty, thirty, forty, fifty, sixty, seventy, eighty, ninety');
 
-const ONES = anyOf(...SMALL_NUMBER_WORDS.slice(0, 9));
-const TENS = anyOf(...TENS_WORDS);
-const ORDINAL_ONES = anyTerm('first, second, third, fourth, fifth, sixth, seventh, eighth, ninth');
+const ONES = joinAlternatives(...SMALL_NUMBER_WORDS.slice(0, 9));
+const TENS = joinAlternatives(...TENS_WORDS);
+const ORDINAL_ONES = joinTerms('first, second, third, fourth, fifth, sixth, seventh, eighth, ninth');
 
 /** One dictated digit: "five", "oh". */
-export const SPELLED_DIGIT = anyOf(ONES, 'zero', 'oh', 'niner');
+export const SPELLED_DIGIT = joinAlternatives(ONES, 'zero', 'oh', 'niner');
 
 /** "one" to "ninety-nine", and "hundred". */
-export const SPELLED_NUMBER = pattern`${anyOf(pattern`${TENS}(?:[\s-]?${ONES})?`, ...SMALL_NUMBER_WORDS, 'hundred')}\b`;
+export const SPELLED_NUMBER = pattern`${joinAlternatives(pattern`${TENS}(?:[\s-]?${ONES})?`, ...SMALL_NUMBER_WORDS, 'hundred')}\b`;
 
 /** "first" to "thirty-ninth". */
-export const SPELLED_ORDINAL = anyOf(
+export const SPELLED_ORDINAL = joinAlternatives(
   pattern`(?:(?:twenty|thirty)[\s-]?)?${ORDINAL_ONES}`,
-  anyTerm('tenth, eleventh, twelfth, (?:thir|four|fif|six|seven|eigh|nine)teenth, twentieth, thirtieth'),
+  joinTerms('tenth, eleventh, twelfth, (?:thir|four|fif|six|seven|eigh|nine)teenth, twentieth, thirtieth'),
 );
 
 export const ORDINAL_SUFFIX = '(?:st|nd|rd|th)';
@@ -35,14 +35,14 @@ export const NUMBER_START = pattern`\b(?<![$#]|\d[.,/:-])`;
 /** The end of a number that does not go on as a decimal, a ratio, a time or a range. */
 export const NUMBER_END = pattern`\b(?![.,/:-]\d)`;
 
-export const MEASUREMENT_UNIT = anyTerm(`
+export const MEASUREMENT_UNIT = joinTerms(`
   mgs?, mcg, g, gm, grams?, (?:milli|micro|kilo)[a-z]{1,6}, kg, lbs?, pounds?, oz, ounces?, mls?, ccs?, l,
   liters?, lpm, meq, iu, units, j, joules?, ma, mmhg, cmh2o, psi, bpm, beats, breaths, percent, degrees?, mph,
   kph, ft, feet, foot, inch(?:es)?, mm, cm, km, meters?, yards?, mi, miles?, blocks, ga, gauge, fr, french,
   secs?, seconds?, mins?, minutes?, h, hrs?, hours?, days?, nights?, wks?, weeks?, months?, yrs?, years?,
   dollars?, bucks`);
 
-const COUNTED_NOUN = anyTerm(`
+const COUNTED_NOUN = joinTerms(`
   times, calls, runs, shifts, patients, pts, people, attempts?, tries, sticks, ivs, tubes, rounds?, doses?,
   tabs?, tablets?, pills, shocks, compressions, steps, stairs, flights?, floors, points?, leads?, beers, drinks`);
 
@@ -50,7 +50,7 @@ const COUNTED_NOUN = anyTerm(`
 export const NO_UNIT_AHEAD = pattern`(?! ?[%°+]|['"]\d|(?!\n)[\s-]?(?:${MEASUREMENT_UNIT}|${COUNTED_NOUN})\b(?!/o|:))`;
 
 /** A label whose value is a vital sign, a score or a device setting. */
-export const MEASUREMENT_LABEL = anyTerm(`
+export const MEASUREMENT_LABEL = joinTerms(`
   vitals, vs, hr, p, pulses?, rates?, s?bps?, b/p, dbp, pressures?, systolics?, diastolic, map, rr, resps?,
   respirations, sats?, spo2, o2, etco2, co2, capno, bgl?, cbg, fsbs, sugars?, glucose, t, temps?, temperature,
   tmax, gcs, glasgow, apgars?, nihss, scores?, scored, pain, weight, wt, lactate, platelets, wbc, odometer,
@@ -60,6 +60,6 @@ export const MEASUREMENT_LABEL = anyTerm(`
 export const NO_MEASUREMENT_LABEL_BEHIND = pattern`(?<!\b${MEASUREMENT_LABEL}(?: (?:of|was|were|is|at|to|went|from|only)){0,2}[\s:=,(]{1,3})`;
 
 /** The end of a sentence or clause, or a word that starts the next one. */
-export const CLAUSE_END_AHEAD = pattern`(?=[^\S\n]{0,3}(?:$|\n|[^\w\s%°+/'[-])| ${anyTerm(
+export const CLAUSE_END_AHEAD = pattern`(?=[^\S\n]{0,3}(?:$|\n|[^\w\s%°+/'[-])| ${joinTerms(
   '-, and, but, so, when, with, who, because, then, after, at, for, i, we, he, she, they',
 )}(?!\w))`;

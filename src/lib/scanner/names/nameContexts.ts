@@ -1,4 +1,4 @@
-import { anyOf, anyTerm, createOffsetTest, pattern } from '../../matching/patterns';
+import { joinAlternatives, joinTerms, createOffsetTest, pattern } from '../../matching/patterns';
 import {
   CLINICAL_NAMESAKE_NOUN,
   COMPOUND_EPONYM,
@@ -8,14 +8,14 @@ import {
 
 // Each test takes the lower-case text, and the start of a word (`follows...`) or its end (`precedes...`).
 
-const RELATIVE = anyTerm(`
+const RELATIVE = joinTerms(`
   wife, husband, hubby, spouse, widow, fiancee?, (?:girl|boy)?friend, gf, bf, ex, mom, mum, dad,
   (?:step|grand|god)?(?:mother|father|son|daughter|child), grand(?:ma|pa), dtr, brother, sister, twin, in-law,
   aunt(?:ie)?, uncle, niece, nephew, cousin, baby, kid, boy, girl, neighbou?r, roommate, landlord,
   coworker, caregiver, caretaker, aide, guardian, poa, nok, kin`);
 
-const PATIENT = anyOf(
-  anyTerm(`
+const PATIENT = joinAlternatives(
+  joinTerms(`
     pt, patient, resident, client, victim, decedent, deceased, subject, caller, bystander, witness, driver,
     passenger, (?:fe)?male, (?:wo|gentle)?man, lady, guy, regular, flyer, infant`),
   // An age, before or after its redaction: "47yoM", "40s M"
@@ -27,10 +27,12 @@ const CUE_END = pattern`(?:[^\S\n]|[,:("'=-]){1,4}`;
 export const HONORIFICS = ['mr', 'mrs', 'mx', 'mister', 'missus'];
 
 /** "Mr", which nothing but a name follows. */
-export const followsHonorific = createOffsetTest(pattern`(?<=\b${anyOf(...HONORIFICS)}(?:\. ?| ))`);
+export const followsHonorific = createOffsetTest(
+  pattern`(?<=\b${joinAlternatives(...HONORIFICS)}(?:\. ?| ))`,
+);
 
-const TITLE = anyOf(
-  anyTerm(`
+const TITLE = joinAlternatives(
+  joinTerms(`
     dr, doctor, prof, professor, officer, ofc, deputy, trooper, detective, sgt, sergeant, capt, captain,
     lieutenant, chief, pastor, rev, reverend, rabbi, judge, coach, senora?, sra, madam`),
   // Not "120 ms", "hx of MS" or "I miss"
@@ -38,7 +40,7 @@ const TITLE = anyOf(
   pattern`(?<!\b(?:i|to|a|near|t|you|we|they|will|really|still|never) )miss`,
 );
 
-const NAMING_PHRASE = anyTerm(`
+const NAMING_PHRASE = joinTerms(`
   (?<!(?:brand|drug|street|trade|generic) )(?:sur|nick)?name(?:'?s|d| is| was| of)?, goes by, went by, aka,
   known as, (?:identified|id'?d|introduced)(?: [a-z]{2,4}self)? as, calls? (?:me|him|her)(?:self)?, signed by`);
 
@@ -59,7 +61,7 @@ export function followsAnyCue(text: string, offset: number): boolean {
 
 /** "spoke with", "told", "thinking about". */
 export const followsPersonVerb = createOffsetTest(
-  pattern`(?<=\b${anyTerm(`
+  pattern`(?<=\b${joinTerms(`
     (?:spoke|speak|talk|talked|talking|apologized) (?:to|with), told, tell, asked, met, thanked, hugged, dear,
     (?:sat|stayed) with, pronounced, according to, rip, poor, ran on, picked up, transported, reassured,
     comforted, (?:staff|family|${RELATIVE}) (?:states|says|said|reports)`)} )`,
@@ -67,7 +69,7 @@ export const followsPersonVerb = createOffsetTest(
 
 /** "said", "was found", "'s wife": what only a person does or has. */
 export const precedesPersonVerb = createOffsetTest(
-  pattern`(?:'s (?:${RELATIVE}|hands?|face|eyes|voice|name|room|house|chest|funeral)|,? \d{1,3} ?(?:y/?o[mf]?|[mf]|years? old)|,? (?:dob|mrn)| ${anyTerm(`
+  pattern`(?:'s (?:${RELATIVE}|hands?|face|eyes|voice|name|room|house|chest|funeral)|,? \d{1,3} ?(?:y/?o[mf]?|[mf]|years? old)|,? (?:dob|mrn)| ${joinTerms(`
     said, says, states, stated, told, tells, asked, asks, called, reports, reported, denies, denied, refused,
     refuses, declined, complains, complained, c/o, cried, screamed, yelled, thanked, begged, smiled, laughed,
     wants, wanted, knows, knew, thinks, lives, lived, died, coded, collapsed, fell, woke, drove, signed,
@@ -77,7 +79,7 @@ export const precedesPersonVerb = createOffsetTest(
     kept (?:asking|saying), who`)})\b`,
 );
 
-const VERB = anyTerm(`
+const VERB = joinTerms(`
   is, was, has, had, will, would, could, gave, took, came, went, rode, kept, held, did, does, started, arrived,
   followed, got, sat, stood, left, looked, needed, tried, thought, understood, (?:did|was|would|could)n'?t`);
 
@@ -86,31 +88,31 @@ export const precedesVerb = createOffsetTest(pattern` (?:${VERB}|[a-z]{3,9}ed (?
 
 /** A verb, a comma or another ending of a subject. */
 export const precedesPredicate = createOffsetTest(
-  pattern` ?(?:$|[,.;)])| (?:${VERB}|${anyTerm('on scene, at bedside, present, s?he, who, again, not')})\b`,
+  pattern` ?(?:$|[,.;)])| (?:${VERB}|${joinTerms('on scene, at bedside, present, s?he, who, again, not')})\b`,
 );
 
 /** "the Garcia family": the one place where an article precedes a name. */
 export const precedesHousehold = createOffsetTest(
-  pattern` ${anyTerm('family, residence, house, household, home, farm, place, kids?, boys?, girls?, baby, twins, brothers, call')}\b`,
+  pattern` ${joinTerms('family, residence, house, household, home, farm, place, kids?, boys?, girls?, baby, twins, brothers, call')}\b`,
 );
 
 /** "his", "that", "no": the next word is a noun, unless it has a capital. */
 export const followsDeterminer = createOffsetTest(
-  pattern`(?<=\b${anyTerm('his, her, my, our, their, your, that, this, no, some, all, of')} )`,
+  pattern`(?<=\b${joinTerms('his, her, my, our, their, your, that, this, no, some, all, of')} )`,
 );
 
 export const followsArticle = createOffsetTest(pattern`(?<=\b(?:an?|the) )`);
 
 /** "takes", "his", "4 mg": an unknown capitalized word after these is a product. */
 export const followsProductCue = createOffsetTest(
-  pattern`(?<=(?:\b${anyTerm(`
+  pattern`(?<=(?:\b${joinTerms(`
     on, of, his, her, my, our, their, some, no, new, takes?, taking, took, given, pushed, used?, using,
     prescribed, started, allergic to, has, hx, iv, im, po`)}|(?:\b|\d)(?:mg|mcg|ml)) )`,
 );
 
 /** "in", "transported to", "St.": a single name after these is a town or a facility. */
 export const followsPlaceCue = createOffsetTest(
-  pattern`(?<=\b${anyTerm(`
+  pattern`(?<=\b${joinTerms(`
     in, near, (?<!(?:look|looked|looking|yelled|mad|angry|snapped) )at, outside, downtown,
     (?:out|north|south|east|west|town|city) of,
     (?:transport|transported|transporting|transfer|transferred|tx|txp|diverted|flown|flew|route|drove|moved|taken|code \\d|pt|him|her) (?:to|from)`)} )`,
@@ -122,7 +124,7 @@ export const followsPlacePrefix = createOffsetTest(
 
 /** "Jefferson Memorial", "Wayne County". */
 export const precedesPlaceNoun = createOffsetTest(
-  pattern`(?:'?s)? ${anyTerm(`
+  pattern`(?:'?s)? ${joinTerms(`
     hospital, medical center, med center, memorial, general, regional, community, university, college, clinic,
     children'?s, methodist, baptist, presbyterian, health, healthcare, er, ed, icu, trauma center, manor,
     rehab, nursing, assisted, senior, hospice, pharmacy, county, township, city, valley, creek, river, lake,

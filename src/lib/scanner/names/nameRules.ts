@@ -44,7 +44,7 @@ function leadsToName(word: Word, remainingCount = 2): boolean {
   return isName || leadsToName(nextWord, remainingCount - 1);
 }
 
-/** A necessary condition of every rule below. Most words fail it, which spares them the pattern matching. */
+/** A necessary condition of every rule below. Most words fail it, which skips their pattern matching. */
 export function canStartName(word: Word): boolean {
   return (
     word.casing === 'capitalized' ||

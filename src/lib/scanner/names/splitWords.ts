@@ -35,7 +35,7 @@ function getCasing(spelling: string): Word['casing'] {
   return /^[A-Z]/.test(spelling) ? 'capitalized' : 'lower';
 }
 
-/** Whether Every Word Has A Capital, so that a capital says nothing about names. */
+/** Whether every word is capitalized, in which case a capital does not indicate a name. */
 function isTitleCase(words: Word[]): boolean {
   return (
     words.every(({ casing, wordType }) => casing !== 'lower' || wordType === 'term') &&

@@ -1,4 +1,4 @@
-import { anyTerm, compilePattern, splitTerms } from '../../matching/patterns';
+import { joinTerms, compilePattern, splitTerms } from '../../matching/patterns';
 
 /**
  * Clinical words that look like names, because they are capitalized or spelled like one.
@@ -65,7 +65,7 @@ export const CLINICAL_TERMS = [
 
 /** The endings of generic drug names and of medical terms: "metoprolol", "diaphoretic". */
 export const CLINICAL_ENDING = compilePattern(
-  `...${anyTerm(`
+  `...${joinTerms(`
     olol, alol, ilol, pril, sartan, statin, dipine, azole, cillin, mycin, cycline, oxacin, caine, azepam, azolam,
     oxetine, tidine, setron, parin, xaban, formin, gliptin, flozin, glutide, semide, thiazide, [ai]sone, olone,
     codone, phine, oxone, darone, terol, tropium, onium, amine, osine, azine, apine, azem, pentin, profen, ofol,

@@ -5,9 +5,9 @@ import type { Pattern } from '@/lib/wellness/patterns';
 
 import { MeanComparison } from './MeanComparison';
 
-type PatternComparisonProps = { pattern: Pattern };
+type PatternMeansProps = { pattern: Pattern };
 
-export function PatternComparison({ pattern }: PatternComparisonProps): ReactElement {
+export function PatternMeans({ pattern }: PatternMeansProps): ReactElement {
   return (
     <MeanComparison
       text={describePattern(pattern)}

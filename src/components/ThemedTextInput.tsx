@@ -3,15 +3,15 @@ import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-nati
 
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
-import { withOpacity } from '@/lib/color/withOpacity';
+import { applyOpacity } from '@/lib/color/applyOpacity';
 
-export type AppTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
+export type ThemedTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 /** Android draws selectionColor unchanged behind the text. iOS uses it for the cursor and lightens it. */
 const SELECTION_OPACITY = Platform.OS === 'android' ? 0.35 : 1;
 
 /** A borderless input in the theme's colors. Autofill is off unless the caller sets autoComplete. */
-export function AppTextInput({ style, ...inputProps }: AppTextInputProps): ReactElement {
+export function ThemedTextInput({ style, ...inputProps }: ThemedTextInputProps): ReactElement {
   const { name: themeName, colors } = useTheme();
 
   return (
@@ -21,7 +21,7 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
       keyboardAppearance={themeName}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
-      selectionColor={withOpacity(colors.primary, SELECTION_OPACITY)}
+      selectionColor={applyOpacity(colors.primary, SELECTION_OPACITY)}
       selectionHandleColor={colors.primary}
       {...inputProps}
       style={[styles.input, { color: colors.text }, style]}
