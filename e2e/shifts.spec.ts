@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { addMonths, format } from 'date-fns';
+
 import type { TestApi } from '@test/server/testApi';
 
 import { getButton, getRadio } from './support/calls';
@@ -50,13 +52,36 @@ test('a shift created offline reaches a second device', async ({ api, openDevice
   await expect(secondDevice.getByText('County EMS')).toBeVisible();
 });
 
-test('the server accepts a year of 24/48, which spans both clock changes', async ({ api, openDevice }) => {
+test('a year of 24/48 applied on two offline devices is stored once', async ({ api, openDevice }) => {
   const account = await api.createAccount();
-  const page = await openDevice(account.email);
+  const devices = [await openDevice(account.email), await openDevice(account.email)];
+  for (const device of devices) {
+    await device.context().setOffline(true);
+    await openShiftsTab(device);
+    await openNewRotation(device);
+    await getButton(device, 'Add 122 shifts').click();
+    await device.getByRole('tab', { name: 'Home' }).click();
+  }
+
+  for (const device of devices) {
+    await device.context().setOffline(false);
+    await expect(device.getByText('Saved entries are backed up')).toBeVisible();
+  }
+
+  expect(await countServerShifts(api, account.token)).toBe(122);
+});
+
+test('a swipe to the left shows the next month without opening a day', async ({ api, openDevice }) => {
+  const page = await openDevice((await api.createAccount()).email);
   await openShiftsTab(page);
-  await openNewRotation(page);
+  const { y, height } = (await getButton(page, /, today$/).boundingBox())!;
 
-  await getButton(page, 'Add 122 shifts').click();
+  await page.mouse.move(330, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(60, y + height / 2, { steps: 10 });
+  await page.mouse.up();
 
-  await expect.poll(() => countServerShifts(api, account.token)).toBe(122);
+  const expectedMonth = format(addMonths(new Date(), 1), 'MMMM yyyy');
+  await expect(page.getByRole('heading', { name: expectedMonth })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -84,6 +84,8 @@ export function MonthCalendar({ shifts, selectedDay, onDayPress }: MonthCalendar
                 <View key={columnIndex} style={styles.column}>
                   {day && (
                     <DayCell
+                      // Remounts in each month, so that the press that began a swipe opens no day.
+                      key={day}
                       day={day}
                       shiftTypes={findShiftsStartingOn(shifts, day).map((shift) => shift.type)}
                       isToday={day === today}
