@@ -3,23 +3,39 @@ import { randomUUID } from 'node:crypto';
 import { addHours, startOfHour } from 'date-fns';
 
 import { buildCall, buildShift } from '@test/factories';
+import type { TestApi } from '@test/server/testApi';
 
 import { getButton } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';
+import { signInWithPendingSync } from '../support/firstDownload';
 import { expect, test } from '../support/fixtures';
 import { openNewRotation, openNewShift, openShiftsTab, pickShiftTime } from '../support/shifts';
 
+const LONG_AGENCY_LABEL = 'Greater Susquehanna Valley Regional Volunteer Fire and Ambulance Association 412';
+
 /** A shift in progress, in a week of 24 hours on and 24 off that exceeds 60 hours on any date. */
-function buildOnDutyRecords() {
+function buildOnDutyRecords(agency_label: string) {
   const getTimestamp = (hourOffset: number) =>
     addHours(startOfHour(new Date()), hourOffset - 14).toISOString();
   const shifts = [-144, -96, -48, 0, 48, 96, 144].map((hourOffset) =>
-    buildShift({ starts_at: getTimestamp(hourOffset), ends_at: getTimestamp(hourOffset + 24), type: '24h' }),
+    buildShift({
+      starts_at: getTimestamp(hourOffset),
+      ends_at: getTimestamp(hourOffset + 24),
+      type: '24h',
+      agency_label,
+    }),
   );
   const calls = [5, 3, 4, 2, 3, 1].map((acuity, index) =>
     buildCall({ acuity, occurred_at: getTimestamp(2 * index + 2) }),
   );
   return { shifts, calls };
+}
+
+async function createOnDutyAccount(api: TestApi, agencyLabel: string) {
+  const { email, token } = await api.createAccount();
+  const body = { cursor: null, device_id: randomUUID(), changes: buildOnDutyRecords(agencyLabel) };
+  await api.sendRequest('POST', '/sync', { token, body });
+  return email;
 }
 
 test('empty account', async ({ api, openDevice }) => {
@@ -30,6 +46,13 @@ test('empty account', async ({ api, openDevice }) => {
   await captureScreen(page, 'calendar-empty');
   await getButton(page, /, today$/).click();
   await captureScreen(page, 'day-empty');
+});
+
+test('first download', async ({ api, openDevice }) => {
+  const page = await openDevice();
+  await signInWithPendingSync(page, api);
+  await openShiftsTab(page);
+  await captureScreen(page, 'calendar-loading');
 });
 
 test('new shift', async ({ api, openDevice }) => {
@@ -81,14 +104,20 @@ test('six months of shifts', async ({ openDevice }) => {
 });
 
 test('on duty', async ({ api, openDevice }) => {
-  const { email, token } = await api.createAccount();
-  const body = { cursor: null, device_id: randomUUID(), changes: buildOnDutyRecords() };
-  await api.sendRequest('POST', '/sync', { token, body });
-  const page = await openDevice(email);
+  const page = await openDevice(await createOnDutyAccount(api, 'County EMS'));
   await expect(page.getByText('6 calls so far')).toBeVisible();
   await captureScreen(page, 'home-on-duty');
   await page.getByRole('img', { name: /^Shift from/ }).click();
   await captureScreen(page, 'home-marker');
   await openShiftsTab(page);
   await captureScreen(page, 'calendar-burnout-flag');
+});
+
+test('long agency label', async ({ api, openDevice }) => {
+  const page = await openDevice(await createOnDutyAccount(api, LONG_AGENCY_LABEL));
+  await expect(page.getByText('6 calls so far')).toBeVisible();
+  await captureScreen(page, 'home-long-agency');
+  await getButton(page, /edit shift$/).click();
+  await getButton(page, 'Delete this shift').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'form-long-agency');
 });

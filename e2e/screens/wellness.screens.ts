@@ -4,6 +4,7 @@ import { buildCall, buildCheckIn, buildJournalEntry } from '@test/factories';
 
 import { getButton, getCallRow, getRadio, saveRoutineCall } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';
+import { signInWithPendingSync } from '../support/firstDownload';
 import { expect, test } from '../support/fixtures';
 import {
   getChart,
@@ -25,6 +26,8 @@ test('charts and patterns', async ({ openDevice }) => {
   await page.getByRole('tab', { name: '90 days' }).click();
   await captureScreen(page, 'chart-90-days');
   await page.getByRole('tab', { name: '30 days' }).click();
+  await getRadio(page, 'Sleep').click();
+  await captureScreen(page, 'chart-sleep');
   await getRadio(page, 'Alertness').click();
   await captureScreen(page, 'chart-alertness');
   await page.getByRole('tab', { name: '7 days' }).click();
@@ -68,6 +71,37 @@ test('new account', async ({ api, openDevice }) => {
   await captureScreen(page, 'first-check-in');
   await getButton(page, /^No clear pattern yet/).click();
   await captureScreen(page, 'patterns-needed-data');
+});
+
+test('first download', async ({ api, openDevice }) => {
+  const page = await openDevice();
+  await signInWithPendingSync(page, api);
+  await openWellnessTab(page);
+  await captureScreen(page, 'loading');
+});
+
+test('long texts offline, then an emptied journal', async ({ api, openDevice }) => {
+  const { email, token } = await api.createAccount();
+  const text = 'Three transfers back to back, then a lift assist just as the coffee was ready. '.repeat(20);
+  const created_at = new Date().toISOString();
+  const checkIn = buildCheckIn({ note: text, alertness: 1, sleep_hours: 12.5, created_at });
+  await api.sendRequest('POST', '/check-ins', { token, body: checkIn });
+  await api.sendRequest('POST', '/journal-entries', {
+    token,
+    body: buildJournalEntry({ body: text, created_at }),
+  });
+  const page = await openDevice(email);
+  await openWellnessTab(page);
+  await getButton(page, 'All check-ins').scrollIntoViewIfNeeded();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'long-texts');
+  await getButton(page, 'All entries').click();
+  await getButton(page, /^Free writing/).click();
+  await captureScreen(page, 'editor-long-text');
+  await getButton(page, 'Delete entry').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('No entries yet')).toBeVisible();
+  await captureScreen(page, 'journal-empty');
 });
 
 test('editor', async ({ api, openDevice }) => {
