@@ -10,6 +10,7 @@ import { selectUnsyncedCounts } from '@/store/session/selectors';
 import { signOut } from '@/store/session/endSession';
 
 import { UnsyncedDataBanners } from './UnsyncedDataBanners';
+import { PendingWithdrawalBanner } from '../sharing/PendingWithdrawalBanner';
 
 type SignOutSheetProps = { isVisible: boolean; onClose: () => void };
 
@@ -60,6 +61,7 @@ export function SignOutSheet({ isVisible, onClose }: SignOutSheetProps): ReactEl
           : 'Everything is backed up, and returns when you sign in.'}
       </AppText>
       <UnsyncedDataBanners />
+      <PendingWithdrawalBanner />
     </Sheet>
   );
 }

@@ -2,13 +2,16 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { flushPersistedState } from '@/store/persistence/thunks';
 import { selectCalls } from '@/store/records/selectors';
-import { selectQueuedWithdrawals } from '@/store/sharing/withdrawalQueueSlice';
+import { selectQueuedWithdrawals, withdrawalQueued } from '@/store/sharing/withdrawalQueueSlice';
 import { createTestStore } from '@test/createTestStore';
 import { buildCall } from '@test/factories';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
 import { renderApp } from '@test/renderApp';
+import { renderWithStore } from '@test/renderWithStore';
 import { buildCallShare } from '@test/sharingFactories';
 import { pressButton, pressControl } from '@test/userActions';
+
+import { SignOutSheet } from '../auth/SignOutSheet';
 
 const CALL = buildCall();
 const SHARE = buildCallShare();
@@ -81,4 +84,12 @@ it('completes an offline withdrawal after a restart', async () => {
 
   await waitFor(() => expect(selectQueuedWithdrawals(restartedStore.getState())).toEqual([]));
   expect(server.getRequests(WITHDRAW_ROUTE)).not.toEqual([]);
+});
+
+it('warns before signing out with a queued withdrawal', async () => {
+  const { store } = await renderWithStore(<SignOutSheet isVisible onClose={jest.fn()} />);
+
+  await act(async () => store.dispatch(withdrawalQueued(CALL.id)));
+
+  expect(await screen.findByText('1 deleted call may still be shared')).toBeOnTheScreen();
 });
