@@ -8,7 +8,7 @@ import {
   postMessages,
   sendChatMessage,
 } from '../support/communities';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 
 test('a member reads and writes in a community', async ({ openDevice }) => {
   const page = await openDevice('medic@example.com');

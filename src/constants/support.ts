@@ -16,7 +16,7 @@ export const REQUEST_KINDS: Record<SupportRequestKind, RequestKindText> = {
   check_in: {
     optionLabel: 'Check on me',
     inboxLabel: 'Wants a check-in',
-    placeholder: 'When should they check on you? After your shift?',
+    placeholder: 'When should they check on you?',
   },
 };
 

@@ -55,7 +55,7 @@ export const MessageRow = memo(function MessageRow({
                   {authorName}
                 </AppText>
               )}
-              <AppText variant="micro" color="textSecondary">
+              <AppText variant="micro" color="textSecondary" style={styles.time}>
                 {formatTime(item.created_at)}
               </AppText>
             </Row>
@@ -97,4 +97,5 @@ const styles = StyleSheet.create({
   byline: { paddingHorizontal: SPACING.xs },
   ownByline: { justifyContent: 'flex-end' },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });

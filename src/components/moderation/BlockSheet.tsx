@@ -24,7 +24,7 @@ export function BlockSheet({ profile, onClose, onBlocked }: BlockSheetProps): Re
     <ConfirmRequestSheet
       isVisible
       title={`Block ${name}?`}
-      message="You won't see their messages, shared calls or replies in any community. They aren't told, and they can still see yours. You can unblock them in Settings."
+      message="You won't see what they post in any community. They aren't told, and still see what you post. You can undo this in Settings."
       confirmLabel="Block"
       sendRequest={() => dispatch(blockUser(profile.id))}
       successMessage={`${name} is blocked`}

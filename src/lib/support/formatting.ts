@@ -75,13 +75,14 @@ export function describeThreadPrivacy(request: SupportRequest): string {
 export function describeEmptyThread(request: SupportRequest): Notice {
   switch (request.state) {
     case 'open':
-      return { title: 'Request sent', message: 'You can write now, or wait until a supporter accepts.' };
+      return { title: 'Request sent', message: 'You can write now, or wait for a reply.' };
     case 'accepted':
       return request.is_requester
         ? { title: `${getPeerName(request)} accepted`, message: 'Say as much or as little as you want.' }
         : { title: 'Start the conversation', message: "They haven't written yet. A short hello is enough." };
-    case 'closed':
     case 'cancelled':
+      return { title: 'No messages', message: 'Supporters no longer see this request.' };
+    case 'closed':
       return { title: 'No messages', message: 'There is nothing in this thread.' };
   }
 }

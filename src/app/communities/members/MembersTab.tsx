@@ -41,7 +41,7 @@ export function MembersTab({ community }: MembersTabProps): ReactElement {
   ) : (
     <Inset>
       <AppText variant="caption" color="textSecondary" align="center">
-        To bring someone in, ask the admin for the join code.
+        To invite someone, ask the admin.
       </AppText>
     </Inset>
   );

@@ -41,7 +41,7 @@ export function SharedCallsTab({ community }: SharedCallsTabProps): ReactElement
     <View style={styles.emptyState}>
       <EmptyState
         title="No shared calls yet"
-        message="Open one of your calls and share it to talk it through. Dates, times and notes are always left out."
+        message="Share one of your calls to talk it through. Dates, times and notes are left out."
         action={{
           label: 'Go to my calls',
           onPress: () => navigation.navigate('Tabs', { screen: 'Calls' }, { pop: true }),

@@ -39,7 +39,7 @@ export function SharePreview({ call }: SharePreviewProps): ReactElement {
           <EmptyState
             icon="checkmark-circle-outline"
             title="Already shared here"
-            message="Pick another community above. To change your post, withdraw it and share the call again."
+            message="To change it, withdraw it and share again."
           />
         </Centered>
       ) : (

@@ -23,8 +23,8 @@ type RequestOfferProps = { request: SupportRequest };
 const ACCEPTANCE_TERMS: IconListItem[] = [
   {
     icon: 'lock-closed',
-    title: 'Private between the two of you',
-    description: 'You can read what they wrote once you accept.',
+    title: 'Just the two of you',
+    description: 'Accept to read what they wrote.',
   },
   {
     icon: 'hand-left',
@@ -34,7 +34,7 @@ const ACCEPTANCE_TERMS: IconListItem[] = [
   {
     icon: 'help-buoy',
     title: "You're a peer, not a crisis line",
-    description: 'You can send the crisis resources with one tap.',
+    description: 'Send crisis resources with one tap.',
   },
 ];
 
@@ -64,8 +64,8 @@ export function RequestOffer({ request }: RequestOfferProps): ReactElement {
       <ConnectionBanner message="Accepting a request needs a connection." />
       <EmptyState
         icon={request.anonymous ? 'eye-off-outline' : 'person-outline'}
-        title={joinDetails([title, getRequesterRoleLabel(request)])}
-        message={subtitle}
+        title={title}
+        message={joinDetails([getRequesterRoleLabel(request), subtitle])}
       />
       {isEscalated && (
         <Banner
@@ -80,7 +80,7 @@ export function RequestOffer({ request }: RequestOfferProps): ReactElement {
           icon="heart"
           color="crew"
           title="They asked for you"
-          message={`If it's still open after ${ESCALATION_HOURS} hours, it goes to every supporter.`}
+          message={`After ${ESCALATION_HOURS} hours, it goes to every supporter.`}
         />
       )}
       <Card>
