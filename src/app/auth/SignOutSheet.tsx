@@ -6,8 +6,8 @@ import { Sheet } from '@/components/Sheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useToast } from '@/hooks/useToast';
-import { selectUnsyncedCounts } from '@/store/session/selectors';
 import { signOut } from '@/store/session/endSession';
+import { selectUnsyncedCounts } from '@/store/session/selectors';
 
 import { UnsyncedDataBanners } from './UnsyncedDataBanners';
 import { PendingWithdrawalBanner } from '../sharing/PendingWithdrawalBanner';
