@@ -6,6 +6,7 @@ import { grantPro } from '../support/billing';
 import { getButton, getRadio } from '../support/calls';
 import { getChartValue, openCallsSegment } from '../support/callsTab';
 import { captureScreen } from '../support/captureScreen';
+import { captureLoadingAndError, captureWithText } from '../support/captureStates';
 import { test } from '../support/fixtures';
 import { openSettings } from '../support/settings';
 import { signIn } from '../support/signIn';
@@ -83,21 +84,11 @@ test('empty, loading, error and offline states', async ({ api, openDevice }) => 
   await page.context().setOffline(true);
   await openCallsSegment(page, 'Analytics');
   await captureScreen(page, 'empty-offline');
-  await getButton(page, 'All weekly recaps').click();
-  await getButton(page, 'Retry').waitFor();
-  await page.route(
-    `${api.apiUrl}/recaps`,
-    async (route) => {
-      await captureScreen(page, 'recap-history-loading');
-      await route.fulfill({ status: 500, json: {} });
-    },
-    { times: 1 },
-  );
-  await page.context().setOffline(false);
-  await page.getByRole('heading', { name: "Couldn't load your recaps" }).waitFor();
-  await captureScreen(page, 'recap-history-error');
-  await getButton(page, 'Retry').click();
-  await captureScreen(page, 'recap-history-empty');
+  await captureLoadingAndError(page, `${api.apiUrl}/recaps`, 'recap-history', async () => {
+    await page.context().setOffline(false);
+    await getButton(page, 'All weekly recaps').click();
+  });
+  await captureWithText(page, 'No recaps yet', 'recap-history-empty');
 });
 
 test('first download and a long agency name', async ({ api, openDevice }) => {
@@ -109,13 +100,14 @@ test('first download and a long agency name', async ({ api, openDevice }) => {
     body: buildShift({ agency_label: agencyLabel }),
   });
   const page = await openDevice();
-  const heldRoutes: Route[] = [];
-  await page.route(`${api.apiUrl}/sync`, (route) => heldRoutes.push(route), { times: 1 });
+  const deferredRoutes: Route[] = [];
+  await page.route(`${api.apiUrl}/sync`, (route) => deferredRoutes.push(route), { times: 1 });
   await signIn(page, api, account.email);
 
   await openCallsSegment(page, 'Analytics');
+  await page.getByRole('progressbar', { name: 'Loading your charts' }).waitFor();
   await captureScreen(page, 'loading');
-  await heldRoutes[0]?.continue();
+  await deferredRoutes[0]?.continue();
 
   await getButton(page, /^Agency/).click();
   await getRadio(page, agencyLabel).click();

@@ -69,11 +69,13 @@ test('first download', async ({ api, openDevice }) => {
   const account = await api.createAccount();
   await grantPro(api, account);
   const page = await openDevice();
-  await page.route(`${api.apiUrl}/sync`, () => {});
+  await page.route(`${api.apiUrl}/sync`, () => new Promise(() => {}));
   await signIn(page, api, account.email);
 
   await openCallsSegment(page, 'Skills');
+  await page.getByRole('progressbar', { name: 'Loading your skills' }).waitFor();
   await captureScreen(page, 'loading');
   await getButton(page, 'Skills report').click();
+  await page.getByText('These totals may be too low').waitFor();
   await captureScreen(page, 'report-loading');
 });

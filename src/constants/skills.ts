@@ -17,7 +17,7 @@ export const SKILL_CATEGORY_LABELS: Record<SkillCategory, string> = {
   breathing: 'Breathing',
   cardiac: 'Cardiac',
   vascular_access: 'IV and fluids',
-  medication: 'Meds',
+  medication: 'Medication',
   trauma: 'Trauma',
   obstetric_neonatal: 'OB and newborn',
   assessment_behavioral: 'Assessment and behavioral',

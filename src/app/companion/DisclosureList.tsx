@@ -17,7 +17,7 @@ const DISCLOSURES: IconListItem[] = [
   {
     icon: 'analytics',
     title: 'Totals, when you tap Patterns',
-    description: `Calls, hours and check-in averages over ${HISTORY_DAY_COUNT} days.`,
+    description: `Call counts, hours and check-in averages from the last ${HISTORY_DAY_COUNT} days.`,
   },
   {
     icon: 'shield-checkmark',

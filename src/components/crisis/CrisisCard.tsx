@@ -17,7 +17,7 @@ export function CrisisCard(): ReactElement {
     <Card isCompact role="group" aria-label="Crisis resources" borderColor="danger">
       <ListRow
         title="You don't have to carry it alone"
-        subtitle={`The ${PRIMARY_CRISIS_RESOURCE.name} answers 24/7.`}
+        subtitle={`${PRIMARY_CRISIS_RESOURCE.name}, 24/7`}
         leading={<IconTile icon="help-buoy" color="danger" />}
       />
       <CrisisContactButtons contacts={PRIMARY_CRISIS_RESOURCE.contacts} variant="primary" />
