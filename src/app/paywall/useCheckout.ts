@@ -22,7 +22,7 @@ export type Checkout = {
 };
 
 const CANCELLED_NOTICE = {
-  title: 'Purchase cancelled',
+  title: 'Purchase canceled',
   message: "You haven't been charged.",
   isFailure: false,
 };
