@@ -9,7 +9,7 @@ export type LegalDocument = {
 
 /** docs/privacy.md states the same facts. Change both together. */
 export const PRIVACY_STATEMENT: LegalDocument = {
-  title: 'Privacy statement',
+  title: 'Privacy',
   heading: 'Who can read your logbook',
   summary: 'No other user and no agency. There are two limits to that, and you should know both.',
   sections: [

@@ -37,7 +37,7 @@ export function LockScreen(): ReactElement {
           <EmptyState
             icon="lock-open"
             title="This phone has no passcode"
-            message="App lock needs one. Your logbook is intact, and you can turn the lock on again after you set a passcode."
+            message="Your logbook is intact. Set a passcode on this phone to use app lock again."
           />
         </Centered>
       </Screen>

@@ -4,8 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useToast } from '@/hooks/useToast';
-import type { ExpiredAccount } from '@/store/session/expiredAccounts';
 import { eraseExpiredAccount } from '@/store/session/endSession';
+import type { ExpiredAccount } from '@/store/session/expiredAccounts';
 
 import { LinkPrompt } from './LinkPrompt';
 

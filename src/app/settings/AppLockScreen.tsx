@@ -44,7 +44,7 @@ export function AppLockScreen(): ReactElement {
         <SwitchRow
           leading={<IconTile icon="finger-print" />}
           title="Lock Tailboard"
-          subtitle="Opens with your face, fingerprint or phone passcode"
+          subtitle="Face, fingerprint or passcode"
           value={isAppLockEnabled}
           onChange={changeAppLock}
         />
@@ -67,11 +67,9 @@ export function AppLockScreen(): ReactElement {
         <SettingsRow
           icon="eye-off"
           title="Hidden in the app switcher"
-          subtitle={
-            Platform.OS === 'android' ? 'Screenshots are blocked too' : 'The preview shows nothing you wrote'
-          }
+          subtitle={Platform.OS === 'android' ? 'Screenshots are blocked too' : 'Nothing you wrote shows'}
         />
-        <SettingsRow icon="create" title="Nothing is lost" subtitle="You come back to where you left off" />
+        <SettingsRow icon="create" title="Nothing is lost" subtitle="Pick up where you left off" />
         <SettingsRow icon="help-buoy" title="Crisis help stays open" subtitle="It never needs unlocking" />
       </SettingsGroup>
     </Screen>

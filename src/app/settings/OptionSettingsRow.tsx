@@ -26,7 +26,7 @@ export function OptionSettingsRow<Value>({
       <SettingsRow
         icon={icon}
         title={title}
-        value={options.find((option) => option.value === value)?.label}
+        subtitle={options.find((option) => option.value === value)?.label}
         onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet {...sheetProps} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />

@@ -32,7 +32,7 @@ export function SettingsScreen(): ReactElement {
         <SettingsRow
           icon="lock-closed"
           title="App lock"
-          value={isAppLockEnabled ? 'On' : 'Off'}
+          subtitle={isAppLockEnabled ? 'On' : 'Off'}
           onPress={() => navigate('AppLock')}
         />
         <AppearanceRow />
@@ -46,7 +46,7 @@ export function SettingsScreen(): ReactElement {
           icon={syncDisplay.icon}
           color={syncDisplay.color}
           title="Backup"
-          value={syncDisplay.title}
+          subtitle={syncDisplay.title}
           onPress={() => navigate('SyncStatus')}
         />
         <SettingsRow icon="share" title="Export" onPress={() => navigate('Export')} />

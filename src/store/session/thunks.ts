@@ -3,12 +3,7 @@ import { api, type Session, type User } from '@/api/generated';
 import { readLastExpiredAccount, removeExpiredAccount } from './expiredAccounts';
 import { selectToken, selectUser } from './selectors';
 import { noSessionFound, sessionChanged, sessionStatusChanged } from './slice';
-import {
-  deleteSession,
-  deleteSessionOfPreviousInstallation,
-  readSession,
-  writeSession,
-} from './storedSession';
+import { deleteSessionOfPreviousInstallation, readSession, writeSession } from './storedSession';
 import { withSessionMutex } from './withSessionMutex';
 import { eraseAccountStorage } from '../account/accountStorage';
 import { openAccount } from '../account/thunks';

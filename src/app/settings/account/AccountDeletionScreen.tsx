@@ -30,7 +30,7 @@ export function AccountDeletionScreen(): ReactElement {
         </ButtonRow>
       }
     >
-      <Heading title="This can't be undone" description="Export first if you may want your logbook later." />
+      <Heading title="This can't be undone" description="Export first to keep your logbook." />
       <ConnectionBanner message="Deleting your account needs a connection." />
       {isPro && (
         <Banner
@@ -61,7 +61,7 @@ export function AccountDeletionScreen(): ReactElement {
         <SettingsRow
           icon="people"
           title="Communities you run"
-          subtitle="The longest-standing member becomes admin"
+          subtitle="The longest-standing member takes over"
         />
         <SettingsRow
           icon="copy"

@@ -34,7 +34,7 @@ export function AccountDeletionSheet({ onClose }: { onClose: () => void }): Reac
       isVisible
       onClose={onClose}
       title="Delete your account?"
-      description="Your whole logbook and journal go with it."
+      description="Your logbook and journal go with it."
       footer={
         <>
           <FieldError message={form.formError} />

@@ -15,11 +15,15 @@ export function DevicesScreen(): ReactElement {
 
   return (
     <Screen title="Devices" leading="back" refresh={refresh}>
-      <QueryBoundary query={query} subject="your devices">
+      <QueryBoundary
+        query={query}
+        subject="your devices"
+        offlineMessage="Your device list needs a connection."
+      >
         {(devices) => (
           <>
             <ConnectionBanner message="Signing a device out needs a connection." />
-            <SettingsGroup footnote="Each one signed in with your password and an emailed code. If you don't recognize one, sign it out and change your password.">
+            <SettingsGroup footnote="If you don't recognize a device, sign it out and change your password right away.">
               {devices.map((device) => (
                 <DeviceRow key={device.id} device={device} />
               ))}

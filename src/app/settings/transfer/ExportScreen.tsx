@@ -32,10 +32,16 @@ export function ExportScreen(): ReactElement {
       }
     >
       <Heading
-        title="Your logbook goes with you"
+        title="Take it with you"
         description="One JSON file to keep, or to restore into any Tailboard account."
       />
       <ConnectionBanner message="Exporting needs a connection." />
+      <Banner
+        icon="lock-open"
+        color="warning"
+        title="The file isn't encrypted"
+        message="Anyone who has it can read your journal. Keep it off work email and work drives."
+      />
       <SettingsGroup title="In the file" footnote="Drafts stay on this phone and are not included.">
         {RECORD_TYPES.map((recordType) => (
           <RecordCountRow key={recordType} recordType={recordType} />
@@ -44,15 +50,9 @@ export function ExportScreen(): ReactElement {
           icon="person"
           color="crew"
           title="Your account"
-          subtitle="Profile, recaps, and your own posts and messages"
+          subtitle="Profile, recaps, your posts and messages"
         />
       </SettingsGroup>
-      <Banner
-        icon="lock-open"
-        color="warning"
-        title="The file isn't encrypted"
-        message="Anyone who has it can read your journal. Keep it off work email and work drives."
-      />
       <IncompleteExportSheet
         isVisible={phase === 'incomplete'}
         onClose={cancelExport}

@@ -15,7 +15,7 @@ export function IncompleteExportSheet({
     <Sheet
       {...sheetProps}
       title="Not in this export"
-      description="These are only on this phone, so the file won't have them."
+      description="These are only on this phone."
       footer={
         <ButtonRow>
           <Button label="Cancel" variant="secondary" onPress={sheetProps.onClose} />

@@ -51,10 +51,7 @@ export function RestoreScreen(): ReactElement {
     >
       <Heading title="Bring a logbook back" description="Use a Tailboard export from any account." />
       <ConnectionBanner message="Restoring needs a connection." />
-      <SettingsGroup
-        title="What happens"
-        footnote="A subscription, communities and conversations are not restored."
-      >
+      <SettingsGroup title="What happens" footnote="Pro, communities and chats aren't restored.">
         <SettingsRow
           icon="arrow-undo"
           title="Missing entries are added"
