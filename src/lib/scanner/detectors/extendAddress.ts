@@ -4,7 +4,7 @@ import { joinAlternatives, joinTerms, compilePattern, pattern } from '../../matc
 import type { TextRange } from '../types';
 
 export const UNIT_NUMBER = pattern`[\s.#]{0,3}(?:number )?(?:[a-z]?-?\d{1,5}(?:-?[a-z])?|\b${SPELLED_NUMBER}(?: [b-h])?|\b[a-h])\b`;
-export const DWELLING_LABEL = joinTerms('apt, apartment, suite, ste, trailer');
+export const DWELLING_LABEL = joinTerms('apt, apartment, suite, ste, trailer, trlr');
 const UNIT_LABEL = joinAlternatives(
   DWELLING_LABEL,
   joinTerms('#, unit, flat, lot, space, spc, room, rm, dorm, bldg, building, floor, fl'),

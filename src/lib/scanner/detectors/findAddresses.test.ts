@@ -48,6 +48,11 @@ describe('findAddresses', () => {
     '{63rd & Kedzie}',
     'stabbing {47th and Kedzie}',
     'drove by {640 Larkspur}',
+    'our regular from {88 Larkspur} called',
+    'intersection of {Quarry Drive and Route 30}',
+    '{Quarry Rd and Route 30}',
+    'bike vs door at {Lamar & Oltorf}',
+    '{12 OAK ST TRLR 15}',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'address')).toBe(markedText);
   });
@@ -67,6 +72,8 @@ describe('findAddresses', () => {
     'thanks a lot 2 of us stayed',
     'got to 3 mile run pace',
     '10th & 11th ribs',
+    'went from 120 Joules to 200 Joules',
+    'call from 911 Dispatch',
   ])('flags nothing in: %s', (text) => {
     expect(scanText(text)).toEqual([]);
   });

@@ -61,7 +61,7 @@ const WITH_WEAK_SUFFIX = pattern`${buildLookbehind(pattern`\b(?:at|to|from|past|
 
 /** "at 88 Larkspur", "12 Fox Run". After a time, a capital starts a sentence: "at 1420 Narcan was given". */
 const CAPITALIZED_WITHOUT_SUFFIX = joinAlternatives(
-  pattern`\b(?<=\b(?:[Aa]t|by|near|past|outside|behind|back to) )(?!${MILITARY_TIME} (?!\w{4,20} for\b))\d{2,5}(?: [A-Z][a-z]{3,20}){1,2}`,
+  pattern`\b(?<=\b(?:[Aa]t|by|near|past|outside|behind|from|back to) )(?!911 |${MILITARY_TIME} (?!\w{4,20} for\b))\d{2,5}(?: [A-Z][a-z]{3,20}){1,2}`,
   pattern`\b\d{1,5}(?: [A-Z][a-z]{2,20}){1,2} ${joinTerms('Run, Pass, Point, Walk, Close, Hill, View, Glen, Park')}\b`,
 );
 

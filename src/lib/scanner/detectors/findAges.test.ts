@@ -46,6 +46,11 @@ describe('findAges', () => {
     '{eighty two} female',
     'Maria is only {12} and she knew',
     '{82F} rectal bleed',
+    'Gil Navarro, {55}, 559-555-0183',
+    'it was Harold Okafor, {57}.',
+    'veteran, {79}, lives alone',
+    'Declan, {8}, wheezing',
+    'Milo, {14 months}, febrile',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'age')).toBe(markedText);
   });
@@ -71,6 +76,9 @@ describe('findAges', () => {
     '20 years on the job',
     'pupils 4mm',
     'Pulse, 88, regular',
+    'Readings, 88, 92, 110',
+    'Pain, 8, sharp',
+    'Tourniquets (2) restocked',
     'I was 2 for 2 on tubes',
     'carried her 50m to the rig',
     'sugar was only 40',

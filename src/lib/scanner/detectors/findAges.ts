@@ -31,7 +31,7 @@ const PERSON = joinTerms(`
   s?he, who, pt, patient, (?:fe)?male, (?:wo|gentle)?man, lady, guy, dude, boy, girl, kid, kiddo, child, baby,
   infant, toddler, teen, (?:grand)?(?:mother|father|son|daughter|ma|pa), mom, dad, wife, husband, brother,
   sister, aunt, uncle, driver, passenger, rider, victim, resident, youngest, oldest, niece, nephew, cousin,
-  friend, twins?, neighbou?r, (?:mrs?|ms|miss|dr)\\.? [a-z'-]{2,20}`);
+  friend, twins?, neighbou?r, veteran, widow(?:er)?, student, (?:mrs?|ms|miss|dr)\\.? [a-z'-]{2,20}`);
 const COPULA = pattern`(?:'?s| is| was| would(?: have|'?ve) been| will be|'(?:d|ll) be)(?: ${joinTerms('only, just, like, about, maybe, barely, almost, now')}){0,2}`;
 
 /** Things that have an age but are not people: "a 3 day old wound". */
@@ -140,10 +140,18 @@ const BIRTHDAY = pattern`${AGE_START}${joinAlternatives(`${DIGITS}${ORDINAL_SUFF
 
 const NAME_OR_PERSON = pattern`\b(?:[A-Z][a-z]{2,20}|${PERSON})`;
 const APPOSITIVE_START = buildLookbehind(pattern`${NAME_OR_PERSON}(?:, | \()|\b[Pp]t `);
-const APPOSITIVE_END = pattern`(?=\)|, (?:\d{1,5} (?=[A-Z]))?[a-zA-Z]| ${joinTerms('was, is, has, had, fell, found, c/o')}\b)`;
+const APPOSITIVE_END = pattern`(?=${joinAlternatives(
+  pattern`[)\n]|\.(?!\d)|$`,
+  // A word, an address or a phone number, but not the next number of a list
+  pattern`, (?:[a-zA-Z(]|\d{1,5} [A-Z]|\d{3}[.-]\d{3})`,
+  pattern` ${joinTerms('was, is, has, had, fell, found, c/o')}\b`,
+)})`;
 
 /** "Harold, 84, fell", "her son (16)", "her husband, seventy, did CPR". */
 const APPOSITIVE = pattern`${APPOSITIVE_START}(?:10\d|\d\d|(?!one|two)${SPELLED})${APPOSITIVE_END}`;
+
+/** "Declan, 8, wheezing", "Milo, 14 months, febrile". Both commas are required, because "(2)" is usually a count. */
+const CHILD_APPOSITIVE = pattern`${buildLookbehind(`${NAME_OR_PERSON}, `)}(?:\d|\d\d? months)(?=, [a-zA-Z])`;
 
 export const findAges = createDetector(
   {
@@ -162,6 +170,7 @@ export const findAges = createDetector(
       SEX_FIRST,
       BEFORE_PRONOUN,
       { source: APPOSITIVE, isCaseSensitive: true, condition: NO_MEASUREMENT_LABEL_BEHIND },
+      { source: CHILD_APPOSITIVE, isCaseSensitive: true, condition: NO_MEASUREMENT_LABEL_BEHIND },
     ],
   },
   { prefilter: 'old|young|of age', atNumbers: [{ source: UNIT_AND_OLD, condition: NO_OBJECT_BEHIND }] },

@@ -14,6 +14,7 @@ import { captureSpan, createDetector, buildLookbehind } from '../createDetector'
 const CONJUNCTION = pattern`(?: (?:and|at) | ?[&/@] ?)`;
 const NAMED_STREET = pattern`(?:${DIRECTION}\.? )?${joinAlternatives(FREQUENT_STREET_NAME, NUMBERED_STREET)}(?: ${ANY_SUFFIX})?`;
 const ANY_STREET = joinAlternatives(
+  NUMBERED_ROUTE,
   pattern`(?:${STREET_WORD} ){1,3}${ANY_SUFFIX}`,
   pattern`(?:${DIRECTION}\.? )?${STREET_WORD}`,
 );
@@ -33,7 +34,7 @@ const INTERSECTION = pattern`\b${NAMED_STREET}${CONJUNCTION}${NAMED_STREET}`;
 const NOT_TWO_ORDINALS = pattern`(?!${NUMBERED_STREET}${CONJUNCTION}${NUMBERED_STREET}(?! ${STREET_SUFFIX}))`;
 
 const SUFFIXED_STREETS = pattern`${STREET_WORD} ${joinAlternatives(
-  pattern`${ANY_SUFFIX}${CONJUNCTION}(?:${STREET_WORD} ){1,2}${STREET_SUFFIX}`,
+  pattern`${ANY_SUFFIX}${CONJUNCTION}(?:${NUMBERED_ROUTE}|(?:${STREET_WORD} ){1,2}${STREET_SUFFIX})`,
   pattern`${STREET_SUFFIX} ?[&/] ?${ANY_STREET}`,
 )}`;
 
@@ -57,6 +58,9 @@ const CUED_INTERSECTION = pattern`(?:\b(?:at|near|on|${INCIDENT})|@) (?!first|se
 const CUED_CAPITALIZED_STREET = pattern`\b(?:${joinTerms('[Cc]rash, [Ww]reck, [Rr]ollover, MV[AC], mv[ac], struck')} at|[Ll]ives (?:over |out )?(?:on|off)) ${captureSpan(
   pattern`[A-Z][a-z]{2,20}(?:${CONJUNCTION}[A-Z][a-z]{2,20}|(?<!at \w{3,21}))\b`,
 )}`;
+
+/** "at Belmont & Kedzie". */
+const CAPITALIZED_INTERSECTION = pattern`\b(?:[Aa]t|[Nn]ear) ${captureSpan('[A-Z][a-z]{2,20} ?& ?[A-Z][a-z]{2,20}')}\b`;
 
 /** "Route 30 and Gap Rd", "hwy 9 at Elm". */
 const ROUTE_INTERSECTION = pattern`\b${NUMBERED_ROUTE}${CONJUNCTION}${joinAlternatives(
@@ -85,6 +89,10 @@ export const findIntersections = createDetector(
     prefilter: `${INCIDENT} at|lives`,
     anywhere: [{ source: CUED_CAPITALIZED_STREET, isCaseSensitive: true }],
   },
-  { prefilter: '&', atNumbers: [{ source: NUMBERED_INTERSECTION, condition: NOT_TWO_ORDINALS }] },
+  {
+    prefilter: '&',
+    atNumbers: [{ source: NUMBERED_INTERSECTION, condition: NOT_TWO_ORDINALS }],
+    anywhere: [{ source: CAPITALIZED_INTERSECTION, isCaseSensitive: true }],
+  },
   { prefilter: pattern`\b${NUMBERED_ROUTE}${CONJUNCTION}`, anywhere: [ROUTE_INTERSECTION] },
 );

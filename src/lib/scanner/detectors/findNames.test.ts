@@ -51,6 +51,9 @@ describe('findNames', () => {
     '{Zbyszko} offered us coffee',
     'held {nkechi}’s hand',
     'Re: {Chukwuma Pickle}, DOB unknown',
+    'Name: {Poppy Adeyemi}',
+    'IFT to St. Vincent, {Maria Lopez}, stable',
+    'IFT to Jefferson Memorial, {Maria Lopez}, stable',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'name')).toBe(markedText);
   });

@@ -34,6 +34,9 @@ describe('findRecordNumbers', () => {
     'job {4418-26}',
     'incident {4471}',
     'MRN {250000}',
+    'CAD {2026-0817}',
+    'CAD {2026-0817-0233} times are wrong',
+    'requisition {LQ 4471 9920}',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'record_number')).toBe(markedText);
   });
@@ -53,6 +56,7 @@ describe('findRecordNumbers', () => {
     'pt was E4V5M6',
     'LZ 100x100',
     'rolled past 250000',
+    'per CAD 1402',
   ])('flags nothing in: %s', (text) => {
     expect(scanText(text)).toEqual([]);
   });

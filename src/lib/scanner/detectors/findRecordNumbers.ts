@@ -15,7 +15,8 @@ import { captureSpan, createDetector, buildLookbehind } from '../createDetector'
 const IDENTIFIER_LABEL = joinTerms(`
   mrn, med(?:ical)? rec(?:ord)?, ssn?, social(?: security)?, last (?:four|4)(?: of (?:[a-z]{3} )?(?:ssn|social))?,
   id, identifier, acct, account, policy, medicare, medicaid, mbi, insurance, dl, licen[sc]e, lic, passport, vin,
-  e?pcr, fin, csn, npi, serial, s/n, wristband, (?:incident|cad)(?= (?!${MILITARY_TIME})\\d{4})`);
+  e?pcr, fin, csn, npi, serial, s/n, wristband, requisition,
+  (?:incident|cad)(?= (?!${MILITARY_TIME}${NUMBER_END})\\d{4})`);
 
 /** Everyday words, which are labels only with "#" or "number", or before a long number: "run #4482". */
 const GENERAL_LABEL = joinTerms(`
@@ -92,6 +93,9 @@ const PUNCTUATED_GROUPS = pattern`${NUMBER_START}(?=(?:[.-]?\d){6})${joinAlterna
 /** The layouts of a Social Security number and a card number: "123 45 6789", "4111 1111 1111 1111". */
 const SPACED_GROUPS = pattern`${NUMBER_START}(?:\d{3}[\s/]\d\d[\s/]\d{4}|(?!(?:${MILITARY_TIME} ){2})\d{4}(?: \d{4}){2,4})${NUMBER_END}`;
 
+/** A dispatch number that starts with its year: "2026-0817-0233". It is no quantity, whatever word follows. */
+const YEAR_PREFIXED_GROUPS = pattern`${NUMBER_START}20\d\d(?:-\d{3,5}){2,3}${NUMBER_END}`;
+
 /** "#44821". */
 const AFTER_NUMBER_SIGN = pattern`# ?${captureSpan(pattern`\d{5}`)}\b`;
 
@@ -123,8 +127,10 @@ export const findRecordNumbers = createDetector(
 /** Numbers that only their length marks as identifiers. A phone number or a date also fits these patterns. */
 export const findUnlabelledNumbers = createDetector({
   prefilter: pattern`\d(?:[a-z.-]{0,6}\d){3}`,
-  atNumbers: [LONG_NUMBER, ALPHANUMERIC, PUNCTUATED_GROUPS, SPACED_GROUPS].map((source) => ({
-    source,
-    condition: NOT_CLINICAL_NOTATION,
-  })),
+  atNumbers: [LONG_NUMBER, ALPHANUMERIC, PUNCTUATED_GROUPS, SPACED_GROUPS, YEAR_PREFIXED_GROUPS].map(
+    (source) => ({
+      source,
+      condition: NOT_CLINICAL_NOTATION,
+    }),
+  ),
 });

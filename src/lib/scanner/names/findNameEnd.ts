@@ -1,3 +1,4 @@
+import { followsPlacePrefix } from './nameContexts';
 import type { Word } from './splitWords';
 import { getAdjacentWord, isDistinctName, isLetter, isParticle, isPossibleName } from './wordTraits';
 import { createOffsetTest, pattern } from '../../matching/patterns';
@@ -62,7 +63,9 @@ export function findInvertedGivenName(surname: Word): Word | undefined {
 
 /** Returns the last word of the name that starts with `firstWord`. `text` is in lower case. */
 export function findNameEnd(firstWord: Word, text: string): Word {
-  let lastWord = findInvertedGivenName(firstWord) ?? firstWord;
+  const givenName = findInvertedGivenName(firstWord);
+  // In "St. Vincent, Maria Lopez", the comma separates a facility from a person.
+  let lastWord = givenName && !followsPlacePrefix(text, firstWord.start) ? givenName : firstWord;
   for (let part = findNextPart(lastWord, text); part; part = findNextPart(part, text)) {
     lastWord = part;
   }

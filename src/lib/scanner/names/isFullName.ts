@@ -53,15 +53,19 @@ function isTwoPartGivenName(word: Word, nextWord: Word): boolean {
 }
 
 /** "Rose Hill", "Oluwaseun Adeyemi". */
-function isCapitalizedPair(word: Word, nextWord: Word): boolean {
+function isCapitalizedPair(word: Word, nextWord: Word, text: string): boolean {
   if (word.wordType === 'term' && nextWord.wordType === 'term') {
     return word.nameType === 'given' && nextWord.nameType === 'surname' && nextWord.separator !== '-';
   }
   if (word.nameType === 'given' || word.wordType === null) {
     return isPossibleName(word);
   }
-  // Any word can be a given name: "Blessing Adeyemi".
-  return isProperNoun(word) && word.wordType === 'common' && nextWord.wordType === null;
+  // Any word can be a given name: "met Blessing Adeyemi", "Name: Blessing Adeyemi".
+  return (
+    word.wordType === 'common' &&
+    nextWord.wordType === null &&
+    (isProperNoun(word) || followsAnyCue(text, word.start))
+  );
 }
 
 /** "Chukwuma Pickle, DOB...": neither part is a listed name, so the words after them decide. */
@@ -108,7 +112,7 @@ export function isFullName(word: Word, text: string): boolean {
     return false;
   }
   if (word.casing === 'capitalized' && nextWord.casing === 'capitalized') {
-    return isCapitalizedPair(word, nextWord);
+    return isCapitalizedPair(word, nextWord, text);
   }
   return (
     isTwoPartGivenName(word, nextWord) || (isPossibleName(word) && isUncapitalizedPair(word, nextWord, text))
