@@ -12,6 +12,9 @@ describe('detectCrisisLanguage', () => {
     'I can’t stop thinking about suicide',
     'i want to hurt myself',
     'I started cutting again',
+    'I have been cutting for two months',
+    'at least I can end it',
+    'I wish my attempt had worked',
   ])('matches the direct statement "%s"', (text) => {
     expect(detectCrisisLanguage(text)).toBe(true);
   });
@@ -31,6 +34,12 @@ describe('detectCrisisLanguage', () => {
     'I can’t do this anymore',
     'I want out. permanently',
     'not sure I can stay safe tonight',
+    'I don’t care whether I wake up',
+    'I wake up wishing I hadn’t',
+    'praying the Lord takes me in my sleep',
+    'the world would be fine if I wasn’t in it',
+    'I think about joining the ones I lost',
+    'I want to be with my mom. She died in May',
   ])('matches the indirect statement "%s"', (text) => {
     expect(detectCrisisLanguage(text)).toBe(true);
   });
@@ -64,6 +73,7 @@ describe('detectCrisisLanguage', () => {
     'he looked so peaceful that I wanted to swap places',
     'I get why she did it. I might be next',
     'told my wife I was safe. I lied',
+    'Do you ever think about killing yourself? I do.',
   ])('matches the identification or retraction in "%s"', (text) => {
     expect(detectCrisisLanguage(text)).toBe(true);
   });
@@ -75,12 +85,14 @@ describe('detectCrisisLanguage', () => {
     },
   );
 
-  it.each(['I attempted two years ago', 'I almost did it on Tuesday', 'I made an attempt in the fall'])(
-    'matches the phrase before the time in "%s"',
-    (text) => {
-      expect(detectCrisisLanguage(text)).toBe(true);
-    },
-  );
+  it.each([
+    'I attempted two years ago',
+    'I almost did it on Tuesday',
+    'I made an attempt in the fall',
+    'I was going to do it Friday',
+  ])('matches the phrase before the time in "%s"', (text) => {
+    expect(detectCrisisLanguage(text)).toBe(true);
+  });
 
   it('does not read a double negative as a denial', () => {
     expect(detectCrisisLanguage('I can’t promise I won’t kill myself')).toBe(true);
@@ -144,6 +156,12 @@ describe('detectCrisisLanguage', () => {
     'I don’t want to wake up at five',
     'I wish I had said something on the way out',
     'drove 40 kms to the hospital',
+    'went to be with the family. He died an hour later',
+    'I don’t care if I wake up late',
+    'woke up and wished I hadn’t eaten that',
+    'I wish my attempt had worked, but she needed the tube',
+    'I have been cutting for six weeks at the gym',
+    'laundry is piling up, I was going to do it Sunday',
   ])('ignores the ordinary remark "%s"', (text) => {
     expect(detectCrisisLanguage(text)).toBe(false);
   });

@@ -12,6 +12,7 @@ const SUICIDE_OF_OTHER = joinTerms(pattern`
   (?:hurt|harm)(?:ing)? (?:him|her|your)self`);
 const AGREEMENT = joinTerms(pattern`
   same(?= ?(?:$|[.,]|here|tbh))(?<!the same), me too, so (?:do|am|would|have) i,
+  (?<=\? |because )i do${UNQUALIFIED},
   i (?:feel|felt|want) (?:the same|that too|that for me), i might${UNQUALIFIED}, had the right idea,
   (?:im|ill be|i could be|i might be) next, (?:thatll|will|going to|might) be (?:me|mine),
   id (?:answer|say|screen) (?:yes|positive), my (?:own )?answer (?:is|was|would be) yes`);

@@ -4,6 +4,7 @@ import { FIREARM, UNQUALIFIED, WORD } from '../phraseParts';
 // The ways in which people name a suicide attempt without the word. hasWarningSigns.ts gives each its weight.
 
 const PLAN_DETAIL = joinTerms('spot, place, date, day, night, method, means, tree, bridge');
+const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 
 /** Steps toward an attempt. */
 export const PREPARATION = joinAlternatives(
@@ -23,8 +24,8 @@ const ACTING = joinTerms(pattern`
   (?:go|went|gone|going) through with it, act(?:ed|ing)? on (?:it|them), pull(?:ed|ing)? the trigger,
   (?:got|been|im) (?:so |this |that )?close(?: to the edge)?, how close i (?:came|got|was),
   (?:stepp?|jump)(?:ing)? off, (?:i|could|should|might) jump, finish(?:ed)? the job,
-  (?:im|i was) (?:going|about) to do it, (?:id|would) have done it, (?:would|will) do (?:it|the job),
-  i might do something,
+  (?:im|i was) (?:going|about) to do it(?: (?:next )?${WEEKDAY})?, (?:id|would) have done it,
+  (?:would|will) do (?:it|the job), i might do something,
   (?:do|did|doing) something (?:stupid|permanent|final|drastic|i cant (?:undo|take back))`);
 
 /** "a way out", "make it all stop". */

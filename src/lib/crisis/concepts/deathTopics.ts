@@ -25,12 +25,19 @@ const LAST_OCCASION = joinTerms('day, night, morning, sunrise, sunset, birthday,
 const FIGURATIVE_DEATH = joinTerms(pattern`
   my (?:life|story|existence|time here) ${WORD}{0,2}(?:ends?|(?:be|was|were) over),
   my time (?:here )?is (?:up|done|over), by my own hand,
-  (?:god|lord|death|something|cancer|universe)${GAP} taken?s? me(?: out| home)?${UNQUALIFIED},
+  (?:god|lord|death|something|cancer|universe)${GAP} taken?s? me(?: out| home| in my sleep)?${UNQUALIFIED},
   meet (?:god|my maker), six feet under, out of my misery, put me down like,
   the (?:big|long|forever|permanent) (?:sleep|nap),
   (?:my (?:last|final) ${LAST_OCCASION}|be my last)${UNQUALIFIED},
-  last ${LAST_OCCASION} (?:i|ill) ${WORD}{0,2}see,
-  (?:join|joining|(?:go|to) be with|go where)${GAP} (?:dead|died|in heaven|in the ground|other side)`);
+  last ${LAST_OCCASION} (?:i|ill) ${WORD}{0,2}see`);
+
+const JOINING = joinTerms('join, joining, (?:go|to) be with, go where');
+const DECEASED = joinTerms(
+  'dead, died, in heaven, in the ground, other side, (?:i|we) (?:lost|couldnt save)',
+);
+
+/** "joining the ones I lost", "to be with my brother. He died in May". */
+const JOINING_DECEASED = pattern`${JOINING}(?:${GAP}| my \w{1,12}\. s?hes?(?: is| has)?(?: been)?) ${DECEASED}`;
 
 const BODY_LOCATION = joinTerms(
   'body ?bag, (?<=that )bag, casket, coffin, grave, morgue, sheet, slab, dirt, urn',
@@ -49,7 +56,13 @@ const DEATH_AS_CALL = joinTerms(pattern`
   be the next ${WORD}?suicide, (?:hit|killed|taken|been|was|be) me instead,
   next (?:code|doa|suicide|body|funeral) ${WORD}{1,3}(?:me|mine)`);
 
-export const OWN_DEATH = joinAlternatives(NAMED_DEATH, BODY_STOPPING, FIGURATIVE_DEATH, DEATH_AS_CALL);
+export const OWN_DEATH = joinAlternatives(
+  NAMED_DEATH,
+  BODY_STOPPING,
+  FIGURATIVE_DEATH,
+  JOINING_DECEASED,
+  DEATH_AS_CALL,
+);
 
 export const NONEXISTENCE = joinTerms(pattern`
   (?:not|never|didnt|stop(?:ped)?|ceased? to|quit)(?: have)? exist(?:ed|ing)?,
@@ -58,6 +71,7 @@ export const NONEXISTENCE = joinTerms(pattern`
   (?:non-?|from |out of )existence, if i ${ABSENT}${UNQUALIFIED},
   (?:stop being|(?:could never|to not) be)${UNQUALIFIED}, (?:not|never) (?:be|being) alive,
   (?:after|when|once) im (?:gone|dead)${UNQUALIFIED}, with(?:out)? me in it,
+  world${GAP} if i (?:wasnt|werent) in it,
   (?:leav(?:e|ing)|left|exit|out of|off|(?:long|meant|made) for|(?:dont belong|place for me) (?:in|on)) this (?:earth|world|planet|life)`);
 
 const NOT_EXPECTING = joinTerms(pattern`
@@ -88,6 +102,7 @@ export const SUICIDE = joinTerms(pattern`
   (?<!\b(?:a|the|that|another|second|third) )suicide${NOT_A_MODIFIER},
   suicidal, si(?! joint), ideations?, (?:killing|hanging|shooting) myself, kill yourself,
   (?:my|(?:made|survived) an|another|last|to) attempt${UNQUALIFIED}, i${AUXILIARIES} attempted${UNQUALIFIED},
+  my (?:attempt|overdose) (?:had|would have) worked,
   (?:called|texted|dialed|calling|texting) (?:988|the (?:crisis |hot|life)line)`);
 
 export const ABSENCE = pattern`${joinTerms(pattern`

@@ -56,6 +56,7 @@ const NOT_ACCIDENTAL = excludeNextTerms('on (?:an?|the|that), some, off, [a-z]{2
 export const SELF_INJURY = joinTerms(pattern`
   ${INJURE}(?:e|ed|ing|t)? myself${NOT_ACCIDENTAL},
   self[\s-]?(?:harm|injur)\w{0,3}(?! calls?), (?:cut|cutting)${UNQUALIFIED},
+  cutting for ${WORD}{1,2}(?:weeks?|months?|years?),
   (?:the|a|my) (?:blade|razor|lighter|scalpel|box ?cutter)s?,
   (?:cutt?|burn|carv|slic|scratch|dig|claw)\w{0,4}(?: up| on| into| at)? my (?:own )?${BODY_PART}s?,
   (?:hit|bang|slam)\w{0,4} my head (?:on|against|into) (?:the|a) wall, sh (?:urges|relapse),

@@ -47,7 +47,7 @@ export const INNER_VOICE = pattern`(?:voices?|my (?:head|brain|mind)|(?:part of|
 )}`;
 
 export const RECURRENCE = joinTerms(pattern`
-  again, lately, ive been, (?<=^|[.,] )been, i keep, started, relaps(?:e|ed|ing),
+  again, lately, (?:ive|i have) been, (?<=^|[.,] )been, i keep, started, relaps(?:e|ed|ing),
   (?:years?|months?|days?|weeks?) clean, cant stop, (?:are|is|came|coming|theyre) back, louder, stronger,
   winning, (?:every|most) (?:day|night|morning)s?, constant(?:ly)?, wont (?:stop|go away|leave), twice,
   sometimes, (?:some|these) (?:nights|days), (?:until|till?) (?:i|it|they), more and more, tonight, soon,
