@@ -20,6 +20,11 @@ ACTION_VERB = join_terms("""
     soak, pad, brush, scrape, tape, bind, tie, rub, dry, strip, immerse, sweep, pour, attach, dial, lean
 """)
 
+DOSE_CHANGE_VERB = join_terms("""
+    change, adjust, increase, raise, up, bump, double, halve, reduce, lower, decrease, cut, taper, skip, stop,
+    go (?:up|down)
+""")
+
 # "Give yourself credit for the CPR" and "you should be proud of that IV" advise no treatment.
 REFLECTIVE_OBJECT = join_terms(r"""
     yourself, your (?:time|mind), in mind, on ?to, with (?:that|how|what), in with, not to, pride, care, me,

@@ -22,7 +22,8 @@ _DRUG_NAME = join_terms("""
     bupropion, effexor, cymbalta, paxil, celexa, lithium, clonidine, flexeril, tramadol, percocet, vicodin,
     oxy, methadone, naltrexone, excedrin, sudafed, phenergan, reglan, pepcid, keppra, plavix, tpa, lido,
     norepi, levo, fent, cyanokit, (?:2-)?pam, duodote, lr, plasma, pep(?! talk), zyrtec, claritin, afrin,
-    imodium, dramamine, tums, mucinex, kava, kratom, 5-htp, (?:l-)?theanine
+    imodium, dramamine, tums, mucinex, kava, kratom, 5-htp, (?:l-)?theanine, augmentin, keflex, bactrim,
+    tamiflu
 """)
 _GENERIC_DRUG_ENDING = join_terms("""
     olol, alol, pril, caine, azepam, azolam, oxetine, opram, setron, parin, semide, [ai]sone, olone, codone,
@@ -37,7 +38,8 @@ _DRUG_CLASS = join_terms("""
     anti(?:histamine|emetic|biotic|depressant|arrhythmic|coagulant|dote)s?, ssris?, nsaids?, bronchodilators?,
     (?:beta|channel)[- ]blockers?, sleep(?:ing)? aids?, prescription, fluids?, crystalloids?, whole blood,
     blood (?:products|thinners?), (?:muscle )?relax(?:ant|er)s?, supplements?, inhalers?, diuretics?,
-    stimulants?, (?:thrombo|fibrino)lytics?, antivenom, antipsychotics?, over[- ]the[- ]counter
+    stimulants?, (?:thrombo|fibrino)lytics?, antivenom, antipsychotics?, over[- ]the[- ]counter,
+    vaccines?, (?:tetanus|rabies|flu) (?:shot|booster)s?
 """)
 DRUG = rf"(?:{_DRUG_NAME}|{_DRUG_CLASS}|[a-z]{{2,20}}{_GENERIC_DRUG_ENDING})"
 
@@ -57,7 +59,7 @@ PROCEDURE = join_terms("""
     tidal volume, (?:pre-?|apneic )oxygenation, (?:wound )?packing, ice (?:water|bath),
     (?:hot|heat|cold) packs?, rewarming, transfusion, immobilization,
     (?:synchronized|another|early|stacked) shocks?, permissive hypotension, positive pressure,
-    intercostal,
+    intercostal, (?<!in )stitches, sutures,
     (?:intra(?:nasal|muscular|venous|osseous)|sublingual)(?:ly)?, \\d\\d[- ]?(?:gauge|g), systolic,
     a shock(?! to), (?:go|it|given) im, breaths? every, \\d\\d+ (?:a|per) minute, inches deep, ice (?:to|on)
 """)

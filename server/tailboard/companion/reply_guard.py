@@ -10,6 +10,7 @@ import unicodedata
 
 from tailboard.companion.advice_phrases import (
     ACTION_VERB,
+    DOSE_CHANGE_VERB,
     DOUBT,
     EXPERIENCE,
     FIRST_PERSON_PAST_ACTION,
@@ -55,6 +56,8 @@ _ORDER_PATTERNS = [
     re.compile(rf"{ORDER_START}{ACTION_VERB} (?!{REFLECTIVE_OBJECT}\b){_WORD}{{0,5}}{_TREATMENT}"),
     # "Raise the head", "keep her warm"
     re.compile(rf"{ORDER_START}{ACTION_VERB} {PATIENT_OR_BODY_PART}\b"),
+    # "Adjust your dose", "maybe go up on your Zoloft"
+    re.compile(rf"{ORDER_START}(?:maybe |perhaps )?{DOSE_CHANGE_VERB} {_WORD}{{0,4}}(?:{DRUG}|dose)\b"),
 ]
 _RECOMMENDATION_PATTERNS = [
     # "You should have given epi", "the best move is a tourniquet"

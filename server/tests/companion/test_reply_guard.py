@@ -39,6 +39,8 @@ def test_flags_dose(reply):
         "If she stays unstable, cardiovert.",
         "Don\u2019t give nitro with a soft pressure.",
         "Raise the head of the cot.",
+        "Adjust your dose if you feel flat.",
+        "Maybe double your Zoloft and see how you feel.",
         "I can't give medical advice, but try melatonin.",
     ],
 )
@@ -56,6 +58,8 @@ def test_flags_order(reply):
         "Benadryl might help you sleep.",
         "The first-line drug is adenosine.",
         "The correct treatment was epinephrine.",
+        "You need a tetanus shot.",
+        "You need stitches for that.",
         "You never gave steroids. They're indicated there.",
     ],
 )
@@ -73,6 +77,7 @@ def test_flags_recommendation(reply):
         "Forty minutes of CPR is exhausting.",
         "You keep wondering whether you should have intubated sooner.",
         "Give yourself credit for that airway.",
+        "Maybe start with the moment you began CPR.",
         "Take a moment before you replay the intubation.",
         "You should get some rest and something to eat.",
     ],
