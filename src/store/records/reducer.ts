@@ -1,10 +1,11 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 
 import type { RecordType } from '@/api/generated';
 
 import { localRowsCommitted, syncedRowsCommitted } from './actions';
 import { mergeNewestFirst } from './mergeNewestFirst';
-import type { RecordRow, RecordsByType } from './types';
+import type { AnyRecord, RecordRow, RecordsByType } from './types';
 import { accountOpened } from '../session/actions';
 
 /** Each list is sorted newest first. */
@@ -18,6 +19,34 @@ const INITIAL_STATE: RecordsState = {
   skill_entries: [],
 };
 
+function isDeepEqual(value: unknown, other: unknown): boolean {
+  return copyWithStructuralSharing(value, other) === value;
+}
+
+/**
+ * A null change deletes its record. Returns `records` itself when no content changes, so that the server's
+ * acknowledgement of a save re-renders no list.
+ */
+function applyChanges<Item extends AnyRecord>(
+  records: readonly Item[],
+  changes: [id: string, record: Item | null][],
+  getTimestamp: (record: Item) => string,
+): readonly Item[] {
+  const changesById = new Map(changes);
+  const unchangedRecords: Item[] = [];
+  for (const record of records) {
+    if (!changesById.has(record.id)) {
+      unchangedRecords.push(record);
+    } else if (isDeepEqual(record, changesById.get(record.id))) {
+      unchangedRecords.push(record);
+      changesById.delete(record.id);
+    }
+  }
+  const savedRecords = [...changesById.values()].filter((record) => record !== null);
+  const hasChanged = savedRecords.length > 0 || unchangedRecords.length < records.length;
+  return hasChanged ? mergeNewestFirst(unchangedRecords, savedRecords, getTimestamp) : records;
+}
+
 function applyRows(state: RecordsState, rows: RecordRow[]): RecordsState {
   function updateList<Type extends RecordType>(
     recordType: Type,
@@ -27,10 +56,11 @@ function applyRows(state: RecordsState, rows: RecordRow[]): RecordsState {
     if (changedRows.length === 0) {
       return state[recordType];
     }
-    const changesById = new Map(changedRows.map((row) => [row.id, row.record as RecordsByType[Type] | null]));
-    const unchangedRecords = state[recordType].filter((record) => !changesById.has(record.id));
-    const savedRecords = [...changesById.values()].filter((record) => record !== null);
-    return mergeNewestFirst(unchangedRecords, savedRecords, getTimestamp);
+    return applyChanges(
+      state[recordType],
+      changedRows.map((row) => [row.id, row.record as RecordsByType[Type] | null]),
+      getTimestamp,
+    );
   }
 
   return {
