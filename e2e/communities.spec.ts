@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import { buildJournalEntry } from '@test/factories';
 import type { TestApi } from '@test/server/testApi';
 
+import { getButton } from './support/calls';
 import {
   createCommunity,
   getComposer,
@@ -32,8 +33,6 @@ async function openChatOnTwoDevices(api: TestApi, openDevice: (email: string) =>
   await openCommunity(memberPage, community.name);
   return { adminPage, memberPage, community };
 }
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('two people create, join and chat live', async ({ api, openDevice }) => {
   const adminPage = await openDevice((await api.createAccount({ display_name: 'Morgan' })).email);

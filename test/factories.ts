@@ -12,6 +12,8 @@ import type {
   VitalSet,
 } from '@/api/generated';
 
+import { toTimestamp } from './timestamps';
+
 /** Noon on Wednesday in America/New_York, the time zone of the tests. */
 const DEFAULT_TIMESTAMP = '2026-06-10T16:00:00.000Z';
 
@@ -38,6 +40,10 @@ export function buildCall(overrides: Partial<Call> = {}): Call {
     updated_at: DEFAULT_TIMESTAMP,
     ...overrides,
   };
+}
+
+export function buildCallAt(localTime: string, overrides: Partial<Call> = {}): Call {
+  return buildCall({ occurred_at: toTimestamp(localTime), ...overrides });
 }
 
 export function buildVitalSet(overrides: Partial<VitalSet> = {}): VitalSet {

@@ -1,9 +1,12 @@
 import { setImmediate } from 'node:timers/promises';
 
 /** Fakes Date and the timers in each test of the enclosing block. Node's Response needs real microtasks. */
-export function installFakeClock() {
+export function installFakeClock(startTime?: Date) {
   beforeEach(() => {
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'performance'] });
+    jest.useFakeTimers({
+      now: startTime,
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'performance'],
+    });
   });
 
   afterEach(() => {

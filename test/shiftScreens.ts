@@ -13,10 +13,7 @@ const TAB_TRANSITION_MS = 100;
 
 /** Each test of the enclosing block starts on Friday, January 22, 2027 at 21:40. */
 export function installShiftClock() {
-  installFakeClock();
-  beforeEach(() => {
-    jest.setSystemTime(new Date('2027-01-22T21:40'));
-  });
+  installFakeClock(new Date('2027-01-22T21:40'));
 }
 
 export function build24HourShift(day: string, overrides: Partial<Shift> = {}) {

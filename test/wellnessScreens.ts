@@ -10,10 +10,7 @@ const TRANSITION_MS = 500;
 
 /** Each test of the enclosing block starts on TODAY at noon. */
 export function installWellnessClock() {
-  installFakeClock();
-  beforeEach(() => {
-    jest.setSystemTime(new Date(getPastTimestamp(0, '12:00')));
-  });
+  installFakeClock(new Date(getPastTimestamp(0, '12:00')));
 }
 
 export async function finishTransitions() {

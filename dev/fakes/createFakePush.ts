@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { PushService, ReceivedPush } from '@/services/push';
 
-export type FakePush = PushService & { triggerPush: (push: ReceivedPush) => void };
+type FakePush = PushService & { triggerPush: (push: ReceivedPush) => void };
 
 export function createFakePush(log: (message: string) => void): FakePush {
   const token = `fake-${randomUUID()}`;

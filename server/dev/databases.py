@@ -3,13 +3,15 @@
 import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
+from dataclasses import replace
 
 import alembic.command
 import alembic.config
 from redis import Redis
 from sqlalchemy import Connection, NullPool, create_engine, make_url, text
 
-from dev.settings import SERVER_DIRECTORY
+from dev.settings import SERVER_DIRECTORY, load_dev_config
+from tailboard.config import Config
 from tailboard.database import CONNECT_TIMEOUT_SECONDS, build_engine_url
 
 
@@ -77,3 +79,20 @@ def create_temporary_redis_prefix(redis_url: str) -> Iterator[str]:
         yield key_prefix
     finally:
         delete_redis_keys(redis_url, key_prefix)
+
+
+@contextmanager
+def create_temporary_config() -> Iterator[Config]:
+    """Yield the dev config with its own migrated database, Redis key prefix and secret key."""
+    config = load_dev_config()
+    with (
+        create_temporary_database(config.database_url) as database_url,
+        create_temporary_redis_prefix(config.redis_url) as redis_key_prefix,
+    ):
+        migrate_database(database_url)
+        yield replace(
+            config,
+            secret_key=secrets.token_hex(32),
+            database_url=database_url,
+            redis_key_prefix=redis_key_prefix,
+        )

@@ -1,20 +1,12 @@
 """Each pytest process has its own database and Redis key prefix, both emptied after every test."""
 
-import secrets
 from dataclasses import replace
 
 import pytest
 from sqlalchemy import text
 
-from dev.databases import (
-    connect_as_owner,
-    create_temporary_database,
-    create_temporary_redis_prefix,
-    delete_redis_keys,
-    migrate_database,
-)
+from dev.databases import connect_as_owner, create_temporary_config, delete_redis_keys
 from dev.processes import find_free_port
-from dev.settings import load_dev_config
 from tailboard.clock import get_current_time
 from tailboard.database import Base
 from tailboard.rate_limits import limiter
@@ -28,19 +20,8 @@ pytest_plugins = ["tests.support.device_fixtures"]
 
 @pytest.fixture(scope="session")
 def config():
-    dev_config = load_dev_config()
-    with (
-        create_temporary_database(dev_config.database_url) as database_url,
-        create_temporary_redis_prefix(dev_config.redis_url) as redis_key_prefix,
-    ):
-        migrate_database(database_url)
-        yield replace(
-            dev_config,
-            database_url=database_url,
-            redis_key_prefix=redis_key_prefix,
-            secret_key=secrets.token_hex(32),
-            mail=replace(dev_config.mail, port=find_free_port()),
-        )
+    with create_temporary_config() as base_config:
+        yield replace(base_config, mail=replace(base_config.mail, port=find_free_port()))
 
 
 @pytest.fixture(scope="session")

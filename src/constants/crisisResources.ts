@@ -3,7 +3,7 @@ export type CrisisContact =
   | { kind: 'text'; number: string; body?: string }
   | { kind: 'website'; url: string };
 
-export type CrisisResource = { name: string; description: string; contacts: readonly CrisisContact[] };
+type CrisisResource = { name: string; description: string; contacts: readonly CrisisContact[] };
 
 export const EMERGENCY_CONTACT: CrisisContact = { kind: 'call', number: '911' };
 

@@ -1,7 +1,7 @@
 // The server's validation limits, for offline validation. limits.test.ts compares them with openapi.json.
 
 /** Both bounds are inclusive. */
-export interface Limits {
+interface Limits {
   min: number;
   max: number;
 }

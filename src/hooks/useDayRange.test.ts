@@ -5,8 +5,7 @@ import '@test/emitAppState';
 
 import { useDayRange } from './useDayRange';
 
-installFakeClock();
-beforeEach(() => jest.setSystemTime(new Date('2027-01-08T23:59')));
+installFakeClock(new Date('2027-01-08T23:59'));
 
 it('moves a preset forward at midnight', async () => {
   const { result } = renderHook(() => useDayRange('Last 90 days'));

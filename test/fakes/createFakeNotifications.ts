@@ -1,7 +1,7 @@
 import type { LocalNotification, NotificationTarget } from '@/lib/notifications/localNotifications';
 import type { NotificationService } from '@/services/notifications';
 
-export type FakeNotifications = NotificationService & {
+type FakeNotifications = NotificationService & {
   getScheduled: () => readonly LocalNotification[];
   setPermission: (isGranted: boolean) => void;
   emitTap: (target: NotificationTarget) => void;

@@ -1,12 +1,12 @@
 import { buildSyncResponse } from '../factories';
 
-export interface FakeRequest {
+interface FakeRequest {
   body: unknown;
   query: Record<string, string>;
   headers: Record<string, string>;
 }
 
-export interface FakeResponse {
+interface FakeResponse {
   /** Defaults to 200. */
   status?: number;
   body?: unknown;

@@ -3,10 +3,9 @@ import re
 from datetime import date, timedelta
 
 import pytest
-from sqlalchemy import event
 
+from benchmarks.queries import record_queries
 from dev.settings import SERVER_DIRECTORY
-from tailboard.database import db
 from tests.support.records import build_call, build_check_in, build_shift, build_skill_entry
 
 WEEKLY_TOTALS = json.loads((SERVER_DIRECTORY.parent / "test/fixtures/weeklyTotals.json").read_text())
@@ -83,14 +82,9 @@ def test_summary_compares_week_with_previous_weeks(account):
 
 def test_generation_reads_no_text_vitals_age_or_sex(account):
     account.log_calls(TUESDAY)
-    statements = []
 
-    def record_statement(_connection, _cursor, statement, *_args):
-        statements.append(statement)
-
-    event.listen(db.engine, "before_cursor_execute", record_statement)
-    account.run_job(NEXT_MONDAY)
-    event.remove(db.engine, "before_cursor_execute", record_statement)
+    with record_queries() as statements:
+        account.run_job(NEXT_MONDAY)
 
     identifiers = set(re.findall(r"\w+", " ".join(statements)))
     assert "dispatch_type" in identifiers

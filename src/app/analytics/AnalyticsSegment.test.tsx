@@ -20,8 +20,7 @@ const records = {
   shifts: [buildShift({ agency_label: 'Metro', ...buildShiftTimes('2027-01-20T07:00', '2027-01-20T19:00') })],
 };
 
-installFakeClock();
-beforeEach(() => jest.setSystemTime(new Date('2027-01-22T12:00')));
+installFakeClock(new Date('2027-01-22T12:00'));
 
 function listChartedTypes() {
   return ['Fall', 'Stroke', 'Seizure'].filter((type) => screen.queryByRole('img', { name: `${type}: 1` }));

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildCall } from '@test/factories';
+import { buildCall, buildCallAt } from '@test/factories';
 import { flushPromises } from '@test/fakeClock';
 import { build24HourShift, installShiftClock, renderShiftsTab } from '@test/shiftScreens';
 import { toTimestamp } from '@test/timestamps';
@@ -64,7 +64,7 @@ describe('weekly load', () => {
   });
 
   it("shows a week's value when its bar is tapped", async () => {
-    await renderShiftsTab({ calls: [buildCall({ occurred_at: toTimestamp('2027-01-12T12:00') })] });
+    await renderShiftsTab({ calls: [buildCallAt('2027-01-12T12:00')] });
 
     await pressButton('Jan 11–17: 1 call');
 

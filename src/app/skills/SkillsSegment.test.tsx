@@ -20,8 +20,7 @@ const records = {
   ],
 };
 
-installFakeClock();
-beforeEach(() => jest.setSystemTime(new Date('2027-01-22T12:00')));
+installFakeClock(new Date('2027-01-22T12:00'));
 
 it('sends a free user to the Paywall, and to the map after a purchase', async () => {
   await renderCallsSegment('Skills', { isPro: false });

@@ -1,5 +1,4 @@
-import { buildCall } from '@test/factories';
-import { toTimestamp } from '@test/timestamps';
+import { buildCall, buildCallAt } from '@test/factories';
 
 import { calculateWeeklyAverage, countCalls } from './callCounts';
 
@@ -36,13 +35,13 @@ describe('calculateWeeklyAverage', () => {
   ];
 
   it('omits the current week and the weeks before the first call', () => {
-    const firstCall = buildCall({ occurred_at: toTimestamp('2026-12-23T12:00') });
+    const firstCall = buildCallAt('2026-12-23T12:00');
 
     expect(calculateWeeklyAverage(loads, firstCall)).toBe(15);
   });
 
   it('has no value until the week of the first call has ended', () => {
-    const firstCall = buildCall({ occurred_at: toTimestamp('2027-01-05T12:00') });
+    const firstCall = buildCallAt('2027-01-05T12:00');
 
     expect(calculateWeeklyAverage(loads, firstCall)).toBeUndefined();
   });

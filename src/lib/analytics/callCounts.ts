@@ -6,7 +6,7 @@ import { DISPATCH_TYPES } from '@/constants/callTypes';
 import { getWeekStart, toDayKey } from '@/lib/dates/dayKeys';
 import type { WeeklyLoad } from '@/lib/shifts/weeklyLoad';
 
-export type CallCounts = {
+type CallCounts = {
   callCount: number;
   /** Every level, in ascending order. A call without a patient has no acuity. */
   acuityCounts: RecapAcuityCount[];

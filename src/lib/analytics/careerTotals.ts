@@ -4,7 +4,7 @@ import type { Call, Shift, SkillEntry } from '@/api/generated';
 import { sliceByWindow } from '@/lib/dates/timeWindows';
 import { sumShiftHours } from '@/lib/shifts/shiftHours';
 
-export type CareerTotals = {
+type CareerTotals = {
   callCount: number;
   transportCount: number;
   patientSkillCount: number;

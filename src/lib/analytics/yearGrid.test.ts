@@ -1,10 +1,9 @@
-import { buildCall } from '@test/factories';
-import { toTimestamp } from '@test/timestamps';
+import { buildCallAt } from '@test/factories';
 
 import { buildYearGrid, getYearPageStart } from './yearGrid';
 
 function buildCalls(times) {
-  return times.map((time) => buildCall({ occurred_at: toTimestamp(time) }));
+  return times.map((time) => buildCallAt(time));
 }
 
 it('counts calls on their local day, also on the 25-hour day of the clock change', () => {

@@ -1,5 +1,4 @@
-import { buildCall, buildCallSkillEntry } from '@test/factories';
-import { toTimestamp } from '@test/timestamps';
+import { buildCall, buildCallAt, buildCallSkillEntry } from '@test/factories';
 
 import { createDayRange, formatDayRange } from './dayRanges';
 import { EMPTY_CALL_FILTER, filterCalls } from './filterCalls';
@@ -15,7 +14,7 @@ it('requires both the type and the acuity to match', () => {
 
 it('includes both local days at the ends of a day range', () => {
   const times = ['2027-01-11T00:00', '2027-01-10T23:59', '2027-01-09T00:00', '2027-01-08T23:59'];
-  const calls = times.map((time) => buildCall({ occurred_at: toTimestamp(time) }));
+  const calls = times.map((time) => buildCallAt(time));
   const dayRange = createDayRange('2027-01-10', '2027-01-09');
 
   expect(filterCalls(calls, { ...EMPTY_CALL_FILTER, dayRange })).toEqual(calls.slice(1, 3));

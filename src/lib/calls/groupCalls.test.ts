@@ -3,16 +3,12 @@ import fc from 'fast-check';
 
 import { toDayKey } from '@/lib/dates/dayKeys';
 import { findCoveringShift } from '@/lib/shifts/shiftLookup';
-import { buildCall, buildShift } from '@test/factories';
-import { buildShiftTimes, toTimestamp } from '@test/timestamps';
+import { buildCallAt, buildShift } from '@test/factories';
+import { buildShiftTimes } from '@test/timestamps';
 
 import { groupCalls, isGroupHeader } from './groupCalls';
 
 const SHIFT = buildShift(buildShiftTimes('2027-01-09T07:00', '2027-01-10T07:00'));
-
-function buildCallAt(time, overrides) {
-  return buildCall({ occurred_at: toTimestamp(time), ...overrides });
-}
 
 function listHeaders(calls, shifts) {
   return groupCalls(calls, shifts).filter(isGroupHeader);

@@ -8,7 +8,7 @@ export function getRatingWord(name: RatingName, value: number | null): string | 
   return value === null ? undefined : RATINGS[name].words[value - RATING_LIMITS.min];
 }
 
-export type CheckInAnswer = { label: string; text: string; color: ColorName };
+type CheckInAnswer = { label: string; text: string; color: ColorName };
 
 /** Returns the values that are set, in words. */
 export function listCheckInAnswers(checkIn: CheckIn): CheckInAnswer[] {

@@ -4,7 +4,7 @@ import { foldText } from '@/lib/matching/foldText';
 
 // The list is bundled because Hermes does not implement Intl.supportedValuesOf.
 
-export type TimeZoneOption = {
+type TimeZoneOption = {
   id: string;
   /** Every IANA name in the same country with the same clock, including id. */
   aliases: readonly string[];

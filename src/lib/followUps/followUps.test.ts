@@ -1,11 +1,6 @@
-import { buildCall } from '@test/factories';
-import { toTimestamp } from '@test/timestamps';
+import { buildCallAt } from '@test/factories';
 
 import { createFollowUpNotification, findNextFollowUp, listFollowUps } from './followUps';
-
-function buildCallAt(time) {
-  return buildCall({ occurred_at: toTimestamp(time) });
-}
 
 it.each([
   ['2027-01-10T23:30', ['2027-01-13', '2027-01-31', '2027-04-10']],

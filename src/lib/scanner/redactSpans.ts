@@ -13,7 +13,7 @@ export const REDACTION_LABELS: Record<Exclude<IdentifierKind, 'age'>, string> = 
 };
 
 /** Returns what redaction puts in place of `span`: a label, or the decade of an age. */
-export function getReplacement(text: string, { start, end, kind }: IdentifierSpan): string {
+function getReplacement(text: string, { start, end, kind }: IdentifierSpan): string {
   return kind === 'age' ? generalizeAge(text.slice(start, end)) : REDACTION_LABELS[kind];
 }
 

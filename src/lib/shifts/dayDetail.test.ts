@@ -1,12 +1,12 @@
-import { buildCall, buildShift } from '@test/factories';
-import { buildShiftTimes, toTimestamp } from '@test/timestamps';
+import { buildCallAt, buildShift } from '@test/factories';
+import { buildShiftTimes } from '@test/timestamps';
 
 import { getDayDetail } from './dayDetail';
 
 const shift = buildShift(buildShiftTimes('2027-01-22T07:00', '2027-01-23T07:00'));
-const eveningCall = buildCall({ occurred_at: toTimestamp('2027-01-22T21:30') });
-const nightCall = buildCall({ occurred_at: toTimestamp('2027-01-23T03:00') });
-const offDutyCall = buildCall({ occurred_at: toTimestamp('2027-01-23T15:00') });
+const eveningCall = buildCallAt('2027-01-22T21:30');
+const nightCall = buildCallAt('2027-01-23T03:00');
+const offDutyCall = buildCallAt('2027-01-23T15:00');
 const calls = [offDutyCall, nightCall, eveningCall];
 
 describe('getDayDetail', () => {

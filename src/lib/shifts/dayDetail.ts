@@ -7,7 +7,7 @@ import { formatCount } from '@/lib/text/formatCount';
 import { findOverlappingShifts } from './shiftLookup';
 
 /** A shift and its calls, or the calls outside any shift when shift is null. */
-export type DayGroup = { shift: Shift | null; calls: Call[] };
+type DayGroup = { shift: Shift | null; calls: Call[] };
 
 /** A shift of at most 48 hours touches at most this many calendar days. */
 const MAX_SHIFT_DAY_COUNT = 3;

@@ -1,5 +1,5 @@
-import { buildCall, buildShift } from '@test/factories';
-import { buildShiftTimes, toTimestamp } from '@test/timestamps';
+import { buildCallAt, buildShift } from '@test/factories';
+import { buildShiftTimes } from '@test/timestamps';
 
 import { getDutyStatus } from './dutyStatus';
 
@@ -9,8 +9,8 @@ const duringShift = new Date('2027-01-23T03:00');
 
 describe('getDutyStatus', () => {
   it('returns the covering shift with only the calls inside it', () => {
-    const shiftCall = buildCall({ occurred_at: toTimestamp('2027-01-23T02:00') });
-    const earlierCall = buildCall({ occurred_at: toTimestamp('2027-01-22T06:59') });
+    const shiftCall = buildCallAt('2027-01-23T02:00');
+    const earlierCall = buildCallAt('2027-01-22T06:59');
 
     const status = getDutyStatus([shiftCall, earlierCall], [shift], duringShift);
 

@@ -10,7 +10,7 @@ import { findCoveringShift, findNextShift, findOverlappingShifts, getShiftWindow
 
 export type OnDutyStatus = { kind: 'onDuty'; shift: Shift; window: TimeWindow; calls: Call[] };
 
-export type DutyStatus =
+type DutyStatus =
   OnDutyStatus | { kind: 'offDuty'; nextShift: Shift } | { kind: 'unscheduled'; hasWorkedToday: boolean };
 
 /** Extends shift over adjacent shifts of its agency, because a 48/96 rotation stores 48 hours as two shifts. */

@@ -19,7 +19,7 @@ import {
   type SkillSummary,
 } from './skillSummaries';
 
-export type SkillsReport = {
+type SkillsReport = {
   providerName: string;
   role: Role | null;
   /** Null for all time. */

@@ -24,7 +24,7 @@ export type SkillSummary = {
 
 export type CategorySummary = { category: SkillCategory; count: number; skills: SkillSummary[] };
 
-export type SkillTotals = { patientCount: number; labCount: number; distinctSkillCount: number };
+type SkillTotals = { patientCount: number; labCount: number; distinctSkillCount: number };
 
 function createCounts(): SkillCounts {
   return { count: 0, resultCount: 0, successCount: 0, firstAttemptSuccessCount: 0 };

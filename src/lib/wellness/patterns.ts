@@ -29,7 +29,7 @@ export type InconclusiveCondition = {
   missingOtherDayCount: number;
 };
 
-export type PatternReport = {
+type PatternReport = {
   /** Largest difference first. */
   patterns: Pattern[];
   inconclusiveConditions: InconclusiveCondition[];

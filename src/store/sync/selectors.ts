@@ -12,7 +12,7 @@ export type RecordSyncStatus = 'synced' | 'pending' | 'rejected';
 /** `failed` means that the server was reachable and the last attempt failed. It is retried with backoff. */
 export type SyncStatus = RecordSyncStatus | 'syncing' | 'offline' | 'failed';
 
-export interface SyncSummary {
+interface SyncSummary {
   status: SyncStatus;
   pendingCount: number;
   rejectedCount: number;

@@ -2,17 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { preferencesChanged } from '@/store/preferences/slice';
 import { renderCallsSegment } from '@test/callsTab';
-import { buildCall } from '@test/factories';
+import { buildCallAt } from '@test/factories';
 import { installFakeClock } from '@test/fakeClock';
-import { toTimestamp } from '@test/timestamps';
 import { pressButton } from '@test/userActions';
 
 const calls = ['2027-01-21T09:00', '2026-12-09T23:30', '2026-12-09T08:00', '2025-07-04T12:00'].map((time) =>
-  buildCall({ occurred_at: toTimestamp(time) }),
+  buildCallAt(time),
 );
 
-installFakeClock();
-beforeEach(() => jest.setSystemTime(new Date('2027-01-22T12:00')));
+installFakeClock(new Date('2027-01-22T12:00'));
 
 async function renderAnalytics({ isPro = true, isEarlyAccessEnabled = true } = {}) {
   const { store } = await renderCallsSegment('Analytics', { records: { calls }, isPro });
