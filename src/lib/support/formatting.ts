@@ -50,7 +50,7 @@ export function summarizeRequest(
   };
 }
 
-/** Says who receives a request. preferredSupporter is null when it goes to every supporter. */
+/** Describes who receives a request. preferredSupporter is null when it goes to every supporter. */
 export function describeRouting(preferredSupporter: PublicProfile | null): string {
   return preferredSupporter
     ? `If the request is still open after ${ESCALATION_HOURS} hours, every supporter sees it and gets a reminder.`
