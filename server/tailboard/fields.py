@@ -76,6 +76,13 @@ class StringEnum(fields.Enum[EnumT]):
 
     def __init__(self, enum: type[EnumT], **kwargs: Any) -> None:
         super().__init__(enum, by_value=fields.String, **kwargs)
+        self.members_by_value = {member.value: member for member in enum}
+
+    def deserialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:
+        # A full sync batch holds thousands of these, so a known value skips the generic checks.
+        if isinstance(value, str) and value in self.members_by_value and not self.validators:
+            return self.members_by_value[value]
+        return super().deserialize(value, *args, **kwargs)
 
 
 class TimeZone(fields.String):

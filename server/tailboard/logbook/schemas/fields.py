@@ -30,6 +30,9 @@ class BoundedList(fields.List[Any]):
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
         if isinstance(value, list):
             self.validate_length(value)
+            if isinstance(self.inner, fields.Nested):
+                # One load of the whole list is faster than a load per element.
+                return list(self.inner.schema.load(value, many=True))
         return super()._deserialize(value, *args, **kwargs)
 
 
