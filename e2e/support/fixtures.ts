@@ -17,6 +17,7 @@ type TestFixtures = {
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   api: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
     async ({}, provide) => {
       const testServer = await startTestServer();
       await provide(new TestApi(testServer.apiUrl));

@@ -5,8 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { SheetHost } from '@/components/SheetHost';
-import { ToastHost } from '@/components/ToastHost';
+import { ToastHost } from '@/components/feedback/ToastHost';
+import { SheetHost } from '@/components/sheets/SheetHost';
 import { usePreferredTheme } from '@/hooks/usePreferredTheme';
 import { ThemeContext } from '@/hooks/useTheme';
 import type { Theme } from '@/lib/color/themes';

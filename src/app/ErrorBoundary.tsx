@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { CrisisContactButtons } from '@/components/crisis/CrisisContactButtons';
-import { ErrorState } from '@/components/ErrorState';
+import { ErrorState } from '@/components/feedback/ErrorState';
 import { PRIMARY_CRISIS_RESOURCE } from '@/constants/crisisResources';
 import { SPACING } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { Chip } from '@/components/Chip';
-import { OptionSheet } from '@/components/OptionSheet';
+import { Chip } from '@/components/controls/Chip';
+import { OptionSheet } from '@/components/sheets/OptionSheet';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectAgencyLabels } from '@/store/analytics/selectors';
 

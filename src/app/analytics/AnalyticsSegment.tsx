@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import type { SegmentProps } from '@/app/calls/segment';
 import { LatestRecapSection } from '@/app/recaps/LatestRecapSection';
 import { LockedSection } from '@/components/billing/LockedSection';
-import { DownloadBoundary } from '@/components/DownloadBoundary';
-import { Screen } from '@/components/Screen';
-import { useIsPro } from '@/hooks/useIsPro';
-import { useSyncRefresh } from '@/hooks/useSyncRefresh';
+import { DownloadBoundary } from '@/components/feedback/DownloadBoundary';
+import { Screen } from '@/components/layout/Screen';
+import { useIsPro } from '@/hooks/billing/useIsPro';
+import { useSyncRefresh } from '@/hooks/data/useSyncRefresh';
 
 import { CallsPerWeekSection } from './CallsPerWeekSection';
 import { HistoryLinksSection } from './HistoryLinksSection';

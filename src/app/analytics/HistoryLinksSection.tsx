@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { DividedList } from '@/components/DividedList';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
-import { useHasEarlyAccess } from '@/hooks/useHasEarlyAccess';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
+import { ListRow } from '@/components/lists/ListRow';
+import { useHasEarlyAccess } from '@/hooks/billing/useHasEarlyAccess';
 
 export function HistoryLinksSection(): ReactElement {
   const navigation = useNavigation();

@@ -2,14 +2,14 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { AcuitySection } from '@/components/analytics/AcuitySection';
 import { CallTypesSection } from '@/components/analytics/CallTypesSection';
-import { Chip } from '@/components/Chip';
-import { DayRangeSheet } from '@/components/DayRangeSheet';
-import { EmptyState } from '@/components/EmptyState';
-import { Inset } from '@/components/Inset';
-import { Row } from '@/components/Row';
-import { Section } from '@/components/Section';
+import { Chip } from '@/components/controls/Chip';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Inset } from '@/components/layout/Inset';
+import { Row } from '@/components/layout/Row';
+import { Section } from '@/components/layout/Section';
+import { DayRangeSheet } from '@/components/sheets/DayRangeSheet';
+import { useDayRange } from '@/hooks/dates/useDayRange';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useDayRange } from '@/hooks/useDayRange';
 import { joinDetails } from '@/lib/calls/formatting';
 import { selectCallCounts } from '@/store/analytics/selectors';
 

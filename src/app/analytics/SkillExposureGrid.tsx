@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChartLabel } from '@/components/charts/ChartLabel';
+import { Touchable } from '@/components/controls/Touchable';
 import { LiveText } from '@/components/LiveText';
-import { Touchable } from '@/components/Touchable';
 import { SKILL_CATEGORIES, SKILL_CATEGORY_SHORT_LABELS } from '@/constants/skills';
 import { SPACING } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';

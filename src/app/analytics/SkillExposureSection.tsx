@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { type AnalyticsFilter, selectSkillExposure } from '@/store/analytics/selectors';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Illustration } from '@/components/Illustration';
+import { Illustration } from '@/components/feedback/Illustration';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';

@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Centered } from '@/components/Centered';
-import { EmptyState } from '@/components/EmptyState';
-import { FieldError } from '@/components/FieldError';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { FieldError } from '@/components/forms/FieldError';
+import { Centered } from '@/components/layout/Centered';
+import { Screen } from '@/components/layout/Screen';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import type { AuthenticationResult } from '@/services/deviceAuthentication';

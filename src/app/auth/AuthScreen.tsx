@@ -2,11 +2,11 @@ import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { FieldError } from '@/components/FieldError';
+import { Button } from '@/components/controls/Button';
+import { FieldError } from '@/components/forms/FieldError';
 import { Heading } from '@/components/Heading';
 import { IconTile } from '@/components/IconTile';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/spacing';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { CodeField } from '@/components/CodeField';
+import { CodeField } from '@/components/forms/CodeField';
 import { CODE_LENGTH } from '@/lib/auth/codes';
 import { codeEntrySchema } from '@/lib/auth/schemas';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { FormTextField } from '@/components/FormTextField';
-import type { TextFieldProps } from '@/components/TextField';
+import { FormTextField } from '@/components/forms/FormTextField';
+import type { TextFieldProps } from '@/components/forms/TextField';
 
 import { NEXT_KEY_PROPS } from './fieldProps';
 import type { AuthForm } from './useAuthForm';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useToast } from '@/hooks/useToast';
 import { eraseExpiredAccount } from '@/store/session/endSession';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 import type { ExpiredAccount } from '@/store/session/expiredAccounts';
 
 export function ExpiredAccountBanner({ account }: { account: ExpiredAccount }): ReactElement {

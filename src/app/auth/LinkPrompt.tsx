@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Action } from '@/components/action';
 import { AppText } from '@/components/AppText';
-import { Row } from '@/components/Row';
-import { TextLink } from '@/components/TextLink';
+import type { Action } from '@/components/controls/action';
+import { TextLink } from '@/components/controls/TextLink';
+import { Row } from '@/components/layout/Row';
 import { SPACING } from '@/constants/spacing';
 
 type LinkPromptProps = Action & { prompt: string };

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Centered } from '@/components/Centered';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Card } from '@/components/layout/Card';
+import { Centered } from '@/components/layout/Centered';
+import { Screen } from '@/components/layout/Screen';
 import { SPACING } from '@/constants/spacing';
-import { useCountdown } from '@/hooks/useCountdown';
+import { useCountdown } from '@/hooks/dates/useCountdown';
 import { formatCountdown, getLockoutEnd, LOCKOUT_MINUTES } from '@/lib/auth/lockout';
 
 export function LockoutScreen({ route }: StaticScreenProps<{ retryAt: string }>): ReactElement {

@@ -2,7 +2,7 @@ import { useCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
 
 import { useUpdateProfileMutation } from '@/api/generated';
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { profileSchema } from '@/lib/auth/schemas';
 import { updateUser } from '@/store/session/thunks';

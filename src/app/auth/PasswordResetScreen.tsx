@@ -2,8 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useCompletePasswordResetMutation } from '@/api/generated';
-import { Banner } from '@/components/Banner';
-import { FormTextField } from '@/components/FormTextField';
+import { Banner } from '@/components/feedback/Banner';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { passwordResetSchema } from '@/lib/auth/schemas';
 import { completeSignIn } from '@/store/session/thunks';

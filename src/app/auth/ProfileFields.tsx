@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { type Control, Controller } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { FormTextField } from '@/components/FormTextField';
-import { PickerField } from '@/components/PickerField';
-import { TimeZoneField } from '@/components/TimeZoneField';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { PickerField } from '@/components/forms/PickerField';
+import { TimeZoneField } from '@/components/forms/TimeZoneField';
 import { ROLE_LABELS, ROLES } from '@/constants/roles';
 import type { profileSchema } from '@/lib/auth/schemas';
 

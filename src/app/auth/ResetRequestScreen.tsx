@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 
 import { useStartPasswordResetMutation } from '@/api/generated';
-import { FormTextField } from '@/components/FormTextField';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { resetRequestSchema } from '@/lib/auth/schemas';
 
 import { AuthScreen } from './AuthScreen';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/controls/IconButton';
 
 import { SignOutSheet } from './SignOutSheet';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
+import { useSyncRefresh } from '@/hooks/data/useSyncRefresh';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { formatCount } from '@/lib/text/formatCount';
 import { selectUnsyncedCounts } from '@/store/session/selectors';
 import { selectSyncSummary, type SyncStatus } from '@/store/sync/selectors';

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
 import { Heading } from '@/components/Heading';
 import { IconTile } from '@/components/IconTile';
-import { Row } from '@/components/Row';
-import { Screen } from '@/components/Screen';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
 import { RADII, SPACING } from '@/constants/spacing';
 
 const FEATURES = [

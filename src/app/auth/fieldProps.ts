@@ -1,4 +1,4 @@
-import type { TextFieldProps } from '@/components/TextField';
+import type { TextFieldProps } from '@/components/forms/TextField';
 import { PASSWORD_LENGTH_LIMITS } from '@/constants/limits';
 
 export const EMAIL_FIELD_PROPS = {

@@ -5,11 +5,11 @@ import { CallCompanionRow } from '@/app/companion/CallCompanionRow';
 import { FollowUpSwitchSection } from '@/app/followUps/FollowUpSwitchSection';
 import { CallJournalSection } from '@/app/journal/CallJournalSection';
 import { ShareCallSection } from '@/app/sharing/ShareCallSection';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { DividedList } from '@/components/DividedList';
-import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectCallById } from '@/store/records/selectors';
 

@@ -3,9 +3,9 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { AnalyticsSegment } from '@/app/analytics/AnalyticsSegment';
 import { SkillsSegment } from '@/app/skills/SkillsSegment';
-import type { Option } from '@/components/option';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { useIsPro } from '@/hooks/useIsPro';
+import type { Option } from '@/components/controls/option';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { useIsPro } from '@/hooks/billing/useIsPro';
 
 import { MyCallsSegment } from './list/MyCallsSegment';
 import type { SegmentProps } from './segment';

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
 import { useWithdrawalOffer } from '@/app/sharing/useWithdrawalOffer';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { SwitchRow } from '@/components/SwitchRow';
+import { SwitchRow } from '@/components/lists/SwitchRow';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { CALL_TYPES } from '@/constants/callTypes';
+import { useLocalWrite } from '@/hooks/data/useLocalWrite';
+import { useDayAndTime } from '@/hooks/dates/useDayAndTime';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useDayAndTime } from '@/hooks/useDayAndTime';
-import { useLocalWrite } from '@/hooks/useLocalWrite';
 import { useToast } from '@/hooks/useToast';
 import { deleteCall } from '@/store/calls/thunks';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Centered } from '@/components/Centered';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Centered } from '@/components/layout/Centered';
+import { Screen } from '@/components/layout/Screen';
 
 export function MissingCallScreen(): ReactElement {
   return (

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
-import { Banner } from '@/components/Banner';
 import { CallSummaryCard } from '@/components/calls/CallSummaryCard';
-import { TextEditorScreen } from '@/components/TextEditorScreen';
+import { Banner } from '@/components/feedback/Banner';
+import { TextEditorScreen } from '@/components/layout/TextEditorScreen';
 import { MAX_TEXT_LENGTHS } from '@/constants/limits';
+import { useTextEditor } from '@/hooks/drafts/useTextEditor';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useTextEditor } from '@/hooks/useTextEditor';
 import { changeCall } from '@/store/calls/thunks';
 
 type ReflectionEditorProps = { call: Call; suggestedText?: string };

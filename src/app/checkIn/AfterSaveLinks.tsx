@@ -5,15 +5,15 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { OPEN_PEER_SUPPORT } from '@/app/navigation/navigationActions';
 import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
-import { Touchable } from '@/components/Touchable';
+import { Row } from '@/components/layout/Row';
 import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { AFTER_CALL_PROMPT_ID } from '@/constants/prompts';
 import { RADII, SPACING } from '@/constants/spacing';
 import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
-import { useIsPro } from '@/hooks/useIsPro';
+import { useIsPro } from '@/hooks/billing/useIsPro';
 import { useTheme } from '@/hooks/useTheme';
 
 type AfterSaveLinksProps = { callId: string | undefined; onOpen: (action: NavigationAction) => void };

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PastTimeField } from '@/components/PastTimeField';
+import { PastTimeField } from '@/components/forms/PastTimeField';
+import { TextField } from '@/components/forms/TextField';
 import { FlagReviewCard } from '@/components/scanner/FlagReviewCard';
-import { TextField } from '@/components/TextField';
 import { MAX_TEXT_LENGTHS } from '@/constants/limits';
 import { RATING_NAMES, type RatingName } from '@/constants/ratings';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';

@@ -1,11 +1,11 @@
 import { type NavigationAction, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { FieldError } from '@/components/FieldError';
+import { Button } from '@/components/controls/Button';
+import { FieldError } from '@/components/forms/FieldError';
 import { ReviewedSaveButtons } from '@/components/scanner/ReviewedSaveButtons';
-import { SheetPanel } from '@/components/SheetPanel';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { SheetPanel } from '@/components/sheets/SheetPanel';
 
 import { AfterSaveLinks } from './AfterSaveLinks';
 import { CheckInFields } from './CheckInFields';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import type { CheckIn } from '@/api/generated';
-import { Button } from '@/components/Button';
-import { DeleteRecordSheet } from '@/components/DeleteRecordSheet';
+import { Button } from '@/components/controls/Button';
+import { DeleteRecordSheet } from '@/components/sheets/DeleteRecordSheet';
 
 type DeleteCheckInButtonProps = { checkIn: CheckIn; onDeleted: () => void };
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Row } from '@/components/Row';
+import { Row } from '@/components/layout/Row';
 import { RATING_LIMITS } from '@/constants/limits';
 import { type RatingName, RATINGS } from '@/constants/ratings';
 import { getRatingWord } from '@/lib/checkIns/summarizeCheckIn';

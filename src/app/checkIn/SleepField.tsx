@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { FieldError } from '@/components/FieldError';
-import { NumberInput } from '@/components/NumberInput';
-import { Row } from '@/components/Row';
-import { Stepper } from '@/components/Stepper';
-import { TextLink } from '@/components/TextLink';
+import { Stepper } from '@/components/controls/Stepper';
+import { TextLink } from '@/components/controls/TextLink';
+import { FieldError } from '@/components/forms/FieldError';
+import { NumberInput } from '@/components/forms/NumberInput';
+import { Row } from '@/components/layout/Row';
 import { SLEEP_HOURS_LIMITS } from '@/constants/limits';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { CONSTRAINED_FONT_SCALE, TYPOGRAPHY } from '@/constants/typography';

@@ -3,12 +3,12 @@ import { useState } from 'react';
 
 import type { CheckIn } from '@/api/generated';
 import { MAX_TEXT_LENGTHS } from '@/constants/limits';
+import { useLocalWrite } from '@/hooks/data/useLocalWrite';
+import { useNow } from '@/hooks/dates/useNow';
+import { type FlagReview, useFlagReview } from '@/hooks/drafts/useFlagReview';
+import { useTextDraft } from '@/hooks/drafts/useTextDraft';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { type FlagReview, useFlagReview } from '@/hooks/useFlagReview';
-import { useLocalWrite } from '@/hooks/useLocalWrite';
-import { useNow } from '@/hooks/useNow';
-import { useTextDraft } from '@/hooks/useTextDraft';
 import { useToast } from '@/hooks/useToast';
 import { getFutureTimeError } from '@/lib/calls/validation';
 import { type CheckInValues, EMPTY_CHECK_IN_VALUES, isCheckInEmpty } from '@/lib/checkIns/checkInValues';

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { type PublicProfile, useListBlockedUsersQuery, useUnblockUserMutation } from '@/api/generated';
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { Centered } from '@/components/Centered';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { DividedList } from '@/components/DividedList';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryBoundary } from '@/components/QueryBoundary';
-import { Screen } from '@/components/Screen';
-import { useQueryRefresh } from '@/hooks/useQueryRefresh';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { Card } from '@/components/layout/Card';
+import { Centered } from '@/components/layout/Centered';
+import { Screen } from '@/components/layout/Screen';
+import { DividedList } from '@/components/lists/DividedList';
+import { useQueryRefresh } from '@/hooks/data/useQueryRefresh';
 import { getDisplayName } from '@/lib/communities/formatting';
 
 import { ProfileRequestRow } from './ProfileRequestRow';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
 import type { CommunityInput } from '@/api/generated';
-import { FormTextField } from '@/components/FormTextField';
-import { Tile } from '@/components/Tile';
-import { TileGrid } from '@/components/TileGrid';
+import { Tile } from '@/components/controls/Tile';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { TileGrid } from '@/components/forms/TileGrid';
 import { COMMUNITY_KIND_VALUES, COMMUNITY_KINDS } from '@/constants/communities';
 import { MAX_TEXT_LENGTHS } from '@/constants/limits';
 

@@ -3,11 +3,11 @@ import type { ComponentType, ReactElement } from 'react';
 
 import type { Community } from '@/api/generated';
 import { SharedCallsTab } from '@/app/sharing/feed/SharedCallsTab';
-import { IconButton } from '@/components/IconButton';
-import type { Option } from '@/components/option';
-import { QueryBoundary } from '@/components/QueryBoundary';
-import { Screen } from '@/components/Screen';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { IconButton } from '@/components/controls/IconButton';
+import type { Option } from '@/components/controls/option';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { Screen } from '@/components/layout/Screen';
 import { formatCount } from '@/lib/text/formatCount';
 
 import { ChatTab } from './ChatTab';

@@ -5,12 +5,12 @@ import { useForm } from 'react-hook-form';
 
 import { getErrorMessage } from '@/api/errors';
 import { type CommunityInput, useCreateCommunityMutation } from '@/api/generated';
-import { Button } from '@/components/Button';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { FieldError } from '@/components/FieldError';
-import { FormExitGuard } from '@/components/FormExitGuard';
+import { Button } from '@/components/controls/Button';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { FieldError } from '@/components/forms/FieldError';
+import { FormExitGuard } from '@/components/forms/FormExitGuard';
 import { Heading } from '@/components/Heading';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { communitySchema } from '@/lib/communities/schemas';
 
 import { CommunityFields } from './CommunityFields';

@@ -6,14 +6,14 @@ import { StyleSheet } from 'react-native';
 
 import { toRequestError } from '@/api/errors';
 import { useJoinCommunityMutation } from '@/api/generated';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { FormTextField } from '@/components/FormTextField';
+import { Button } from '@/components/controls/Button';
+import { Banner } from '@/components/feedback/Banner';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { Heading } from '@/components/Heading';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { FONT_FAMILIES, TYPOGRAPHY } from '@/constants/typography';
-import { useTimeFormat } from '@/hooks/useTimeFormat';
+import { useTimeFormat } from '@/hooks/dates/useTimeFormat';
 import { joinCodeSchema } from '@/lib/communities/schemas';
 
 export function JoinCommunityScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { PublicProfile } from '@/api/generated';
-import { Button } from '@/components/Button';
-import { useServerWrite } from '@/hooks/useServerWrite';
+import { Button } from '@/components/controls/Button';
+import { useServerWrite } from '@/hooks/data/useServerWrite';
 import { useToast } from '@/hooks/useToast';
 import { getDisplayName } from '@/lib/communities/formatting';
 

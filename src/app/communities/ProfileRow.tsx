@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { PublicProfile } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/lists/ListRow';
 import { ROLE_LABELS } from '@/constants/roles';
 import { joinDetails } from '@/lib/calls/formatting';
 import { getDisplayName } from '@/lib/communities/formatting';

@@ -1,6 +1,6 @@
 import { type Community, useGetCommunityQuery, useListCommunitiesQuery } from '@/api/generated';
-import type { QueryResult } from '@/components/QueryBoundary';
-import { useNotFoundEffect } from '@/hooks/useNotFoundEffect';
+import type { QueryResult } from '@/components/feedback/QueryBoundary';
+import { useNotFoundEffect } from '@/hooks/data/useNotFoundEffect';
 
 import { useCloseCommunity } from './useCloseCommunity';
 

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/Badge';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { useIsPro } from '@/hooks/useIsPro';
-import { usePaidFeature } from '@/hooks/usePaidFeature';
+import { ListRow } from '@/components/lists/ListRow';
+import { useIsPro } from '@/hooks/billing/useIsPro';
+import { usePaidFeature } from '@/hooks/billing/usePaidFeature';
 
 type CallCompanionRowProps = { callId: string };
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { Chip } from '@/components/Chip';
-import { Sheet } from '@/components/Sheet';
+import { Chip } from '@/components/controls/Chip';
+import { Sheet } from '@/components/sheets/Sheet';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectHomeCalls } from '@/store/calls/selectors';
 

@@ -7,18 +7,18 @@ import {
   useDeleteAllAiConversationsMutation,
   useListAiConversationsQuery,
 } from '@/api/generated';
-import { AppRefreshControl } from '@/components/AppRefreshControl';
-import { Button } from '@/components/Button';
-import { Centered } from '@/components/Centered';
-import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryBoundary } from '@/components/QueryBoundary';
-import { RecordListSeparator } from '@/components/RecordList';
-import { Screen } from '@/components/Screen';
-import { SectionBand } from '@/components/SectionBand';
-import { useToday } from '@/hooks/useNow';
-import { usePaidFeature } from '@/hooks/usePaidFeature';
-import { useQueryRefresh } from '@/hooks/useQueryRefresh';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { AppRefreshControl } from '@/components/layout/AppRefreshControl';
+import { Centered } from '@/components/layout/Centered';
+import { Screen } from '@/components/layout/Screen';
+import { SectionBand } from '@/components/layout/SectionBand';
+import { RecordListSeparator } from '@/components/lists/RecordList';
+import { ConfirmRequestSheet } from '@/components/sheets/ConfirmRequestSheet';
+import { usePaidFeature } from '@/hooks/billing/usePaidFeature';
+import { useQueryRefresh } from '@/hooks/data/useQueryRefresh';
+import { useToday } from '@/hooks/dates/useNow';
 import { toDayKey } from '@/lib/dates/dayKeys';
 import { formatRelativeDay } from '@/lib/dates/formatting';
 

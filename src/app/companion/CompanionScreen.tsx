@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
-import { Screen } from '@/components/Screen';
+import { Banner } from '@/components/feedback/Banner';
+import { Screen } from '@/components/layout/Screen';
+import { useIsPro } from '@/hooks/billing/useIsPro';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useIsPro } from '@/hooks/useIsPro';
 import { selectHasCompanionConsent } from '@/store/companion/selectors';
 
 import { ConsentScreen } from './ConsentScreen';

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Card } from '@/components/Card';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
 import { Heading } from '@/components/Heading';
 import { IconTile } from '@/components/IconTile';
-import { Screen } from '@/components/Screen';
+import { Card } from '@/components/layout/Card';
+import { Screen } from '@/components/layout/Screen';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { consentChanged } from '@/store/companion/slice';
 

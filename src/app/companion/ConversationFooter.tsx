@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Banner } from '@/components/Banner';
 import { MessageComposer } from '@/components/chat/MessageComposer';
+import { Banner } from '@/components/feedback/Banner';
+import { useIsPro } from '@/hooks/billing/useIsPro';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useIsPro } from '@/hooks/useIsPro';
 import { detectCrisisLanguage } from '@/lib/crisis/detectCrisisLanguage';
 import { selectHasPendingReply } from '@/store/companion/selectors';
 import { getComposerDraftKey } from '@/store/companion/slice';

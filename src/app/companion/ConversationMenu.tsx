@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { useDeleteAiConversationMutation } from '@/api/generated';
-import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
-import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet';
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/controls/IconButton';
+import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
+import { ConfirmRequestSheet } from '@/components/sheets/ConfirmRequestSheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectHasCompanionConsent, selectHasPendingReply } from '@/store/companion/selectors';

@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useGetConversationInfiniteQuery } from '@/api/companionApi';
 import { MessageList } from '@/components/chat/MessageList';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { QueryBoundary } from '@/components/QueryBoundary';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { QueryBoundary } from '@/components/feedback/QueryBoundary';
 import { SPACING } from '@/constants/spacing';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectHasPendingReply, selectOutgoingMessages } from '@/store/companion/selectors';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { IconList, type IconListItem } from '@/components/IconList';
+import { IconList, type IconListItem } from '@/components/lists/IconList';
 import { HISTORY_DAY_COUNT } from '@/constants/patterns';
 
 const DISCLOSURES: IconListItem[] = [

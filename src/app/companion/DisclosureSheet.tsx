@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { FieldLabel } from '@/components/FieldLabel';
+import { Button } from '@/components/controls/Button';
+import { FieldLabel } from '@/components/forms/FieldLabel';
+import { Card } from '@/components/layout/Card';
 import { SharePayloadView } from '@/components/sharing/SharePayloadView';
-import { Sheet } from '@/components/Sheet';
+import { Sheet } from '@/components/sheets/Sheet';
 import { buildSharePayload } from '@/lib/sharing/buildSharePayload';
 
 import { DisclosureList } from './DisclosureList';

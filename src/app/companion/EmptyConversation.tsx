@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/Card';
-import { Centered } from '@/components/Centered';
-import { EmptyState } from '@/components/EmptyState';
-import { FieldLabel } from '@/components/FieldLabel';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { FieldLabel } from '@/components/forms/FieldLabel';
+import { Card } from '@/components/layout/Card';
+import { Centered } from '@/components/layout/Centered';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectHomeCalls } from '@/store/calls/selectors';
 

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
-import { useIsPro } from '@/hooks/useIsPro';
+import { Section } from '@/components/layout/Section';
+import { ListRow } from '@/components/lists/ListRow';
+import { useIsPro } from '@/hooks/billing/useIsPro';
 
 /** Renders nothing for a free user, so that Home carries no upsell. */
 export function HomeCompanionSection(): ReactElement | null {

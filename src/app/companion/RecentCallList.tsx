@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
-import { DividedList } from '@/components/DividedList';
+import { DividedList } from '@/components/lists/DividedList';
 import { summarizeCall } from '@/lib/calls/formatting';
 
 import { TopicRow } from './TopicRow';

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Card } from '@/components/Card';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { FieldError } from '@/components/FieldError';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { FieldError } from '@/components/forms/FieldError';
+import { Card } from '@/components/layout/Card';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectSendError } from '@/store/companion/selectors';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { AiIntent } from '@/api/generated';
-import { Chip } from '@/components/Chip';
-import { ScrollingRow } from '@/components/ScrollingRow';
+import { Chip } from '@/components/controls/Chip';
+import { ScrollingRow } from '@/components/layout/ScrollingRow';
 import type { IconName } from '@/constants/icons';
 
 import { CallPickerChip } from './CallPickerChip';

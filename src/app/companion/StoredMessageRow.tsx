@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import type { AiMessage } from '@/api/generated';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { MessageBubble } from '@/components/chat/MessageBubble';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectCallById } from '@/store/records/selectors';
 

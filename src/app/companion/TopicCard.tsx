@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { Card } from '@/components/Card';
-import { TextLink } from '@/components/TextLink';
+import { TextLink } from '@/components/controls/TextLink';
+import { Card } from '@/components/layout/Card';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectCallById } from '@/store/records/selectors';
 

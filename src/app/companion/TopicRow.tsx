@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { AcuityBadge } from '@/components/calls/AcuityBadge';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/lists/ListRow';
 import { CALL_TYPES } from '@/constants/callTypes';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectCallById } from '@/store/records/selectors';

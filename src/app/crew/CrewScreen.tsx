@@ -4,8 +4,8 @@ import type { ComponentType, ReactElement } from 'react';
 import type { SegmentProps } from '@/app/calls/segment';
 import { CommunitiesSegment } from '@/app/communities/list/CommunitiesSegment';
 import { PeerSupportSegment } from '@/app/support/overview/PeerSupportSegment';
-import type { Option } from '@/components/option';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import type { Option } from '@/components/controls/option';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 
 import { type CrewSection, useCrewUnreadCounts } from './useCrewUnreadCounts';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
 import { CrisisContactButtons } from '@/components/crisis/CrisisContactButtons';
 import { Heading } from '@/components/Heading';
-import { Screen } from '@/components/Screen';
+import { Card } from '@/components/layout/Card';
+import { Screen } from '@/components/layout/Screen';
 import { CRISIS_RESOURCES, EMERGENCY_CONTACT, PRIMARY_CRISIS_RESOURCE } from '@/constants/crisisResources';
 import { SPACING } from '@/constants/spacing';
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
+import { useToday } from '@/hooks/dates/useNow';
+import { useTimeFormat } from '@/hooks/dates/useTimeFormat';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useToday } from '@/hooks/useNow';
-import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { toDayKey } from '@/lib/dates/dayKeys';
 import { formatShortDay } from '@/lib/dates/formatting';
 import { selectDueFollowUps } from '@/store/followUps/selectors';

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
 import { OPEN_PEER_SUPPORT } from '@/app/navigation/navigationActions';
-import { Chip } from '@/components/Chip';
-import { Row } from '@/components/Row';
-import { TextLink } from '@/components/TextLink';
+import { Chip } from '@/components/controls/Chip';
+import { TextLink } from '@/components/controls/TextLink';
+import { Row } from '@/components/layout/Row';
 import type { IconName } from '@/constants/icons';
 import { FOLLOW_UP_PROMPT_ID } from '@/constants/prompts';
+import { useLocalWrite } from '@/hooks/data/useLocalWrite';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useLocalWrite } from '@/hooks/useLocalWrite';
 import { useToast } from '@/hooks/useToast';
 import { setFollowUpsEnabled } from '@/store/followUps/thunks';
 import { selectCallById } from '@/store/records/selectors';

@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 
 import { CallSummaryCard } from '@/components/calls/CallSummaryCard';
-import { SheetPanel } from '@/components/SheetPanel';
+import { SheetPanel } from '@/components/sheets/SheetPanel';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectCallById } from '@/store/records/selectors';
 

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import { CallRow } from '@/components/calls/CallRow';
 import { NoCallsState } from '@/components/calls/NoCallsState';
-import { DividedList } from '@/components/DividedList';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
+import { useIsDownloading } from '@/hooks/data/useIsDownloading';
+import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useIsDownloading } from '@/hooks/useIsDownloading';
-import { useToday } from '@/hooks/useNow';
 import { toDayKey } from '@/lib/dates/dayKeys';
 import { formatRelativeDay } from '@/lib/dates/formatting';
 import { selectHomeCalls } from '@/store/calls/selectors';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
-import { Inset } from '@/components/Inset';
-import { OfflineBanner } from '@/components/OfflineBanner';
+import { Banner } from '@/components/feedback/Banner';
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { Inset } from '@/components/layout/Inset';
+import { useSyncRefresh } from '@/hooks/data/useSyncRefresh';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { formatCount } from '@/lib/text/formatCount';
 import { selectSyncSummary } from '@/store/sync/selectors';
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
+import { Row } from '@/components/layout/Row';
 import { SPACING } from '@/constants/spacing';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { formatCount } from '@/lib/text/formatCount';

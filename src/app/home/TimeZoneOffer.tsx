@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Section } from '@/components/Section';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { Section } from '@/components/layout/Section';
+import { useServerWrite } from '@/hooks/data/useServerWrite';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useServerWrite } from '@/hooks/useServerWrite';
 import { formatTimeZone, isSameTimeZone } from '@/lib/dates/timeZones';
 import { getDeviceTimeZone } from '@/services/timeZone';
 import { selectIsOffline } from '@/store/connectivity/slice';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { DividedList } from '@/components/DividedList';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
+import { ListRow } from '@/components/lists/ListRow';
 import { AFTER_CALL_PROMPT_ID } from '@/constants/prompts';
 
 import { JournalEntryRow } from './JournalEntryRow';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { DeleteRecordSheet } from '@/components/DeleteRecordSheet';
+import { Button } from '@/components/controls/Button';
+import { DeleteRecordSheet } from '@/components/sheets/DeleteRecordSheet';
 import type { JournalEntryHeader } from '@/lib/journal/entryHeader';
 
 type DeleteEntryButtonProps = { header: JournalEntryHeader; onDeleted: () => void };

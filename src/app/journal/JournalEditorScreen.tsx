@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { CallSummaryCard } from '@/components/calls/CallSummaryCard';
-import { TextEditorScreen } from '@/components/TextEditorScreen';
+import { TextEditorScreen } from '@/components/layout/TextEditorScreen';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { findPrompt } from '@/lib/journal/prompts';
 import type { JournalEntryParams } from '@/store/journal/thunks';

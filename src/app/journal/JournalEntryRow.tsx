@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { RecordRow } from '@/components/RecordRow';
+import { RecordRow } from '@/components/lists/RecordRow';
+import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useToday } from '@/hooks/useNow';
 import { joinDetails } from '@/lib/calls/formatting';
 import { toDayKey } from '@/lib/dates/dayKeys';
 import { formatRelativeDay } from '@/lib/dates/formatting';

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { RecordList } from '@/components/RecordList';
-import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
-import { SectionBand } from '@/components/SectionBand';
+import { Button } from '@/components/controls/Button';
+import { SearchField } from '@/components/forms/SearchField';
+import { Screen } from '@/components/layout/Screen';
+import { SectionBand } from '@/components/layout/SectionBand';
+import { RecordList } from '@/components/lists/RecordList';
 import type { JournalEntryHeader } from '@/lib/journal/entryHeader';
 import { formatCount } from '@/lib/text/formatCount';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
-import { LoadingState } from '@/components/LoadingState';
-import { useIsDownloading } from '@/hooks/useIsDownloading';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { useIsDownloading } from '@/hooks/data/useIsDownloading';
 
 type NoEntriesStateProps = { isSearching: boolean };
 

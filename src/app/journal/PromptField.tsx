@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { FieldLabel } from '@/components/FieldLabel';
+import { TextLink } from '@/components/controls/TextLink';
+import { FieldLabel } from '@/components/forms/FieldLabel';
 import { Heading } from '@/components/Heading';
 import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
-import { TextLink } from '@/components/TextLink';
+import { Row } from '@/components/layout/Row';
 import { type Prompt, PROMPT_THEMES, type PromptTheme } from '@/constants/prompts';
-import { usePaidFeature } from '@/hooks/usePaidFeature';
+import { usePaidFeature } from '@/hooks/billing/usePaidFeature';
 
 import { PromptPickerSheet } from './PromptPickerSheet';
 import { PromptThemeChips } from './PromptThemeChips';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { DividedList } from '@/components/DividedList';
+import { Button } from '@/components/controls/Button';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { OptionRow } from '@/components/OptionRow';
-import { Sheet } from '@/components/Sheet';
+import { DividedList } from '@/components/lists/DividedList';
+import { ListRow } from '@/components/lists/ListRow';
+import { OptionRow } from '@/components/lists/OptionRow';
+import { Sheet } from '@/components/sheets/Sheet';
 import type { PromptTheme } from '@/constants/prompts';
-import { useIsPro } from '@/hooks/useIsPro';
+import { useIsPro } from '@/hooks/billing/useIsPro';
 import { listThemePrompts } from '@/lib/journal/prompts';
 
 import { PromptThemeChips } from './PromptThemeChips';

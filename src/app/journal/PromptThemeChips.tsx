@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/Chip';
-import { ScrollingRow } from '@/components/ScrollingRow';
+import { Chip } from '@/components/controls/Chip';
+import { ScrollingRow } from '@/components/layout/ScrollingRow';
 import { PROMPT_THEME_NAMES, PROMPT_THEMES, type PromptTheme } from '@/constants/prompts';
 
 type PromptThemeChipsProps = {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 import { Heading } from '@/components/Heading';
+import { useDayAndTime } from '@/hooks/dates/useDayAndTime';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useDayAndTime } from '@/hooks/useDayAndTime';
 import type { JournalEntryHeader } from '@/lib/journal/entryHeader';
 import { getEntryTitle } from '@/lib/journal/entryList';
 import { selectRecordSyncStatus } from '@/store/sync/selectors';

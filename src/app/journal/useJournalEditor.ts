@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { MAX_TEXT_LENGTHS } from '@/constants/limits';
+import { type TextEditor, useTextEditor } from '@/hooks/drafts/useTextEditor';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { type TextEditor, useTextEditor } from '@/hooks/useTextEditor';
 import type { JournalEntryHeader } from '@/lib/journal/entryHeader';
 import { isPersonalEntry } from '@/lib/journal/prompts';
 import { type JournalEntryParams, openJournalEntry } from '@/store/journal/thunks';

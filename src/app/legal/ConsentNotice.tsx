@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Row } from '@/components/Row';
-import { TextLink } from '@/components/TextLink';
+import { TextLink } from '@/components/controls/TextLink';
+import { Row } from '@/components/layout/Row';
 
 export function ConsentNotice(): ReactElement {
   const { navigate } = useNavigation();

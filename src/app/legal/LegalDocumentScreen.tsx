@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Heading } from '@/components/Heading';
-import { Inset } from '@/components/Inset';
-import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
+import { Inset } from '@/components/layout/Inset';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
 import { type LegalDocument, PRIVACY_STATEMENT, TERMS_OF_USE } from '@/constants/legalDocuments';
 
 export function PrivacyStatementScreen(): ReactElement {

@@ -2,11 +2,11 @@ import { type StaticScreenProps, useIsFocused } from '@react-navigation/native';
 import { type ComponentType, type ReactElement, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { WIZARD_STEP_LABELS, WIZARD_STEPS, type WizardStep } from '@/constants/wizardSteps';
+import { useDraftStatus } from '@/hooks/drafts/useDraftStatus';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useDraftStatus } from '@/hooks/useDraftStatus';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { isEditDraft } from '@/lib/calls/callDraft';
 import { joinDetails } from '@/lib/calls/formatting';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
 import { ReviewedSaveButtons } from '@/components/scanner/ReviewedSaveButtons';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { findFirstInvalidStep, getStepError } from '@/lib/calls/validation';

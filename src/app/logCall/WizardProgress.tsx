@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/controls/Touchable';
 import { RADII, SPACING } from '@/constants/spacing';
 import { WIZARD_STEP_LABELS, WIZARD_STEPS } from '@/constants/wizardSteps';
 import { useTheme } from '@/hooks/useTheme';

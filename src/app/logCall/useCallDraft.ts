@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import type { WizardStep } from '@/constants/wizardSteps';
+import { useNow } from '@/hooks/dates/useNow';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useNow } from '@/hooks/useNow';
 import type { CallDraft, CallFields } from '@/lib/calls/callDraft';
 import { callDraftChanged, selectHasCallDraft } from '@/store/callDrafts/slice';
 import { openCallDraft } from '@/store/calls/thunks';

@@ -3,11 +3,11 @@ import { type RefObject, useState } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 
 import { WIZARD_STEPS, type WizardStep } from '@/constants/wizardSteps';
+import { useLocalWrite } from '@/hooks/data/useLocalWrite';
+import { useNow } from '@/hooks/dates/useNow';
+import { type FlagReview, useFlagReview } from '@/hooks/drafts/useFlagReview';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { type FlagReview, useFlagReview } from '@/hooks/useFlagReview';
-import { useLocalWrite } from '@/hooks/useLocalWrite';
-import { useNow } from '@/hooks/useNow';
 import { useToast } from '@/hooks/useToast';
 import { type CallDraft, type CallFields, isEditDraft } from '@/lib/calls/callDraft';
 import {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCrewUnreadCounts } from '@/app/crew/useCrewUnreadCounts';
 import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
 import { RADII, SPACING } from '@/constants/spacing';
 import { type TabName, TABS } from '@/constants/tabs';
 import { useTheme } from '@/hooks/useTheme';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { IconList, type IconListItem } from '@/components/IconList';
+import { IconList, type IconListItem } from '@/components/lists/IconList';
 
 const BENEFITS: IconListItem[] = [
   { icon: 'sparkles', title: 'A companion for reflection', description: 'Silent until you ask' },

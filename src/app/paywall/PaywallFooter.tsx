@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { OfflineBanner } from '@/components/OfflineBanner';
-import { Row } from '@/components/Row';
-import { TextLink } from '@/components/TextLink';
+import { Button } from '@/components/controls/Button';
+import { TextLink } from '@/components/controls/TextLink';
+import { Banner } from '@/components/feedback/Banner';
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { Row } from '@/components/layout/Row';
 import { SPACING } from '@/constants/spacing';
+import { useIsPro } from '@/hooks/billing/useIsPro';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useIsPro } from '@/hooks/useIsPro';
 import { formatRenewalTerms, type Plan } from '@/lib/billing/plans';
 import { selectIsOffline } from '@/store/connectivity/slice';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
-import { Screen } from '@/components/Screen';
+import { Banner } from '@/components/feedback/Banner';
+import { Screen } from '@/components/layout/Screen';
+import { useIsPro } from '@/hooks/billing/useIsPro';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useIsPro } from '@/hooks/useIsPro';
 import { describeEntitlement } from '@/lib/billing/entitlement';
 import { selectEntitlement } from '@/store/billing/slice';
 

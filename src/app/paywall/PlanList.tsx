@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
-import { LoadingState } from '@/components/LoadingState';
+import { Banner } from '@/components/feedback/Banner';
+import { LoadingState } from '@/components/feedback/LoadingState';
 import { SPACING } from '@/constants/spacing';
 
 import { PlanOption } from './PlanOption';

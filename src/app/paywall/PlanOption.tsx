@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
+import { Selectable } from '@/components/controls/Selectable';
 import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
-import { Selectable } from '@/components/Selectable';
+import { Row } from '@/components/layout/Row';
 import { CONTAINER_PADDING, RADII, SPACING } from '@/constants/spacing';
 import { formatPlanPrice, type Plan, PLAN_LABELS } from '@/lib/billing/plans';
 

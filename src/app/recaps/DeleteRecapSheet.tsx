@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { type RecapPreview, useDeleteRecapMutation } from '@/api/generated';
-import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet';
+import { ConfirmRequestSheet } from '@/components/sheets/ConfirmRequestSheet';
 import { formatWeekRange } from '@/lib/dates/formatting';
 
 type DeleteRecapSheetProps = {

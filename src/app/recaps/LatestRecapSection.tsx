@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { isOfflineError } from '@/api/errors';
 import { useListRecapsQuery } from '@/api/generated';
+import { TextLink } from '@/components/controls/TextLink';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
-import { TextLink } from '@/components/TextLink';
-import { useIsPro } from '@/hooks/useIsPro';
+import { Section } from '@/components/layout/Section';
+import { ListRow } from '@/components/lists/ListRow';
+import { useIsPro } from '@/hooks/billing/useIsPro';
 import { joinDetails } from '@/lib/calls/formatting';
 import { formatWeekRange } from '@/lib/dates/formatting';
 import { summarizeRecap } from '@/lib/recaps/formatting';

@@ -4,12 +4,12 @@ import { type ReactElement, useState } from 'react';
 import { isNotFoundError } from '@/api/errors';
 import { useGetRecapQuery } from '@/api/generated';
 import { LockedSection } from '@/components/billing/LockedSection';
-import { Centered } from '@/components/Centered';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryBoundary } from '@/components/QueryBoundary';
-import { Screen } from '@/components/Screen';
-import { useIsPro } from '@/hooks/useIsPro';
-import { useQueryRefresh } from '@/hooks/useQueryRefresh';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { Centered } from '@/components/layout/Centered';
+import { Screen } from '@/components/layout/Screen';
+import { useIsPro } from '@/hooks/billing/useIsPro';
+import { useQueryRefresh } from '@/hooks/data/useQueryRefresh';
 import { formatRecapWeek } from '@/lib/recaps/formatting';
 
 import { DeleteRecapSheet } from './DeleteRecapSheet';

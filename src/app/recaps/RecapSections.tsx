@@ -5,11 +5,11 @@ import type { WeeklyRecap } from '@/api/generated';
 import { AcuitySection } from '@/components/analytics/AcuitySection';
 import { CallTypesSection } from '@/components/analytics/CallTypesSection';
 import { AppText } from '@/components/AppText';
-import { DividedList } from '@/components/DividedList';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { Row } from '@/components/Row';
-import { Section } from '@/components/Section';
+import { Row } from '@/components/layout/Row';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
+import { ListRow } from '@/components/lists/ListRow';
 import { StatTile } from '@/components/StatTile';
 import { formatRecapWeek } from '@/lib/recaps/formatting';
 

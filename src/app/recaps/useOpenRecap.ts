@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { usePaidFeature } from '@/hooks/usePaidFeature';
+import { usePaidFeature } from '@/hooks/billing/usePaidFeature';
 
 /** Returns a function that opens a full recap. A free user gets the Paywall first. */
 export function useOpenRecap(): (recapId: string) => void {

@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { getAuthenticationError } from '@/app/appLock/getAuthenticationError';
-import { FieldError } from '@/components/FieldError';
+import { FieldError } from '@/components/forms/FieldError';
 import { IconTile } from '@/components/IconTile';
-import { Screen } from '@/components/Screen';
-import { SwitchRow } from '@/components/SwitchRow';
+import { Screen } from '@/components/layout/Screen';
+import { SwitchRow } from '@/components/lists/SwitchRow';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { formatCount } from '@/lib/text/formatCount';

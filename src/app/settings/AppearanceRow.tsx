@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Option } from '@/components/option';
+import type { Option } from '@/components/controls/option';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { type Preferences, preferencesChanged, selectPreferences } from '@/store/preferences/slice';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Option } from '@/components/option';
-import { OptionSheet } from '@/components/OptionSheet';
+import type { Option } from '@/components/controls/option';
+import { OptionSheet } from '@/components/sheets/OptionSheet';
 import type { IconName } from '@/constants/icons';
 
 import { SettingsRow } from './SettingsRow';

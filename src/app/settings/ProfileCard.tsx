@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { User } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
-import { Card } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
+import { Card } from '@/components/layout/Card';
+import { ListRow } from '@/components/lists/ListRow';
 import { ROLE_LABELS } from '@/constants/roles';
 import { joinDetails } from '@/lib/calls/formatting';
 import { formatTimeZone } from '@/lib/dates/timeZones';

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { DividedList } from '@/components/DividedList';
+import { Card } from '@/components/layout/Card';
+import { DividedList } from '@/components/lists/DividedList';
 import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
 import { TintContext, useTint } from '@/hooks/useTint';

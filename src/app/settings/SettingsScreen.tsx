@@ -3,9 +3,9 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
 import { SubscriptionSection } from '@/components/billing/SubscriptionSection';
+import { Screen } from '@/components/layout/Screen';
 import { PushSwitch } from '@/components/notifications/PushSwitch';
 import { ShiftReminderSwitch } from '@/components/notifications/ShiftReminderSwitch';
-import { Screen } from '@/components/Screen';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectIsAppLockEnabled } from '@/store/appLock/slice';
 import { selectUser } from '@/store/session/selectors';

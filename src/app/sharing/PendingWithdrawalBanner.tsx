@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { formatCount } from '@/lib/text/formatCount';
 import { selectQueuedWithdrawals } from '@/store/sharing/withdrawalQueueSlice';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { SharedCall } from '@/api/generated';
 import { AppText } from '@/components/AppText';
-import { Row } from '@/components/Row';
+import { Row } from '@/components/layout/Row';
 import { SharePayloadView } from '@/components/sharing/SharePayloadView';
 import { formatByline } from '@/lib/sharing/sharedContent';
 

@@ -1,7 +1,7 @@
 import { type ComponentProps, useState } from 'react';
 
 import { useListCallSharesQuery } from '@/api/generated';
-import type { SwitchRow } from '@/components/SwitchRow';
+import type { SwitchRow } from '@/components/lists/SwitchRow';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useToast } from '@/hooks/useToast';
 import { describeWithdrawal } from '@/lib/sharing/describeWithdrawal';

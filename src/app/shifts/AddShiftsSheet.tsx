@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ActionSheet } from '@/components/ActionSheet';
+import { ActionSheet } from '@/components/sheets/ActionSheet';
 
 type AddShiftsSheetProps = { isVisible: boolean; onClose: () => void };
 

@@ -1,9 +1,9 @@
 import type { ReactElement, Ref } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Chip } from '@/components/Chip';
-import { Row } from '@/components/Row';
-import { TextField } from '@/components/TextField';
+import { Chip } from '@/components/controls/Chip';
+import { TextField } from '@/components/forms/TextField';
+import { Row } from '@/components/layout/Row';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectAgencySuggestions } from '@/store/shifts/selectors';
 

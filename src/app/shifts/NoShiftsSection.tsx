@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { LoadingState } from '@/components/LoadingState';
-import { Section } from '@/components/Section';
-import { useIsDownloading } from '@/hooks/useIsDownloading';
+import { Button } from '@/components/controls/Button';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { Section } from '@/components/layout/Section';
+import { useIsDownloading } from '@/hooks/data/useIsDownloading';
 
 import { AddShiftsSheet } from './AddShiftsSheet';
 

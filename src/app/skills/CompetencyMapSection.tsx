@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { DayRangeSheet } from '@/components/DayRangeSheet';
-import { Section } from '@/components/Section';
-import { TileGrid } from '@/components/TileGrid';
+import { TileGrid } from '@/components/forms/TileGrid';
+import { Section } from '@/components/layout/Section';
+import { DayRangeSheet } from '@/components/sheets/DayRangeSheet';
+import { useDayRange } from '@/hooks/dates/useDayRange';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useDayRange } from '@/hooks/useDayRange';
 import { selectCategorySummaries } from '@/store/skills/selectors';
 
 import { CategoryTile, HistoryTile } from './CompetencyTiles';

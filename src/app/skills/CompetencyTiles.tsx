@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import type { SkillCategory } from '@/api/generated';
 import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
 import { SKILL_CATEGORY_SHORT_LABELS } from '@/constants/skills';
 import { RADII, SPACING } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';

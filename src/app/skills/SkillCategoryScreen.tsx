@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 
 import type { SkillCategory } from '@/api/generated';
 import { LockedSection } from '@/components/billing/LockedSection';
-import { Button } from '@/components/Button';
-import { DividedList } from '@/components/DividedList';
-import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
+import { Button } from '@/components/controls/Button';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
 import { SKILL_CATEGORY_SHORT_LABELS } from '@/constants/skills';
+import { useIsPro } from '@/hooks/billing/useIsPro';
+import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useIsPro } from '@/hooks/useIsPro';
-import { useToday } from '@/hooks/useNow';
 import { type DayRange, formatDayRange } from '@/lib/calls/dayRanges';
 import { selectCategorySkills } from '@/store/skills/selectors';
 

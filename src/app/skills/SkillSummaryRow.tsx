@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
-import { Row } from '@/components/Row';
-import { Touchable } from '@/components/Touchable';
+import { Row } from '@/components/layout/Row';
+import { ListRow } from '@/components/lists/ListRow';
 import { SKILLS } from '@/constants/skills';
+import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useToday } from '@/hooks/useNow';
 import { joinDetails } from '@/lib/calls/formatting';
 import { describeLastPerformed, listSuccessRates } from '@/lib/skills/formatting';
 import type { SkillSummary } from '@/lib/skills/skillSummaries';

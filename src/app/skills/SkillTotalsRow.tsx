@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/Row';
+import { Row } from '@/components/layout/Row';
 import { StatTile } from '@/components/StatTile';
 import { calculateSkillTotals, type SkillSummary } from '@/lib/skills/skillSummaries';
 import { formatNumber } from '@/lib/text/formatCount';

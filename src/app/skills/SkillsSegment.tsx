@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 
 import type { SegmentProps } from '@/app/calls/segment';
 import { LockedSection } from '@/components/billing/LockedSection';
-import { Button } from '@/components/Button';
-import { DownloadBoundary } from '@/components/DownloadBoundary';
-import { IconButton } from '@/components/IconButton';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import { DownloadBoundary } from '@/components/feedback/DownloadBoundary';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
-import { useIsPro } from '@/hooks/useIsPro';
-import { useSyncRefresh } from '@/hooks/useSyncRefresh';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { ListRow } from '@/components/lists/ListRow';
+import { useIsPro } from '@/hooks/billing/useIsPro';
+import { useSyncRefresh } from '@/hooks/data/useSyncRefresh';
 
 import { CompetencyMapSection } from './CompetencyMapSection';
 import { SuggestionsSection } from './SuggestionsSection';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Row } from '@/components/Row';
+import { Row } from '@/components/layout/Row';
 import { RADII, SPACING } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 import type { SuccessRate } from '@/lib/skills/formatting';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Centered } from '@/components/Centered';
-import { LoadingState } from '@/components/LoadingState';
-import { Screen } from '@/components/Screen';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { Centered } from '@/components/layout/Centered';
+import { Screen } from '@/components/layout/Screen';
 
 export function LoadingScreen(): ReactElement {
   return (

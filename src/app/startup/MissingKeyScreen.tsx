@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Centered } from '@/components/Centered';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Centered } from '@/components/layout/Centered';
+import { Screen } from '@/components/layout/Screen';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useToast } from '@/hooks/useToast';
 import { resetLocalData, restoreSession } from '@/store/session/thunks';

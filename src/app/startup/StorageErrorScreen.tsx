@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { Centered } from '@/components/Centered';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Centered } from '@/components/layout/Centered';
+import { Screen } from '@/components/layout/Screen';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { restoreSession } from '@/store/session/thunks';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SwitchRow } from '@/components/SwitchRow';
+import { SwitchRow } from '@/components/lists/SwitchRow';
 import { ANONYMOUS_NAME } from '@/constants/support';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { getDisplayName } from '@/lib/communities/formatting';

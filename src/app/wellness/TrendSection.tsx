@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 
 import { TrendChart } from '@/components/charts/TrendChart';
 import { TrendLegend } from '@/components/charts/TrendLegend';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
 import { TREND_VIEWS, type TrendView } from '@/constants/trends';
+import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useToday } from '@/hooks/useNow';
 import type { DayKey } from '@/lib/dates/dayKeys';
 import { formatPeriodCaption, formatRangeCaption } from '@/lib/wellness/describeTrend';
 import { findPeriod, listPeriods } from '@/lib/wellness/trend';

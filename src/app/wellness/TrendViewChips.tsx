@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/Chip';
-import { ScrollingRow } from '@/components/ScrollingRow';
+import { Chip } from '@/components/controls/Chip';
+import { ScrollingRow } from '@/components/layout/ScrollingRow';
 import { TREND_VIEWS, type TrendView } from '@/constants/trends';
 
 type TrendViewChipsProps = { value: TrendView; onChange: (view: TrendView) => void };

@@ -3,12 +3,12 @@ import { type ReactElement, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { JournalSection } from '@/app/journal/JournalSection';
-import { Screen } from '@/components/Screen';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { Screen } from '@/components/layout/Screen';
 import { TREND_DAY_COUNTS } from '@/constants/trends';
+import { useIsDownloading } from '@/hooks/data/useIsDownloading';
+import { useSyncRefresh } from '@/hooks/data/useSyncRefresh';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useIsDownloading } from '@/hooks/useIsDownloading';
-import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { selectCheckIns } from '@/store/records/selectors';
 
 import { NoCheckInsSection } from './checkIns/NoCheckInsSection';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RecapAcuityCount } from '@/api/generated';
 import { AppText } from '@/components/AppText';
-import { Row } from '@/components/Row';
-import { Section } from '@/components/Section';
+import { Row } from '@/components/layout/Row';
+import { Section } from '@/components/layout/Section';
 import { ACUITY_LEVELS } from '@/constants/callFields';
 import { useTheme } from '@/hooks/useTheme';
 import { formatCount, formatNumber } from '@/lib/text/formatCount';

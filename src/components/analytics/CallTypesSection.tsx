@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import type { RecapCallTypeCount } from '@/api/generated';
 import { BarList } from '@/components/charts/BarList';
-import { Section } from '@/components/Section';
-import { Sheet } from '@/components/Sheet';
+import { Section } from '@/components/layout/Section';
+import { Sheet } from '@/components/sheets/Sheet';
 import { CALL_TYPES } from '@/constants/callTypes';
 
 type CallTypesSectionProps = {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { DividedList } from '@/components/DividedList';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { SwitchRow } from '@/components/SwitchRow';
+import { DividedList } from '@/components/lists/DividedList';
+import { ListRow } from '@/components/lists/ListRow';
+import { SwitchRow } from '@/components/lists/SwitchRow';
+import { useHasEarlyAccess } from '@/hooks/billing/useHasEarlyAccess';
+import { usePaidFeature } from '@/hooks/billing/usePaidFeature';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useHasEarlyAccess } from '@/hooks/useHasEarlyAccess';
-import { usePaidFeature } from '@/hooks/usePaidFeature';
 import { preferencesChanged } from '@/store/preferences/slice';
 
 export function EarlyAccessSwitch(): ReactElement {

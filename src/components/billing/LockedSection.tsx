@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { IconList, type IconListItem } from '@/components/IconList';
-import { Section } from '@/components/Section';
+import { Button } from '@/components/controls/Button';
+import { Section } from '@/components/layout/Section';
+import { IconList, type IconListItem } from '@/components/lists/IconList';
 
 type PaidFeature = 'analytics' | 'skills' | 'recap' | 'yearView';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/Card';
-import { DividedList } from '@/components/DividedList';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { Card } from '@/components/layout/Card';
+import { DividedList } from '@/components/lists/DividedList';
+import { ListRow } from '@/components/lists/ListRow';
+import { useIsPro } from '@/hooks/billing/useIsPro';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useIsPro } from '@/hooks/useIsPro';
 import { describeEntitlement } from '@/lib/billing/entitlement';
 import { selectEntitlement } from '@/store/billing/slice';
 

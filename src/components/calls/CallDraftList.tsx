@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { DividedList } from '@/components/DividedList';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import type { CallDraft } from '@/lib/calls/callDraft';
 import { selectCallDrafts } from '@/store/callDrafts/slice';

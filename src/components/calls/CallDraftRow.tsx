@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/controls/IconButton';
 import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
-import { Row } from '@/components/Row';
+import { Row } from '@/components/layout/Row';
+import { ListRow } from '@/components/lists/ListRow';
 import { SPACING } from '@/constants/spacing';
 import { WIZARD_STEP_LABELS } from '@/constants/wizardSteps';
-import { useDayAndTime } from '@/hooks/useDayAndTime';
+import { useDayAndTime } from '@/hooks/dates/useDayAndTime';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { CallDraft } from '@/lib/calls/callDraft';
 import { joinDetails } from '@/lib/calls/formatting';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
-import { Card } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
+import { Card } from '@/components/layout/Card';
+import { ListRow } from '@/components/lists/ListRow';
 import { CALL_TYPES } from '@/constants/callTypes';
-import { useDayAndTime } from '@/hooks/useDayAndTime';
+import { useDayAndTime } from '@/hooks/dates/useDayAndTime';
 
 import { AcuityBadge } from './AcuityBadge';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/spacing';
 
 type DetailRowProps = {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { type CallDraft, isEditDraft } from '@/lib/calls/callDraft';
 import { formatDraftTitle } from '@/lib/calls/summarizeDraft';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
-import { LoadingState } from '@/components/LoadingState';
-import { Section } from '@/components/Section';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { Section } from '@/components/layout/Section';
+import { useIsDownloading } from '@/hooks/data/useIsDownloading';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useIsDownloading } from '@/hooks/useIsDownloading';
 import { selectIsFirstDownload } from '@/store/sync/selectors';
 
 /** Before this device's first sync, an empty logbook does not mean that the account has no calls. */

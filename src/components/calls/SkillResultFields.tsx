@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
-import { ListRow } from '@/components/ListRow';
-import { Row } from '@/components/Row';
-import { Stepper } from '@/components/Stepper';
+import { Chip } from '@/components/controls/Chip';
+import { Stepper } from '@/components/controls/Stepper';
+import { Row } from '@/components/layout/Row';
+import { ListRow } from '@/components/lists/ListRow';
 import { ATTEMPT_COUNT_LIMITS } from '@/constants/limits';
 import { SKILLS } from '@/constants/skills';
 import { SPACING } from '@/constants/spacing';

@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isNotFoundError } from '@/api/errors';
 import { MessageComposer } from '@/components/chat/MessageComposer';
-import { QueryBoundary } from '@/components/QueryBoundary';
+import { QueryBoundary } from '@/components/feedback/QueryBoundary';
 import { SPACING } from '@/constants/spacing';
+import { useNotFoundEffect } from '@/hooks/data/useNotFoundEffect';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useNotFoundEffect } from '@/hooks/useNotFoundEffect';
 import { useToastAnchor } from '@/hooks/useToastAnchor';
 import { useGetChannelHistoryQuery } from '@/store/chat/chatApi';
 import { sendMessage } from '@/store/chat/sending';

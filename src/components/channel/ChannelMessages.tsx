@@ -1,14 +1,14 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Centered } from '@/components/Centered';
 import { MessageList } from '@/components/chat/MessageList';
-import { EmptyState } from '@/components/EmptyState';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Centered } from '@/components/layout/Centered';
 import { SPACING } from '@/constants/spacing';
+import { useServerWrite } from '@/hooks/data/useServerWrite';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useServerWrite } from '@/hooks/useServerWrite';
 import { buildChatItems } from '@/lib/chat/chatItems';
 import type { ChannelHistory } from '@/store/chat/historyRequests';
 import { selectOutgoingMessages } from '@/store/chat/outboxSlice';

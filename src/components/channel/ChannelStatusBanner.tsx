@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
-import { OfflineBanner } from '@/components/OfflineBanner';
+import { Banner } from '@/components/feedback/Banner';
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectIsOffline } from '@/store/connectivity/slice';
 import { selectSocketStatus } from '@/store/socket/slice';

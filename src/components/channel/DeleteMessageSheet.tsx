@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet';
+import { ConfirmRequestSheet } from '@/components/sheets/ConfirmRequestSheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import type { ChatItem } from '@/lib/chat/chatItems';
 import { quoteMessage } from '@/lib/communities/formatting';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { TextLink } from '@/components/controls/TextLink';
 import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
-import { TextLink } from '@/components/TextLink';
+import { Row } from '@/components/layout/Row';
 import { SPACING } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch } from '@/hooks/useAppDispatch';

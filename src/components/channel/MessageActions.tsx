@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import type { PublicProfile } from '@/api/generated';
-import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { BlockSheet } from '@/components/moderation/BlockSheet';
 import { ReportSheet, type ReportTarget } from '@/components/moderation/ReportSheet';
+import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
 import { useCopyText } from '@/hooks/useCopyText';
 import type { ChatItem } from '@/lib/chat/chatItems';
 import { getDisplayName, getMessageText, quoteMessage } from '@/lib/communities/formatting';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Row } from '@/components/Row';
+import { Row } from '@/components/layout/Row';
 import type { ColorName } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/spacing';
 import { useFontScale, useIsLargeText } from '@/hooks/useFontScale';

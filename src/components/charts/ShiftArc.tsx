@@ -4,11 +4,11 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Row } from '@/components/Row';
+import { Row } from '@/components/layout/Row';
 import type { ColorName } from '@/constants/colors';
+import { useTimeFormat } from '@/hooks/dates/useTimeFormat';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useTheme } from '@/hooks/useTheme';
-import { useTimeFormat } from '@/hooks/useTimeFormat';
 import type { TimeWindow } from '@/lib/dates/timeWindows';
 
 import { ARC_HEIGHT, buildArcPath, findNearestMarker, getArcPoint, HALO_RADIUS } from './arcGeometry';

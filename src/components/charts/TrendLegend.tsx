@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Row } from '@/components/Row';
+import { Row } from '@/components/layout/Row';
 import { SPACING } from '@/constants/spacing';
 import { type Measure, MEASURES } from '@/constants/trends';
 import { useTheme } from '@/hooks/useTheme';

@@ -3,8 +3,8 @@ import { scaleBand, scaleLinear } from 'd3-scale';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Touchable } from '@/components/controls/Touchable';
 import { LiveText } from '@/components/LiveText';
-import { Touchable } from '@/components/Touchable';
 import type { ColorName } from '@/constants/colors';
 import { SPACING } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/controls/Touchable';
 import { CONTAINER_PADDING, RADII } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 import { applyOpacity } from '@/lib/color/applyOpacity';

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ThemedTextInput } from '@/components/ThemedTextInput';
+import { ThemedTextInput } from '@/components/forms/ThemedTextInput';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/spacing';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { useFontScale } from '@/hooks/useFontScale';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { CrisisBanner } from '@/components/crisis/CrisisBanner';
+import { useHasCrisisLanguage } from '@/hooks/drafts/useHasCrisisLanguage';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useHasCrisisLanguage } from '@/hooks/useHasCrisisLanguage';
 
 type DraftCrisisBannerProps = { text: string };
 

@@ -1,13 +1,13 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldError } from '@/components/FieldError';
-import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Row';
+import { IconButton } from '@/components/controls/IconButton';
+import { FieldError } from '@/components/forms/FieldError';
+import { Row } from '@/components/layout/Row';
 import { MAX_TEXT_LENGTHS } from '@/constants/limits';
 import { SPACING } from '@/constants/spacing';
-import { useFlagReview } from '@/hooks/useFlagReview';
-import { useTextDraft } from '@/hooks/useTextDraft';
+import { useFlagReview } from '@/hooks/drafts/useFlagReview';
+import { useTextDraft } from '@/hooks/drafts/useTextDraft';
 import { detectCrisisLanguage } from '@/lib/crisis/detectCrisisLanguage';
 import { createReviewedText } from '@/lib/flagReview/flags';
 import { getLengthError } from '@/lib/text/getLengthError';

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { CrisisCard } from '@/components/crisis/CrisisCard';
 import { FlagReviewCard } from '@/components/scanner/FlagReviewCard';
 import { ReviewedSaveButtons } from '@/components/scanner/ReviewedSaveButtons';
-import { Sheet } from '@/components/Sheet';
-import type { FlagReview } from '@/hooks/useFlagReview';
+import { Sheet } from '@/components/sheets/Sheet';
+import type { FlagReview } from '@/hooks/drafts/useFlagReview';
 import { formatFlagCount } from '@/lib/flagReview/flags';
 
 import { MessageBubble } from './MessageBubble';

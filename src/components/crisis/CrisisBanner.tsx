@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 
 /** Replaces CrisisCard where the keyboard leaves no room for it. */
 export function CrisisBanner(): ReactElement {

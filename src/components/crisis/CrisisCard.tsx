@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { Button } from '@/components/controls/Button';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { Card } from '@/components/layout/Card';
+import { ListRow } from '@/components/lists/ListRow';
 import { PRIMARY_CRISIS_RESOURCE } from '@/constants/crisisResources';
 
 import { CrisisContactButtons } from './CrisisContactButtons';

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { Linking, Platform, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
 import type { CrisisContact } from '@/constants/crisisResources';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { buildContactLink, type ContactLink } from '@/lib/crisis/buildContactLink';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { PublicProfile } from '@/api/generated';
-import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet';
+import { ConfirmRequestSheet } from '@/components/sheets/ConfirmRequestSheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { getDisplayName } from '@/lib/communities/formatting';
 import { blockUser } from '@/store/moderation/thunks';

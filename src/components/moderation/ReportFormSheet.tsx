@@ -3,17 +3,17 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { type ReportInput, useCreateReportMutation } from '@/api/generated';
-import { Button } from '@/components/Button';
-import { FormTextField } from '@/components/FormTextField';
+import { Button } from '@/components/controls/Button';
+import { Tile } from '@/components/controls/Tile';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { TileGrid } from '@/components/forms/TileGrid';
 import { FlagReviewCard } from '@/components/scanner/FlagReviewCard';
 import { ReviewedSaveButtons } from '@/components/scanner/ReviewedSaveButtons';
-import { Sheet } from '@/components/Sheet';
-import { Tile } from '@/components/Tile';
-import { TileGrid } from '@/components/TileGrid';
+import { Sheet } from '@/components/sheets/Sheet';
 import { REPORT_REASON_LABELS, REPORT_REASONS, REPORTED_CONTENT_NOUNS } from '@/constants/communities';
 import { MAX_TEXT_LENGTHS } from '@/constants/limits';
-import { useFlagReview } from '@/hooks/useFlagReview';
-import { useServerWrite } from '@/hooks/useServerWrite';
+import { useServerWrite } from '@/hooks/data/useServerWrite';
+import { useFlagReview } from '@/hooks/drafts/useFlagReview';
 import { useToast } from '@/hooks/useToast';
 import { reportSchema } from '@/lib/communities/schemas';
 

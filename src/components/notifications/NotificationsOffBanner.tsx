@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectHasNotificationPermission } from '@/store/notifications/slice';
 

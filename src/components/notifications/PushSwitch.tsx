@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { SwitchRow } from '@/components/SwitchRow';
+import { ListRow } from '@/components/lists/ListRow';
+import { SwitchRow } from '@/components/lists/SwitchRow';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { preferencesChanged, selectPreferences } from '@/store/preferences/slice';

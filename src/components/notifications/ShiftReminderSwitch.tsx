@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/IconTile';
-import { SwitchRow } from '@/components/SwitchRow';
+import { SwitchRow } from '@/components/lists/SwitchRow';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectIsShiftReminderEnabled } from '@/store/notifications/selectors';

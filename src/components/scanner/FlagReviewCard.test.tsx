@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
-import { useFlagReview } from '@/hooks/useFlagReview';
+import { useFlagReview } from '@/hooks/drafts/useFlagReview';
 import { renderWithStore } from '@test/renderWithStore';
 
 import { FlagReviewCard } from './FlagReviewCard';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
-import type { FlagReview } from '@/hooks/useFlagReview';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
+import type { FlagReview } from '@/hooks/drafts/useFlagReview';
 import { useTheme } from '@/hooks/useTheme';
 import { buildExcerpt } from '@/lib/flagReview/buildExcerpt';
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Divider } from '@/components/Divider';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
 import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
+import { Divider } from '@/components/layout/Divider';
+import { Row } from '@/components/layout/Row';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/spacing';
 import type { Flag } from '@/lib/flagReview/flags';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import type { FlagReview } from '@/hooks/useFlagReview';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import type { FlagReview } from '@/hooks/drafts/useFlagReview';
 
 type ReviewedSaveButtonsProps = {
   review: FlagReview;

@@ -5,7 +5,7 @@ import type { SharePayload } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { AcuityBadge } from '@/components/calls/AcuityBadge';
 import { VitalsTable } from '@/components/calls/VitalsTable';
-import { Row } from '@/components/Row';
+import { Row } from '@/components/layout/Row';
 import { Tag } from '@/components/Tag';
 import { CALL_TYPES } from '@/constants/callTypes';
 import { SKILLS } from '@/constants/skills';

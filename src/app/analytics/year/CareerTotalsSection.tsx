@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/Row';
-import { Section } from '@/components/Section';
+import { Row } from '@/components/layout/Row';
+import { Section } from '@/components/layout/Section';
 import { StatTile } from '@/components/StatTile';
+import { useNow } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useNow } from '@/hooks/useNow';
 import { formatNumber } from '@/lib/text/formatCount';
 import { selectCareerTotals } from '@/store/analytics/selectors';
 

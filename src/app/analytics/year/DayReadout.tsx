@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Row';
-import { useToday } from '@/hooks/useNow';
+import { IconButton } from '@/components/controls/IconButton';
+import { Row } from '@/components/layout/Row';
+import { useToday } from '@/hooks/dates/useNow';
 import type { YearGrid } from '@/lib/analytics/yearGrid';
 import { addDaysToKey, type DayKey } from '@/lib/dates/dayKeys';
 import { formatRelativeDay } from '@/lib/dates/formatting';

@@ -4,7 +4,7 @@ import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from 're
 
 import { ChartLabel } from '@/components/charts/ChartLabel';
 import { SPACING } from '@/constants/spacing';
-import { useToday } from '@/hooks/useNow';
+import { useToday } from '@/hooks/dates/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import type { MonthCallCounts } from '@/lib/analytics/yearGrid';
 import { getHeatColors } from '@/lib/color/heatColors';

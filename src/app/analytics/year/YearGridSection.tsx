@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ChartLabel } from '@/components/charts/ChartLabel';
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/controls/IconButton';
+import { Row } from '@/components/layout/Row';
+import { Section } from '@/components/layout/Section';
 import { LiveText } from '@/components/LiveText';
-import { Row } from '@/components/Row';
-import { Section } from '@/components/Section';
 import { SPACING } from '@/constants/spacing';
+import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useToday } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import { formatYearPage, type YearGrid } from '@/lib/analytics/yearGrid';
 import { listHeatFills } from '@/lib/color/heatColors';

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
 import { LockedSection } from '@/components/billing/LockedSection';
-import { DownloadBoundary } from '@/components/DownloadBoundary';
-import { Screen } from '@/components/Screen';
+import { DownloadBoundary } from '@/components/feedback/DownloadBoundary';
+import { Screen } from '@/components/layout/Screen';
+import { useIsPro } from '@/hooks/billing/useIsPro';
+import { useIsDownloading } from '@/hooks/data/useIsDownloading';
+import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useIsDownloading } from '@/hooks/useIsDownloading';
-import { useIsPro } from '@/hooks/useIsPro';
-import { useToday } from '@/hooks/useNow';
 import { getYearPageStart } from '@/lib/analytics/yearGrid';
 import { selectYearGrid } from '@/store/analytics/selectors';
 

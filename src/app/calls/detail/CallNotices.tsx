@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
-import { Inset } from '@/components/Inset';
+import { Banner } from '@/components/feedback/Banner';
+import { Inset } from '@/components/layout/Inset';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { describeRejection } from '@/lib/calls/describeRejection';
 import { selectHasCallDraft } from '@/store/callDrafts/slice';

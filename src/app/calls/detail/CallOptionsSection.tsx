@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import type { Call } from '@/api/generated';
-import { DividedList } from '@/components/DividedList';
 import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
-import { SwitchRow } from '@/components/SwitchRow';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
+import { ListRow } from '@/components/lists/ListRow';
+import { SwitchRow } from '@/components/lists/SwitchRow';
+import { useLocalWrite } from '@/hooks/data/useLocalWrite';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useLocalWrite } from '@/hooks/useLocalWrite';
 import { changeCall } from '@/store/calls/thunks';
 
 import { DeleteCallSheet } from '../DeleteCallSheet';

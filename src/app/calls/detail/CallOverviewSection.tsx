@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Call } from '@/api/generated';
 import { AcuityBadge } from '@/components/calls/AcuityBadge';
 import { DetailRow } from '@/components/calls/DetailRow';
-import { DividedList } from '@/components/DividedList';
 import { Heading } from '@/components/Heading';
-import { Row } from '@/components/Row';
-import { Section } from '@/components/Section';
+import { Row } from '@/components/layout/Row';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
 import { CALL_TYPES } from '@/constants/callTypes';
 import { SPACING } from '@/constants/spacing';
+import { useDayAndTime } from '@/hooks/dates/useDayAndTime';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useDayAndTime } from '@/hooks/useDayAndTime';
 import { formatOutcome, formatPatient, formatPriority, formatScene } from '@/lib/calls/formatting';
 import { selectCallShift } from '@/store/calls/selectors';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import type { Call } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { VitalsTable } from '@/components/calls/VitalsTable';
-import { Row } from '@/components/Row';
-import { Section } from '@/components/Section';
+import { Row } from '@/components/layout/Row';
+import { Section } from '@/components/layout/Section';
 import { Tag } from '@/components/Tag';
 import { formatSkillEntry } from '@/lib/calls/formatting';
 

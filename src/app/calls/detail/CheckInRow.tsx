@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/lists/ListRow';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { summarizeCheckIn } from '@/lib/checkIns/summarizeCheckIn';
 import { selectCallCheckIn } from '@/store/calls/selectors';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
 import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
-import { Section } from '@/components/Section';
+import { Banner } from '@/components/feedback/Banner';
+import { Section } from '@/components/layout/Section';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectHasTextDraft } from '@/store/textDrafts/slice';
 

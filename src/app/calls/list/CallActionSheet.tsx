@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import type { Call } from '@/api/generated';
-import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
+import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
 import { CALL_TYPES } from '@/constants/callTypes';
 
 import { DeleteCallSheet } from '../DeleteCallSheet';

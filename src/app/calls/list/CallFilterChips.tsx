@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
-import { Chip } from '@/components/Chip';
-import { DayRangeSheet } from '@/components/DayRangeSheet';
-import { OptionSheet } from '@/components/OptionSheet';
-import { Row } from '@/components/Row';
+import { Chip } from '@/components/controls/Chip';
+import { Row } from '@/components/layout/Row';
+import { DayRangeSheet } from '@/components/sheets/DayRangeSheet';
+import { OptionSheet } from '@/components/sheets/OptionSheet';
 import { ACUITY_LEVELS } from '@/constants/callFields';
 import { CALL_TYPES } from '@/constants/callTypes';
+import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useToday } from '@/hooks/useNow';
 import { formatDayRange } from '@/lib/calls/dayRanges';
 import type { CallFilter } from '@/lib/calls/filterCalls';
 import { formatAcuity } from '@/lib/calls/formatting';

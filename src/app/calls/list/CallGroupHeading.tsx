@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Row } from '@/components/Row';
+import { Row } from '@/components/layout/Row';
 import { SPACING } from '@/constants/spacing';
-import { useIsFuture, useToday } from '@/hooks/useNow';
+import { useIsFuture, useToday } from '@/hooks/dates/useNow';
 import { joinDetails } from '@/lib/calls/formatting';
 import type { CallGroupHeader } from '@/lib/calls/groupCalls';
 import { toDayKey } from '@/lib/dates/dayKeys';

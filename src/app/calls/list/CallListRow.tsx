@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
 import { CallRow } from '@/components/calls/CallRow';
-import { RecordListSeparator } from '@/components/RecordList';
-import { SectionBand } from '@/components/SectionBand';
+import { SectionBand } from '@/components/layout/SectionBand';
+import { RecordListSeparator } from '@/components/lists/RecordList';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { type CallListItem, isGroupHeader } from '@/lib/calls/groupCalls';
 import { toDayKey } from '@/lib/dates/dayKeys';

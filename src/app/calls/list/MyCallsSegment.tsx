@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import { SearchField } from '@/components/forms/SearchField';
+import { Screen } from '@/components/layout/Screen';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { type CallFilter, EMPTY_CALL_FILTER } from '@/lib/calls/filterCalls';
 import { selectRecordCount } from '@/store/records/selectors';

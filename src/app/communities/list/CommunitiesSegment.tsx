@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useListCommunitiesQuery } from '@/api/generated';
 import type { SegmentProps } from '@/app/calls/segment';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { QueryBoundary } from '@/components/QueryBoundary';
-import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
-import { useQueryRefresh } from '@/hooks/useQueryRefresh';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { useQueryRefresh } from '@/hooks/data/useQueryRefresh';
 
 import { CommunityListSection } from './CommunityListSection';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { Community } from '@/api/generated';
-import { DividedList } from '@/components/DividedList';
-import { EmptyState } from '@/components/EmptyState';
-import { Section } from '@/components/Section';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
 
 import { CommunityRow } from './CommunityRow';
 

@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Community } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
-import { Row } from '@/components/Row';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/controls/Touchable';
+import { Row } from '@/components/layout/Row';
 import { UnreadBadge } from '@/components/UnreadBadge';
 import { SPACING } from '@/constants/spacing';
 import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
+import { useToday } from '@/hooks/dates/useNow';
+import { useTimeFormat } from '@/hooks/dates/useTimeFormat';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useToday } from '@/hooks/useNow';
-import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { formatActivityTime, formatMessagePreview, summarizeCommunity } from '@/lib/communities/formatting';
 import { selectOutgoingMessages } from '@/store/chat/outboxSlice';
 

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { type Community, useRotateJoinCodeMutation } from '@/api/generated';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet';
-import { Section } from '@/components/Section';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { Section } from '@/components/layout/Section';
+import { ConfirmRequestSheet } from '@/components/sheets/ConfirmRequestSheet';
 import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useServices } from '@/hooks/useServices';

@@ -1,8 +1,8 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
 
 import type { Community, Member, PublicProfile } from '@/api/generated';
-import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { BlockSheet } from '@/components/moderation/BlockSheet';
+import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
 import { getDisplayName } from '@/lib/communities/formatting';
 
 import { type MemberSheetProps, RemoveMemberSheet, TransferAdminSheet, UnblockSheet } from './MemberSheets';

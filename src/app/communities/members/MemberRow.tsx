@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { Member } from '@/api/generated';
-import { Divider } from '@/components/Divider';
-import { SectionBand } from '@/components/SectionBand';
+import { Divider } from '@/components/layout/Divider';
+import { SectionBand } from '@/components/layout/SectionBand';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { joinDetails } from '@/lib/calls/formatting';
 import { selectUser } from '@/store/session/selectors';

@@ -7,7 +7,7 @@ import {
   useTransferAdminMutation,
   useUnblockUserMutation,
 } from '@/api/generated';
-import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet';
+import { ConfirmRequestSheet } from '@/components/sheets/ConfirmRequestSheet';
 import { getDisplayName } from '@/lib/communities/formatting';
 
 export type MemberSheetProps = { community: Community; profile: PublicProfile; onClose: () => void };

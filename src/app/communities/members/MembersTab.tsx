@@ -3,14 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Community, type Member, useListMembersQuery } from '@/api/generated';
-import { AppRefreshControl } from '@/components/AppRefreshControl';
 import { AppText } from '@/components/AppText';
-import { Inset } from '@/components/Inset';
-import { OfflineBanner } from '@/components/OfflineBanner';
-import { QueryBoundary } from '@/components/QueryBoundary';
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { AppRefreshControl } from '@/components/layout/AppRefreshControl';
+import { Inset } from '@/components/layout/Inset';
 import { SECTION_GAP } from '@/constants/spacing';
+import { useQueryRefresh } from '@/hooks/data/useQueryRefresh';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useQueryRefresh } from '@/hooks/useQueryRefresh';
 import { selectIsOffline } from '@/store/connectivity/slice';
 
 import { InviteSection } from './InviteSection';

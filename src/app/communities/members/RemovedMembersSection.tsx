@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useAllowRemovedMemberMutation, useListRemovedMembersQuery } from '@/api/generated';
-import { DividedList } from '@/components/DividedList';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
 import { getDisplayName } from '@/lib/communities/formatting';
 
 import { ProfileRequestRow } from '../ProfileRequestRow';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useListReportsQuery } from '@/api/generated';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { formatCount } from '@/lib/text/formatCount';
 
 type ReportsBannerProps = { communityId: string };

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 
 import { useListReportsQuery } from '@/api/generated';
 import { AppText } from '@/components/AppText';
-import { Centered } from '@/components/Centered';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryBoundary } from '@/components/QueryBoundary';
-import { Screen } from '@/components/Screen';
-import { useQueryRefresh } from '@/hooks/useQueryRefresh';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { Centered } from '@/components/layout/Centered';
+import { Screen } from '@/components/layout/Screen';
+import { useQueryRefresh } from '@/hooks/data/useQueryRefresh';
 
 import { ReportCard } from './ReportCard';
 

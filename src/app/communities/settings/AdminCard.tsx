@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { type Community, useListReportsQuery } from '@/api/generated';
-import { Card } from '@/components/Card';
-import { DividedList } from '@/components/DividedList';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { Card } from '@/components/layout/Card';
+import { DividedList } from '@/components/lists/DividedList';
+import { ListRow } from '@/components/lists/ListRow';
 
 import { EditCommunitySheet } from './EditCommunitySheet';
 

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { QueryBoundary } from '@/components/feedback/QueryBoundary';
 import { Heading } from '@/components/Heading';
-import { QueryBoundary } from '@/components/QueryBoundary';
-import { Row } from '@/components/Row';
-import { Screen } from '@/components/Screen';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
 import { SPACING } from '@/constants/spacing';
 import { summarizeCommunity } from '@/lib/communities/formatting';
 

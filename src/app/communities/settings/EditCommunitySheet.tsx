@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { type Community, type CommunityInput, useUpdateCommunityMutation } from '@/api/generated';
-import { Button } from '@/components/Button';
-import { Sheet } from '@/components/Sheet';
-import { useServerWrite } from '@/hooks/useServerWrite';
+import { Button } from '@/components/controls/Button';
+import { Sheet } from '@/components/sheets/Sheet';
+import { useServerWrite } from '@/hooks/data/useServerWrite';
 import { useToast } from '@/hooks/useToast';
 import { communitySchema } from '@/lib/communities/schemas';
 

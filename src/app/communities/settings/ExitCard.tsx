@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
 import { type Community, useDeleteCommunityMutation, useLeaveCommunityMutation } from '@/api/generated';
-import { Card } from '@/components/Card';
-import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { Card } from '@/components/layout/Card';
+import { ListRow } from '@/components/lists/ListRow';
+import { ConfirmRequestSheet } from '@/components/sheets/ConfirmRequestSheet';
 
 import { useCloseCommunity } from '../useCloseCommunity';
 

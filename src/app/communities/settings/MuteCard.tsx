@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
 import { type Community, useUpdateMembershipMutation } from '@/api/generated';
-import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
-import { SwitchRow } from '@/components/SwitchRow';
-import { useServerWrite } from '@/hooks/useServerWrite';
+import { Card } from '@/components/layout/Card';
+import { SwitchRow } from '@/components/lists/SwitchRow';
+import { useServerWrite } from '@/hooks/data/useServerWrite';
 
 type MuteCardProps = { community: Community };
 

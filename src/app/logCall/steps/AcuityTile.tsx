@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { AcuityBadge } from '@/components/calls/AcuityBadge';
-import { Selectable } from '@/components/Selectable';
+import { Selectable } from '@/components/controls/Selectable';
 import type { AcuityLevel } from '@/constants/callFields';
 import { RADII, SPACING } from '@/constants/spacing';
 

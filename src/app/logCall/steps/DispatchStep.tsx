@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
+import { Tile } from '@/components/controls/Tile';
+import { PastTimeField } from '@/components/forms/PastTimeField';
+import { PickerField } from '@/components/forms/PickerField';
+import { TileGrid } from '@/components/forms/TileGrid';
 import { Heading } from '@/components/Heading';
-import { PastTimeField } from '@/components/PastTimeField';
-import { PickerField } from '@/components/PickerField';
-import { Tile } from '@/components/Tile';
-import { TileGrid } from '@/components/TileGrid';
 import { PRIORITY_LEVELS } from '@/constants/callFields';
 import { CALL_TYPES, DISPATCH_TYPES } from '@/constants/callTypes';
 import { useAppSelector } from '@/hooks/useAppSelector';

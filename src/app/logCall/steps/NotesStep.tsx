@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { TextField } from '@/components/forms/TextField';
 import { Heading } from '@/components/Heading';
-import { TextField } from '@/components/TextField';
 import { MAX_TEXT_LENGTHS } from '@/constants/limits';
 
 import type { WizardProps } from '../useWizard';

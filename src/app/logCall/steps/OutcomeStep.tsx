@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { Disposition } from '@/api/generated';
+import { Tile } from '@/components/controls/Tile';
+import { TileGrid } from '@/components/forms/TileGrid';
 import { Heading } from '@/components/Heading';
-import { Tile } from '@/components/Tile';
-import { TileGrid } from '@/components/TileGrid';
 import { ACUITY_LEVELS, DISPOSITION_ICONS, DISPOSITION_LABELS, DISPOSITIONS } from '@/constants/callFields';
 import { hasPatient } from '@/lib/calls/callDraft';
 

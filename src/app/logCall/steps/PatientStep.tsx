@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
+import { Tile } from '@/components/controls/Tile';
+import { Banner } from '@/components/feedback/Banner';
+import { TileGrid } from '@/components/forms/TileGrid';
 import { Heading } from '@/components/Heading';
-import { Tile } from '@/components/Tile';
-import { TileGrid } from '@/components/TileGrid';
 import { AGE_BANDS, SEX_LABELS, SEXES } from '@/constants/callFields';
 import { formatAgeBand } from '@/lib/calls/formatting';
 

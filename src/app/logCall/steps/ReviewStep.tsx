@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
 import { DetailRow } from '@/components/calls/DetailRow';
 import { DiscardDraftSheet } from '@/components/calls/DiscardDraftSheet';
-import { Card } from '@/components/Card';
-import { DividedList } from '@/components/DividedList';
+import { Button } from '@/components/controls/Button';
 import { Heading } from '@/components/Heading';
+import { Card } from '@/components/layout/Card';
+import { DividedList } from '@/components/lists/DividedList';
 import { FlagReviewCard } from '@/components/scanner/FlagReviewCard';
-import { useDayAndTime } from '@/hooks/useDayAndTime';
+import { useDayAndTime } from '@/hooks/dates/useDayAndTime';
 import { isEditDraft } from '@/lib/calls/callDraft';
 import { summarizeSteps } from '@/lib/calls/summarizeDraft';
 import { findFirstInvalidStep, getStepError } from '@/lib/calls/validation';

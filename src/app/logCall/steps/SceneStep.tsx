@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { SafetyFlag } from '@/api/generated';
-import { Chip } from '@/components/Chip';
-import { Field } from '@/components/Field';
+import { Chip } from '@/components/controls/Chip';
+import { Tile } from '@/components/controls/Tile';
+import { Field } from '@/components/forms/Field';
+import { TileGrid } from '@/components/forms/TileGrid';
 import { Heading } from '@/components/Heading';
-import { Row } from '@/components/Row';
-import { Tile } from '@/components/Tile';
-import { TileGrid } from '@/components/TileGrid';
+import { Row } from '@/components/layout/Row';
 import { SAFETY_FLAG_LABELS, SAFETY_FLAGS, SETTING_VALUES, SETTINGS } from '@/constants/callFields';
 
 import type { WizardProps } from '../useWizard';

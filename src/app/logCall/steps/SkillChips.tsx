@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import type { SkillCode } from '@/api/generated';
 import { SkillResultFields } from '@/components/calls/SkillResultFields';
-import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
-import { DividedList } from '@/components/DividedList';
-import { Field } from '@/components/Field';
-import { Row } from '@/components/Row';
+import { Chip } from '@/components/controls/Chip';
+import { Field } from '@/components/forms/Field';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
+import { DividedList } from '@/components/lists/DividedList';
 import { SKILLS } from '@/constants/skills';
 import type { SkillGroup } from '@/lib/calls/shortcuts';
 import { createSkillEntryDraft, type SkillEntryDraft } from '@/lib/calls/skillEntryDraft';

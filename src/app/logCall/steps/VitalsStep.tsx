@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Button } from '@/components/controls/Button';
 import { Heading } from '@/components/Heading';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { MAX_VITAL_SETS } from '@/constants/limits';
 import {
   createVitalSetDraft,

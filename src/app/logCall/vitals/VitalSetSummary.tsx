@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { Card } from '@/components/layout/Card';
+import { ListRow } from '@/components/lists/ListRow';
 import { OFFSET_COLUMN, summarizeVitalSet } from '@/lib/calls/vitalColumns';
 import { toVitalSet, type VitalSetDraft } from '@/lib/calls/vitalSetDraft';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { NumberInput, type NumberInputProps } from '@/components/NumberInput';
+import { NumberInput, type NumberInputProps } from '@/components/forms/NumberInput';
 import { SPACING } from '@/constants/spacing';
 import { TYPOGRAPHY } from '@/constants/typography';
 import { useFontScale } from '@/hooks/useFontScale';

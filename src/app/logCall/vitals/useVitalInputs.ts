@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import type { NumberInputProps } from '@/components/NumberInput';
+import type { NumberInputProps } from '@/components/forms/NumberInput';
 import { VITAL_FIELD_LABELS, VITAL_FIELDS, type VitalField } from '@/constants/vitals';
 import {
   getVitalError,

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { Banner } from '@/components/feedback/Banner';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
 import { Heading } from '@/components/Heading';
-import { Screen } from '@/components/Screen';
-import { useIsPro } from '@/hooks/useIsPro';
+import { Screen } from '@/components/layout/Screen';
+import { useIsPro } from '@/hooks/billing/useIsPro';
 
 import { AccountDeletionSheet } from './AccountDeletionSheet';
 import { SettingsGroup } from '../SettingsGroup';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { CURRENT_PASSWORD_FIELD_PROPS } from '@/app/auth/fieldProps';
 import { useAuthForm } from '@/app/auth/useAuthForm';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { FieldError } from '@/components/FieldError';
-import { FormTextField } from '@/components/FormTextField';
-import { Sheet } from '@/components/Sheet';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { FieldError } from '@/components/forms/FieldError';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Sheet } from '@/components/sheets/Sheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useToast } from '@/hooks/useToast';
 import { accountDeletionSchema } from '@/lib/auth/schemas';

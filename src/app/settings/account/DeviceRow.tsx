@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { type Device, useRevokeDeviceMutation } from '@/api/generated';
-import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet';
+import { TextLink } from '@/components/controls/TextLink';
+import { ConfirmRequestSheet } from '@/components/sheets/ConfirmRequestSheet';
 import { Tag } from '@/components/Tag';
-import { TextLink } from '@/components/TextLink';
 import { toDayKey } from '@/lib/dates/dayKeys';
 import { formatDayWithYear } from '@/lib/dates/formatting';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useListDevicesQuery } from '@/api/generated';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { QueryBoundary } from '@/components/QueryBoundary';
-import { Screen } from '@/components/Screen';
-import { useQueryRefresh } from '@/hooks/useQueryRefresh';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { Screen } from '@/components/layout/Screen';
+import { useQueryRefresh } from '@/hooks/data/useQueryRefresh';
 
 import { DeviceRow } from './DeviceRow';
 import { SettingsGroup } from '../SettingsGroup';

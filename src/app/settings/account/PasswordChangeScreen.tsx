@@ -9,7 +9,7 @@ import {
   NEXT_KEY_PROPS,
 } from '@/app/auth/fieldProps';
 import { useAuthForm } from '@/app/auth/useAuthForm';
-import { FormTextField } from '@/components/FormTextField';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { useToast } from '@/hooks/useToast';
 import { passwordChangeSchema } from '@/lib/auth/schemas';
 

@@ -4,7 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { AuthScreen } from '@/app/auth/AuthScreen';
 import { ProfileFields } from '@/app/auth/ProfileFields';
 import { useAuthForm } from '@/app/auth/useAuthForm';
-import { FormExitGuard } from '@/components/FormExitGuard';
+import { FormExitGuard } from '@/components/forms/FormExitGuard';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useToast } from '@/hooks/useToast';

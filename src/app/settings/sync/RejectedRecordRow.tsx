@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import type { RecordType } from '@/api/generated';
 import { RECORD_TYPE_DISPLAY } from '@/constants/recordTypes';
+import { useDayAndTime } from '@/hooks/dates/useDayAndTime';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useDayAndTime } from '@/hooks/useDayAndTime';
 import { describeRejectedFields } from '@/lib/sync/describeRejectedFields';
 import { selectRecordTimestamp } from '@/store/records/selectors';
 import type { QueueEntry } from '@/store/sync/queueSlice';

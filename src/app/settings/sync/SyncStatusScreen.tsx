@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ListRow } from '@/components/ListRow';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { ListRow } from '@/components/lists/ListRow';
+import { useSyncRefresh } from '@/hooks/data/useSyncRefresh';
+import { useDayAndTime } from '@/hooks/dates/useDayAndTime';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useDayAndTime } from '@/hooks/useDayAndTime';
-import { useSyncRefresh } from '@/hooks/useSyncRefresh';
 import { formatCount } from '@/lib/text/formatCount';
 import { getRecordKey } from '@/store/records/rows';
 import { selectUnsyncedCounts } from '@/store/session/selectors';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { RecordType } from '@/api/generated';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { FieldError } from '@/components/FieldError';
+import { Button } from '@/components/controls/Button';
+import { Banner } from '@/components/feedback/Banner';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { FieldError } from '@/components/forms/FieldError';
 import { Heading } from '@/components/Heading';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { RECORD_TYPE_DISPLAY, RECORD_TYPES } from '@/constants/recordTypes';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { formatNumber } from '@/lib/text/formatCount';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { UnsyncedDataBanners } from '@/app/auth/UnsyncedDataBanners';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Sheet } from '@/components/Sheet';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { Sheet } from '@/components/sheets/Sheet';
 
 type IncompleteExportSheetProps = { isVisible: boolean; onClose: () => void; onConfirm: () => void };
 

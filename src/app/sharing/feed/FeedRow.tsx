@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import type { SharedCall } from '@/api/generated';
 import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/controls/Touchable';
 import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
-import { Section } from '@/components/Section';
-import { Touchable } from '@/components/Touchable';
+import { Row } from '@/components/layout/Row';
+import { Section } from '@/components/layout/Section';
 import { SECTION_GAP } from '@/constants/spacing';
 import { formatCount } from '@/lib/text/formatCount';
 

@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Community } from '@/api/generated';
 import { useGetSharedCallFeedInfiniteQuery } from '@/api/sharedCallFeed';
-import { AppRefreshControl } from '@/components/AppRefreshControl';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { OfflineBanner } from '@/components/OfflineBanner';
-import { QueryBoundary } from '@/components/QueryBoundary';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { AppRefreshControl } from '@/components/layout/AppRefreshControl';
 import { SPACING } from '@/constants/spacing';
+import { useQueryRefresh } from '@/hooks/data/useQueryRefresh';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useQueryRefresh } from '@/hooks/useQueryRefresh';
 import { selectIsOffline } from '@/store/connectivity/slice';
 
 import { FeedRow } from './FeedRow';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import type { PublicProfile, SharedCall } from '@/api/generated';
-import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { BlockSheet } from '@/components/moderation/BlockSheet';
 import { ReportSheet, type ReportTarget } from '@/components/moderation/ReportSheet';
+import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
 import { REPORTED_CONTENT_NOUNS } from '@/constants/communities';
 import { getDisplayName } from '@/lib/communities/formatting';
 import { describeDeletion, getContentType, type SharedContent } from '@/lib/sharing/sharedContent';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useDeleteReplyMutation, useDeleteSharedCallMutation } from '@/api/generated';
-import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet';
+import { ConfirmRequestSheet } from '@/components/sheets/ConfirmRequestSheet';
 import { describeDeletion, getContentType, type SharedContent } from '@/lib/sharing/sharedContent';
 
 type DeleteContentSheetProps = {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { type ReplyInput, useCreateReplyMutation } from '@/api/generated';
 import { MessageComposer } from '@/components/chat/MessageComposer';
-import { OfflineBanner } from '@/components/OfflineBanner';
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { useServerWrite } from '@/hooks/data/useServerWrite';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useIdempotentRequest } from '@/hooks/useIdempotentRequest';
-import { useServerWrite } from '@/hooks/useServerWrite';
 import { selectIsOffline } from '@/store/connectivity/slice';
 
 type ReplyComposerProps = { sharedCallId: string; onSent: () => void };

@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { getErrorMessage, isOfflineError } from '@/api/errors';
 import { useListCommunitiesQuery } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { RecipientField } from '@/components/forms/RecipientField';
 import { IconTile } from '@/components/IconTile';
-import { LoadingState } from '@/components/LoadingState';
-import { OptionSheet } from '@/components/OptionSheet';
-import { RecipientField } from '@/components/RecipientField';
+import { OptionSheet } from '@/components/sheets/OptionSheet';
 
 import type { ShareForm } from './useShareForm';
 

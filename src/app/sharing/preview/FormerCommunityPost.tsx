@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { type CallShare, useDeleteSharedCallMutation } from '@/api/generated';
-import { Banner } from '@/components/Banner';
-import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet';
+import { Banner } from '@/components/feedback/Banner';
+import { ConfirmRequestSheet } from '@/components/sheets/ConfirmRequestSheet';
 
 type FormerCommunityPostProps = { share: CallShare };
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
 import { AppText } from '@/components/AppText';
-import { Chip } from '@/components/Chip';
-import { Row } from '@/components/Row';
+import { Chip } from '@/components/controls/Chip';
+import { Row } from '@/components/layout/Row';
 import type { OmittableField } from '@/lib/sharing/buildSharePayload';
 import { listOmittableFields, OMITTABLE_FIELD_LABELS } from '@/lib/sharing/omittedFields';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Call } from '@/api/generated';
-import { Banner } from '@/components/Banner';
-import { Card } from '@/components/Card';
-import { FieldLabel } from '@/components/FieldLabel';
-import { TextField } from '@/components/TextField';
+import { Banner } from '@/components/feedback/Banner';
+import { FieldLabel } from '@/components/forms/FieldLabel';
+import { TextField } from '@/components/forms/TextField';
+import { Card } from '@/components/layout/Card';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { getRecognitionWarning } from '@/lib/sharing/getRecognitionWarning';
 import { describeOmissions } from '@/lib/sharing/omittedFields';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
 import { ReviewedSaveButtons } from '@/components/scanner/ReviewedSaveButtons';
 
 import type { ShareForm } from './useShareForm';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
-import { Centered } from '@/components/Centered';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { EmptyState } from '@/components/EmptyState';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Centered } from '@/components/layout/Centered';
+import { Screen } from '@/components/layout/Screen';
 import { FlagReviewCard } from '@/components/scanner/FlagReviewCard';
-import { Screen } from '@/components/Screen';
-import { useScrollToFlags } from '@/hooks/useScrollToFlags';
+import { useScrollToFlags } from '@/hooks/drafts/useScrollToFlags';
 
 import { CommunityPicker } from './CommunityPicker';
 import { FormerCommunityPost } from './FormerCommunityPost';

@@ -10,7 +10,7 @@ import {
   useListCommunitiesQuery,
   useShareCallMutation,
 } from '@/api/generated';
-import { type MessageDraft, useMessageDraft } from '@/hooks/useMessageDraft';
+import { type MessageDraft, useMessageDraft } from '@/hooks/drafts/useMessageDraft';
 import { useToast } from '@/hooks/useToast';
 import { buildSharePayload, type OmittableField } from '@/lib/sharing/buildSharePayload';
 

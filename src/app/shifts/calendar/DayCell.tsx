@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ShiftType } from '@/api/generated';
 import { ChartLabel } from '@/components/charts/ChartLabel';
-import { Touchable } from '@/components/Touchable';
+import { Touchable } from '@/components/controls/Touchable';
 import { SHIFT_TYPE_APPEARANCE } from '@/constants/shifts';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
 import { CallRow } from '@/components/calls/CallRow';
-import { Card } from '@/components/Card';
-import { DividedList } from '@/components/DividedList';
-import { ListRow } from '@/components/ListRow';
-import { Sheet } from '@/components/Sheet';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { Card } from '@/components/layout/Card';
+import { DividedList } from '@/components/lists/DividedList';
+import { ListRow } from '@/components/lists/ListRow';
+import { Sheet } from '@/components/sheets/Sheet';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import type { DayKey } from '@/lib/dates/dayKeys';
 import { formatLongDay } from '@/lib/dates/formatting';

@@ -4,10 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Shift } from '@/api/generated';
 import { ChartLabel } from '@/components/charts/ChartLabel';
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/controls/IconButton';
 import { LiveText } from '@/components/LiveText';
 import { SPACING } from '@/constants/spacing';
-import { useToday } from '@/hooks/useNow';
+import { useToday } from '@/hooks/dates/useNow';
 import type { DayKey } from '@/lib/dates/dayKeys';
 import { formatMonth } from '@/lib/dates/formatting';
 import { addMonthsToKey, getMonthStart, listMonthWeeks } from '@/lib/dates/months';

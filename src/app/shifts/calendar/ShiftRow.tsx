@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 
 import type { Shift } from '@/api/generated';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/lists/ListRow';
 import { SHIFT_TYPE_APPEARANCE } from '@/constants/shifts';
+import { useTimeFormat } from '@/hooks/dates/useTimeFormat';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { formatShiftDuration, formatShiftRange } from '@/lib/shifts/formatShift';
 import { selectRecordSyncStatus } from '@/store/sync/selectors';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { Shift } from '@/api/generated';
-import { Card } from '@/components/Card';
-import { DividedList } from '@/components/DividedList';
+import { Card } from '@/components/layout/Card';
+import { DividedList } from '@/components/lists/DividedList';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { toDayKey } from '@/lib/dates/dayKeys';
 import { formatLongDay } from '@/lib/dates/formatting';

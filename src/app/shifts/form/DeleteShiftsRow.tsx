@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Shift } from '@/api/generated';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/lists/ListRow';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { useLocalWrite } from '@/hooks/data/useLocalWrite';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useLocalWrite } from '@/hooks/useLocalWrite';
 import { useToast } from '@/hooks/useToast';
 import { formatCount } from '@/lib/text/formatCount';
 import { deleteRecords } from '@/store/records/thunks';

@@ -2,15 +2,15 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { FormExitGuard } from '@/components/FormExitGuard';
-import { Screen } from '@/components/Screen';
-import { Tile } from '@/components/Tile';
-import { TileGrid } from '@/components/TileGrid';
+import { Button } from '@/components/controls/Button';
+import { Tile } from '@/components/controls/Tile';
+import { Banner } from '@/components/feedback/Banner';
+import { FormExitGuard } from '@/components/forms/FormExitGuard';
+import { TileGrid } from '@/components/forms/TileGrid';
+import { Screen } from '@/components/layout/Screen';
 import { SHIFT_TYPE_APPEARANCE, SHIFT_TYPES } from '@/constants/shifts';
+import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useToday } from '@/hooks/useNow';
 import type { DayKey } from '@/lib/dates/dayKeys';
 import { selectShiftById } from '@/store/records/selectors';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { DateTimeField } from '@/components/DateTimeField';
+import { DateTimeField } from '@/components/forms/DateTimeField';
 import { formatShiftDuration } from '@/lib/shifts/formatShift';
 import { areShiftTimesValid, moveShiftStart } from '@/lib/shifts/shiftForm';
 import type { ShiftTimes } from '@/lib/shifts/shiftLookup';

@@ -5,9 +5,9 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { shallowEqual } from 'react-redux';
 
 import type { Shift, ShiftType } from '@/api/generated';
+import { useLocalWrite } from '@/hooks/data/useLocalWrite';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useLocalWrite } from '@/hooks/useLocalWrite';
 import { useToast } from '@/hooks/useToast';
 import { type DayKey, toDayKey } from '@/lib/dates/dayKeys';
 import {

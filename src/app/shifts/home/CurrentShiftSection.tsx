@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
 import { type ArcMarker, ShiftArc } from '@/components/charts/ShiftArc';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
 import { CALL_TYPES } from '@/constants/callTypes';
 import { findAcuityLevel, joinDetails } from '@/lib/calls/formatting';
 import { formatDuration } from '@/lib/dates/formatting';

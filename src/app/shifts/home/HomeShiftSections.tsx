@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useNow } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useNow } from '@/hooks/useNow';
 import { toDayKey } from '@/lib/dates/dayKeys';
 import { exceedsPreviousWeeks } from '@/lib/shifts/burnoutFlag';
 import { selectBurnoutFlag, selectDutyStatus } from '@/store/shifts/selectors';

@@ -2,7 +2,7 @@ import { formatDistanceStrict } from 'date-fns';
 import type { ReactElement } from 'react';
 
 import type { Shift } from '@/api/generated';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
 import { toDayKey } from '@/lib/dates/dayKeys';
 import { formatRelativeDay } from '@/lib/dates/formatting';
 

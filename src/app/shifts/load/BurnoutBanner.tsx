@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
-import { Inset } from '@/components/Inset';
+import { Banner } from '@/components/feedback/Banner';
+import { Inset } from '@/components/layout/Inset';
 import type { BurnoutFlag } from '@/lib/shifts/burnoutFlag';
 import { describeBurnoutFlag } from '@/lib/shifts/describeBurnoutFlag';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { WeeklyBarChart } from '@/components/charts/WeeklyBarChart';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
+import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useToday } from '@/hooks/useNow';
 import { selectBurnoutFlag, selectWeeklyLoads } from '@/store/shifts/selectors';
 
 import { BurnoutBanner } from './BurnoutBanner';

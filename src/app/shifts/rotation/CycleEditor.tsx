@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
 import { ChartLabel } from '@/components/charts/ChartLabel';
-import { FieldError } from '@/components/FieldError';
-import { Row } from '@/components/Row';
-import { Stepper } from '@/components/Stepper';
-import { Touchable } from '@/components/Touchable';
+import { Stepper } from '@/components/controls/Stepper';
+import { Touchable } from '@/components/controls/Touchable';
+import { FieldError } from '@/components/forms/FieldError';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
 import { CYCLE_LENGTH_LIMITS, type DayPattern } from '@/constants/rotations';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Tile } from '@/components/Tile';
-import { TileGrid } from '@/components/TileGrid';
+import { Tile } from '@/components/controls/Tile';
+import { TileGrid } from '@/components/forms/TileGrid';
 import { ROTATION_CODES, ROTATION_PRESETS, type RotationCode } from '@/constants/rotations';
 
 type RotationPresetFieldProps = { value: RotationCode; onChange: (rotationCode: RotationCode) => void };

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { DateTimeField } from '@/components/DateTimeField';
-import { Row } from '@/components/Row';
+import { DateTimeField } from '@/components/forms/DateTimeField';
+import { Row } from '@/components/layout/Row';
 import { formatDuration } from '@/lib/dates/formatting';
 import { combineDayAndMinute, getMinuteOfDay } from '@/lib/dates/wallClock';
 import { getMinutesUntil, type ShiftSchedule } from '@/lib/shifts/shiftSchedule';

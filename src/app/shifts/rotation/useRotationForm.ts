@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { ROTATION_PRESETS, type RotationCode } from '@/constants/rotations';
+import { useLocalWrite } from '@/hooks/data/useLocalWrite';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useLocalWrite } from '@/hooks/useLocalWrite';
 import { useToast } from '@/hooks/useToast';
 import type { DayKey } from '@/lib/dates/dayKeys';
 import {

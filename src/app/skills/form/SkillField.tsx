@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { SkillCategory, SkillCode } from '@/api/generated';
 import { SkillResultFields } from '@/components/calls/SkillResultFields';
-import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
-import { PickerField } from '@/components/PickerField';
-import { Row } from '@/components/Row';
+import { Chip } from '@/components/controls/Chip';
+import { PickerField } from '@/components/forms/PickerField';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
 import { SKILL_CODES, SKILLS } from '@/constants/skills';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { createSkillEntryDraft, type SkillEntryDraft } from '@/lib/calls/skillEntryDraft';

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { SkillCode, SkillEntry } from '@/api/generated';
+import { useLocalWrite } from '@/hooks/data/useLocalWrite';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useLocalWrite } from '@/hooks/useLocalWrite';
 import { useToast } from '@/hooks/useToast';
 import { createSkillEntryDraft } from '@/lib/calls/skillEntryDraft';
 import {

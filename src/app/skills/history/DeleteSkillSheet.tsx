@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { SKILLS } from '@/constants/skills';
+import { useLocalWrite } from '@/hooks/data/useLocalWrite';
+import { useDayAndTime } from '@/hooks/dates/useDayAndTime';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useDayAndTime } from '@/hooks/useDayAndTime';
-import { useLocalWrite } from '@/hooks/useLocalWrite';
 import { useToast } from '@/hooks/useToast';
 import type { LoggedSkill } from '@/lib/skills/skillLog';
 import { deleteLoggedSkill } from '@/store/skills/thunks';

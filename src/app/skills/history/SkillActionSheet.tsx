@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
+import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
 import { SKILLS } from '@/constants/skills';
-import { useToday } from '@/hooks/useNow';
+import { useToday } from '@/hooks/dates/useNow';
 import { describeLoggedSkill } from '@/lib/skills/formatting';
 import type { LoggedSkill } from '@/lib/skills/skillLog';
 

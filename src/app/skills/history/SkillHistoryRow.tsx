@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { SectionBand } from '@/components/SectionBand';
+import { SectionBand } from '@/components/layout/SectionBand';
+import { ListRow } from '@/components/lists/ListRow';
 import type { IconName } from '@/constants/icons';
+import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useToday } from '@/hooks/useNow';
 import { formatSkillEntry, joinDetails } from '@/lib/calls/formatting';
 import { describeLoggedSkill } from '@/lib/skills/formatting';
 import type { LoggedSkill } from '@/lib/skills/skillLog';

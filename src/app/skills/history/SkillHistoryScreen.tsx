@@ -2,15 +2,15 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react';
 
 import type { SkillCode } from '@/api/generated';
-import { Button } from '@/components/Button';
-import { Centered } from '@/components/Centered';
-import { DownloadBoundary } from '@/components/DownloadBoundary';
-import { EmptyState } from '@/components/EmptyState';
-import { RecordList } from '@/components/RecordList';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { DownloadBoundary } from '@/components/feedback/DownloadBoundary';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Centered } from '@/components/layout/Centered';
+import { Screen } from '@/components/layout/Screen';
+import { RecordList } from '@/components/lists/RecordList';
 import { SKILLS } from '@/constants/skills';
+import { usePaidFeature } from '@/hooks/billing/usePaidFeature';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { usePaidFeature } from '@/hooks/usePaidFeature';
 import type { LoggedSkill } from '@/lib/skills/skillLog';
 import { formatCount } from '@/lib/text/formatCount';
 import { selectSkillHistory } from '@/store/skills/selectors';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import type { DayRange } from '@/lib/calls/dayRanges';
 import { addDaysToKey, DAYS_PER_WEEK } from '@/lib/dates/dayKeys';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import type { SupportInbox } from '@/api/generated';
-import { DividedList } from '@/components/DividedList';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
-import { SwitchRow } from '@/components/SwitchRow';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
+import { ListRow } from '@/components/lists/ListRow';
+import { SwitchRow } from '@/components/lists/SwitchRow';
+import { useServerWrite } from '@/hooks/data/useServerWrite';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useServerWrite } from '@/hooks/useServerWrite';
 import { canAccept, listCurrentRequests } from '@/lib/support/requestStates';
 import { updateAvailability } from '@/store/support/thunks';
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SupportRequestKind } from '@/api/generated';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Section } from '@/components/Section';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { Section } from '@/components/layout/Section';
 import { SPACING } from '@/constants/spacing';
 
 import { AnonymitySwitch } from '../AnonymitySwitch';

@@ -7,11 +7,11 @@ import {
   useListSupportRequestsQuery,
 } from '@/api/generated';
 import type { SegmentProps } from '@/app/calls/segment';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { QueryBoundary } from '@/components/QueryBoundary';
-import { Screen } from '@/components/Screen';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { Screen } from '@/components/layout/Screen';
+import { useQueryRefresh } from '@/hooks/data/useQueryRefresh';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useQueryRefresh } from '@/hooks/useQueryRefresh';
 import { listCurrentRequests, listPastRequests } from '@/lib/support/requestStates';
 import { selectUser } from '@/store/session/selectors';
 

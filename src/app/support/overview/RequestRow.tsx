@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import type { SupportRequest, SupportRequestState } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/lists/ListRow';
 import { UnreadBadge } from '@/components/UnreadBadge';
 import type { IconName } from '@/constants/icons';
 import { ESCALATION_HOURS } from '@/constants/support';
-import { useDayAndTime } from '@/hooks/useDayAndTime';
-import { useNow } from '@/hooks/useNow';
+import { useDayAndTime } from '@/hooks/dates/useDayAndTime';
+import { useNow } from '@/hooks/dates/useNow';
 import { summarizeRequest } from '@/lib/support/formatting';
 import { canAccept, hasEnded, isOverdue } from '@/lib/support/requestStates';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { SupportRequest } from '@/api/generated';
-import { DividedList } from '@/components/DividedList';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
 import type { IconName } from '@/constants/icons';
 
 import { RequestRow } from './RequestRow';

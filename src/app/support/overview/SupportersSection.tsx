@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { PublicProfile } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
-import { DividedList } from '@/components/DividedList';
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
+import { ListRow } from '@/components/lists/ListRow';
 import { ROLE_LABELS } from '@/constants/roles';
 import { getDisplayName } from '@/lib/communities/formatting';
 

@@ -7,20 +7,20 @@ import {
   type SupportRequestKind,
   useCreateSupportRequestMutation,
 } from '@/api/generated';
-import { Card } from '@/components/Card';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { CrisisCard } from '@/components/crisis/CrisisCard';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { TextField } from '@/components/forms/TextField';
 import { Heading } from '@/components/Heading';
+import { Card } from '@/components/layout/Card';
+import { Screen } from '@/components/layout/Screen';
 import { FlagReviewCard } from '@/components/scanner/FlagReviewCard';
 import { ReviewedSaveButtons } from '@/components/scanner/ReviewedSaveButtons';
-import { Screen } from '@/components/Screen';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { TextField } from '@/components/TextField';
 import { REQUEST_KIND_VALUES, REQUEST_KINDS } from '@/constants/support';
-import { useHasCrisisLanguage } from '@/hooks/useHasCrisisLanguage';
+import { useHasCrisisLanguage } from '@/hooks/drafts/useHasCrisisLanguage';
+import { useMessageDraft } from '@/hooks/drafts/useMessageDraft';
+import { useScrollToFlags } from '@/hooks/drafts/useScrollToFlags';
 import { useIdempotentRequest } from '@/hooks/useIdempotentRequest';
-import { useMessageDraft } from '@/hooks/useMessageDraft';
-import { useScrollToFlags } from '@/hooks/useScrollToFlags';
 
 import { SupporterPicker } from './SupporterPicker';
 import { AnonymitySwitch } from '../AnonymitySwitch';

@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 
 import { type PublicProfile, useListSupportersQuery } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
-import { Field } from '@/components/Field';
+import { Field } from '@/components/forms/Field';
+import { RecipientField } from '@/components/forms/RecipientField';
 import { IconTile } from '@/components/IconTile';
-import { OptionSheet } from '@/components/OptionSheet';
-import { RecipientField } from '@/components/RecipientField';
+import { OptionSheet } from '@/components/sheets/OptionSheet';
 import { getDisplayName } from '@/lib/communities/formatting';
 import { describeRouting } from '@/lib/support/formatting';
 

@@ -6,7 +6,7 @@ import {
   useCloseSupportRequestMutation,
   useDeleteSupportRequestMutation,
 } from '@/api/generated';
-import { ConfirmRequestSheet } from '@/components/ConfirmRequestSheet';
+import { ConfirmRequestSheet } from '@/components/sheets/ConfirmRequestSheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { discardUnsentText } from '@/store/chat/unsentText';
 

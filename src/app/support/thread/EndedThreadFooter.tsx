@@ -2,8 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { SupportRequest } from '@/api/generated';
-import { Button } from '@/components/Button';
 import { ChannelNotice } from '@/components/channel/ChannelNotice';
+import { Button } from '@/components/controls/Button';
 
 import { UnsentDraftCard } from './UnsentDraftCard';
 

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { type SupportRequest, useAcceptSupportRequestMutation } from '@/api/generated';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { ConnectionBanner } from '@/components/ConnectionBanner';
-import { EmptyState } from '@/components/EmptyState';
-import { IconList, type IconListItem } from '@/components/IconList';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { Banner } from '@/components/feedback/Banner';
+import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Card } from '@/components/layout/Card';
+import { Screen } from '@/components/layout/Screen';
+import { IconList, type IconListItem } from '@/components/lists/IconList';
 import { ESCALATION_HOURS } from '@/constants/support';
+import { useServerWrite } from '@/hooks/data/useServerWrite';
+import { useDayAndTime } from '@/hooks/dates/useDayAndTime';
+import { useNow } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useDayAndTime } from '@/hooks/useDayAndTime';
-import { useNow } from '@/hooks/useNow';
-import { useServerWrite } from '@/hooks/useServerWrite';
 import { joinDetails } from '@/lib/calls/formatting';
 import { getRequesterRoleLabel, summarizeRequest } from '@/lib/support/formatting';
 import { isOverdue } from '@/lib/support/requestStates';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/Chip';
-import { Row } from '@/components/Row';
+import { Chip } from '@/components/controls/Chip';
+import { Row } from '@/components/layout/Row';
+import { useServerWrite } from '@/hooks/data/useServerWrite';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useServerWrite } from '@/hooks/useServerWrite';
 import { sendMessage } from '@/store/chat/sending';
 import { selectIsSocketConnected } from '@/store/socket/slice';
 

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import type { SupportRequest } from '@/api/generated';
 import { ChannelChat } from '@/components/channel/ChannelChat';
 import { ChannelNotice } from '@/components/channel/ChannelNotice';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
 import {
   describeEmptyThread,
   describeThreadPrivacy,

@@ -2,10 +2,10 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 
 import { useGetSupportRequestQuery } from '@/api/generated';
-import { QueryBoundary } from '@/components/QueryBoundary';
-import { Screen } from '@/components/Screen';
+import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { Screen } from '@/components/layout/Screen';
+import { useNotFoundEffect } from '@/hooks/data/useNotFoundEffect';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
-import { useNotFoundEffect } from '@/hooks/useNotFoundEffect';
 import { useToast } from '@/hooks/useToast';
 import { canAccept } from '@/lib/support/requestStates';
 import { discardUnsentText } from '@/store/chat/unsentText';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import type { SupportRequest } from '@/api/generated';
-import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/controls/IconButton';
 import { ReportSheet, type ReportTarget } from '@/components/moderation/ReportSheet';
+import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
 import { getPeerName } from '@/lib/support/formatting';
 
 import type { EndAction } from './EndRequestSheet';

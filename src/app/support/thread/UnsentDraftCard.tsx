@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { Row } from '@/components/Row';
-import { TextLink } from '@/components/TextLink';
+import { TextLink } from '@/components/controls/TextLink';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useCopyText } from '@/hooks/useCopyText';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CheckIn } from '@/api/generated';
 import { AppText } from '@/components/AppText';
-import { Row } from '@/components/Row';
+import { Row } from '@/components/layout/Row';
 import { RADII, SPACING } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
 import { listCheckInAnswers } from '@/lib/checkIns/summarizeCheckIn';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { CheckIn } from '@/api/generated';
-import { RecordRow } from '@/components/RecordRow';
+import { RecordRow } from '@/components/lists/RecordRow';
+import { useDayAndTime } from '@/hooks/dates/useDayAndTime';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useDayAndTime } from '@/hooks/useDayAndTime';
 import { joinDetails } from '@/lib/calls/formatting';
 import { summarizeCheckIn } from '@/lib/checkIns/summarizeCheckIn';
 import { selectRecordSyncStatus } from '@/store/sync/selectors';

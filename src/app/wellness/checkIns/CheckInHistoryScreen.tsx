@@ -2,9 +2,9 @@ import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import type { CheckIn } from '@/api/generated';
-import { RecordList } from '@/components/RecordList';
-import { Screen } from '@/components/Screen';
-import { SectionBand } from '@/components/SectionBand';
+import { Screen } from '@/components/layout/Screen';
+import { SectionBand } from '@/components/layout/SectionBand';
+import { RecordList } from '@/components/lists/RecordList';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectCheckIns } from '@/store/records/selectors';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
-import { LoadingState } from '@/components/LoadingState';
-import { Section } from '@/components/Section';
-import { useIsDownloading } from '@/hooks/useIsDownloading';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { Section } from '@/components/layout/Section';
+import { useIsDownloading } from '@/hooks/data/useIsDownloading';
 
 export function NoCheckInsSection(): ReactElement {
   const navigation = useNavigation();

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { DividedList } from '@/components/DividedList';
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
+import { ListRow } from '@/components/lists/ListRow';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectCheckIns } from '@/store/records/selectors';
 

@@ -2,15 +2,15 @@ import { groups } from 'd3-array';
 import { Fragment, type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { DividedList } from '@/components/DividedList';
-import { Divider } from '@/components/Divider';
 import { IconTile } from '@/components/IconTile';
-import { ListRow } from '@/components/ListRow';
-import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
+import { Divider } from '@/components/layout/Divider';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { DividedList } from '@/components/lists/DividedList';
+import { ListRow } from '@/components/lists/ListRow';
 import { HISTORY_DAY_COUNT, MIN_GROUP_DAY_COUNT, PATTERN_CONDITIONS } from '@/constants/patterns';
+import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useToday } from '@/hooks/useNow';
 import { describeInconclusiveCondition } from '@/lib/wellness/describeFindings';
 import { selectPatternReport } from '@/store/wellness/selectors';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
 import { HISTORY_DAY_COUNT } from '@/constants/patterns';
+import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useToday } from '@/hooks/useNow';
 import { describeRecovery } from '@/lib/wellness/describeFindings';
 import { selectRecovery } from '@/store/wellness/selectors';
 

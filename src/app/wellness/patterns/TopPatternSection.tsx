@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
+import { ListRow } from '@/components/lists/ListRow';
 import { PATTERN_CONDITIONS } from '@/constants/patterns';
+import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { useToday } from '@/hooks/useNow';
 import { describeMissingData } from '@/lib/wellness/describeFindings';
 import { selectPatternReport } from '@/store/wellness/selectors';
 

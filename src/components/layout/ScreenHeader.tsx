@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/controls/IconButton';
+import { CrisisHelpButton } from '@/components/crisis/CrisisHelpButton';
+import { SPACING } from '@/constants/spacing';
+import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
+import { useGoBack } from '@/hooks/useGoBack';
+
+export type ScreenHeaderProps = {
+  title?: string;
+  subtitle?: string;
+  /** A line above the title. */
+  overline?: string;
+  /** A header without a leading button has a large title. */
+  leading?: 'back' | 'close';
+  actions?: ReactNode;
+  /** Only for the Crisis Resources screen itself. */
+  isCrisisHelpHidden?: boolean;
+};
+
+const LEADING_BUTTONS = {
+  back: { icon: 'chevron-back', label: 'Go back' },
+  close: { icon: 'close', label: 'Close' },
+} as const;
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  overline,
+  leading,
+  actions,
+  isCrisisHelpHidden = false,
+}: ScreenHeaderProps): ReactElement {
+  const goBack = useGoBack();
+  const largeTitleVariant = overline === undefined ? 'title' : 'heading';
+
+  return (
+    <View style={styles.header}>
+      {leading && (
+        <View style={styles.leading}>
+          <IconButton {...LEADING_BUTTONS[leading]} color="text" iconSize={26} onPress={goBack} />
+        </View>
+      )}
+      <View style={styles.titles}>
+        {overline !== undefined && <HeaderCaption text={overline} />}
+        {title !== undefined && (
+          <AppText
+            role="heading"
+            variant={leading ? 'subheading' : largeTitleVariant}
+            numberOfLines={2}
+            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+        )}
+        {subtitle !== undefined && <HeaderCaption text={subtitle} />}
+      </View>
+      {!isCrisisHelpHidden && <CrisisHelpButton />}
+      {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+function HeaderCaption({ text }: { text: string }): ReactElement {
+  return (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      numberOfLines={2}
+      maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 64,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  // The negative margins align the glyphs, not their touch targets, with the screen's padding.
+  leading: { marginLeft: -SPACING.md },
+  actions: { flexDirection: 'row', marginRight: -SPACING.md },
+  titles: { flex: 1, paddingRight: SPACING.sm },
+});
