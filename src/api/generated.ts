@@ -1,20 +1,20 @@
-import { baseApi as api } from './baseApi';
+import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
-  'health',
-  'auth',
-  'accounts',
-  'sync',
-  'logbook',
-  'transfer',
-  'communities',
-  'sharing',
-  'chat',
-  'support',
-  'moderation',
-  'push',
-  'billing',
-  'companion',
-  'recaps',
+  "health",
+  "auth",
+  "accounts",
+  "sync",
+  "logbook",
+  "transfer",
+  "communities",
+  "sharing",
+  "chat",
+  "support",
+  "moderation",
+  "push",
+  "billing",
+  "companion",
+  "recaps",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -24,126 +24,154 @@ const injectedRtkApi = api
     endpoints: (build) => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ['health'],
+        providesTags: ["health"],
       }),
-      startRegistration: build.mutation<StartRegistrationApiResponse, StartRegistrationApiArg>({
+      startRegistration: build.mutation<
+        StartRegistrationApiResponse,
+        StartRegistrationApiArg
+      >({
         query: (queryArg) => ({
           url: `/auth/register`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.registration,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
       startSignIn: build.mutation<StartSignInApiResponse, StartSignInApiArg>({
         query: (queryArg) => ({
           url: `/auth/password`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.credentials,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
       verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/verify`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.codeVerification,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
       resendCode: build.mutation<ResendCodeApiResponse, ResendCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/resend`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.codeResend,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
-      startPasswordReset: build.mutation<StartPasswordResetApiResponse, StartPasswordResetApiArg>({
+      startPasswordReset: build.mutation<
+        StartPasswordResetApiResponse,
+        StartPasswordResetApiArg
+      >({
         query: (queryArg) => ({
           url: `/auth/password-reset`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.passwordResetRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
-      completePasswordReset: build.mutation<CompletePasswordResetApiResponse, CompletePasswordResetApiArg>({
+      completePasswordReset: build.mutation<
+        CompletePasswordResetApiResponse,
+        CompletePasswordResetApiArg
+      >({
         query: (queryArg) => ({
           url: `/auth/password-reset/verify`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.passwordReset,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
-      renewSession: build.mutation<RenewSessionApiResponse, RenewSessionApiArg>({
-        query: () => ({ url: `/auth/renew`, method: 'POST' }),
-        invalidatesTags: ['auth'],
-      }),
+      renewSession: build.mutation<RenewSessionApiResponse, RenewSessionApiArg>(
+        {
+          query: () => ({ url: `/auth/renew`, method: "POST" }),
+          invalidatesTags: ["auth"],
+        },
+      ),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
-        invalidatesTags: ['auth'],
+        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+        invalidatesTags: ["auth"],
       }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/profile` }),
-        providesTags: ['accounts'],
+        providesTags: ["accounts"],
       }),
-      updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
         query: (queryArg) => ({
           url: `/profile`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.profileUpdate,
         }),
-        invalidatesTags: ['accounts'],
+        invalidatesTags: ["accounts"],
       }),
-      changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
         query: (queryArg) => ({
           url: `/account/password`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.passwordChange,
         }),
-        invalidatesTags: ['accounts'],
+        invalidatesTags: ["accounts"],
       }),
-      startEmailChange: build.mutation<StartEmailChangeApiResponse, StartEmailChangeApiArg>({
+      startEmailChange: build.mutation<
+        StartEmailChangeApiResponse,
+        StartEmailChangeApiArg
+      >({
         query: (queryArg) => ({
           url: `/account/email`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.emailChangeRequest,
         }),
-        invalidatesTags: ['accounts'],
+        invalidatesTags: ["accounts"],
       }),
-      completeEmailChange: build.mutation<CompleteEmailChangeApiResponse, CompleteEmailChangeApiArg>({
+      completeEmailChange: build.mutation<
+        CompleteEmailChangeApiResponse,
+        CompleteEmailChangeApiArg
+      >({
         query: (queryArg) => ({
           url: `/account/email/verify`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.emailChange,
         }),
-        invalidatesTags: ['accounts'],
+        invalidatesTags: ["accounts"],
       }),
-      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
         query: (queryArg) => ({
           url: `/account`,
-          method: 'DELETE',
+          method: "DELETE",
           body: queryArg.accountDeletion,
         }),
-        invalidatesTags: ['accounts'],
+        invalidatesTags: ["accounts"],
       }),
       listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
         query: () => ({ url: `/devices` }),
-        providesTags: ['accounts'],
+        providesTags: ["accounts"],
       }),
-      revokeDevice: build.mutation<RevokeDeviceApiResponse, RevokeDeviceApiArg>({
-        query: (queryArg) => ({
-          url: `/devices/${queryArg.deviceId}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['accounts'],
-      }),
+      revokeDevice: build.mutation<RevokeDeviceApiResponse, RevokeDeviceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/devices/${queryArg.deviceId}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["accounts"],
+        },
+      ),
       syncRecords: build.mutation<SyncRecordsApiResponse, SyncRecordsApiArg>({
         query: (queryArg) => ({
           url: `/sync`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.syncRequest,
         }),
-        invalidatesTags: ['sync'],
+        invalidatesTags: ["sync"],
       }),
       listCalls: build.query<ListCallsApiResponse, ListCallsApiArg>({
         query: (queryArg) => ({
@@ -153,34 +181,34 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['logbook'],
+        providesTags: ["logbook"],
       }),
       createCall: build.mutation<CreateCallApiResponse, CreateCallApiArg>({
         query: (queryArg) => ({
           url: `/calls`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.callInput,
         }),
-        invalidatesTags: ['logbook'],
+        invalidatesTags: ["logbook"],
       }),
       getCall: build.query<GetCallApiResponse, GetCallApiArg>({
         query: (queryArg) => ({ url: `/calls/${queryArg.recordId}` }),
-        providesTags: ['logbook'],
+        providesTags: ["logbook"],
       }),
       replaceCall: build.mutation<ReplaceCallApiResponse, ReplaceCallApiArg>({
         query: (queryArg) => ({
           url: `/calls/${queryArg.recordId}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.callInput,
         }),
-        invalidatesTags: ['logbook'],
+        invalidatesTags: ["logbook"],
       }),
       deleteCall: build.mutation<DeleteCallApiResponse, DeleteCallApiArg>({
         query: (queryArg) => ({
           url: `/calls/${queryArg.recordId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['logbook'],
+        invalidatesTags: ["logbook"],
       }),
       listCheckIns: build.query<ListCheckInsApiResponse, ListCheckInsApiArg>({
         query: (queryArg) => ({
@@ -190,36 +218,48 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['logbook'],
+        providesTags: ["logbook"],
       }),
-      createCheckIn: build.mutation<CreateCheckInApiResponse, CreateCheckInApiArg>({
+      createCheckIn: build.mutation<
+        CreateCheckInApiResponse,
+        CreateCheckInApiArg
+      >({
         query: (queryArg) => ({
           url: `/check-ins`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.checkInInput,
         }),
-        invalidatesTags: ['logbook'],
+        invalidatesTags: ["logbook"],
       }),
       getCheckIn: build.query<GetCheckInApiResponse, GetCheckInApiArg>({
         query: (queryArg) => ({ url: `/check-ins/${queryArg.recordId}` }),
-        providesTags: ['logbook'],
+        providesTags: ["logbook"],
       }),
-      replaceCheckIn: build.mutation<ReplaceCheckInApiResponse, ReplaceCheckInApiArg>({
+      replaceCheckIn: build.mutation<
+        ReplaceCheckInApiResponse,
+        ReplaceCheckInApiArg
+      >({
         query: (queryArg) => ({
           url: `/check-ins/${queryArg.recordId}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.checkInInput,
         }),
-        invalidatesTags: ['logbook'],
+        invalidatesTags: ["logbook"],
       }),
-      deleteCheckIn: build.mutation<DeleteCheckInApiResponse, DeleteCheckInApiArg>({
+      deleteCheckIn: build.mutation<
+        DeleteCheckInApiResponse,
+        DeleteCheckInApiArg
+      >({
         query: (queryArg) => ({
           url: `/check-ins/${queryArg.recordId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['logbook'],
+        invalidatesTags: ["logbook"],
       }),
-      listJournalEntries: build.query<ListJournalEntriesApiResponse, ListJournalEntriesApiArg>({
+      listJournalEntries: build.query<
+        ListJournalEntriesApiResponse,
+        ListJournalEntriesApiArg
+      >({
         query: (queryArg) => ({
           url: `/journal-entries`,
           params: {
@@ -227,34 +267,46 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['logbook'],
+        providesTags: ["logbook"],
       }),
-      createJournalEntry: build.mutation<CreateJournalEntryApiResponse, CreateJournalEntryApiArg>({
+      createJournalEntry: build.mutation<
+        CreateJournalEntryApiResponse,
+        CreateJournalEntryApiArg
+      >({
         query: (queryArg) => ({
           url: `/journal-entries`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.journalEntryInput,
         }),
-        invalidatesTags: ['logbook'],
+        invalidatesTags: ["logbook"],
       }),
-      getJournalEntry: build.query<GetJournalEntryApiResponse, GetJournalEntryApiArg>({
+      getJournalEntry: build.query<
+        GetJournalEntryApiResponse,
+        GetJournalEntryApiArg
+      >({
         query: (queryArg) => ({ url: `/journal-entries/${queryArg.recordId}` }),
-        providesTags: ['logbook'],
+        providesTags: ["logbook"],
       }),
-      replaceJournalEntry: build.mutation<ReplaceJournalEntryApiResponse, ReplaceJournalEntryApiArg>({
+      replaceJournalEntry: build.mutation<
+        ReplaceJournalEntryApiResponse,
+        ReplaceJournalEntryApiArg
+      >({
         query: (queryArg) => ({
           url: `/journal-entries/${queryArg.recordId}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.journalEntryInput,
         }),
-        invalidatesTags: ['logbook'],
+        invalidatesTags: ["logbook"],
       }),
-      deleteJournalEntry: build.mutation<DeleteJournalEntryApiResponse, DeleteJournalEntryApiArg>({
+      deleteJournalEntry: build.mutation<
+        DeleteJournalEntryApiResponse,
+        DeleteJournalEntryApiArg
+      >({
         query: (queryArg) => ({
           url: `/journal-entries/${queryArg.recordId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['logbook'],
+        invalidatesTags: ["logbook"],
       }),
       listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
         query: (queryArg) => ({
@@ -264,36 +316,41 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['logbook'],
+        providesTags: ["logbook"],
       }),
       createShift: build.mutation<CreateShiftApiResponse, CreateShiftApiArg>({
         query: (queryArg) => ({
           url: `/shifts`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.shiftInput,
         }),
-        invalidatesTags: ['logbook'],
+        invalidatesTags: ["logbook"],
       }),
       getShift: build.query<GetShiftApiResponse, GetShiftApiArg>({
         query: (queryArg) => ({ url: `/shifts/${queryArg.recordId}` }),
-        providesTags: ['logbook'],
+        providesTags: ["logbook"],
       }),
-      replaceShift: build.mutation<ReplaceShiftApiResponse, ReplaceShiftApiArg>({
-        query: (queryArg) => ({
-          url: `/shifts/${queryArg.recordId}`,
-          method: 'PUT',
-          body: queryArg.shiftInput,
-        }),
-        invalidatesTags: ['logbook'],
-      }),
+      replaceShift: build.mutation<ReplaceShiftApiResponse, ReplaceShiftApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/shifts/${queryArg.recordId}`,
+            method: "PUT",
+            body: queryArg.shiftInput,
+          }),
+          invalidatesTags: ["logbook"],
+        },
+      ),
       deleteShift: build.mutation<DeleteShiftApiResponse, DeleteShiftApiArg>({
         query: (queryArg) => ({
           url: `/shifts/${queryArg.recordId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['logbook'],
+        invalidatesTags: ["logbook"],
       }),
-      listSkillEntries: build.query<ListSkillEntriesApiResponse, ListSkillEntriesApiArg>({
+      listSkillEntries: build.query<
+        ListSkillEntriesApiResponse,
+        ListSkillEntriesApiArg
+      >({
         query: (queryArg) => ({
           url: `/skill-entries`,
           params: {
@@ -301,143 +358,192 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['logbook'],
+        providesTags: ["logbook"],
       }),
-      createSkillEntry: build.mutation<CreateSkillEntryApiResponse, CreateSkillEntryApiArg>({
+      createSkillEntry: build.mutation<
+        CreateSkillEntryApiResponse,
+        CreateSkillEntryApiArg
+      >({
         query: (queryArg) => ({
           url: `/skill-entries`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.skillEntryInput,
         }),
-        invalidatesTags: ['logbook'],
+        invalidatesTags: ["logbook"],
       }),
-      getSkillEntry: build.query<GetSkillEntryApiResponse, GetSkillEntryApiArg>({
-        query: (queryArg) => ({ url: `/skill-entries/${queryArg.recordId}` }),
-        providesTags: ['logbook'],
-      }),
-      replaceSkillEntry: build.mutation<ReplaceSkillEntryApiResponse, ReplaceSkillEntryApiArg>({
+      getSkillEntry: build.query<GetSkillEntryApiResponse, GetSkillEntryApiArg>(
+        {
+          query: (queryArg) => ({ url: `/skill-entries/${queryArg.recordId}` }),
+          providesTags: ["logbook"],
+        },
+      ),
+      replaceSkillEntry: build.mutation<
+        ReplaceSkillEntryApiResponse,
+        ReplaceSkillEntryApiArg
+      >({
         query: (queryArg) => ({
           url: `/skill-entries/${queryArg.recordId}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.skillEntryInput,
         }),
-        invalidatesTags: ['logbook'],
+        invalidatesTags: ["logbook"],
       }),
-      deleteSkillEntry: build.mutation<DeleteSkillEntryApiResponse, DeleteSkillEntryApiArg>({
+      deleteSkillEntry: build.mutation<
+        DeleteSkillEntryApiResponse,
+        DeleteSkillEntryApiArg
+      >({
         query: (queryArg) => ({
           url: `/skill-entries/${queryArg.recordId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['logbook'],
+        invalidatesTags: ["logbook"],
       }),
       exportData: build.query<ExportDataApiResponse, ExportDataApiArg>({
         query: () => ({ url: `/export` }),
-        providesTags: ['transfer'],
+        providesTags: ["transfer"],
       }),
       importData: build.mutation<ImportDataApiResponse, ImportDataApiArg>({
         query: (queryArg) => ({
           url: `/import`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.importUpload,
         }),
-        invalidatesTags: ['transfer'],
+        invalidatesTags: ["transfer"],
       }),
-      listCommunities: build.query<ListCommunitiesApiResponse, ListCommunitiesApiArg>({
+      listCommunities: build.query<
+        ListCommunitiesApiResponse,
+        ListCommunitiesApiArg
+      >({
         query: () => ({ url: `/communities` }),
-        providesTags: ['communities'],
+        providesTags: ["communities"],
       }),
-      createCommunity: build.mutation<CreateCommunityApiResponse, CreateCommunityApiArg>({
+      createCommunity: build.mutation<
+        CreateCommunityApiResponse,
+        CreateCommunityApiArg
+      >({
         query: (queryArg) => ({
           url: `/communities`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.communityInput,
         }),
-        invalidatesTags: ['communities'],
+        invalidatesTags: ["communities"],
       }),
-      joinCommunity: build.mutation<JoinCommunityApiResponse, JoinCommunityApiArg>({
+      joinCommunity: build.mutation<
+        JoinCommunityApiResponse,
+        JoinCommunityApiArg
+      >({
         query: (queryArg) => ({
           url: `/communities/join`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.joinCodeInput,
         }),
-        invalidatesTags: ['communities'],
+        invalidatesTags: ["communities"],
       }),
       getCommunity: build.query<GetCommunityApiResponse, GetCommunityApiArg>({
         query: (queryArg) => ({ url: `/communities/${queryArg.communityId}` }),
-        providesTags: ['communities'],
+        providesTags: ["communities"],
       }),
-      updateCommunity: build.mutation<UpdateCommunityApiResponse, UpdateCommunityApiArg>({
+      updateCommunity: build.mutation<
+        UpdateCommunityApiResponse,
+        UpdateCommunityApiArg
+      >({
         query: (queryArg) => ({
           url: `/communities/${queryArg.communityId}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.communityInput,
         }),
-        invalidatesTags: ['communities'],
+        invalidatesTags: ["communities"],
       }),
-      deleteCommunity: build.mutation<DeleteCommunityApiResponse, DeleteCommunityApiArg>({
+      deleteCommunity: build.mutation<
+        DeleteCommunityApiResponse,
+        DeleteCommunityApiArg
+      >({
         query: (queryArg) => ({
           url: `/communities/${queryArg.communityId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['communities'],
+        invalidatesTags: ["communities"],
       }),
-      rotateJoinCode: build.mutation<RotateJoinCodeApiResponse, RotateJoinCodeApiArg>({
+      rotateJoinCode: build.mutation<
+        RotateJoinCodeApiResponse,
+        RotateJoinCodeApiArg
+      >({
         query: (queryArg) => ({
           url: `/communities/${queryArg.communityId}/join-code`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['communities'],
+        invalidatesTags: ["communities"],
       }),
-      transferAdmin: build.mutation<TransferAdminApiResponse, TransferAdminApiArg>({
+      transferAdmin: build.mutation<
+        TransferAdminApiResponse,
+        TransferAdminApiArg
+      >({
         query: (queryArg) => ({
           url: `/communities/${queryArg.communityId}/admin`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.adminInput,
         }),
-        invalidatesTags: ['communities'],
+        invalidatesTags: ["communities"],
       }),
-      updateMembership: build.mutation<UpdateMembershipApiResponse, UpdateMembershipApiArg>({
+      updateMembership: build.mutation<
+        UpdateMembershipApiResponse,
+        UpdateMembershipApiArg
+      >({
         query: (queryArg) => ({
           url: `/communities/${queryArg.communityId}/membership`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.membershipInput,
         }),
-        invalidatesTags: ['communities'],
+        invalidatesTags: ["communities"],
       }),
-      leaveCommunity: build.mutation<LeaveCommunityApiResponse, LeaveCommunityApiArg>({
+      leaveCommunity: build.mutation<
+        LeaveCommunityApiResponse,
+        LeaveCommunityApiArg
+      >({
         query: (queryArg) => ({
           url: `/communities/${queryArg.communityId}/membership`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['communities'],
+        invalidatesTags: ["communities"],
       }),
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
         query: (queryArg) => ({
           url: `/communities/${queryArg.communityId}/members`,
         }),
-        providesTags: ['communities'],
+        providesTags: ["communities"],
       }),
-      removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
-        query: (queryArg) => ({
-          url: `/communities/${queryArg.communityId}/members/${queryArg.memberId}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['communities'],
-      }),
-      listRemovedMembers: build.query<ListRemovedMembersApiResponse, ListRemovedMembersApiArg>({
+      removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/communities/${queryArg.communityId}/members/${queryArg.memberId}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["communities"],
+        },
+      ),
+      listRemovedMembers: build.query<
+        ListRemovedMembersApiResponse,
+        ListRemovedMembersApiArg
+      >({
         query: (queryArg) => ({
           url: `/communities/${queryArg.communityId}/removed-members`,
         }),
-        providesTags: ['communities'],
+        providesTags: ["communities"],
       }),
-      allowRemovedMember: build.mutation<AllowRemovedMemberApiResponse, AllowRemovedMemberApiArg>({
+      allowRemovedMember: build.mutation<
+        AllowRemovedMemberApiResponse,
+        AllowRemovedMemberApiArg
+      >({
         query: (queryArg) => ({
           url: `/communities/${queryArg.communityId}/removed-members/${queryArg.memberId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['communities'],
+        invalidatesTags: ["communities"],
       }),
-      listSharedCalls: build.query<ListSharedCallsApiResponse, ListSharedCallsApiArg>({
+      listSharedCalls: build.query<
+        ListSharedCallsApiResponse,
+        ListSharedCallsApiArg
+      >({
         query: (queryArg) => ({
           url: `/communities/${queryArg.communityId}/shared-calls`,
           params: {
@@ -445,53 +551,61 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['sharing'],
+        providesTags: ["sharing"],
       }),
       shareCall: build.mutation<ShareCallApiResponse, ShareCallApiArg>({
         query: (queryArg) => ({
           url: `/communities/${queryArg.communityId}/shared-calls`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.sharedCallInput,
         }),
-        invalidatesTags: ['sharing'],
+        invalidatesTags: ["sharing"],
       }),
-      listCallShares: build.query<ListCallSharesApiResponse, ListCallSharesApiArg>({
+      listCallShares: build.query<
+        ListCallSharesApiResponse,
+        ListCallSharesApiArg
+      >({
         query: (queryArg) => ({ url: `/calls/${queryArg.callId}/shares` }),
-        providesTags: ['sharing'],
+        providesTags: ["sharing"],
       }),
-      getSharedCall: build.query<GetSharedCallApiResponse, GetSharedCallApiArg>({
+      getSharedCall: build.query<GetSharedCallApiResponse, GetSharedCallApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/shared-calls/${queryArg.sharedCallId}`,
+          }),
+          providesTags: ["sharing"],
+        },
+      ),
+      deleteSharedCall: build.mutation<
+        DeleteSharedCallApiResponse,
+        DeleteSharedCallApiArg
+      >({
         query: (queryArg) => ({
           url: `/shared-calls/${queryArg.sharedCallId}`,
+          method: "DELETE",
         }),
-        providesTags: ['sharing'],
-      }),
-      deleteSharedCall: build.mutation<DeleteSharedCallApiResponse, DeleteSharedCallApiArg>({
-        query: (queryArg) => ({
-          url: `/shared-calls/${queryArg.sharedCallId}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['sharing'],
+        invalidatesTags: ["sharing"],
       }),
       listReplies: build.query<ListRepliesApiResponse, ListRepliesApiArg>({
         query: (queryArg) => ({
           url: `/shared-calls/${queryArg.sharedCallId}/replies`,
         }),
-        providesTags: ['sharing'],
+        providesTags: ["sharing"],
       }),
       createReply: build.mutation<CreateReplyApiResponse, CreateReplyApiArg>({
         query: (queryArg) => ({
           url: `/shared-calls/${queryArg.sharedCallId}/replies`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.replyInput,
         }),
-        invalidatesTags: ['sharing'],
+        invalidatesTags: ["sharing"],
       }),
       deleteReply: build.mutation<DeleteReplyApiResponse, DeleteReplyApiArg>({
         query: (queryArg) => ({
           url: `/shared-calls/${queryArg.sharedCallId}/replies/${queryArg.replyId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['sharing'],
+        invalidatesTags: ["sharing"],
       }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
         query: (queryArg) => ({
@@ -501,9 +615,12 @@ const injectedRtkApi = api
             before_sequence: queryArg.beforeSequence,
           },
         }),
-        providesTags: ['chat'],
+        providesTags: ["chat"],
       }),
-      listMessageChanges: build.query<ListMessageChangesApiResponse, ListMessageChangesApiArg>({
+      listMessageChanges: build.query<
+        ListMessageChangesApiResponse,
+        ListMessageChangesApiArg
+      >({
         query: (queryArg) => ({
           url: `/channels/${queryArg.channelId}/changes`,
           params: {
@@ -511,157 +628,219 @@ const injectedRtkApi = api
             after_revision: queryArg.afterRevision,
           },
         }),
-        providesTags: ['chat'],
+        providesTags: ["chat"],
       }),
-      deleteMessage: build.mutation<DeleteMessageApiResponse, DeleteMessageApiArg>({
+      deleteMessage: build.mutation<
+        DeleteMessageApiResponse,
+        DeleteMessageApiArg
+      >({
         query: (queryArg) => ({
           url: `/channels/${queryArg.channelId}/messages/${queryArg.messageId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['chat'],
+        invalidatesTags: ["chat"],
       }),
-      markChannelRead: build.mutation<MarkChannelReadApiResponse, MarkChannelReadApiArg>({
+      markChannelRead: build.mutation<
+        MarkChannelReadApiResponse,
+        MarkChannelReadApiArg
+      >({
         query: (queryArg) => ({
           url: `/channels/${queryArg.channelId}/read-marker`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.readMarkerInput,
         }),
-        invalidatesTags: ['chat'],
+        invalidatesTags: ["chat"],
       }),
-      listSupporters: build.query<ListSupportersApiResponse, ListSupportersApiArg>({
+      listSupporters: build.query<
+        ListSupportersApiResponse,
+        ListSupportersApiArg
+      >({
         query: () => ({ url: `/support/supporters` }),
-        providesTags: ['support'],
+        providesTags: ["support"],
       }),
-      getSupportInbox: build.query<GetSupportInboxApiResponse, GetSupportInboxApiArg>({
+      getSupportInbox: build.query<
+        GetSupportInboxApiResponse,
+        GetSupportInboxApiArg
+      >({
         query: () => ({ url: `/support/inbox` }),
-        providesTags: ['support'],
+        providesTags: ["support"],
       }),
-      updateAvailability: build.mutation<UpdateAvailabilityApiResponse, UpdateAvailabilityApiArg>({
+      updateAvailability: build.mutation<
+        UpdateAvailabilityApiResponse,
+        UpdateAvailabilityApiArg
+      >({
         query: (queryArg) => ({
           url: `/support/availability`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.availabilityInput,
         }),
-        invalidatesTags: ['support'],
+        invalidatesTags: ["support"],
       }),
-      listSupportRequests: build.query<ListSupportRequestsApiResponse, ListSupportRequestsApiArg>({
+      listSupportRequests: build.query<
+        ListSupportRequestsApiResponse,
+        ListSupportRequestsApiArg
+      >({
         query: () => ({ url: `/support/requests` }),
-        providesTags: ['support'],
+        providesTags: ["support"],
       }),
-      createSupportRequest: build.mutation<CreateSupportRequestApiResponse, CreateSupportRequestApiArg>({
+      createSupportRequest: build.mutation<
+        CreateSupportRequestApiResponse,
+        CreateSupportRequestApiArg
+      >({
         query: (queryArg) => ({
           url: `/support/requests`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.supportRequestInput,
         }),
-        invalidatesTags: ['support'],
+        invalidatesTags: ["support"],
       }),
-      getSupportRequest: build.query<GetSupportRequestApiResponse, GetSupportRequestApiArg>({
+      getSupportRequest: build.query<
+        GetSupportRequestApiResponse,
+        GetSupportRequestApiArg
+      >({
         query: (queryArg) => ({
           url: `/support/requests/${queryArg.requestId}`,
         }),
-        providesTags: ['support'],
+        providesTags: ["support"],
       }),
-      deleteSupportRequest: build.mutation<DeleteSupportRequestApiResponse, DeleteSupportRequestApiArg>({
+      deleteSupportRequest: build.mutation<
+        DeleteSupportRequestApiResponse,
+        DeleteSupportRequestApiArg
+      >({
         query: (queryArg) => ({
           url: `/support/requests/${queryArg.requestId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['support'],
+        invalidatesTags: ["support"],
       }),
-      acceptSupportRequest: build.mutation<AcceptSupportRequestApiResponse, AcceptSupportRequestApiArg>({
+      acceptSupportRequest: build.mutation<
+        AcceptSupportRequestApiResponse,
+        AcceptSupportRequestApiArg
+      >({
         query: (queryArg) => ({
           url: `/support/requests/${queryArg.requestId}/accept`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['support'],
+        invalidatesTags: ["support"],
       }),
-      closeSupportRequest: build.mutation<CloseSupportRequestApiResponse, CloseSupportRequestApiArg>({
+      closeSupportRequest: build.mutation<
+        CloseSupportRequestApiResponse,
+        CloseSupportRequestApiArg
+      >({
         query: (queryArg) => ({
           url: `/support/requests/${queryArg.requestId}/close`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['support'],
+        invalidatesTags: ["support"],
       }),
-      cancelSupportRequest: build.mutation<CancelSupportRequestApiResponse, CancelSupportRequestApiArg>({
+      cancelSupportRequest: build.mutation<
+        CancelSupportRequestApiResponse,
+        CancelSupportRequestApiArg
+      >({
         query: (queryArg) => ({
           url: `/support/requests/${queryArg.requestId}/cancel`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['support'],
+        invalidatesTags: ["support"],
       }),
-      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
-        query: (queryArg) => ({
-          url: `/reports`,
-          method: 'POST',
-          body: queryArg.reportInput,
-        }),
-        invalidatesTags: ['moderation'],
-      }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.reportInput,
+          }),
+          invalidatesTags: ["moderation"],
+        },
+      ),
       listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
         query: (queryArg) => ({
           url: `/communities/${queryArg.communityId}/reports`,
         }),
-        providesTags: ['moderation'],
+        providesTags: ["moderation"],
       }),
-      dismissReport: build.mutation<DismissReportApiResponse, DismissReportApiArg>({
+      dismissReport: build.mutation<
+        DismissReportApiResponse,
+        DismissReportApiArg
+      >({
         query: (queryArg) => ({
           url: `/communities/${queryArg.communityId}/reports/${queryArg.reportId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['moderation'],
+        invalidatesTags: ["moderation"],
       }),
-      listBlockedUsers: build.query<ListBlockedUsersApiResponse, ListBlockedUsersApiArg>({
+      listBlockedUsers: build.query<
+        ListBlockedUsersApiResponse,
+        ListBlockedUsersApiArg
+      >({
         query: () => ({ url: `/blocks` }),
-        providesTags: ['moderation'],
+        providesTags: ["moderation"],
       }),
       blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
         query: (queryArg) => ({
           url: `/blocks/${queryArg.userId}`,
-          method: 'PUT',
+          method: "PUT",
         }),
-        invalidatesTags: ['moderation'],
+        invalidatesTags: ["moderation"],
       }),
       unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
         query: (queryArg) => ({
           url: `/blocks/${queryArg.userId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['moderation'],
+        invalidatesTags: ["moderation"],
       }),
-      registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
+      registerPushToken: build.mutation<
+        RegisterPushTokenApiResponse,
+        RegisterPushTokenApiArg
+      >({
         query: (queryArg) => ({
           url: `/push-token`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.pushTokenInput,
         }),
-        invalidatesTags: ['push'],
+        invalidatesTags: ["push"],
       }),
-      unregisterPushToken: build.mutation<UnregisterPushTokenApiResponse, UnregisterPushTokenApiArg>({
-        query: () => ({ url: `/push-token`, method: 'DELETE' }),
-        invalidatesTags: ['push'],
+      unregisterPushToken: build.mutation<
+        UnregisterPushTokenApiResponse,
+        UnregisterPushTokenApiArg
+      >({
+        query: () => ({ url: `/push-token`, method: "DELETE" }),
+        invalidatesTags: ["push"],
       }),
-      getEntitlement: build.query<GetEntitlementApiResponse, GetEntitlementApiArg>({
+      getEntitlement: build.query<
+        GetEntitlementApiResponse,
+        GetEntitlementApiArg
+      >({
         query: () => ({ url: `/entitlement` }),
-        providesTags: ['billing'],
+        providesTags: ["billing"],
       }),
-      redeemReceipt: build.mutation<RedeemReceiptApiResponse, RedeemReceiptApiArg>({
+      redeemReceipt: build.mutation<
+        RedeemReceiptApiResponse,
+        RedeemReceiptApiArg
+      >({
         query: (queryArg) => ({
           url: `/entitlement/receipts`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.receiptInput,
         }),
-        invalidatesTags: ['billing'],
+        invalidatesTags: ["billing"],
       }),
-      sendAiMessage: build.mutation<SendAiMessageApiResponse, SendAiMessageApiArg>({
+      sendAiMessage: build.mutation<
+        SendAiMessageApiResponse,
+        SendAiMessageApiArg
+      >({
         query: (queryArg) => ({
           url: `/ai/messages`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.aiMessageInput,
         }),
-        invalidatesTags: ['companion'],
+        invalidatesTags: ["companion"],
       }),
-      listAiMessages: build.query<ListAiMessagesApiResponse, ListAiMessagesApiArg>({
+      listAiMessages: build.query<
+        ListAiMessagesApiResponse,
+        ListAiMessagesApiArg
+      >({
         query: (queryArg) => ({
           url: `/ai/messages`,
           params: {
@@ -670,43 +849,49 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['companion'],
+        providesTags: ["companion"],
       }),
-      deleteAiConversation: build.mutation<DeleteAiConversationApiResponse, DeleteAiConversationApiArg>({
+      deleteAiConversation: build.mutation<
+        DeleteAiConversationApiResponse,
+        DeleteAiConversationApiArg
+      >({
         query: (queryArg) => ({
           url: `/ai/messages`,
-          method: 'DELETE',
+          method: "DELETE",
           params: {
             call_id: queryArg.callId,
           },
         }),
-        invalidatesTags: ['companion'],
+        invalidatesTags: ["companion"],
       }),
-      listAiConversations: build.query<ListAiConversationsApiResponse, ListAiConversationsApiArg>({
+      listAiConversations: build.query<
+        ListAiConversationsApiResponse,
+        ListAiConversationsApiArg
+      >({
         query: () => ({ url: `/ai/conversations` }),
-        providesTags: ['companion'],
+        providesTags: ["companion"],
       }),
       deleteAllAiConversations: build.mutation<
         DeleteAllAiConversationsApiResponse,
         DeleteAllAiConversationsApiArg
       >({
-        query: () => ({ url: `/ai/conversations`, method: 'DELETE' }),
-        invalidatesTags: ['companion'],
+        query: () => ({ url: `/ai/conversations`, method: "DELETE" }),
+        invalidatesTags: ["companion"],
       }),
       listRecaps: build.query<ListRecapsApiResponse, ListRecapsApiArg>({
         query: () => ({ url: `/recaps` }),
-        providesTags: ['recaps'],
+        providesTags: ["recaps"],
       }),
       getRecap: build.query<GetRecapApiResponse, GetRecapApiArg>({
         query: (queryArg) => ({ url: `/recaps/${queryArg.recapId}` }),
-        providesTags: ['recaps'],
+        providesTags: ["recaps"],
       }),
       deleteRecap: build.mutation<DeleteRecapApiResponse, DeleteRecapApiArg>({
         query: (queryArg) => ({
           url: `/recaps/${queryArg.recapId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['recaps'],
+        invalidatesTags: ["recaps"],
       }),
       openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
         query: () => ({ url: `/socket.io/` }),
@@ -822,12 +1007,14 @@ export type DeleteCheckInApiResponse = unknown;
 export type DeleteCheckInApiArg = {
   recordId: string;
 };
-export type ListJournalEntriesApiResponse = /** status 200 OK */ JournalEntryPage;
+export type ListJournalEntriesApiResponse =
+  /** status 200 OK */ JournalEntryPage;
 export type ListJournalEntriesApiArg = {
   limit?: number;
   cursor?: string;
 };
-export type CreateJournalEntryApiResponse = /** status 201 Created */ JournalEntry;
+export type CreateJournalEntryApiResponse =
+  /** status 201 Created */ JournalEntry;
 export type CreateJournalEntryApiArg = {
   journalEntryInput: JournalEntryInput;
 };
@@ -944,7 +1131,8 @@ export type RemoveMemberApiArg = {
   communityId: string;
   memberId: string;
 };
-export type ListRemovedMembersApiResponse = /** status 200 OK */ PublicProfile[];
+export type ListRemovedMembersApiResponse =
+  /** status 200 OK */ PublicProfile[];
 export type ListRemovedMembersApiArg = {
   communityId: string;
 };
@@ -1020,9 +1208,11 @@ export type UpdateAvailabilityApiResponse = /** status 200 OK */ SupportInbox;
 export type UpdateAvailabilityApiArg = {
   availabilityInput: AvailabilityInput;
 };
-export type ListSupportRequestsApiResponse = /** status 200 OK */ SupportRequest[];
+export type ListSupportRequestsApiResponse =
+  /** status 200 OK */ SupportRequest[];
 export type ListSupportRequestsApiArg = void;
-export type CreateSupportRequestApiResponse = /** status 201 Created */ SupportRequest;
+export type CreateSupportRequestApiResponse =
+  /** status 201 Created */ SupportRequest;
 export type CreateSupportRequestApiArg = {
   supportRequestInput: SupportRequestInput;
 };
@@ -1034,15 +1224,18 @@ export type DeleteSupportRequestApiResponse = unknown;
 export type DeleteSupportRequestApiArg = {
   requestId: string;
 };
-export type AcceptSupportRequestApiResponse = /** status 200 OK */ SupportRequest;
+export type AcceptSupportRequestApiResponse =
+  /** status 200 OK */ SupportRequest;
 export type AcceptSupportRequestApiArg = {
   requestId: string;
 };
-export type CloseSupportRequestApiResponse = /** status 200 OK */ SupportRequest;
+export type CloseSupportRequestApiResponse =
+  /** status 200 OK */ SupportRequest;
 export type CloseSupportRequestApiArg = {
   requestId: string;
 };
-export type CancelSupportRequestApiResponse = /** status 200 OK */ SupportRequest;
+export type CancelSupportRequestApiResponse =
+  /** status 200 OK */ SupportRequest;
 export type CancelSupportRequestApiArg = {
   requestId: string;
 };
@@ -1140,7 +1333,7 @@ export type Credentials = {
   email: string;
   password: string;
 };
-export type Role = 'emt' | 'aemt' | 'paramedic' | 'student' | 'other';
+export type Role = "emt" | "aemt" | "paramedic" | "student" | "other";
 export type User = {
   id: string;
   email: string;
@@ -1201,78 +1394,78 @@ export type Device = {
   last_used_at: string;
 };
 export type DispatchType =
-  | 'abdominal_pain'
-  | 'allergic_reaction'
-  | 'altered_mental_status'
-  | 'animal_bite'
-  | 'assault'
-  | 'back_pain'
-  | 'behavioral'
-  | 'bleeding'
-  | 'breathing_problem'
-  | 'burns'
-  | 'cardiac_arrest'
-  | 'chest_pain'
-  | 'choking'
-  | 'diabetic_problem'
-  | 'drowning'
-  | 'electrocution'
-  | 'entrapment'
-  | 'eye_problem'
-  | 'fall'
-  | 'fire'
-  | 'hazmat'
-  | 'headache'
-  | 'heart_problem'
-  | 'heat_cold_exposure'
-  | 'interfacility_transfer'
-  | 'intercept'
-  | 'intoxication'
-  | 'lift_assist'
-  | 'medical_alarm'
-  | 'overdose'
-  | 'penetrating_trauma'
-  | 'pregnancy'
-  | 'seizure'
-  | 'sick_person'
-  | 'standby'
-  | 'stroke'
-  | 'traffic_crash'
-  | 'traumatic_injury'
-  | 'unconscious'
-  | 'unknown_problem'
-  | 'welfare_check'
-  | 'other';
+  | "abdominal_pain"
+  | "allergic_reaction"
+  | "altered_mental_status"
+  | "animal_bite"
+  | "assault"
+  | "back_pain"
+  | "behavioral"
+  | "bleeding"
+  | "breathing_problem"
+  | "burns"
+  | "cardiac_arrest"
+  | "chest_pain"
+  | "choking"
+  | "diabetic_problem"
+  | "drowning"
+  | "electrocution"
+  | "entrapment"
+  | "eye_problem"
+  | "fall"
+  | "fire"
+  | "hazmat"
+  | "headache"
+  | "heart_problem"
+  | "heat_cold_exposure"
+  | "interfacility_transfer"
+  | "intercept"
+  | "intoxication"
+  | "lift_assist"
+  | "medical_alarm"
+  | "overdose"
+  | "penetrating_trauma"
+  | "pregnancy"
+  | "seizure"
+  | "sick_person"
+  | "standby"
+  | "stroke"
+  | "traffic_crash"
+  | "traumatic_injury"
+  | "unconscious"
+  | "unknown_problem"
+  | "welfare_check"
+  | "other";
 export type Setting =
-  | 'home'
-  | 'street'
-  | 'care_facility'
-  | 'medical_facility'
-  | 'workplace'
-  | 'school'
-  | 'public_place'
-  | 'outdoors'
-  | 'other';
+  | "home"
+  | "street"
+  | "care_facility"
+  | "medical_facility"
+  | "workplace"
+  | "school"
+  | "public_place"
+  | "outdoors"
+  | "other";
 export type SafetyFlag =
-  | 'violence'
-  | 'weapon'
-  | 'traffic'
-  | 'hazmat'
-  | 'infection_exposure'
-  | 'fire'
-  | 'weather'
-  | 'animal'
-  | 'difficult_access';
-export type Sex = 'female' | 'male' | 'unknown';
+  | "violence"
+  | "weapon"
+  | "traffic"
+  | "hazmat"
+  | "infection_exposure"
+  | "fire"
+  | "weather"
+  | "animal"
+  | "difficult_access";
+export type Sex = "female" | "male" | "unknown";
 export type Disposition =
-  | 'transported'
-  | 'refused'
-  | 'treated_and_released'
-  | 'deceased'
-  | 'transferred_care'
-  | 'cancelled'
-  | 'no_patient';
-export type CallStatus = 'saved';
+  | "transported"
+  | "refused"
+  | "treated_and_released"
+  | "deceased"
+  | "transferred_care"
+  | "cancelled"
+  | "no_patient";
+export type CallStatus = "saved";
 export type VitalSet = {
   id: string;
   offset_min: number | null;
@@ -1285,61 +1478,61 @@ export type VitalSet = {
   glucose: number | null;
 };
 export type SkillCode =
-  | 'basic_airway_adjunct'
-  | 'upper_airway_suction'
-  | 'supraglottic_airway'
-  | 'endotracheal_intubation'
-  | 'endotracheal_suction'
-  | 'magill_foreign_body_removal'
-  | 'cricothyrotomy'
-  | 'oxygen_therapy'
-  | 'bag_valve_mask_ventilation'
-  | 'cpap'
-  | 'capnography'
-  | 'needle_decompression'
-  | 'ecg_12_lead_acquisition'
-  | 'ecg_interpretation'
-  | 'manual_cpr'
-  | 'mechanical_cpr'
-  | 'aed_defibrillation'
-  | 'manual_defibrillation'
-  | 'synchronized_cardioversion'
-  | 'transcutaneous_pacing'
-  | 'iv_access'
-  | 'io_access'
-  | 'fluid_bolus'
-  | 'oral_sublingual_medication'
-  | 'nebulized_medication'
-  | 'intranasal_medication'
-  | 'auto_injector_medication'
-  | 'intramuscular_injection'
-  | 'iv_bolus_medication'
-  | 'iv_infusion_medication'
-  | 'bleeding_control'
-  | 'tourniquet'
-  | 'wound_packing'
-  | 'chest_seal'
-  | 'extremity_splint'
-  | 'traction_splint'
-  | 'pelvic_binder'
-  | 'spinal_motion_restriction'
-  | 'normal_delivery'
-  | 'complicated_delivery'
-  | 'neonatal_resuscitation'
-  | 'blood_glucose_measurement'
-  | 'stroke_scale'
-  | 'mass_casualty_triage'
-  | 'verbal_deescalation'
-  | 'physical_restraint';
+  | "basic_airway_adjunct"
+  | "upper_airway_suction"
+  | "supraglottic_airway"
+  | "endotracheal_intubation"
+  | "endotracheal_suction"
+  | "magill_foreign_body_removal"
+  | "cricothyrotomy"
+  | "oxygen_therapy"
+  | "bag_valve_mask_ventilation"
+  | "cpap"
+  | "capnography"
+  | "needle_decompression"
+  | "ecg_12_lead_acquisition"
+  | "ecg_interpretation"
+  | "manual_cpr"
+  | "mechanical_cpr"
+  | "aed_defibrillation"
+  | "manual_defibrillation"
+  | "synchronized_cardioversion"
+  | "transcutaneous_pacing"
+  | "iv_access"
+  | "io_access"
+  | "fluid_bolus"
+  | "oral_sublingual_medication"
+  | "nebulized_medication"
+  | "intranasal_medication"
+  | "auto_injector_medication"
+  | "intramuscular_injection"
+  | "iv_bolus_medication"
+  | "iv_infusion_medication"
+  | "bleeding_control"
+  | "tourniquet"
+  | "wound_packing"
+  | "chest_seal"
+  | "extremity_splint"
+  | "traction_splint"
+  | "pelvic_binder"
+  | "spinal_motion_restriction"
+  | "normal_delivery"
+  | "complicated_delivery"
+  | "neonatal_resuscitation"
+  | "blood_glucose_measurement"
+  | "stroke_scale"
+  | "mass_casualty_triage"
+  | "verbal_deescalation"
+  | "physical_restraint";
 export type SkillCategory =
-  | 'airway'
-  | 'breathing'
-  | 'cardiac'
-  | 'vascular_access'
-  | 'medication'
-  | 'trauma'
-  | 'obstetric_neonatal'
-  | 'assessment_behavioral';
+  | "airway"
+  | "breathing"
+  | "cardiac"
+  | "vascular_access"
+  | "medication"
+  | "trauma"
+  | "obstetric_neonatal"
+  | "assessment_behavioral";
 export type CallSkillEntry = {
   skill_code: SkillCode;
   category: SkillCategory;
@@ -1369,7 +1562,7 @@ export type Call = {
   vital_sets: VitalSet[];
   skill_entries: CallSkillEntry[];
 };
-export type CheckInKind = 'general' | 'post_call';
+export type CheckInKind = "general" | "post_call";
 export type CheckIn = {
   id: string;
   updated_at: string;
@@ -1392,7 +1585,7 @@ export type JournalEntry = {
   is_conflict_copy: boolean;
   created_at: string;
 };
-export type ShiftType = 'day' | 'night' | '24h' | 'other';
+export type ShiftType = "day" | "night" | "24h" | "other";
 export type Shift = {
   id: string;
   updated_at: string;
@@ -1420,7 +1613,8 @@ export type RecordLists = {
   shifts: Shift[];
   skill_entries: SkillEntry[];
 };
-export type RecordType = 'calls' | 'check_ins' | 'journal_entries' | 'shifts' | 'skill_entries';
+export type RecordType =
+  "calls" | "check_ins" | "journal_entries" | "shifts" | "skill_entries";
 export type Deletion = {
   record_type: RecordType;
   id: string;
@@ -1644,7 +1838,7 @@ export type SkillEntryInput = {
   is_simulated?: boolean;
 };
 export type DataExport = {
-  format: 'tailboard-export';
+  format: "tailboard-export";
   version: number;
   exported_at: string;
   logbook: RecordLists;
@@ -1658,8 +1852,8 @@ export type ImportResult = {
 export type ImportUpload = {
   file: Blob;
 };
-export type CommunityKind = 'crew' | 'class' | 'agency';
-export type MessageKind = 'text' | 'crisis_resources';
+export type CommunityKind = "crew" | "class" | "agency";
+export type MessageKind = "text" | "crisis_resources";
 export type PublicProfile = {
   id: string;
   display_name: string | null;
@@ -1777,8 +1971,8 @@ export type MessagePage = {
 export type ReadMarkerInput = {
   sequence: number;
 };
-export type SupportRequestKind = 'talk' | 'check_in';
-export type SupportRequestState = 'open' | 'accepted' | 'closed' | 'cancelled';
+export type SupportRequestKind = "talk" | "check_in";
+export type SupportRequestState = "open" | "accepted" | "closed" | "cancelled";
 export type SupportRequest = {
   /** Also the channel id of the request's thread. */
   id: string;
@@ -1809,8 +2003,10 @@ export type SupportRequestInput = {
   preferred_supporter_id?: string | null;
   message?: string;
 };
-export type ReportedContentType = 'message' | 'shared_call' | 'reply' | 'support_thread';
-export type ReportReason = 'patient_information' | 'harassment' | 'spam' | 'other';
+export type ReportedContentType =
+  "message" | "shared_call" | "reply" | "support_thread";
+export type ReportReason =
+  "patient_information" | "harassment" | "spam" | "other";
 export type ReportInput = {
   /** The community or support request. */
   channel_id: string;
@@ -1834,8 +2030,8 @@ export type Report = {
 export type PushTokenInput = {
   token: string;
 };
-export type Tier = 'free' | 'pro';
-export type PlanId = 'monthly' | 'annual';
+export type Tier = "free" | "pro";
+export type PlanId = "monthly" | "annual";
 export type Entitlement = {
   tier: Tier;
   plan: PlanId | null;
@@ -1847,8 +2043,8 @@ export type Entitlement = {
 export type ReceiptInput = {
   receipt: string;
 };
-export type AiRole = 'user' | 'assistant';
-export type AiIntent = 'chat' | 'question' | 'patterns' | 'narrative';
+export type AiRole = "user" | "assistant";
+export type AiIntent = "chat" | "question" | "patterns" | "narrative";
 export type AiMessage = {
   id: string;
   call_id: string | null;
@@ -1861,14 +2057,18 @@ export type AiExchange = {
   message: AiMessage;
   reply: AiMessage;
 };
-export type AggregateMeasure = 'mood' | 'stress' | 'energy' | 'sleep';
+export type AggregateMeasure = "mood" | "stress" | "energy" | "sleep";
 export type AggregateMean = {
   measure: AggregateMeasure;
   mean: number;
   day_count: number;
 };
 export type AggregateCondition =
-  'night_shift' | 'twenty_four_hour_shift' | 'short_sleep' | 'critical_call' | 'high_volume';
+  | "night_shift"
+  | "twenty_four_hour_shift"
+  | "short_sleep"
+  | "critical_call"
+  | "high_volume";
 export type AggregatePattern = {
   measure: AggregateMeasure;
   mean: number;
@@ -1978,13 +2178,17 @@ export type SupportRequestEvent = {
 };
 export type ServerEvents = {
   message: Message;
-  'community:update': CommunityEvent;
-  'request:new': SupportRequestEvent;
-  'request:update': SupportRequestEvent;
+  "community:update": CommunityEvent;
+  "request:new": SupportRequestEvent;
+  "request:update": SupportRequestEvent;
   reminder: SupportRequestEvent;
 };
 export type PushType =
-  'community_message' | 'support_message' | 'support_request' | 'support_accepted' | 'support_reminder';
+  | "community_message"
+  | "support_message"
+  | "support_request"
+  | "support_accepted"
+  | "support_reminder";
 export type PushPayload = {
   type: PushType;
   /** The community or support request to open. */
