@@ -18,8 +18,12 @@ function loadAccount(userId: string): AppThunk<Promise<void>> {
     const { database, stateStorage } = await openAccountStorage(context.services, userId);
     try {
       const persistedState = await readPersistedState(stateStorage, userId);
-      const rows = await database.runExclusive((tables) => tables.readAllRows());
-      const { lastSyncedAt } = await database.runExclusive((tables) => tables.readSyncState());
+      const logbook = await database.runExclusive(async (tables) => ({
+        recordLists: await tables.readRecordLists(),
+        deletedCallIds: await tables.readDeletedIds('calls'),
+        unconfirmedVersions: await tables.readUnconfirmedVersions(),
+        lastSyncedAt: (await tables.readSyncState()).lastSyncedAt,
+      }));
 
       // Every write goes through context.account, so none can precede or follow a failed read.
       context.account = {
@@ -33,7 +37,7 @@ function loadAccount(userId: string): AppThunk<Promise<void>> {
         syncScheduler: createSyncScheduler((signal) => dispatch(runSyncAttempt(database, signal))),
       };
       dispatch(persistedStateRestored(persistedState));
-      dispatch(accountOpened({ rows, lastSyncedAt }));
+      dispatch(accountOpened(logbook));
     } catch (error) {
       await database.close();
       throw error;

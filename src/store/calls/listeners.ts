@@ -28,8 +28,7 @@ export function addCallListeners(startListening: AppStartListening): void {
   startListening({
     actionCreator: accountOpened,
     effect: ({ payload }, { dispatch }) => {
-      const tombstones = payload.rows.filter((row) => row.recordType === 'calls' && row.record === null);
-      for (const { id } of tombstones) {
+      for (const id of payload.deletedCallIds) {
         dispatch(convertToJournalDraft(`reflection:${id}`, id));
         dispatch(convertToJournalDraft(`checkInNote:${id}`, id));
       }

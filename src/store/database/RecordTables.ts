@@ -1,7 +1,8 @@
+import type { RecordLists, RecordType } from '@/api/generated';
 import type { SqlConnection } from '@/services/database';
 
 import { getRecordKey } from '../records/rows';
-import type { AnyRecord, RecordReference, RecordRow } from '../records/types';
+import type { AnyRecord, RecordReference, RecordRow, RecordVersion } from '../records/types';
 
 interface SyncProgress {
   cursor: string | null;
@@ -16,13 +17,20 @@ interface StoredSyncState extends SyncProgress {
 
 type SerializedRow = Omit<RecordRow, 'record'> & { json: string | null };
 
-const SELECT_ALL_ROWS = `
-  SELECT record_type AS recordType, id, json, updated_at AS updatedAt,
-         synced_updated_at AS syncedUpdatedAt, base_updated_at AS baseUpdatedAt
-  FROM records`;
+const SELECT_RECORDS = 'SELECT record_type AS recordType, json FROM records WHERE json IS NOT NULL';
+
+const SELECT_DELETED_IDS = 'SELECT id FROM records WHERE record_type = ? AND json IS NULL';
+
+const SELECT_UNCONFIRMED_VERSIONS = `
+  SELECT record_type AS recordType, id, updated_at AS updatedAt
+  FROM records
+  WHERE synced_updated_at IS NOT updated_at`;
 
 // A list is bound as one JSON parameter, so that any number of rows takes one atomic statement.
-const SELECT_REFERENCED_ROWS = `${SELECT_ALL_ROWS}
+const SELECT_REFERENCED_ROWS = `
+  SELECT record_type AS recordType, id, json, updated_at AS updatedAt,
+         synced_updated_at AS syncedUpdatedAt, base_updated_at AS baseUpdatedAt
+  FROM records
   WHERE (record_type, id) IN (SELECT value ->> 'recordType', value ->> 'id' FROM json_each(?))`;
 
 const UPSERT_ROWS = `
@@ -41,8 +49,30 @@ function parseRow(row: SerializedRow): RecordRow {
 export class RecordTables {
   constructor(private readonly connection: SqlConnection) {}
 
-  async readAllRows(): Promise<RecordRow[]> {
-    return (await this.connection.getAllAsync<SerializedRow>(SELECT_ALL_ROWS)).map(parseRow);
+  /** Returns every record that is not deleted, in no particular order. */
+  async readRecordLists(): Promise<RecordLists> {
+    const rows = await this.connection.getAllAsync<{ recordType: RecordType; json: string }>(SELECT_RECORDS);
+    const recordLists: RecordLists = {
+      calls: [],
+      check_ins: [],
+      journal_entries: [],
+      shifts: [],
+      skill_entries: [],
+    };
+    for (const { recordType, json } of rows) {
+      recordLists[recordType].push(JSON.parse(json));
+    }
+    return recordLists;
+  }
+
+  async readDeletedIds(recordType: RecordType): Promise<string[]> {
+    const rows = await this.connection.getAllAsync<{ id: string }>(SELECT_DELETED_IDS, recordType);
+    return rows.map((row) => row.id);
+  }
+
+  /** Returns the version of each record and tombstone that the server has not confirmed. */
+  readUnconfirmedVersions(): Promise<RecordVersion[]> {
+    return this.connection.getAllAsync<RecordVersion>(SELECT_UNCONFIRMED_VERSIONS);
   }
 
   /** Returns the rows that exist, keyed by getRecordKey. */

@@ -11,6 +11,8 @@ const MIGRATIONS = [
      base_updated_at TEXT,
      PRIMARY KEY (record_type, id)
    );
+   CREATE INDEX unconfirmed_records ON records (updated_at) WHERE synced_updated_at IS NOT updated_at;
+   CREATE INDEX tombstones ON records (record_type, id) WHERE json IS NULL;
    CREATE TABLE sync_state (device_id TEXT NOT NULL, cursor TEXT, last_synced_at TEXT);
    INSERT INTO sync_state (device_id) VALUES (lower(hex(randomblob(16))));`,
 ];

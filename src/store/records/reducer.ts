@@ -47,35 +47,46 @@ function applyChanges<Item extends AnyRecord>(
   return hasChanged ? mergeNewestFirst(unchangedRecords, savedRecords, getTimestamp) : records;
 }
 
+type BuildList = <Type extends RecordType>(
+  recordType: Type,
+  getTimestamp: (record: RecordsByType[Type]) => string,
+) => readonly RecordsByType[Type][];
+
+/** Calls `buildList` for each record type, with the getter of the timestamp that orders its list. */
+function buildState(buildList: BuildList): RecordsState {
+  return {
+    calls: buildList('calls', (call) => call.occurred_at),
+    check_ins: buildList('check_ins', (checkIn) => checkIn.created_at),
+    journal_entries: buildList('journal_entries', (entry) => entry.created_at),
+    shifts: buildList('shifts', (shift) => shift.starts_at),
+    skill_entries: buildList('skill_entries', (entry) => entry.performed_at),
+  };
+}
+
+function sortLists(unsortedLists: RecordsState): RecordsState {
+  return buildState((recordType, getTimestamp) =>
+    mergeNewestFirst([], unsortedLists[recordType], getTimestamp),
+  );
+}
+
 function applyRows(state: RecordsState, rows: RecordRow[]): RecordsState {
-  function updateList<Type extends RecordType>(
-    recordType: Type,
-    getTimestamp: (record: RecordsByType[Type]) => string,
-  ): readonly RecordsByType[Type][] {
+  return buildState((recordType, getTimestamp) => {
     const changedRows = rows.filter((row) => row.recordType === recordType);
     if (changedRows.length === 0) {
       return state[recordType];
     }
     return applyChanges(
       state[recordType],
-      changedRows.map((row) => [row.id, row.record as RecordsByType[Type] | null]),
+      changedRows.map((row) => [row.id, row.record as RecordsByType[typeof recordType] | null]),
       getTimestamp,
     );
-  }
-
-  return {
-    calls: updateList('calls', (call) => call.occurred_at),
-    check_ins: updateList('check_ins', (checkIn) => checkIn.created_at),
-    journal_entries: updateList('journal_entries', (entry) => entry.created_at),
-    shifts: updateList('shifts', (shift) => shift.starts_at),
-    skill_entries: updateList('skill_entries', (entry) => entry.performed_at),
-  };
+  });
 }
 
 /** A plain reducer, because createSlice would make Immer traverse and freeze the whole logbook. */
 export function recordsReducer(state = INITIAL_STATE, action: UnknownAction): RecordsState {
   if (accountOpened.match(action)) {
-    return applyRows(INITIAL_STATE, action.payload.rows);
+    return sortLists(action.payload.recordLists);
   }
   if (localRowsCommitted.match(action) || syncedRowsCommitted.match(action)) {
     return applyRows(state, action.payload);

@@ -1,12 +1,17 @@
 import { createAction } from '@reduxjs/toolkit';
 
+import type { RecordLists } from '@/api/generated';
+
 import type { ExpiredAccount } from './expiredAccounts';
-import type { RecordRow } from '../records/types';
+import type { RecordVersion } from '../records/types';
 
 /** All of the account's local data has loaded. The persisted slices are already restored. */
-export const accountOpened = createAction<{ rows: RecordRow[]; lastSyncedAt: string | null }>(
-  'session/accountOpened',
-);
+export const accountOpened = createAction<{
+  recordLists: RecordLists;
+  deletedCallIds: string[];
+  unconfirmedVersions: RecordVersion[];
+  lastSyncedAt: string | null;
+}>('session/accountOpened');
 
 export type CloseReason = 'signedOut' | 'expired';
 

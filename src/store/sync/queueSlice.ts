@@ -4,7 +4,7 @@ import type { FieldErrors } from '@/api/errors';
 
 import { localRowsCommitted, syncedRowsCommitted } from '../records/actions';
 import { getRecordKey, isRowConfirmed } from '../records/rows';
-import type { RecordRow, RecordVersion } from '../records/types';
+import type { RecordVersion } from '../records/types';
 import { accountOpened } from '../session/actions';
 
 const MAX_PERSISTED_ENTRY_COUNT = 1_000;
@@ -19,7 +19,10 @@ type SyncQueue = Record<string, QueueEntry>;
 
 const initialState: SyncQueue = {};
 
-export function buildQueueEntry({ recordType, id, updatedAt }: RecordRow, errors?: FieldErrors): QueueEntry {
+export function buildQueueEntry(
+  { recordType, id, updatedAt }: RecordVersion,
+  errors?: FieldErrors,
+): QueueEntry {
   return { recordType, id, updatedAt, errors };
 }
 
@@ -44,20 +47,19 @@ export const syncQueueSlice = createSlice({
         }
       }
     },
-    allRowsEnqueued(_queue, action: PayloadAction<RecordRow[]>) {
-      return buildSyncQueue(action.payload.map((row) => buildQueueEntry(row)));
+    allRowsEnqueued(_queue, action: PayloadAction<RecordVersion[]>) {
+      return buildSyncQueue(action.payload.map((version) => buildQueueEntry(version)));
     },
   },
   extraReducers(builder) {
     // The rows decide what is queued, because a crash can occur before the queue is stored.
     builder.addCase(accountOpened, (storedQueue, action) => {
-      const unconfirmedRows = action.payload.rows.filter((row) => !isRowConfirmed(row));
       return buildSyncQueue(
-        unconfirmedRows.map((row) => {
-          const storedEntry = storedQueue[getRecordKey(row)];
+        action.payload.unconfirmedVersions.map((version) => {
+          const storedEntry = storedQueue[getRecordKey(version)];
           return buildQueueEntry(
-            row,
-            storedEntry?.updatedAt === row.updatedAt ? storedEntry.errors : undefined,
+            version,
+            storedEntry?.updatedAt === version.updatedAt ? storedEntry.errors : undefined,
           );
         }),
       );

@@ -45,9 +45,8 @@ function syncBatch(database: RecordDatabase, batch: QueueEntry[]): AppThunk<Prom
 function enqueueAllRows(database: RecordDatabase): AppThunk<Promise<void>> {
   return (dispatch) =>
     database.runExclusive(async (tables) => {
-      const rows = await tables.readAllRows();
       await tables.resetSyncState();
-      dispatch(allRowsEnqueued(rows));
+      dispatch(allRowsEnqueued(await tables.readUnconfirmedVersions()));
     });
 }
 
