@@ -157,6 +157,7 @@ test('a first download, a failed backup and a rejected call', async ({ api, open
   const headers = { 'Access-Control-Allow-Origin': '*' };
   await page.route(syncUrl, () => {});
   await signIn(page, api, (await api.createAccount()).email);
+  await page.getByRole('progressbar').first().waitFor();
   await captureScreen(page, 'home-loading');
 
   await page.route(syncUrl, (route) => route.fulfill({ status: 500, headers }));

@@ -3,7 +3,7 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
-import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from './viewports';
+import { PHONE_INSETS, PHONE_VIEWPORT, SMALL_PHONE_INSETS, SMALL_PHONE_VIEWPORT } from './viewports';
 
 /** Layout callbacks and Skia redraws follow a resize or a theme change without an event to wait for. */
 const REDRAW_DELAY_MS = 300;
@@ -11,9 +11,15 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** The last variant restores the theme and viewport in which the tests run. */
 const VARIANTS = [
-  { suffix: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT, isAudited: true },
-  { suffix: 'small', colorScheme: 'dark', viewport: SMALL_PHONE_VIEWPORT, isAudited: false },
-  { suffix: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT, isAudited: true },
+  { suffix: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT, insets: PHONE_INSETS, isAudited: true },
+  {
+    suffix: 'small',
+    colorScheme: 'dark',
+    viewport: SMALL_PHONE_VIEWPORT,
+    insets: SMALL_PHONE_INSETS,
+    isAudited: false,
+  },
+  { suffix: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT, insets: PHONE_INSETS, isAudited: true },
 ] as const;
 
 async function findAccessibilityViolations(page: Page): Promise<string[]> {
@@ -31,10 +37,12 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
 /** Saves the current screen as screenshots/<area>/<name>.<variant>.png and checks its accessibility. */
 export async function captureScreen(page: Page, name: string) {
   const area = path.basename(test.info().file, '.screens.ts');
+  const devToolsSession = await page.context().newCDPSession(page);
 
-  for (const { suffix, colorScheme, viewport, isAudited } of VARIANTS) {
+  for (const { suffix, colorScheme, viewport, insets, isAudited } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
+    await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.waitForTimeout(REDRAW_DELAY_MS);
     await page.screenshot({ path: `screenshots/${area}/${name}.${suffix}.png` });
     if (isAudited) {
