@@ -131,6 +131,6 @@ describe('devices', () => {
 
     await openSettingsRow('Signed-in devices');
 
-    expect(await screen.findByText(/needs a connection to load your devices/)).toBeOnTheScreen();
+    expect(await screen.findByText('Your device list needs a connection.')).toBeOnTheScreen();
   });
 });
