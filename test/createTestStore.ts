@@ -35,7 +35,7 @@ const stopFunctions = new Map<DatabaseService, () => Promise<void>>();
 export async function stopTestStores() {
   await Promise.all([...stopFunctions.values()].map((stopStore) => stopStore()));
   stopFunctions.clear();
-  // Redux Toolkit notifies subscribers in an animation frame, which must run before Jest's teardown.
+  // A pending animation frame must run before Jest's teardown.
   await sleep(1);
 }
 

@@ -25,5 +25,7 @@ export function createAppStore(services: Services): AppStore {
       })
         .prepend(listeners.middleware)
         .concat(baseApi.middleware),
+    // By default, subscribers would learn of a query's result only in the next animation frame.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }
