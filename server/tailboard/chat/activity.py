@@ -17,6 +17,8 @@ from tailboard.database import db
 
 # A badge shows "99+", so a higher count is never displayed.
 MAX_UNREAD_COUNT = 100
+# The count reads at most this many of a channel's newest messages, whichever plan PostgreSQL picks.
+UNREAD_SCAN_LIMIT = 1_000
 
 
 @dataclass(frozen=True)
@@ -64,7 +66,8 @@ def _build_activity_query() -> Select[Channel, int, Message]:
         .correlate(Channel, ReadMarker)
     )
     unread_sequences = newest_sequences.where(
-        Message.author_id != user_id, Message.sequence > func.coalesce(ReadMarker.sequence, 0)
+        Message.author_id != user_id,
+        Message.sequence > func.greatest(ReadMarker.sequence, Channel.revision - UNREAD_SCAN_LIMIT),
     ).limit(bindparam("max_unread_count"))
     unread_count_query = select(func.count()).select_from(unread_sequences.subquery()).scalar_subquery()
     last_sequence = newest_sequences.limit(1).scalar_subquery()
