@@ -24,6 +24,9 @@ const MEASURES: readonly Measure[] = [
   { name: 'energy', label: 'Energy, of 5', color: 'energy', maxValue: RATING_LIMITS.max },
 ];
 
+/** Fits the longest label and value, so that the bars of all measures line up. */
+const COLUMN_WIDTHS = { label: 88, value: 38 };
+
 /** Omits a measure that was not reported, because it is missing and not 0. */
 export function ComparisonSection({ stats }: ComparisonSectionProps): ReactElement {
   function renderMeasure({ name, label, color, maxValue }: Measure): ReactElement | null {
@@ -36,7 +39,12 @@ export function ComparisonSection({ stats }: ComparisonSectionProps): ReactEleme
       baselineValue === null ? [] : [{ label: 'Usual', value: baselineValue, isMuted: true }];
     return (
       <View key={name} style={styles.measure}>
-        <BarList bars={[{ label, value }, ...baselineBars]} color={color} maxValue={maxValue} />
+        <BarList
+          bars={[{ label, value }, ...baselineBars]}
+          color={color}
+          maxValue={maxValue}
+          minColumnWidths={COLUMN_WIDTHS}
+        />
       </View>
     );
   }

@@ -16,6 +16,8 @@ type BarListProps = {
   color: ColorName;
   /** The value of a full-width bar. Defaults to the largest value. */
   maxValue?: number;
+  /** Minimum widths of the label and value columns at font scale 1, to align several lists. */
+  minColumnWidths?: { label: number; value: number };
 };
 
 const BAR_HEIGHT = 10;
@@ -30,13 +32,15 @@ export function BarList({
   bars,
   color,
   maxValue = Math.max(...bars.map((bar) => bar.value)),
+  minColumnWidths = { label: 0, value: 0 },
 }: BarListProps): ReactElement {
   const { colors } = useTheme();
   const fontScale = useFontScale();
   const maxLabelWidth = useIsLargeText() ? '60%' : '45%';
   // Every row reserves the same widths for its label and value, so that all bars have the same scale.
-  const [labelWidth, setLabelWidth] = useState(0);
-  const valueWidth = Math.max(...bars.map((bar) => getValueText(bar).length)) * DIGIT_WIDTH * fontScale;
+  const [labelWidth, setLabelWidth] = useState(minColumnWidths.label * fontScale);
+  const valueWidth =
+    Math.max(minColumnWidths.value, ...bars.map((bar) => getValueText(bar).length * DIGIT_WIDTH)) * fontScale;
 
   function handleLabelLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     setLabelWidth((currentWidth) => Math.max(currentWidth, layout.width));
