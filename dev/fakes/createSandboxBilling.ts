@@ -15,10 +15,29 @@ const PLANS: Plan[] = [
 /** Like a store's purchase history, the receipt belongs to the phone and outlives a sign-out. */
 const RECEIPT_KEY = 'sandboxReceipt';
 
+/** Returns null on a phone, where the outcome is chosen in a dialog. */
+function readBrowserOutcome(): string | null {
+  return Platform.OS === 'web' ? (localStorage.getItem('sandboxOutcome') ?? 'succeed') : null;
+}
+
+async function getPlans(): Promise<Plan[]> {
+  switch (readBrowserOutcome()) {
+    case 'plans-pending':
+      return new Promise(() => {});
+    case 'plans-fail':
+      throw new Error('The sandbox failed to load the plans: sandboxOutcome=plans-fail');
+    case 'plans-empty':
+      return [];
+    default:
+      return PLANS;
+  }
+}
+
 /** Stands in for the store's payment sheet. Resolves with `succeed`, `cancel`, `fail` or `expire`. */
 async function chooseOutcome(): Promise<string> {
-  if (Platform.OS === 'web') {
-    return localStorage.getItem('sandboxOutcome') ?? 'succeed';
+  const browserOutcome = readBrowserOutcome();
+  if (browserOutcome !== null) {
+    return browserOutcome;
   }
   return new Promise((resolve) => {
     // Android shows only three buttons, so there the alert is cancelled by dismissing it.
@@ -38,7 +57,7 @@ async function chooseOutcome(): Promise<string> {
 
 export function createSandboxBilling({ fetchEntitlement, redeemReceipt }: EntitlementClient): BillingService {
   return {
-    getPlans: async () => PLANS,
+    getPlans,
     getEntitlement: fetchEntitlement,
 
     async purchase(planId) {

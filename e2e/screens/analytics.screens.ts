@@ -2,13 +2,13 @@ import type { Page, Route } from '@playwright/test';
 
 import { buildShift } from '@test/factories';
 
-import { grantPro } from '../support/billing';
+import { grantPro, stubFreeTier } from '../support/billing';
 import { getButton, getRadio } from '../support/calls';
 import { getChartValue, openCallsSegment } from '../support/callsTab';
 import { captureScreen } from '../support/captureScreen';
 import { captureLoadingAndError, captureWithText } from '../support/captureStates';
 import { test } from '../support/fixtures';
-import { openSettings } from '../support/settings';
+import { openSettings, reactivateApp } from '../support/settings';
 import { signIn } from '../support/signIn';
 
 async function openYearView(page: Page) {
@@ -84,10 +84,11 @@ test('empty, loading, error and offline states', async ({ api, openDevice }) => 
   await page.context().setOffline(true);
   await openCallsSegment(page, 'Analytics');
   await captureScreen(page, 'empty-offline');
-  await captureLoadingAndError(page, `${api.apiUrl}/recaps`, 'recap-history', async () => {
-    await page.context().setOffline(false);
-    await getButton(page, 'All weekly recaps').click();
-  });
+  await getButton(page, 'All weekly recaps').click();
+  await captureWithText(page, 'needs a connection to load your recaps', 'recap-history-offline');
+  await captureLoadingAndError(page, `${api.apiUrl}/recaps`, 'recap-history', () =>
+    page.context().setOffline(false),
+  );
   await captureWithText(page, 'No recaps yet', 'recap-history-empty');
 });
 
@@ -112,4 +113,30 @@ test('first download and a long agency name', async ({ api, openDevice }) => {
   await getButton(page, /^Agency/).click();
   await getRadio(page, agencyLabel).click();
   await captureScreen(page, 'long-agency');
+});
+
+test('year view loading and locked states', async ({ api, openDevice }) => {
+  const page = await openDevice();
+  await page.route(`${api.apiUrl}/sync`, () => {});
+  await signIn(page, api, 'pro@example.com');
+
+  await openYearView(page);
+  await captureWithText(page, 'Loading your year', 'year-loading');
+  await stubFreeTier(page);
+  await captureWithText(page, 'Your year at a glance', 'year-locked');
+});
+
+test('recap loading, error, deleted and locked states', async ({ openDevice }) => {
+  const page = await openDevice('pro@example.com');
+  await openCallsSegment(page, 'Analytics');
+  await captureLoadingAndError(page, '**/recaps/*', 'recap', () => getButton(page, /^Your recap/).click());
+  await getButton(page, 'Delete recap').waitFor();
+
+  await page.route('**/recaps/*', (route) =>
+    route.fulfill({ status: 404, json: { code: 'not_found', message: 'Not found' } }),
+  );
+  await reactivateApp(page);
+  await captureWithText(page, 'This recap was deleted', 'recap-deleted');
+  await stubFreeTier(page);
+  await captureWithText(page, 'Full recaps', 'recap-locked');
 });

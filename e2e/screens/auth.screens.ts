@@ -1,4 +1,7 @@
+import { addHours } from 'date-fns';
+
 import { captureScreen } from '../support/captureScreen';
+import { captureWithText } from '../support/captureStates';
 import { expect, test } from '../support/fixtures';
 import { buildWrongCode, enterCode, submitCredentials } from '../support/signIn';
 
@@ -22,6 +25,9 @@ test('registration and onboarding', async ({ api, openDevice }) => {
 
   await page.getByRole('button', { name: 'Time zone' }).click();
   await captureScreen(page, 'time-zones');
+  await page.getByLabel('Search time zones').fill('Atlantis');
+  await captureWithText(page, 'No match', 'time-zones-no-match');
+  await page.getByLabel('Search time zones').clear();
 
   await page.getByRole('radio').first().click();
   await page.getByRole('button', { name: 'Sign out' }).click();
@@ -41,6 +47,9 @@ test('code entry and lockout', async ({ api, openDevice }) => {
   await enterCode(page, buildWrongCode(code, 5));
   await page.getByRole('timer').waitFor();
   await captureScreen(page, 'lockout');
+
+  await page.clock.setFixedTime(addHours(new Date(), 1));
+  await captureWithText(page, 'You can try again', 'lockout-ended');
 });
 
 test('sign-in and password reset', async ({ openDevice }) => {

@@ -2,7 +2,11 @@ import { buildCall, buildCallSkillEntry, buildShift, buildSyncResponse } from '@
 
 import { fillVitals, getButton, getCallRow, getRadio, logRoutineCall } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';
+import { captureWithText } from '../support/captureStates';
+import { signInWithPendingSync } from '../support/firstDownload';
 import { test } from '../support/fixtures';
+import { reactivateApp } from '../support/settings';
+import { createCall } from '../support/sharing';
 import { signIn } from '../support/signIn';
 
 const LONG_NAME = 'Maximiliana-Alexandrina Featherstonehaugh-Wolfeschlegel of the Northern District';
@@ -178,4 +182,22 @@ test('a first download, a failed backup and a rejected call', async ({ api, open
   await captureScreen(page, 'home-rejected');
   await getCallRow(page, 'Chest pain').click();
   await captureScreen(page, 'detail-rejected');
+});
+
+test('list loading state', async ({ api, openDevice }) => {
+  const page = await openDevice();
+  await signInWithPendingSync(page, api);
+  await page.getByRole('tab', { name: 'Calls' }).click();
+  await captureWithText(page, 'Loading your calls', 'list-loading');
+});
+
+test('an open call is deleted on another phone', async ({ api, openDevice }) => {
+  const account = await api.createAccount();
+  const call = await createCall(api, account);
+  const page = await openDevice(account.email);
+  await getCallRow(page, 'Chest pain').click();
+
+  await api.sendRequest('DELETE', `/calls/${call.id}`, { token: account.token });
+  await reactivateApp(page);
+  await captureWithText(page, "This call isn't in your logbook", 'detail-missing');
 });

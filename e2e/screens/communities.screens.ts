@@ -1,6 +1,6 @@
 import { getButton } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';
-import { captureLoadingAndError, captureWithText } from '../support/captureStates';
+import { captureLoadingAndError, captureOfflineState, captureWithText } from '../support/captureStates';
 import {
   createCommunity,
   getComposer,
@@ -9,6 +9,7 @@ import {
   sendChatMessage,
 } from '../support/communities';
 import { test } from '../support/fixtures';
+import { expectHome } from '../support/signIn';
 
 test('a member reads and writes in a community', async ({ openDevice }) => {
   const page = await openDevice('medic@example.com');
@@ -43,6 +44,7 @@ test('a new user joins or creates a community', async ({ api, openDevice }) => {
   await page.getByRole('tab', { name: 'Crew' }).click();
   await captureWithText(page, 'No communities yet', 'list-empty');
   await getButton(page, 'Join by code').click();
+  await captureOfflineState(page, 'join');
   await page.getByRole('textbox', { name: 'Join code' }).fill('ACDE-3467');
   await getButton(page, 'Join community').click();
   await captureWithText(page, 'No community has that code', 'join-error');
@@ -50,6 +52,7 @@ test('a new user joins or creates a community', async ({ api, openDevice }) => {
 
   await getButton(page, 'Create').click();
   await captureWithText(page, 'Who is it for?', 'create');
+  await captureOfflineState(page, 'create');
   await page
     .getByRole('textbox', { name: 'Name' })
     .fill('Tri-County Volunteer Ambulance and Rescue, Night Crew');
@@ -110,6 +113,7 @@ test('an admin moderates a community', async ({ api, openDevice }) => {
   await getButton(page, 'Send report').click();
   await getButton(page, '1 report to review').click();
   await captureWithText(page, 'The reporter wrote', 'reports');
+  await captureOfflineState(page, 'reports');
   await getButton(page, 'Go back').click();
 
   await page.getByRole('tab', { name: 'Members' }).click();
@@ -118,6 +122,7 @@ test('an admin moderates a community', async ({ api, openDevice }) => {
   await getButton(page, 'Remove from community').click();
   await getButton(page, 'Remove member').click();
   await captureWithText(page, 'Allow back', 'members-admin');
+  await captureOfflineState(page, 'members-admin');
   await getButton(page, /^Luis/).click();
   await getButton(page, 'Block').click();
   await captureWithText(page, 'Block Luis?', 'block');
@@ -125,6 +130,7 @@ test('an admin moderates a community', async ({ api, openDevice }) => {
 
   await getButton(page, 'Community settings').click();
   await captureWithText(page, 'Delete community', 'settings-admin');
+  await captureOfflineState(page, 'settings');
   await getButton(page, /^Edit community/).click();
   await captureWithText(page, 'Who is it for?', 'edit');
   await getButton(page, 'Save').click();
@@ -148,6 +154,34 @@ test('a user unblocks a member', async ({ api, openDevice }) => {
     getButton(page, 'Blocked users').click(),
   );
   await captureWithText(page, 'Unblock', 'blocked-users');
+  await captureOfflineState(page, 'blocked-users');
   await getButton(page, 'Unblock Alex').click();
   await captureWithText(page, 'Nobody is blocked', 'blocked-users-empty');
+});
+
+test('community loading and error states', async ({ api, openDevice }) => {
+  const admin = await api.createAccount();
+  const community = await createCommunity(api, admin);
+  const page = await openDevice(admin.email);
+  /** Only a push opens a community that is not in the cached list. */
+  async function launchFromPush() {
+    await page.reload();
+    await expectHome(page);
+    const push = { payload: { type: 'community_message', channel_id: community.id }, isOpened: true };
+    await page.evaluate(`triggerPush(${JSON.stringify(push)})`);
+  }
+
+  await captureLoadingAndError(page, '**/communities{,/*}', 'community', launchFromPush);
+  await captureLoadingAndError(page, '**/communities/*/members', 'members', () =>
+    page.getByRole('tab', { name: 'Members' }).click(),
+  );
+  await captureLoadingAndError(page, '**/communities{,/*}', 'settings', async () => {
+    await launchFromPush();
+    await getButton(page, 'Community settings').click();
+  });
+  await captureLoadingAndError(page, '**/communities/*/reports', 'reports', async () => {
+    await launchFromPush();
+    await getButton(page, 'Community settings').click();
+    await getButton(page, /^Reports/).click();
+  });
 });

@@ -2,7 +2,7 @@ import { subHours } from 'date-fns';
 
 import { getButton } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';
-import { captureLoadingAndError, captureWithText } from '../support/captureStates';
+import { captureLoadingAndError, captureOfflineState, captureWithText } from '../support/captureStates';
 import { getComposer } from '../support/communities';
 import { expect, test } from '../support/fixtures';
 import { getVisibleText } from '../support/getVisibleText';
@@ -79,6 +79,7 @@ test('supporter', async ({ openDevice }) => {
   await openRequest.click();
   await expect(getButton(page, 'Accept')).toBeVisible();
   await captureScreen(page, 'offer');
+  await captureOfflineState(page, 'offer');
 
   await getButton(page, 'Accept').click();
   await getButton(page, 'Send crisis resources').click();
@@ -133,4 +134,15 @@ test('a named request for one supporter', async ({ api, openDevice }) => {
   await getComposer(page).fill('I have time now, if you still want to talk it through.');
   await api.sendRequest('POST', `${requestPath}/close`, { token });
   await captureWithText(page, "You hadn't sent this", 'thread-closed');
+});
+
+test('inbox and supporter list loading and error states', async ({ openDevice }) => {
+  const supporterPage = await openDevice('supporter@example.com');
+  await captureLoadingAndError(supporterPage, '**/support/inbox', 'inbox', async () => {
+    await supporterPage.reload();
+    await openPeerSupport(supporterPage);
+  });
+
+  const page = await openDevice('empty@example.com');
+  await captureLoadingAndError(page, '**/support/supporters', 'supporters', () => openPeerSupport(page));
 });

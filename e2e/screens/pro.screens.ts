@@ -5,6 +5,7 @@ import { subMonths } from 'date-fns';
 import { expectPaywall, grantPro, setSandboxOutcome, startFreeTrial } from '../support/billing';
 import { getButton } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';
+import { captureLoadingAndError, captureOfflineState, captureWithText } from '../support/captureStates';
 import { sendCompanionText, tapCompanionOfNewCall, waitForReply } from '../support/companion';
 import { expect, test } from '../support/fixtures';
 import { openSettings } from '../support/settings';
@@ -31,6 +32,24 @@ test('paywall and consent', async ({ api, openDevice }) => {
   await startFreeTrial(page);
   await expect(page.getByText('Your free trial is active')).toBeHidden();
   await captureScreen(page, 'consent');
+});
+
+test('paywall without plans', async ({ api, openDevice }) => {
+  const page = await openDevice((await api.createAccount()).email);
+  await setSandboxOutcome(page, 'plans-pending');
+  await openSettings(page, 'Tailboard Pro');
+  await captureWithText(page, 'Loading plans', 'paywall-loading');
+  await getButton(page, 'Close').click();
+
+  await setSandboxOutcome(page, 'plans-fail');
+  await getButton(page, /^Tailboard Pro/).click();
+  await captureWithText(page, "Couldn't load the plans", 'paywall-plans-failed');
+
+  await setSandboxOutcome(page, 'plans-empty');
+  await getButton(page, 'Retry').click();
+  await captureWithText(page, "Purchases aren't available", 'paywall-unavailable');
+  await getButton(page, 'Restore purchase').click();
+  await captureWithText(page, 'No active plan found', 'paywall-nothing-to-restore');
 });
 
 test('active plan, and a conversation after it expires', async ({ api, openDevice }) => {
@@ -92,6 +111,7 @@ test('general conversation and history', async ({ openDevice }) => {
   await getButton(page, 'I agree').click();
   await expect(page.getByText('Start anywhere')).toBeVisible();
   await captureScreen(page, 'conversation-empty');
+  await captureOfflineState(page, 'conversation');
 
   await getButton(page, 'Patterns').click();
   await waitForReply(page);
@@ -108,4 +128,24 @@ test('general conversation and history', async ({ openDevice }) => {
   await getButton(page, 'Send').click();
   await expect(getButton(page, 'Retry')).toBeInViewport();
   await captureScreen(page, 'conversation-crisis-offline');
+});
+
+test('companion loading, error and offline states', async ({ api, openDevice }) => {
+  const account = await api.createAccount();
+  await grantPro(api, account);
+  const page = await openDevice(account.email);
+
+  await captureLoadingAndError(page, '**/ai/conversations', 'history', () =>
+    openSettings(page, 'Companion conversations'),
+  );
+  await getButton(page, 'Open the companion').click();
+  await captureLoadingAndError(page, '**/ai/messages*', 'conversation', () =>
+    getButton(page, 'I agree').click(),
+  );
+
+  await page.reload();
+  await openSettings(page);
+  await page.context().setOffline(true);
+  await getButton(page, /^Companion conversations/).click();
+  await captureWithText(page, 'needs a connection to load your conversations', 'history-offline');
 });

@@ -4,6 +4,7 @@ import { TEST_PASSWORD } from '@test/server/testApi';
 
 import { getButton, logRoutineCall } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';
+import { captureOfflineState } from '../support/captureStates';
 import { test } from '../support/fixtures';
 import { downloadExport, enableAppLock, openSettings, restoreFile, setVisibility } from '../support/settings';
 
@@ -32,6 +33,7 @@ test('settings and account', async ({ api, openDevice }) => {
   await switchToRow(page, 'Signed-in devices');
   await page.getByText('Last used').first().waitFor();
   await captureScreen(page, 'devices');
+  await captureOfflineState(page, 'devices-cached');
   await getButton(page, /^Sign out /)
     .first()
     .click();
@@ -45,6 +47,7 @@ test('settings and account', async ({ api, openDevice }) => {
 
   await switchToRow(page, 'Delete account');
   await captureScreen(page, 'deletion');
+  await captureOfflineState(page, 'deletion');
   await getButton(page, 'Continue').click();
   await page.getByLabel('Password', { exact: true }).fill('a wrong password');
   await getButton(page, 'Delete account').click();
@@ -72,6 +75,7 @@ test('backup, export and restore', async ({ openDevice }) => {
 
   await switchToRow(page, 'Restore');
   await captureScreen(page, 'restore');
+  await captureOfflineState(page, 'restore');
   await restoreFile(page, 'not an export');
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'restore-wrong-file');

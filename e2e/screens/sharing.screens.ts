@@ -93,3 +93,25 @@ test('shared calls', async ({ openDevice }) => {
   await getButton(page, 'Post options').click();
   await captureScreen(page, 'post-menu');
 });
+
+test('preview loading and error states', async ({ api, openDevice }) => {
+  const account = await api.createAccount();
+  await createCall(api, account);
+  const page = await openDevice(account.email);
+
+  await captureLoadingAndError(page, '**/communities', 'preview', async () => {
+    await page.reload();
+    await openSharePreview(page);
+  });
+});
+
+test('replies loading and error states', async ({ openDevice }) => {
+  const page = await openDevice('admin@example.com');
+  await openSharedCalls(page, 'B Shift, Station 4');
+
+  await captureLoadingAndError(page, '**/shared-calls/*/replies', 'replies', () =>
+    getButton(page, /\d replies$/)
+      .first()
+      .click(),
+  );
+});

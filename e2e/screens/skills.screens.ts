@@ -1,7 +1,9 @@
-import { grantPro, startFreeTrial } from '../support/billing';
+import { grantPro, startFreeTrial, stubFreeTier } from '../support/billing';
 import { getButton, getRadio } from '../support/calls';
 import { openCallsSegment, openSharedReport } from '../support/callsTab';
 import { captureScreen } from '../support/captureScreen';
+import { captureWithText } from '../support/captureStates';
+import { signInWithPendingSync } from '../support/firstDownload';
 import { test } from '../support/fixtures';
 import { signIn } from '../support/signIn';
 
@@ -78,4 +80,22 @@ test('first download', async ({ api, openDevice }) => {
   await getButton(page, 'Skills report').click();
   await page.getByText('These totals may be too low').waitFor();
   await captureScreen(page, 'report-loading');
+});
+
+test('history loading state', async ({ api, openDevice }) => {
+  const page = await openDevice();
+  await signInWithPendingSync(page, api);
+  await openCallsSegment(page, 'Skills');
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Skill history/).click();
+  await captureWithText(page, 'Loading your skills', 'history-loading');
+});
+
+test('category locked state', async ({ openDevice }) => {
+  const page = await openDevice('pro@example.com');
+  await page.getByText('Saved entries are backed up').waitFor();
+  await openCallsSegment(page, 'Skills');
+  await getButton(page, /^Access/).click();
+  await stubFreeTier(page);
+  await captureWithText(page, 'Part of Pro', 'category-locked');
 });

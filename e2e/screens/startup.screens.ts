@@ -1,5 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
+import { captureWithText } from '../support/captureStates';
 import { test } from '../support/fixtures';
+import { openSettings } from '../support/settings';
 import { openSignOutSheet } from '../support/signIn';
 
 test('expired session', async ({ api, openDevice }) => {
@@ -11,6 +13,16 @@ test('expired session', async ({ api, openDevice }) => {
   await page.reload();
   await page.getByText('You were signed out').waitFor();
   await captureScreen(page, 'expired-session');
+});
+
+test('account lost in a server restore', async ({ api, openDevice }) => {
+  const page = await openDevice('empty@example.com');
+  await page.route(`${api.apiUrl}/sync`, (route) =>
+    route.fulfill({ status: 401, json: { code: 'account_lost', message: 'Unauthorized' } }),
+  );
+
+  await page.reload();
+  await captureWithText(page, 'The server lost your account', 'lost-account');
 });
 
 test('draft at sign-out, then a missing key', async ({ openDevice }) => {
@@ -52,4 +64,13 @@ test('a failed read', async ({ openDevice }) => {
   await page.reload();
   await page.getByText("Your logbook didn't open").waitFor();
   await captureScreen(page, 'storage-error');
+});
+
+test('a render error', async ({ openDevice }) => {
+  const page = await openDevice('empty@example.com');
+  // The Devices screen throws on a response that is not an array.
+  await page.route('**/devices', (route) => route.fulfill({ json: {} }));
+
+  await openSettings(page, 'Signed-in devices');
+  await captureWithText(page, 'Need crisis help?', 'render-error');
 });

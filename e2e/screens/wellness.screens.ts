@@ -4,6 +4,7 @@ import { buildCall, buildCheckIn, buildJournalEntry } from '@test/factories';
 
 import { getButton, getCallRow, getRadio, saveRoutineCall } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';
+import { captureWithText } from '../support/captureStates';
 import { signInWithPendingSync } from '../support/firstDownload';
 import { expect, test } from '../support/fixtures';
 import {
@@ -78,6 +79,20 @@ test('first download', async ({ api, openDevice }) => {
   await signInWithPendingSync(page, api);
   await openWellnessTab(page);
   await captureScreen(page, 'loading');
+});
+
+test('journal loading state', async ({ api, openDevice }) => {
+  const page = await openDevice();
+  await signInWithPendingSync(page, api);
+  await openWellnessTab(page);
+  // Wellness links to the journal only when it has an entry or a draft.
+  await getButton(page, 'New entry').click();
+  await getEntryField(page).fill('Quiet shift.');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'All entries').click();
+  await page.getByRole('textbox', { name: 'Search' }).fill('kitchen');
+  await page.getByText('Entry saved').waitFor({ state: 'hidden' });
+  await captureWithText(page, 'Loading your journal', 'journal-loading');
 });
 
 test('long texts offline, then an emptied journal', async ({ api, openDevice }) => {

@@ -31,3 +31,11 @@ export async function captureLoadingAndError(
   await page.unroute(urlPattern);
   await getButton(page, 'Retry').click();
 }
+
+/** Captures the open screen with its offline banner, and ends online. */
+export async function captureOfflineState(page: Page, name: string) {
+  await page.context().setOffline(true);
+  await captureWithText(page, "You're offline", `${name}-offline`);
+  await page.context().setOffline(false);
+  await expect(getVisibleText(page, "You're offline")).toBeHidden();
+}

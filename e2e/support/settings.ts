@@ -33,6 +33,12 @@ export async function setVisibility(page: Page, visibilityState: 'visible' | 'hi
   }, visibilityState);
 }
 
+/** Returns from the background, which starts a sync and refetches server data. */
+export async function reactivateApp(page: Page) {
+  await setVisibility(page, 'hidden');
+  await setVisibility(page, 'visible');
+}
+
 /** Starts on the Export screen, and returns the content of the shared file. */
 export async function downloadExport(page: Page) {
   const download = page.waitForEvent('download');
