@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { buildCall } from '@test/factories';
+import { buildCall } from '@test/factories/records';
 import type { TestAccount, TestApi } from '@test/server/testApi';
 
 import { grantPro } from './support/billing';

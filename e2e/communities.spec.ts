@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { buildJournalEntry } from '@test/factories';
+import { buildJournalEntry } from '@test/factories/records';
 import type { TestApi } from '@test/server/testApi';
 
 import { getButton } from './support/calls';

@@ -1,6 +1,6 @@
 import { subMonths } from 'date-fns';
 
-import { buildSkillEntry } from '@test/factories';
+import { buildSkillEntry } from '@test/factories/records';
 import type { TestAccount, TestApi } from '@test/server/testApi';
 
 import { expectPaywall, grantPro, startFreeTrial } from './support/billing';

@@ -1,6 +1,6 @@
 import type { Page, Route } from '@playwright/test';
 
-import { buildShift } from '@test/factories';
+import { buildShift } from '@test/factories/records';
 
 import { grantPro, stubFreeTier } from '../support/billing';
 import { getButton, getRadio } from '../support/calls';

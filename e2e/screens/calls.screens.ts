@@ -1,4 +1,4 @@
-import { buildCall, buildCallSkillEntry, buildShift, buildSyncResponse } from '@test/factories';
+import { buildCall, buildCallSkillEntry, buildShift, buildSyncResponse } from '@test/factories/records';
 
 import { fillVitals, getButton, getCallRow, getRadio, logRoutineCall } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addHours, startOfHour } from 'date-fns';
 
-import { buildCall, buildShift } from '@test/factories';
+import { buildCall, buildShift } from '@test/factories/records';
 import type { TestApi } from '@test/server/testApi';
 
 import { getButton } from '../support/calls';

@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns';
 
-import { buildCall, buildCheckIn, buildJournalEntry } from '@test/factories';
+import { buildCall, buildCheckIn, buildJournalEntry } from '@test/factories/records';
 
 import { getButton, getCallRow, getRadio, saveRoutineCall } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';

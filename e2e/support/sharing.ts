@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Call } from '@/api/generated';
-import { buildCall, buildCallSkillEntry, buildVitalSet } from '@test/factories';
+import { buildCall, buildCallSkillEntry, buildVitalSet } from '@test/factories/records';
 import type { TestAccount, TestApi } from '@test/server/testApi';
 
 import { getButton, getCallRow } from './calls';

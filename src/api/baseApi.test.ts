@@ -1,9 +1,9 @@
 import { selectIsOffline } from '@/store/connectivity/slice';
 import { selectExpiredAccount } from '@/store/session/selectors';
-import { createTestStore } from '@test/createTestStore';
-import { advanceClock, flushPromises, installFakeClock } from '@test/fakeClock';
 import { buildErrorResponse, createFakeServer } from '@test/fakes/createFakeServer';
 import { createFakeServices } from '@test/fakes/createFakeServices';
+import { advanceClock, flushPromises, installFakeClock } from '@test/fakes/fakeClock';
+import { createTestStore } from '@test/store/createTestStore';
 
 import { getErrorMessage, isOfflineError } from './errors';
 import { api } from './generated';

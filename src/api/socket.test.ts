@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 
 import { io } from 'socket.io-client';
 
-import { advanceClock, installFakeClock } from '@test/fakeClock';
+import { advanceClock, installFakeClock } from '@test/fakes/fakeClock';
 
 import { createSocketClient, type ServerEventHandlers } from './socket';
 

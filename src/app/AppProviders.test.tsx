@@ -3,8 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { AppText } from '@/components/AppText';
 import { PALETTES } from '@/constants/colors';
 import { preferencesChanged } from '@/store/preferences/slice';
-import { renderWithStore } from '@test/renderWithStore';
-import { pressButton } from '@test/userActions';
+import { pressButton } from '@test/actions/presses';
+import { renderWithStore } from '@test/render/renderWithStore';
 
 it.each(['light', 'dark'])('applies the stored %s theme to components and native UI', async (theme) => {
   const { store, services } = await renderWithStore(<AppText>Content</AppText>);

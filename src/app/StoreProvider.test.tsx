@@ -4,8 +4,8 @@ import { Text } from 'react-native';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useServices } from '@/hooks/useServices';
 import { selectUser } from '@/store/session/selectors';
-import { buildUser } from '@test/factories';
-import { renderWithStore } from '@test/renderWithStore';
+import { buildUser } from '@test/factories/records';
+import { renderWithStore } from '@test/render/renderWithStore';
 
 function UserEmail() {
   return <Text>{useAppSelector(selectUser)?.email}</Text>;

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ChannelMessages } from '@/components/channel/ChannelMessages';
-import { openWizardStep } from '@test/callFlows';
-import { buildCommunity } from '@test/communityFactories';
-import { openCommunity, stubCommunity } from '@test/communityFlows';
-import { buildCall, buildCheckIn, buildJournalEntry } from '@test/factories';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildCommunity } from '@test/factories/communities';
+import { buildCall, buildCheckIn, buildJournalEntry } from '@test/factories/records';
 import { createFakeServer } from '@test/fakes/createFakeServer';
-import { renderApp } from '@test/renderApp';
-import { pressButton, pressControl } from '@test/userActions';
-import { finishTransitions, installWellnessClock } from '@test/wellnessScreens';
+import { renderApp } from '@test/render/renderApp';
+import { openWizardStep } from '@test/screens/callWizard';
+import { openCommunity, stubCommunity } from '@test/screens/communities';
+import { finishTransitions, installWellnessClock } from '@test/screens/wellness';
 
 import { CallsScreen } from './calls/CallsScreen';
 import { CrewScreen } from './crew/CrewScreen';

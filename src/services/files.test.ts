@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { installFakeClock } from '@test/fakeClock';
+import { installFakeClock } from '@test/fakes/fakeClock';
 
 import { deviceFiles, SHARED_FILE_LIFETIME_MS } from './files';
 

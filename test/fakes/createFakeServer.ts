@@ -1,4 +1,4 @@
-import { buildSyncResponse } from '../factories';
+import { buildSyncResponse } from '../factories/records';
 
 interface FakeRequest {
   body: unknown;

@@ -2,7 +2,7 @@ import { convertApiError, OFFLINE_ERROR } from '@/api/errors';
 import type { Acknowledgements, ClientEvents, ServerEvents } from '@/api/generated';
 import type { SocketClient, SocketHandlers } from '@/api/socket';
 
-import { buildMessage } from '../communityFactories';
+import { buildMessage } from '../factories/communities';
 
 type EventName = keyof ClientEvents;
 type Stubs = {

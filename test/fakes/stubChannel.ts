@@ -1,7 +1,7 @@
 import type { Message } from '@/api/generated';
 
-import { buildDeletedMessage, buildMessage, buildMessagePage } from '../communityFactories';
 import type { FakeServer } from './createFakeServer';
+import { buildDeletedMessage, buildMessage, buildMessagePage } from '../factories/communities';
 
 /** Serves a channel's history and changes with the server's paging rules. It emits no socket event. */
 export function stubChannel(server: FakeServer, channelId: string, pageSize = 50) {

@@ -4,7 +4,7 @@ import { selectCallById, selectJournalEntryById } from '@/store/records/selector
 import { deleteRecord, editRecord } from '@/store/records/thunks';
 
 import type { SimulatedDevice } from './SimulatedDevice';
-import { buildCall, buildJournalEntry } from '../factories';
+import { buildCall, buildJournalEntry } from '../factories/records';
 
 /** One record that several devices edit. Each edit appends a unique word, so that a loss is detectable. */
 export class SharedRecord {

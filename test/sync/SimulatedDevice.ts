@@ -1,11 +1,11 @@
 import { syncNow } from '@/store/sync/thunks';
 import type { AppStore } from '@/store/types';
 
-import { createTestStore } from '../createTestStore';
-import { buildUser } from '../factories';
-import { flushPromises } from '../fakeClock';
+import { buildUser } from '../factories/records';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { flushPromises } from '../fakes/fakeClock';
 import type { TestAccount } from '../server/testApi';
+import { createTestStore } from '../store/createTestStore';
 
 interface SyncOptions {
   /** The server processes the first request, and then the connection drops. */

@@ -1,9 +1,9 @@
 import type { User } from '@/api/generated';
 import { saveRecords } from '@/store/records/thunks';
 
-import { createTestStore } from '../createTestStore';
-import { buildCall } from '../factories';
-import { flushPromises } from '../fakeClock';
+import { buildCall } from '../factories/records';
+import { flushPromises } from '../fakes/fakeClock';
+import { createTestStore } from '../store/createTestStore';
 
 export async function createStoreWithQueuedCalls(user: User, callCount: number) {
   const { store, services, server } = await createTestStore({ user });

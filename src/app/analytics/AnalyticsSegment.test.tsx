@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { deleteCall } from '@/store/calls/thunks';
-import { renderCallsSegment, renderDuringFirstDownload } from '@test/callsTab';
-import { buildCall, buildCallSkillEntry, buildShift } from '@test/factories';
-import { installFakeClock } from '@test/fakeClock';
-import { buildShiftTimes, toTimestamp } from '@test/timestamps';
-import { pressButton, pressControl } from '@test/userActions';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildCall, buildCallSkillEntry, buildShift } from '@test/factories/records';
+import { buildShiftTimes, toTimestamp } from '@test/factories/timestamps';
+import { installFakeClock } from '@test/fakes/fakeClock';
+import { renderCallsSegment, renderDuringFirstDownload } from '@test/screens/callsTab';
 
 const FALL = buildCall({ dispatch_type: 'fall', acuity: 4, occurred_at: toTimestamp('2027-01-20T12:00') });
 const STROKE = buildCall({

@@ -5,11 +5,11 @@ import type { AuthenticationResult } from '@/services/deviceAuthentication';
 import { enableAppLock } from '@/store/appLock/thunks';
 import { flushPersistedState } from '@/store/persistence/thunks';
 import { preferencesChanged } from '@/store/preferences/slice';
-import { emitAppState } from '@test/emitAppState';
-import { buildJournalEntry } from '@test/factories';
-import { renderApp } from '@test/renderApp';
-import { openSettingsRow } from '@test/settingsFlows';
-import { pressButton, pressControl } from '@test/userActions';
+import { emitAppState } from '@test/actions/emitAppState';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildJournalEntry } from '@test/factories/records';
+import { renderApp } from '@test/render/renderApp';
+import { openSettingsRow } from '@test/screens/settings';
 
 const LOCK_TITLE = 'Tailboard is locked';
 const JOURNAL_TEXT = 'Still thinking about that hallway';

@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildUser } from '@test/factories';
-import { selectPickerOption } from '@test/pickers';
-import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { selectPickerOption } from '@test/actions/pickers';
+import { pressButton } from '@test/actions/presses';
+import { buildUser } from '@test/factories/records';
+import { renderApp } from '@test/render/renderApp';
 
 const NEW_USER = buildUser({ display_name: null, role: null });
 

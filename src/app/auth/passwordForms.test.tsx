@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildUser } from '@test/factories';
-import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { pressButton } from '@test/actions/presses';
+import { buildUser } from '@test/factories/records';
+import { renderApp } from '@test/render/renderApp';
 
 describe('registration', () => {
   it.each([

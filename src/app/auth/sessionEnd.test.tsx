@@ -4,11 +4,11 @@ import { selectCalls } from '@/store/records/selectors';
 import { saveRecords } from '@/store/records/thunks';
 import { selectSessionStatus } from '@/store/session/selectors';
 import { syncNow } from '@/store/sync/thunks';
-import { buildCall, buildUser } from '@test/factories';
+import { pressButton } from '@test/actions/presses';
+import { buildCall, buildUser } from '@test/factories/records';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
-import { renderApp } from '@test/renderApp';
-import { renderWithStore } from '@test/renderWithStore';
-import { pressButton } from '@test/userActions';
+import { renderApp } from '@test/render/renderApp';
+import { renderWithStore } from '@test/render/renderWithStore';
 
 import { SignOutButton } from './SignOutButton';
 

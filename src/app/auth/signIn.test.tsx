@@ -1,9 +1,9 @@
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns';
 
-import { buildUser } from '@test/factories';
-import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { pressButton } from '@test/actions/presses';
+import { buildUser } from '@test/factories/records';
+import { renderApp } from '@test/render/renderApp';
 
 const INVALID_CODE_MESSAGE = "That code isn't right.";
 const INVALID_CODE_RESPONSE = {

@@ -5,9 +5,9 @@ import { deleteRecord, saveRecord } from '@/store/records/thunks';
 import { selectUnsyncedCounts } from '@/store/session/selectors';
 import { syncNow } from '@/store/sync/thunks';
 import { textDraftChanged } from '@/store/textDrafts/slice';
-import { buildCall, buildCallSkillEntry, buildSyncResponse, buildVitalSet } from '@test/factories';
-import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { pressButton } from '@test/actions/presses';
+import { buildCall, buildCallSkillEntry, buildSyncResponse, buildVitalSet } from '@test/factories/records';
+import { renderApp } from '@test/render/renderApp';
 
 const CALL = buildCall({
   notes: 'Early 12-lead.',

@@ -3,11 +3,11 @@ import { addHours, subHours } from 'date-fns';
 
 import { selectCalls } from '@/store/records/selectors';
 import { saveRecord, saveRecords } from '@/store/records/thunks';
-import { buildCall, buildShift } from '@test/factories';
-import { pickDateTime } from '@test/pickers';
-import { renderApp } from '@test/renderApp';
-import { buildShiftTimes, toTimestamp } from '@test/timestamps';
-import { pressButton, pressControl } from '@test/userActions';
+import { pickDateTime } from '@test/actions/pickers';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildCall, buildShift } from '@test/factories/records';
+import { buildShiftTimes, toTimestamp } from '@test/factories/timestamps';
+import { renderApp } from '@test/render/renderApp';
 
 const FALL = buildCall({
   dispatch_type: 'fall',

@@ -2,10 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectCalls } from '@/store/records/selectors';
 import { deleteRecord } from '@/store/records/thunks';
-import { emitAppState } from '@test/emitAppState';
-import { buildCall } from '@test/factories';
-import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { emitAppState } from '@test/actions/emitAppState';
+import { pressButton } from '@test/actions/presses';
+import { buildCall } from '@test/factories/records';
+import { renderApp } from '@test/render/renderApp';
 
 async function openEditor() {
   await pressButton(/^Chest pain/);

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { selectCheckIns } from '@/store/records/selectors';
-import { fillRequiredFields, saveFromAnyStep } from '@test/callFlows';
-import { emitAppState } from '@test/emitAppState';
-import { buildCall, buildCheckIn } from '@test/factories';
-import { installFakeClock } from '@test/fakeClock';
-import { pickDateTime } from '@test/pickers';
-import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { emitAppState } from '@test/actions/emitAppState';
+import { pickDateTime } from '@test/actions/pickers';
+import { pressButton } from '@test/actions/presses';
+import { buildCall, buildCheckIn } from '@test/factories/records';
+import { installFakeClock } from '@test/fakes/fakeClock';
+import { renderApp } from '@test/render/renderApp';
+import { fillRequiredFields, saveFromAnyStep } from '@test/screens/callWizard';
 
 function typeNote(note) {
   fireEvent.changeText(screen.getByLabelText('Check-in note'), note);

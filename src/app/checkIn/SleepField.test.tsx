@@ -2,8 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 import * as Localization from 'expo-localization';
 
 import { selectCheckIns } from '@/store/records/selectors';
-import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { pressButton } from '@test/actions/presses';
+import { renderApp } from '@test/render/renderApp';
 
 async function typeSleepHours(text) {
   const { store } = await renderApp();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProfile } from '@test/communityFactories';
-import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { pressButton } from '@test/actions/presses';
+import { buildProfile } from '@test/factories/communities';
+import { renderApp } from '@test/render/renderApp';
 
 it('removes an unblocked user from the list', async () => {
   const profile = buildProfile();

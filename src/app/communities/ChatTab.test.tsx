@@ -3,10 +3,10 @@ import { setStringAsync } from 'expo-clipboard';
 
 import * as messageList from '@/components/chat/MessageList';
 import { flushPersistedState } from '@/store/persistence/thunks';
-import { buildMessage } from '@test/communityFactories';
-import { openCommunity, renderCommunity } from '@test/communityFlows';
-import { renderApp } from '@test/renderApp';
-import { pressButton, pressControl } from '@test/userActions';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildMessage } from '@test/factories/communities';
+import { renderApp } from '@test/render/renderApp';
+import { openCommunity, renderCommunity } from '@test/screens/communities';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 

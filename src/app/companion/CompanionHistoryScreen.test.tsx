@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { FREE_ENTITLEMENT } from '@/lib/billing/entitlement';
-import { buildAiMessage, createCompanionServer, REPLY_TEXT } from '@test/companion';
-import { emitAppState } from '@test/emitAppState';
-import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { emitAppState } from '@test/actions/emitAppState';
+import { pressButton } from '@test/actions/presses';
+import { renderApp } from '@test/render/renderApp';
+import { buildAiMessage, createCompanionServer, REPLY_TEXT } from '@test/screens/companion';
 
 async function openExpiredConversation() {
   const { services } = await renderApp({ isPro: true, server: createCompanionServer([buildAiMessage()]) });

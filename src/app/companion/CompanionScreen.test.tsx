@@ -7,11 +7,16 @@ import type { OutgoingMessage } from '@/store/companion/slice';
 import { flushPersistedState } from '@/store/persistence/thunks';
 import { selectCallById } from '@/store/records/selectors';
 import { selectUnsyncedCounts } from '@/store/session/selectors';
-import { buildAiMessage, createCompanionServer, REPLY_TEXT, sendCompanionText } from '@test/companion';
-import { buildCall } from '@test/factories';
+import { pressButton } from '@test/actions/presses';
+import { buildCall } from '@test/factories/records';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
-import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { renderApp } from '@test/render/renderApp';
+import {
+  buildAiMessage,
+  createCompanionServer,
+  REPLY_TEXT,
+  sendCompanionText,
+} from '@test/screens/companion';
 
 const SEND_ROUTE = 'POST /ai/messages';
 const FAILURE = buildErrorResponse(502, 'companion_failed');

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { signOut } from '@/store/session/endSession';
-import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { pressButton } from '@test/actions/presses';
+import { renderApp } from '@test/render/renderApp';
 
 async function openCrisisResources(options = { user: null }) {
   const app = await renderApp(options);

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
-import { buildCall } from '@test/factories';
-import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
-import { getPastTimestamp } from '@test/wellness';
-import { finishTransitions, installWellnessClock } from '@test/wellnessScreens';
+import { pressButton } from '@test/actions/presses';
+import { buildCall } from '@test/factories/records';
+import { getPastTimestamp } from '@test/factories/wellness';
+import { renderApp } from '@test/render/renderApp';
+import { finishTransitions, installWellnessClock } from '@test/screens/wellness';
 
 installWellnessClock();
 

@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import { saveRecord } from '@/store/records/thunks';
 import { syncNow } from '@/store/sync/thunks';
-import { buildCall, buildSyncResponse } from '@test/factories';
+import { pressButton } from '@test/actions/presses';
+import { buildCall, buildSyncResponse } from '@test/factories/records';
 import { createFakeServer } from '@test/fakes/createFakeServer';
-import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { renderApp } from '@test/render/renderApp';
 
 async function saveAndSync(store, call) {
   await act(() => store.dispatch(saveRecord('calls', call)));

@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { flushPersistedState } from '@/store/persistence/thunks';
 import { selectUser } from '@/store/session/selectors';
-import { buildUser } from '@test/factories';
-import { renderWithStore } from '@test/renderWithStore';
-import { pressButton } from '@test/userActions';
+import { pressButton } from '@test/actions/presses';
+import { buildUser } from '@test/factories/records';
+import { renderWithStore } from '@test/render/renderWithStore';
 
 import { TimeZoneOffer } from './TimeZoneOffer';
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillRequiredFields, saveFromAnyStep } from '@test/callFlows';
-import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { pressButton } from '@test/actions/presses';
+import { renderApp } from '@test/render/renderApp';
+import { fillRequiredFields, saveFromAnyStep } from '@test/screens/callWizard';
 
 async function openEditorAfterSavingCall() {
   await renderApp();

@@ -4,10 +4,10 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { selectJournalEntries } from '@/store/records/selectors';
 import { deleteRecord } from '@/store/records/thunks';
 import { syncNow } from '@/store/sync/thunks';
-import { emitAppState } from '@test/emitAppState';
-import { buildJournalEntry } from '@test/factories';
-import { pressButton, pressControl } from '@test/userActions';
-import { finishTransitions, installWellnessClock, renderWellnessTab } from '@test/wellnessScreens';
+import { emitAppState } from '@test/actions/emitAppState';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildJournalEntry } from '@test/factories/records';
+import { finishTransitions, installWellnessClock, renderWellnessTab } from '@test/screens/wellness';
 
 installWellnessClock();
 

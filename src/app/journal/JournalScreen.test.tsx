@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildJournalEntry } from '@test/factories';
-import { pressButton } from '@test/userActions';
-import { installWellnessClock, renderWellnessTab } from '@test/wellnessScreens';
+import { pressButton } from '@test/actions/presses';
+import { buildJournalEntry } from '@test/factories/records';
+import { installWellnessClock, renderWellnessTab } from '@test/screens/wellness';
 
 installWellnessClock();
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/userActions';
-import { finishTransitions, installWellnessClock, renderWellnessTab } from '@test/wellnessScreens';
+import { pressButton } from '@test/actions/presses';
+import { finishTransitions, installWellnessClock, renderWellnessTab } from '@test/screens/wellness';
 
 installWellnessClock();
 

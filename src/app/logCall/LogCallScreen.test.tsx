@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 
 import { selectCalls } from '@/store/records/selectors';
-import { fillRequiredFields, openWizardStep, saveFromAnyStep } from '@test/callFlows';
-import { installFakeClock } from '@test/fakeClock';
-import { pickDateTime, selectPickerOption } from '@test/pickers';
-import { renderApp } from '@test/renderApp';
-import { pressButton, pressControl } from '@test/userActions';
+import { pickDateTime, selectPickerOption } from '@test/actions/pickers';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { installFakeClock } from '@test/fakes/fakeClock';
+import { renderApp } from '@test/render/renderApp';
+import { fillRequiredFields, openWizardStep, saveFromAnyStep } from '@test/screens/callWizard';
 
 async function renderFilledWizard() {
   const { store } = await renderApp();

@@ -4,12 +4,12 @@ import { selectCallDrafts } from '@/store/callDrafts/slice';
 import { selectCalls } from '@/store/records/selectors';
 import { selectUnsyncedCounts } from '@/store/session/selectors';
 import { syncNow } from '@/store/sync/thunks';
-import { fillRequiredFields, openWizardStep, saveFromAnyStep } from '@test/callFlows';
-import { emitAppState } from '@test/emitAppState';
-import { buildCall } from '@test/factories';
-import { pickDateTime } from '@test/pickers';
-import { renderApp } from '@test/renderApp';
-import { pressButton, pressControl } from '@test/userActions';
+import { emitAppState } from '@test/actions/emitAppState';
+import { pickDateTime } from '@test/actions/pickers';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildCall } from '@test/factories/records';
+import { renderApp } from '@test/render/renderApp';
+import { fillRequiredFields, openWizardStep, saveFromAnyStep } from '@test/screens/callWizard';
 
 async function startDraftWithNotes(notes) {
   await pressButton('Log call');

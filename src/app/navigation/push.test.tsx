@@ -3,14 +3,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import type { PushType } from '@/api/generated';
 import { PushSwitch } from '@/components/notifications/PushSwitch';
 import { preferencesChanged } from '@/store/preferences/slice';
-import { buildCommunity, buildMessagePage } from '@test/communityFactories';
-import { createTestStore } from '@test/createTestStore';
+import { pressButton } from '@test/actions/presses';
+import { buildCommunity, buildMessagePage } from '@test/factories/communities';
+import { buildSupportRequest } from '@test/factories/support';
 import { createFakeServices } from '@test/fakes/createFakeServices';
-import { renderApp } from '@test/renderApp';
-import { renderWithStore } from '@test/renderWithStore';
-import { buildSupportRequest } from '@test/supportFactories';
-import { stubSupportRequests } from '@test/supportScreens';
-import { pressButton } from '@test/userActions';
+import { renderApp } from '@test/render/renderApp';
+import { renderWithStore } from '@test/render/renderWithStore';
+import { stubSupportRequests } from '@test/screens/support';
+import { createTestStore } from '@test/store/createTestStore';
 
 import { createFakePush } from '../../../dev/fakes/createFakePush';
 

@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createUnavailableBilling } from '@/services/billing';
-import { buildCall } from '@test/factories';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildCall } from '@test/factories/records';
 import { buildProEntitlement } from '@test/fakes/createFakeBilling';
 import { createFakeServices } from '@test/fakes/createFakeServices';
-import { renderApp } from '@test/renderApp';
-import { pressButton, pressControl } from '@test/userActions';
+import { renderApp } from '@test/render/renderApp';
 
 const COMPANION_HEADING = { name: 'Silent until you ask' };
 

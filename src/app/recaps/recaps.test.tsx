@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { syncNow } from '@/store/sync/thunks';
-import { renderCallsSegment } from '@test/callsTab';
+import { pressButton } from '@test/actions/presses';
 import { buildErrorResponse, createFakeServer } from '@test/fakes/createFakeServer';
-import { pressButton } from '@test/userActions';
+import { renderCallsSegment } from '@test/screens/callsTab';
 
 const WEEK = { call_count: 20, shift_hours: 48, sleep_hours: 6.1, mood: null, stress: 3.5, energy: 3 };
 const PREVIEW = {

@@ -2,9 +2,9 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { enableAppLock } from '@/store/appLock/thunks';
 import { selectPreferences } from '@/store/preferences/slice';
-import { renderApp } from '@test/renderApp';
-import { openSettingsRow } from '@test/settingsFlows';
-import { pressButton, pressControl } from '@test/userActions';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { renderApp } from '@test/render/renderApp';
+import { openSettingsRow } from '@test/screens/settings';
 
 function setSwitch(label: string, value: boolean) {
   return fireEventAsync(screen.getByLabelText(label), 'valueChange', value);

@@ -1,11 +1,11 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { Reply, SharedCall } from '@/api/generated';
-import { buildCommunity, buildMessagePage } from '@test/communityFactories';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildCommunity, buildMessagePage } from '@test/factories/communities';
+import { buildReply, buildSharedCall } from '@test/factories/sharing';
 import { buildErrorResponse, createFakeServer } from '@test/fakes/createFakeServer';
-import { renderApp } from '@test/renderApp';
-import { buildReply, buildSharedCall } from '@test/sharingFactories';
-import { pressButton, pressControl } from '@test/userActions';
+import { renderApp } from '@test/render/renderApp';
 
 const COMMUNITY = buildCommunity();
 const POST = buildSharedCall({ community_id: COMMUNITY.id });

@@ -3,13 +3,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { flushPersistedState } from '@/store/persistence/thunks';
 import { selectCalls } from '@/store/records/selectors';
 import { selectQueuedWithdrawals, withdrawalQueued } from '@/store/sharing/withdrawalQueueSlice';
-import { createTestStore } from '@test/createTestStore';
-import { buildCall } from '@test/factories';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildCall } from '@test/factories/records';
+import { buildCallShare } from '@test/factories/sharing';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
-import { renderApp } from '@test/renderApp';
-import { renderWithStore } from '@test/renderWithStore';
-import { buildCallShare } from '@test/sharingFactories';
-import { pressButton, pressControl } from '@test/userActions';
+import { renderApp } from '@test/render/renderApp';
+import { renderWithStore } from '@test/render/renderWithStore';
+import { createTestStore } from '@test/store/createTestStore';
 
 import { SignOutSheet } from '../auth/SignOutSheet';
 

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildCall, buildCallAt } from '@test/factories';
-import { flushPromises } from '@test/fakeClock';
-import { build24HourShift, installShiftClock, renderShiftsTab } from '@test/shiftScreens';
-import { toTimestamp } from '@test/timestamps';
-import { pressButton } from '@test/userActions';
+import { pressButton } from '@test/actions/presses';
+import { buildCall, buildCallAt } from '@test/factories/records';
+import { toTimestamp } from '@test/factories/timestamps';
+import { flushPromises } from '@test/fakes/fakeClock';
+import { build24HourShift, installShiftClock, renderShiftsTab } from '@test/screens/shifts';
 
 installShiftClock();
 

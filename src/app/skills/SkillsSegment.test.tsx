@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderCallsSegment, renderDuringFirstDownload } from '@test/callsTab';
-import { buildCall, buildCallSkillEntry, buildUser } from '@test/factories';
-import { installFakeClock } from '@test/fakeClock';
-import { buildEntryOf } from '@test/skills';
-import { toTimestamp } from '@test/timestamps';
-import { pressButton, pressControl } from '@test/userActions';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildCall, buildCallSkillEntry, buildUser } from '@test/factories/records';
+import { buildEntryOf } from '@test/factories/skills';
+import { toTimestamp } from '@test/factories/timestamps';
+import { installFakeClock } from '@test/fakes/fakeClock';
+import { renderCallsSegment, renderDuringFirstDownload } from '@test/screens/callsTab';
 
 const records = {
   calls: [

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { selectCalls } from '@/store/records/selectors';
-import { buildCall, buildUser } from '@test/factories';
-import { renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { pressButton } from '@test/actions/presses';
+import { buildCall, buildUser } from '@test/factories/records';
+import { renderApp } from '@test/render/renderApp';
 
 describe('failed read', () => {
   async function restartWithUnreadableDatabase() {

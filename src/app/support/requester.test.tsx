@@ -2,12 +2,12 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { selectUnsyncedCounts } from '@/store/session/selectors';
 import { syncNow } from '@/store/sync/thunks';
-import { fillRequiredFields, saveFromAnyStep } from '@test/callFlows';
-import { buildProfile } from '@test/communityFactories';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildProfile } from '@test/factories/communities';
+import { buildSupportRequest } from '@test/factories/support';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
-import { buildSupportRequest } from '@test/supportFactories';
-import { renderPeerSupport, stubRequestChange, stubSupportRequests } from '@test/supportScreens';
-import { pressButton, pressControl } from '@test/userActions';
+import { fillRequiredFields, saveFromAnyStep } from '@test/screens/callWizard';
+import { renderPeerSupport, stubRequestChange, stubSupportRequests } from '@test/screens/support';
 
 const CREATE_ROUTE = 'POST /support/requests';
 

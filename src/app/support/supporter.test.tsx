@@ -2,10 +2,10 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { subHours } from 'date-fns';
 
 import type { SupportRequest } from '@/api/generated';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildSupportRequest } from '@test/factories/support';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
-import { buildSupportRequest } from '@test/supportFactories';
-import { renderPeerSupport, stubRequestChange, stubSupportRequests } from '@test/supportScreens';
-import { pressButton, pressControl } from '@test/userActions';
+import { renderPeerSupport, stubRequestChange, stubSupportRequests } from '@test/screens/support';
 
 const OPEN_REQUEST = buildSupportRequest({ is_requester: false });
 const ACCEPTED_REQUEST = buildSupportRequest({ id: OPEN_REQUEST.id, is_requester: false, state: 'accepted' });

@@ -1,12 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectCheckIns } from '@/store/records/selectors';
-import { buildCall } from '@test/factories';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildCall } from '@test/factories/records';
+import {
+  buildNightShift,
+  buildNightShiftRecords,
+  buildPastCheckIn,
+  getPastTimestamp,
+} from '@test/factories/wellness';
 import { createFakeServer } from '@test/fakes/createFakeServer';
-import { renderApp } from '@test/renderApp';
-import { pressButton, pressControl } from '@test/userActions';
-import { buildNightShift, buildNightShiftRecords, buildPastCheckIn, getPastTimestamp } from '@test/wellness';
-import { installWellnessClock, renderWellnessTab } from '@test/wellnessScreens';
+import { renderApp } from '@test/render/renderApp';
+import { installWellnessClock, renderWellnessTab } from '@test/screens/wellness';
 
 const CHART_WIDTH = 280;
 

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
-import { renderWithStore } from '@test/renderWithStore';
+import { renderWithStore } from '@test/render/renderWithStore';
 
 import { MessageList } from './MessageList';
 

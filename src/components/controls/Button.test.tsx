@@ -1,6 +1,6 @@
 import { render } from '@testing-library/react-native';
 
-import { pressButton } from '@test/userActions';
+import { pressButton } from '@test/actions/presses';
 
 import { Button } from './Button';
 

@@ -3,7 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { AppText } from '@/components/AppText';
 import { Screen } from '@/components/layout/Screen';
 import { Sheet } from '@/components/sheets/Sheet';
-import { renderWithStore } from '@test/renderWithStore';
+import { renderWithStore } from '@test/render/renderWithStore';
 
 function renderScreen({ isSheetVisible = false } = {}) {
   return renderWithStore(

@@ -3,10 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createDateTimePickerService } from '@/services/dateTimePicker';
+import { pickDateTime } from '@test/actions/pickers';
+import { pressButton } from '@test/actions/presses';
 import { createFakeServices } from '@test/fakes/createFakeServices';
-import { pickDateTime } from '@test/pickers';
-import { renderWithStore } from '@test/renderWithStore';
-import { pressButton } from '@test/userActions';
+import { renderWithStore } from '@test/render/renderWithStore';
 
 import { DateTimeField } from './DateTimeField';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderWithStore } from '@test/renderWithStore';
+import { renderWithStore } from '@test/render/renderWithStore';
 
 import { PickerField } from './PickerField';
 

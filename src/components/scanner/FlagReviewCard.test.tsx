@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { useFlagReview } from '@/hooks/drafts/useFlagReview';
-import { renderWithStore } from '@test/renderWithStore';
+import { renderWithStore } from '@test/render/renderWithStore';
 
 import { FlagReviewCard } from './FlagReviewCard';
 

@@ -4,8 +4,8 @@ import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { Button } from '@/components/controls/Button';
-import { renderWithStore } from '@test/renderWithStore';
-import { pressButton } from '@test/userActions';
+import { pressButton } from '@test/actions/presses';
+import { renderWithStore } from '@test/render/renderWithStore';
 
 import { ActionSheet } from './ActionSheet';
 import { ConfirmSheet } from './ConfirmSheet';

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { emitAppState } from '@test/emitAppState';
+import { emitAppState } from '@test/actions/emitAppState';
 import { buildProEntitlement } from '@test/fakes/createFakeBilling';
-import { renderWithStore } from '@test/renderWithStore';
+import { renderWithStore } from '@test/render/renderWithStore';
 
 import { useIsPro } from './useIsPro';
 

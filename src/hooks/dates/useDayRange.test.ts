@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { advanceClock, installFakeClock } from '@test/fakeClock';
-import '@test/emitAppState';
+import { advanceClock, installFakeClock } from '@test/fakes/fakeClock';
+import '@test/actions/emitAppState';
 
 import { useDayRange } from './useDayRange';
 

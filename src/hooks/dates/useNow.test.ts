@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { emitAppState } from '@test/emitAppState';
+import { emitAppState } from '@test/actions/emitAppState';
 
 import { useNow, useToday } from './useNow';
 

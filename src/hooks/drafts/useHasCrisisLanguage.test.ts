@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 
 import { detectCrisisLanguage } from '@/lib/crisis/detectCrisisLanguage';
-import { installFakeClock } from '@test/fakeClock';
+import { installFakeClock } from '@test/fakes/fakeClock';
 
 import { useHasCrisisLanguage } from './useHasCrisisLanguage';
 

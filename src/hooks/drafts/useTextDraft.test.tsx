@@ -4,8 +4,8 @@ import { TextInput } from 'react-native';
 
 import { CallRow } from '@/components/calls/CallRow';
 import { selectTextDraftCount } from '@/store/textDrafts/slice';
-import { buildCall } from '@test/factories';
-import { renderWithStore } from '@test/renderWithStore';
+import { buildCall } from '@test/factories/records';
+import { renderWithStore } from '@test/render/renderWithStore';
 
 import { useTextDraft } from './useTextDraft';
 

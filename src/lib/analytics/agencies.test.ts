@@ -1,5 +1,5 @@
-import { buildShift } from '@test/factories';
-import { buildShiftTimes, toTimestamp } from '@test/timestamps';
+import { buildShift } from '@test/factories/records';
+import { buildShiftTimes, toTimestamp } from '@test/factories/timestamps';
 
 import { createAgencyPredicate, listAgencyLabels } from './agencies';
 

@@ -1,4 +1,4 @@
-import { buildCall, buildCallAt } from '@test/factories';
+import { buildCall, buildCallAt } from '@test/factories/records';
 
 import { calculateWeeklyAverage, countCalls } from './callCounts';
 

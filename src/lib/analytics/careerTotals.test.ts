@@ -1,5 +1,5 @@
-import { buildCall, buildCallSkillEntry, buildShift, buildSkillEntry } from '@test/factories';
-import { buildShiftTimes } from '@test/timestamps';
+import { buildCall, buildCallSkillEntry, buildShift, buildSkillEntry } from '@test/factories/records';
+import { buildShiftTimes } from '@test/factories/timestamps';
 
 import { calculateCareerTotals } from './careerTotals';
 

@@ -1,6 +1,6 @@
 import { toLoggedSkill } from '@/lib/skills/skillLog';
-import { buildEntryOf } from '@test/skills';
-import { toTimestamp } from '@test/timestamps';
+import { buildEntryOf } from '@test/factories/skills';
+import { toTimestamp } from '@test/factories/timestamps';
 
 import { calculateSkillExposure } from './skillExposure';
 

@@ -1,6 +1,6 @@
-import { buildCallDraft, buildVitalSetDraft } from '@test/callDrafts';
-import { buildCall, buildCallSkillEntry, buildShift, buildVitalSet } from '@test/factories';
-import { buildShiftTimes, toTimestamp } from '@test/timestamps';
+import { buildCallDraft, buildVitalSetDraft } from '@test/factories/callDrafts';
+import { buildCall, buildCallSkillEntry, buildShift, buildVitalSet } from '@test/factories/records';
+import { buildShiftTimes, toTimestamp } from '@test/factories/timestamps';
 
 import { convertDraftToCall, createCallDraft } from './callDraft';
 import { createEditDraft } from './editDraft';

@@ -1,6 +1,6 @@
 import { findUnresolvedFlags } from '@/lib/flagReview/flags';
-import { buildEditDraft } from '@test/callDrafts';
-import { buildCall, buildCallSkillEntry } from '@test/factories';
+import { buildEditDraft } from '@test/factories/callDrafts';
+import { buildCall, buildCallSkillEntry } from '@test/factories/records';
 
 import { createEditDraft, rebaseDraft } from './editDraft';
 

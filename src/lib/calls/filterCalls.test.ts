@@ -1,4 +1,4 @@
-import { buildCall, buildCallAt, buildCallSkillEntry } from '@test/factories';
+import { buildCall, buildCallAt, buildCallSkillEntry } from '@test/factories/records';
 
 import { createDayRange, formatDayRange } from './dayRanges';
 import { EMPTY_CALL_FILTER, filterCalls } from './filterCalls';

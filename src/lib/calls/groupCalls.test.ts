@@ -3,8 +3,8 @@ import fc from 'fast-check';
 
 import { toDayKey } from '@/lib/dates/dayKeys';
 import { findCoveringShift } from '@/lib/shifts/shiftLookup';
-import { buildCallAt, buildShift } from '@test/factories';
-import { buildShiftTimes } from '@test/timestamps';
+import { buildCallAt, buildShift } from '@test/factories/records';
+import { buildShiftTimes } from '@test/factories/timestamps';
 
 import { groupCalls, isGroupHeader } from './groupCalls';
 

@@ -1,6 +1,6 @@
 import { COMMON_DISPATCH_TYPES } from '@/constants/callTypes';
 import { SKILL_CODES } from '@/constants/skills';
-import { buildCall, buildCallSkillEntry } from '@test/factories';
+import { buildCall, buildCallSkillEntry } from '@test/factories/records';
 
 import { listRecentDispatchTypes, listSkillGroups } from './shortcuts';
 

@@ -1,4 +1,4 @@
-import { buildCallDraft, buildVitalSetDraft } from '@test/callDrafts';
+import { buildCallDraft, buildVitalSetDraft } from '@test/factories/callDrafts';
 
 import { findFirstInvalidStep, validateCallFields } from './validation';
 

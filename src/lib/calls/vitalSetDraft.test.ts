@@ -1,4 +1,4 @@
-import { buildVitalSetDraft } from '@test/callDrafts';
+import { buildVitalSetDraft } from '@test/factories/callDrafts';
 
 import {
   addOffsetMinutes,

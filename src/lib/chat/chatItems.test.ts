@@ -1,5 +1,5 @@
-import { buildDeletedMessage, buildMessage, buildProfile } from '@test/communityFactories';
-import { toTimestamp } from '@test/timestamps';
+import { buildDeletedMessage, buildMessage, buildProfile } from '@test/factories/communities';
+import { toTimestamp } from '@test/factories/timestamps';
 
 import { buildChatItems } from './chatItems';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildDeletedMessage, buildMessage } from '@test/communityFactories';
+import { buildDeletedMessage, buildMessage } from '@test/factories/communities';
 
 import { mergeMessages } from './mergeMessages';
 

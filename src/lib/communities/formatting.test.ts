@@ -1,5 +1,5 @@
-import { buildMessage } from '@test/communityFactories';
-import { toTimestamp } from '@test/timestamps';
+import { buildMessage } from '@test/factories/communities';
+import { toTimestamp } from '@test/factories/timestamps';
 
 import { formatActivityTime, formatMessagePreview, quoteMessage } from './formatting';
 

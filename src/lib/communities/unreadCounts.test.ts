@@ -1,5 +1,5 @@
-import { buildCommunity } from '@test/communityFactories';
-import { buildSupportRequest } from '@test/supportFactories';
+import { buildCommunity } from '@test/factories/communities';
+import { buildSupportRequest } from '@test/factories/support';
 
 import { countUnreadItems } from './unreadCounts';
 

@@ -1,6 +1,6 @@
 import { listDays } from '@/lib/dates/dayKeys';
-import { buildCall, buildCheckIn, buildShift } from '@test/factories';
-import { buildShiftTimes, toTimestamp } from '@test/timestamps';
+import { buildCall, buildCheckIn, buildShift } from '@test/factories/records';
+import { buildShiftTimes, toTimestamp } from '@test/factories/timestamps';
 
 import { buildAggregates } from './buildAggregates';
 

@@ -1,4 +1,4 @@
-import { buildCallAt } from '@test/factories';
+import { buildCallAt } from '@test/factories/records';
 
 import { createFollowUpNotification, findNextFollowUp, listFollowUps } from './followUps';
 

@@ -1,4 +1,4 @@
-import { buildJournalEntry } from '@test/factories';
+import { buildJournalEntry } from '@test/factories/records';
 
 import { createEntryMatcher, getEntryPreview, mergeDraftsAndEntries } from './entryList';
 

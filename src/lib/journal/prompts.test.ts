@@ -1,5 +1,5 @@
 import { AFTER_CALL_PROMPT_ID, FOLLOW_UP_PROMPT_ID, PROMPT_THEME_NAMES } from '@/constants/prompts';
-import { buildJournalEntry } from '@test/factories';
+import { buildJournalEntry } from '@test/factories/records';
 
 import { findPrompt, isPersonalEntry, listThemePrompts } from './prompts';
 

@@ -1,4 +1,4 @@
-import { buildCall, buildCallSkillEntry, buildVitalSet } from '@test/factories';
+import { buildCall, buildCallSkillEntry, buildVitalSet } from '@test/factories/records';
 
 import { buildSharePayload } from './buildSharePayload';
 

@@ -1,4 +1,4 @@
-import { buildCall } from '@test/factories';
+import { buildCall } from '@test/factories/records';
 
 import { getRecognitionWarning } from './getRecognitionWarning';
 

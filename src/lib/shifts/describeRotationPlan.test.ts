@@ -1,5 +1,5 @@
-import { buildShift } from '@test/factories';
-import { buildShiftTimes } from '@test/timestamps';
+import { buildShift } from '@test/factories/records';
+import { buildShiftTimes } from '@test/factories/timestamps';
 
 import { describeRotationPlan } from './describeRotationPlan';
 

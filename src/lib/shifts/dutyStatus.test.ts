@@ -1,5 +1,5 @@
-import { buildCallAt, buildShift } from '@test/factories';
-import { buildShiftTimes } from '@test/timestamps';
+import { buildCallAt, buildShift } from '@test/factories/records';
+import { buildShiftTimes } from '@test/factories/timestamps';
 
 import { getDutyStatus } from './dutyStatus';
 

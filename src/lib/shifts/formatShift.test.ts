@@ -1,4 +1,4 @@
-import { buildShiftTimes } from '@test/timestamps';
+import { buildShiftTimes } from '@test/factories/timestamps';
 
 import { formatShiftDuration, formatShiftRange } from './formatShift';
 

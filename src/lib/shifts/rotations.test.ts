@@ -1,8 +1,8 @@
 import { ROTATION_PRESETS } from '@/constants/rotations';
 import { addDaysToKey } from '@/lib/dates/dayKeys';
 import { formatTime } from '@/lib/dates/formatting';
-import { buildShift } from '@test/factories';
-import { buildShiftTimes } from '@test/timestamps';
+import { buildShift } from '@test/factories/records';
+import { buildShiftTimes } from '@test/factories/timestamps';
 
 import { expandRotation, listRestOfSeries, planRotation } from './rotations';
 import { calculateWeeklyLoads } from './weeklyLoad';

@@ -1,6 +1,6 @@
 import { formatTime } from '@/lib/dates/formatting';
-import { buildShift } from '@test/factories';
-import { buildShiftTimes } from '@test/timestamps';
+import { buildShift } from '@test/factories/records';
+import { buildShiftTimes } from '@test/factories/timestamps';
 
 import { moveShiftStart, shiftFormSchema, suggestShiftFormValues } from './shiftForm';
 import { sumShiftHours } from './shiftHours';

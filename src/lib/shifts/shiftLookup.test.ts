@@ -1,4 +1,4 @@
-import { buildShiftTimes, toTimestamp } from '@test/timestamps';
+import { buildShiftTimes, toTimestamp } from '@test/factories/timestamps';
 
 import { findCoveringShift, findNextShift } from './shiftLookup';
 

@@ -1,4 +1,4 @@
-import { buildShift } from '@test/factories';
+import { buildShift } from '@test/factories/records';
 
 import { suggestAgencyLabels } from './suggestions';
 

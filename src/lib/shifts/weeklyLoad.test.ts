@@ -1,5 +1,5 @@
+import { buildShiftTimes, toTimestamp } from '@test/factories/timestamps';
 import weeklyTotals from '@test/fixtures/weeklyTotals.json';
-import { buildShiftTimes, toTimestamp } from '@test/timestamps';
 
 import { calculateWeeklyLoads } from './weeklyLoad';
 

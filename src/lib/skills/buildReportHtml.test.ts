@@ -1,4 +1,4 @@
-import { buildEntryOf, summarizeEntries } from '@test/skills';
+import { buildEntryOf, summarizeEntries } from '@test/factories/skills';
 
 import { buildReportHtml } from './buildReportHtml';
 

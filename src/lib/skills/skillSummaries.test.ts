@@ -1,5 +1,5 @@
-import { buildEntryOf, summarizeEntries } from '@test/skills';
-import { toTimestamp } from '@test/timestamps';
+import { buildEntryOf, summarizeEntries } from '@test/factories/skills';
+import { toTimestamp } from '@test/factories/timestamps';
 
 import { describeLastPerformed, describeSkillUsage, formatRate, listSuccessRates } from './formatting';
 import { groupByCategory } from './skillSummaries';

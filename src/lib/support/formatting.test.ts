@@ -1,5 +1,5 @@
-import { buildMessage, buildProfile } from '@test/communityFactories';
-import { buildSupportRequest } from '@test/supportFactories';
+import { buildMessage, buildProfile } from '@test/factories/communities';
+import { buildSupportRequest } from '@test/factories/support';
 
 import { summarizeRequest } from './formatting';
 

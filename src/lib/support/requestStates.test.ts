@@ -1,4 +1,4 @@
-import { buildSupportRequest } from '@test/supportFactories';
+import { buildSupportRequest } from '@test/factories/support';
 
 import { isOverdue, listCurrentRequests, listPastRequests } from './requestStates';
 

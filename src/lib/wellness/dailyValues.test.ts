@@ -1,5 +1,5 @@
-import { buildCheckIn } from '@test/factories';
-import { buildPastCheckIn, TODAY } from '@test/wellness';
+import { buildCheckIn } from '@test/factories/records';
+import { buildPastCheckIn, TODAY } from '@test/factories/wellness';
 
 import { listDailyValues } from './dailyValues';
 import { createSample } from './statistics';

@@ -1,5 +1,5 @@
-import { buildCall } from '@test/factories';
-import { buildHistory, buildNightShift, buildPastCheckIn, getPastTimestamp } from '@test/wellness';
+import { buildCall } from '@test/factories/records';
+import { buildHistory, buildNightShift, buildPastCheckIn, getPastTimestamp } from '@test/factories/wellness';
 
 import { partitionByCondition } from './dayGroups';
 

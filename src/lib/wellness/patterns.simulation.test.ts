@@ -2,8 +2,8 @@ import { range, shuffler } from 'd3-array';
 import { randomLcg, randomNormal } from 'd3-random';
 
 import { HISTORY_DAY_COUNT, PATTERN_CONDITION_NAMES } from '@/constants/patterns';
-import { buildCall, buildCheckIn, buildShift } from '@test/factories';
-import { buildHistory, getPastTimestamp } from '@test/wellness';
+import { buildCall, buildCheckIn, buildShift } from '@test/factories/records';
+import { buildHistory, getPastTimestamp } from '@test/factories/wellness';
 
 import { findPatterns } from './patterns';
 

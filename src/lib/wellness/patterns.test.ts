@@ -1,4 +1,4 @@
-import { buildHistory, buildNightShiftRecords } from '@test/wellness';
+import { buildHistory, buildNightShiftRecords } from '@test/factories/wellness';
 
 import { describeInconclusiveCondition, describeMissingData, describePattern } from './describeFindings';
 import { findPatterns } from './patterns';

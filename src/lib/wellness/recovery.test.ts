@@ -1,4 +1,4 @@
-import { buildHistory, buildNightShift, buildPastCheckIn } from '@test/wellness';
+import { buildHistory, buildNightShift, buildPastCheckIn } from '@test/factories/wellness';
 
 import { describeRecovery } from './describeFindings';
 import { calculateRecovery } from './recovery';

@@ -1,4 +1,4 @@
-import { buildPastCheckIn, TODAY } from '@test/wellness';
+import { buildPastCheckIn, TODAY } from '@test/factories/wellness';
 
 import { listDailyValues } from './dailyValues';
 import { getValueTicks, listDayTicks } from './trendAxes';

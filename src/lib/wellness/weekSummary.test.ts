@@ -1,5 +1,5 @@
-import { buildCall } from '@test/factories';
-import { buildNightShift, buildPastCheckIn, getPastTimestamp } from '@test/wellness';
+import { buildCall } from '@test/factories/records';
+import { buildNightShift, buildPastCheckIn, getPastTimestamp } from '@test/factories/wellness';
 
 import { summarizeWeek } from './weekSummary';
 

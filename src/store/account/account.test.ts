@@ -1,6 +1,6 @@
-import { createTestStore } from '@test/createTestStore';
-import { buildCall, buildSyncResponse, buildUser } from '@test/factories';
-import { flushPromises } from '@test/fakeClock';
+import { buildCall, buildSyncResponse, buildUser } from '@test/factories/records';
+import { flushPromises } from '@test/fakes/fakeClock';
+import { createTestStore } from '@test/store/createTestStore';
 
 import { selectCalls } from '../records/selectors';
 import { saveRecord } from '../records/thunks';

@@ -1,12 +1,12 @@
 import { api, type Entitlement } from '@/api/generated';
 import { FREE_ENTITLEMENT } from '@/lib/billing/entitlement';
 import { createUnavailableBilling } from '@/services/billing';
-import { createTestStore } from '@test/createTestStore';
-import { buildUser } from '@test/factories';
-import { flushPromises } from '@test/fakeClock';
+import { buildUser } from '@test/factories/records';
 import { buildProEntitlement } from '@test/fakes/createFakeBilling';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
 import { createFakeServices } from '@test/fakes/createFakeServices';
+import { flushPromises } from '@test/fakes/fakeClock';
+import { createTestStore } from '@test/store/createTestStore';
 
 import { selectEntitlement } from './slice';
 import { purchasePlan, refreshEntitlement } from './thunks';

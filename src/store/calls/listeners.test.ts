@@ -1,5 +1,5 @@
-import { createTestStore } from '@test/createTestStore';
-import { buildCall, buildSyncResponse } from '@test/factories';
+import { buildCall, buildSyncResponse } from '@test/factories/records';
+import { createTestStore } from '@test/store/createTestStore';
 
 import { flushPersistedState } from '../persistence/thunks';
 import { syncNow } from '../sync/thunks';

@@ -1,7 +1,7 @@
 import { createReviewedText } from '@/lib/flagReview/flags';
-import { buildCallDraft, buildEditDraft } from '@test/callDrafts';
-import { createTestStore } from '@test/createTestStore';
-import { buildCall, buildSyncResponse } from '@test/factories';
+import { buildCallDraft, buildEditDraft } from '@test/factories/callDrafts';
+import { buildCall, buildSyncResponse } from '@test/factories/records';
+import { createTestStore } from '@test/store/createTestStore';
 
 import { changeCall, openCallDraft, saveCallDraft } from './thunks';
 import { callDraftChanged, selectCallDrafts } from '../callDrafts/slice';

@@ -1,7 +1,7 @@
 import { api } from '@/api/generated';
-import { arrangeChannel } from '@test/arrangeChannel';
-import { buildMessagePage } from '@test/communityFactories';
-import { flushPromises } from '@test/fakeClock';
+import { buildMessagePage } from '@test/factories/communities';
+import { flushPromises } from '@test/fakes/fakeClock';
+import { arrangeChannel } from '@test/store/arrangeChannel';
 
 import { loadOlderMessages } from './paging';
 import { markChannelRead } from './receiving';

@@ -1,7 +1,7 @@
 import { OFFLINE_ERROR } from '@/api/errors';
-import { arrangeChannel } from '@test/arrangeChannel';
-import { createTestStore } from '@test/createTestStore';
-import { flushPromises } from '@test/fakeClock';
+import { flushPromises } from '@test/fakes/fakeClock';
+import { arrangeChannel } from '@test/store/arrangeChannel';
+import { createTestStore } from '@test/store/createTestStore';
 
 import { selectOutgoingMessages } from './outboxSlice';
 import { deleteMessage, retryMessage, sendMessage } from './sending';

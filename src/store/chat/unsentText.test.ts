@@ -1,9 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { createReviewedText } from '@/lib/flagReview/flags';
-import { createTestStore } from '@test/createTestStore';
-import { flushPromises } from '@test/fakeClock';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
+import { flushPromises } from '@test/fakes/fakeClock';
+import { createTestStore } from '@test/store/createTestStore';
 
 import { sendMessage } from './sending';
 import { selectUnsyncedCounts } from '../session/selectors';

@@ -1,4 +1,4 @@
-import { createTestStore } from '@test/createTestStore';
+import { createTestStore } from '@test/store/createTestStore';
 
 import { signOut } from '../session/endSession';
 

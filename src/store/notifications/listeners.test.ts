@@ -1,9 +1,9 @@
 import { addHours } from 'date-fns';
 
-import { createTestStore } from '@test/createTestStore';
-import { emitAppState } from '@test/emitAppState';
-import { buildShift } from '@test/factories';
-import { flushPromises } from '@test/fakeClock';
+import { emitAppState } from '@test/actions/emitAppState';
+import { buildShift } from '@test/factories/records';
+import { flushPromises } from '@test/fakes/fakeClock';
+import { createTestStore } from '@test/store/createTestStore';
 
 import { requestNotificationPermission } from './thunks';
 import { preferencesChanged } from '../preferences/slice';

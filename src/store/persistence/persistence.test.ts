@@ -1,6 +1,6 @@
-import { createTestStore } from '@test/createTestStore';
-import { emitAppState } from '@test/emitAppState';
-import { advanceClock, flushPromises, installFakeClock } from '@test/fakeClock';
+import { emitAppState } from '@test/actions/emitAppState';
+import { advanceClock, flushPromises, installFakeClock } from '@test/fakes/fakeClock';
+import { createTestStore } from '@test/store/createTestStore';
 
 import { selectHasWriteFailed } from './slice';
 import { flushPersistedState } from './thunks';

@@ -1,4 +1,4 @@
-import { buildCall, buildCheckIn, buildJournalEntry } from '@test/factories';
+import { buildCall, buildCheckIn, buildJournalEntry } from '@test/factories/records';
 
 import { buildConflictCopy } from './conflictCopy';
 

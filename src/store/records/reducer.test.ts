@@ -1,4 +1,4 @@
-import { buildCall, buildSyncResponse, buildVitalSet } from '@test/factories';
+import { buildCall, buildSyncResponse, buildVitalSet } from '@test/factories/records';
 
 import { syncedRowsCommitted } from './actions';
 import { recordsReducer } from './reducer';

@@ -1,5 +1,5 @@
-import { createTestStore } from '@test/createTestStore';
-import { buildCall, buildJournalEntry, buildShift, buildVitalSet } from '@test/factories';
+import { buildCall, buildJournalEntry, buildShift, buildVitalSet } from '@test/factories/records';
+import { createTestStore } from '@test/store/createTestStore';
 
 import { selectCallById, selectCalls, selectJournalEntries, selectShifts } from './selectors';
 import { deleteRecord, deleteRecords, saveRecord, saveRecords } from './thunks';

@@ -1,10 +1,10 @@
 import { api } from '@/api/generated';
-import { createTestStore } from '@test/createTestStore';
-import { emitAppState } from '@test/emitAppState';
-import { buildCall, buildSyncResponse, buildUser } from '@test/factories';
-import { advanceClock, flushPromises, installFakeClock } from '@test/fakeClock';
+import { emitAppState } from '@test/actions/emitAppState';
+import { buildCall, buildSyncResponse, buildUser } from '@test/factories/records';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
 import { createFakeServices } from '@test/fakes/createFakeServices';
+import { advanceClock, flushPromises, installFakeClock } from '@test/fakes/fakeClock';
+import { createTestStore } from '@test/store/createTestStore';
 import { createStoreWithQueuedCalls } from '@test/sync/createStoreWithQueuedCalls';
 import { getSentRecords } from '@test/sync/syncRequests';
 

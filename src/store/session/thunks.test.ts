@@ -1,8 +1,8 @@
-import { createTestStore } from '@test/createTestStore';
-import { emitAppState } from '@test/emitAppState';
-import { buildUser } from '@test/factories';
-import { flushPromises, installFakeClock } from '@test/fakeClock';
+import { emitAppState } from '@test/actions/emitAppState';
+import { buildUser } from '@test/factories/records';
 import { createFakeServices } from '@test/fakes/createFakeServices';
+import { flushPromises, installFakeClock } from '@test/fakes/fakeClock';
+import { createTestStore } from '@test/store/createTestStore';
 import { createStoreWithQueuedCalls } from '@test/sync/createStoreWithQueuedCalls';
 import { getSentRecords } from '@test/sync/syncRequests';
 

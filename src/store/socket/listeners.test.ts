@@ -1,7 +1,7 @@
 import { api } from '@/api/generated';
-import { createTestStore } from '@test/createTestStore';
-import { emitAppState } from '@test/emitAppState';
-import { flushPromises } from '@test/fakeClock';
+import { emitAppState } from '@test/actions/emitAppState';
+import { flushPromises } from '@test/fakes/fakeClock';
+import { createTestStore } from '@test/store/createTestStore';
 
 import { signOut } from '../session/endSession';
 

@@ -1,7 +1,7 @@
-import { createTestStore } from '@test/createTestStore';
-import { buildCall, buildSyncResponse } from '@test/factories';
-import { flushPromises, installFakeClock } from '@test/fakeClock';
+import { buildCall, buildSyncResponse } from '@test/factories/records';
 import { buildErrorResponse, createFakeServer } from '@test/fakes/createFakeServer';
+import { flushPromises, installFakeClock } from '@test/fakes/fakeClock';
+import { createTestStore } from '@test/store/createTestStore';
 import { getSentRecords, getSyncRequests } from '@test/sync/syncRequests';
 
 import { selectIsFirstDownload } from './selectors';

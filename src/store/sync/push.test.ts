@@ -1,7 +1,7 @@
-import { createTestStore } from '@test/createTestStore';
-import { buildCall, buildJournalEntry, buildSyncResponse } from '@test/factories';
-import { flushPromises, installFakeClock } from '@test/fakeClock';
+import { buildCall, buildJournalEntry, buildSyncResponse } from '@test/factories/records';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
+import { flushPromises, installFakeClock } from '@test/fakes/fakeClock';
+import { createTestStore } from '@test/store/createTestStore';
 import { getSentRecords, getSyncRequests } from '@test/sync/syncRequests';
 
 import { selectRecordErrors, selectRecordSyncStatus, selectSyncSummary } from './selectors';

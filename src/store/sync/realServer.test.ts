@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { stopTestStores } from '@test/createTestStore';
-import { buildCall, buildJournalEntry, buildUser, buildVitalSet } from '@test/factories';
-import { installFakeClock } from '@test/fakeClock';
+import { buildCall, buildJournalEntry, buildUser, buildVitalSet } from '@test/factories/records';
+import { installFakeClock } from '@test/fakes/fakeClock';
 import { startTestServer, type TestServer } from '@test/server/startTestServer';
 import { type TestAccount, TestApi } from '@test/server/testApi';
+import { stopTestStores } from '@test/store/createTestStore';
 import { runScenario, scenarioArbitrary } from '@test/sync/scenario';
 import { SimulatedDevice, syncInOrder } from '@test/sync/SimulatedDevice';
 

@@ -1,8 +1,8 @@
-import { createTestStore } from '@test/createTestStore';
-import { emitAppState } from '@test/emitAppState';
-import { buildCall } from '@test/factories';
-import { advanceClock, flushPromises, installFakeClock } from '@test/fakeClock';
+import { emitAppState } from '@test/actions/emitAppState';
+import { buildCall } from '@test/factories/records';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
+import { advanceClock, flushPromises, installFakeClock } from '@test/fakes/fakeClock';
+import { createTestStore } from '@test/store/createTestStore';
 import { getSyncRequests } from '@test/sync/syncRequests';
 
 import { selectSyncSummary } from './selectors';

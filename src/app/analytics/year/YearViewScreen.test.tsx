@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { preferencesChanged } from '@/store/preferences/slice';
-import { renderCallsSegment } from '@test/callsTab';
-import { buildCallAt } from '@test/factories';
-import { installFakeClock } from '@test/fakeClock';
-import { pressButton } from '@test/userActions';
+import { pressButton } from '@test/actions/presses';
+import { buildCallAt } from '@test/factories/records';
+import { installFakeClock } from '@test/fakes/fakeClock';
+import { renderCallsSegment } from '@test/screens/callsTab';
 
 const calls = ['2027-01-21T09:00', '2026-12-09T23:30', '2026-12-09T08:00', '2025-07-04T12:00'].map((time) =>
   buildCallAt(time),

@@ -1,12 +1,12 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildInvitation } from '@/lib/communities/joinCodes';
-import { buildCommunity } from '@test/communityFactories';
-import { openCrewTab, stubCommunity } from '@test/communityFlows';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildCommunity } from '@test/factories/communities';
+import { toTimestamp } from '@test/factories/timestamps';
 import { buildErrorResponse, createFakeServer } from '@test/fakes/createFakeServer';
-import { renderApp } from '@test/renderApp';
-import { toTimestamp } from '@test/timestamps';
-import { pressButton, pressControl } from '@test/userActions';
+import { renderApp } from '@test/render/renderApp';
+import { openCrewTab, stubCommunity } from '@test/screens/communities';
 
 async function renderCrewTab(community = buildCommunity(), server = createFakeServer()) {
   const stubs = stubCommunity(server, community);

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMember } from '@test/communityFactories';
-import { renderCommunity } from '@test/communityFlows';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildMember } from '@test/factories/communities';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
-import { pressButton, pressControl } from '@test/userActions';
+import { renderCommunity } from '@test/screens/communities';
 
 const member = buildMember();
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Report } from '@/api/generated';
-import { buildReport } from '@test/communityFactories';
-import { renderCommunity } from '@test/communityFlows';
-import { buildSharedCall } from '@test/sharingFactories';
-import { pressButton } from '@test/userActions';
+import { pressButton } from '@test/actions/presses';
+import { buildReport } from '@test/factories/communities';
+import { buildSharedCall } from '@test/factories/sharing';
+import { renderCommunity } from '@test/screens/communities';
 
 async function renderReport(overrides: Partial<Report>) {
   const report = buildReport({ content_id: 'content', ...overrides });

@@ -1,9 +1,9 @@
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
-import { renderCommunity } from '@test/communityFlows';
-import { flushPromises } from '@test/fakeClock';
+import { pressButton } from '@test/actions/presses';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
-import { pressButton } from '@test/userActions';
+import { flushPromises } from '@test/fakes/fakeClock';
+import { renderCommunity } from '@test/screens/communities';
 
 async function renderSettings({ isAdmin = false } = {}) {
   const app = await renderCommunity({ is_admin: isAdmin });

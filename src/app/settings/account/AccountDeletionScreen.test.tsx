@@ -2,12 +2,12 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 
 import { selectCalls } from '@/store/records/selectors';
 import { syncNow } from '@/store/sync/thunks';
-import { buildCall, buildUser } from '@test/factories';
+import { pressButton } from '@test/actions/presses';
+import { buildCall, buildUser } from '@test/factories/records';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
 import type { FakeServices } from '@test/fakes/createFakeServices';
-import { renderApp } from '@test/renderApp';
-import { openSettingsRow } from '@test/settingsFlows';
-import { pressButton } from '@test/userActions';
+import { renderApp } from '@test/render/renderApp';
+import { openSettingsRow } from '@test/screens/settings';
 
 const USER = buildUser();
 

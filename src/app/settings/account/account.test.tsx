@@ -1,10 +1,10 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { buildUser } from '@test/factories';
+import { pressButton } from '@test/actions/presses';
+import { buildUser } from '@test/factories/records';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
-import { renderApp } from '@test/renderApp';
-import { openSettingsRow } from '@test/settingsFlows';
-import { pressButton } from '@test/userActions';
+import { renderApp } from '@test/render/renderApp';
+import { openSettingsRow } from '@test/screens/settings';
 
 const USER = buildUser();
 

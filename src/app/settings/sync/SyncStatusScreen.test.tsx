@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { saveRecord } from '@/store/records/thunks';
 import { syncNow } from '@/store/sync/thunks';
+import { pressButton } from '@test/actions/presses';
 import {
   buildCall,
   buildCheckIn,
@@ -9,10 +10,9 @@ import {
   buildShift,
   buildSkillEntry,
   buildSyncResponse,
-} from '@test/factories';
-import { renderApp } from '@test/renderApp';
-import { openSettingsRow } from '@test/settingsFlows';
-import { pressButton } from '@test/userActions';
+} from '@test/factories/records';
+import { renderApp } from '@test/render/renderApp';
+import { openSettingsRow } from '@test/screens/settings';
 
 it.each([
   ['calls', buildCall(), 'vital_sets.0.spo2', /in vitals set 1/, "This call couldn't be backed up"],

@@ -2,13 +2,13 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { enableAppLock } from '@/store/appLock/thunks';
 import { saveRecord } from '@/store/records/thunks';
-import { emitAppState } from '@test/emitAppState';
-import { buildCall } from '@test/factories';
-import { flushPromises } from '@test/fakeClock';
+import { emitAppState } from '@test/actions/emitAppState';
+import { pressButton } from '@test/actions/presses';
+import { buildCall } from '@test/factories/records';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
-import { renderApp } from '@test/renderApp';
-import { openSettingsRow } from '@test/settingsFlows';
-import { pressButton } from '@test/userActions';
+import { flushPromises } from '@test/fakes/fakeClock';
+import { renderApp } from '@test/render/renderApp';
+import { openSettingsRow } from '@test/screens/settings';
 
 const EXPORT_DOCUMENT = { format: 'tailboard-export', text: 'SpO₂ held' };
 const SYNC_FAILURE = buildErrorResponse(503, 'unavailable');

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { selectCalls } from '@/store/records/selectors';
-import { buildCall, buildSyncResponse } from '@test/factories';
+import { pressButton } from '@test/actions/presses';
+import { buildCall, buildSyncResponse } from '@test/factories/records';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
-import { renderApp } from '@test/renderApp';
-import { openSettingsRow } from '@test/settingsFlows';
-import { pressButton } from '@test/userActions';
+import { renderApp } from '@test/render/renderApp';
+import { openSettingsRow } from '@test/screens/settings';
 
 async function openRestore(content = new Blob(['{}'])) {
   const app = await renderApp();

@@ -4,12 +4,12 @@ import type { CallShare } from '@/api/generated';
 import { buildSharePayload } from '@/lib/sharing/buildSharePayload';
 import { selectUnsyncedCounts } from '@/store/session/selectors';
 import { syncNow } from '@/store/sync/thunks';
-import { buildCommunity } from '@test/communityFactories';
-import { buildCall } from '@test/factories';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildCommunity } from '@test/factories/communities';
+import { buildCall } from '@test/factories/records';
+import { buildCallShare, buildSharedCall } from '@test/factories/sharing';
 import { buildErrorResponse, createFakeServer } from '@test/fakes/createFakeServer';
-import { renderApp } from '@test/renderApp';
-import { buildCallShare, buildSharedCall } from '@test/sharingFactories';
-import { pressButton, pressControl } from '@test/userActions';
+import { renderApp } from '@test/render/renderApp';
 
 const CALL = buildCall({ age_band: 40, sex: 'male', setting: 'home' });
 const COMMUNITY = buildCommunity();

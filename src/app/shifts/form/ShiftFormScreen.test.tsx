@@ -3,13 +3,13 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { selectShifts } from '@/store/records/selectors';
 import { saveRecord } from '@/store/records/thunks';
 import { syncNow } from '@/store/sync/thunks';
-import { buildSyncResponse } from '@test/factories';
+import { pickDateTime } from '@test/actions/pickers';
+import { pressButton } from '@test/actions/presses';
+import { buildSyncResponse } from '@test/factories/records';
+import { buildShiftTimes } from '@test/factories/timestamps';
 import { FakeDateTimePicker } from '@test/fakes/FakeDateTimePicker';
-import { pickDateTime } from '@test/pickers';
-import { renderApp } from '@test/renderApp';
-import { build24HourShift, installShiftClock, renderShiftsTab } from '@test/shiftScreens';
-import { buildShiftTimes } from '@test/timestamps';
-import { pressButton } from '@test/userActions';
+import { renderApp } from '@test/render/renderApp';
+import { build24HourShift, installShiftClock, renderShiftsTab } from '@test/screens/shifts';
 
 installShiftClock();
 

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCall } from '@test/factories';
-import { advanceClock } from '@test/fakeClock';
-import { renderWithStore } from '@test/renderWithStore';
-import { build24HourShift, installShiftClock } from '@test/shiftScreens';
-import { toTimestamp } from '@test/timestamps';
+import { buildCall } from '@test/factories/records';
+import { toTimestamp } from '@test/factories/timestamps';
+import { advanceClock } from '@test/fakes/fakeClock';
+import { renderWithStore } from '@test/render/renderWithStore';
+import { build24HourShift, installShiftClock } from '@test/screens/shifts';
 
 import { HomeShiftSections } from './HomeShiftSections';
 

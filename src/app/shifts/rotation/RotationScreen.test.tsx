@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { selectShifts } from '@/store/records/selectors';
-import { pickDateTime } from '@test/pickers';
-import { installShiftClock, renderShiftsTab } from '@test/shiftScreens';
-import { buildShiftTimes } from '@test/timestamps';
-import { pressButton, pressControl } from '@test/userActions';
+import { pickDateTime } from '@test/actions/pickers';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildShiftTimes } from '@test/factories/timestamps';
+import { installShiftClock, renderShiftsTab } from '@test/screens/shifts';
 
 installShiftClock();
 

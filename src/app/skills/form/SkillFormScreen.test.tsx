@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 
 import { selectSkillEntries } from '@/store/records/selectors';
-import { renderCallsSegment } from '@test/callsTab';
-import { buildSkillEntry } from '@test/factories';
-import { pickDateTime, selectPickerOption } from '@test/pickers';
-import { toTimestamp } from '@test/timestamps';
-import { pressButton, pressControl } from '@test/userActions';
+import { pickDateTime, selectPickerOption } from '@test/actions/pickers';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildSkillEntry } from '@test/factories/records';
+import { toTimestamp } from '@test/factories/timestamps';
+import { renderCallsSegment } from '@test/screens/callsTab';
 
 async function renderForm(options) {
   const result = await renderCallsSegment('Skills', options);

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { selectCalls, selectSkillEntries } from '@/store/records/selectors';
-import { renderCallsSegment } from '@test/callsTab';
-import { buildCall, buildCallSkillEntry } from '@test/factories';
-import { buildEntryOf } from '@test/skills';
-import { toTimestamp } from '@test/timestamps';
-import { pressButton, pressControl } from '@test/userActions';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildCall, buildCallSkillEntry } from '@test/factories/records';
+import { buildEntryOf } from '@test/factories/skills';
+import { toTimestamp } from '@test/factories/timestamps';
+import { renderCallsSegment } from '@test/screens/callsTab';
 
 const CALL = buildCall({
   occurred_at: toTimestamp('2025-06-10T12:00'),

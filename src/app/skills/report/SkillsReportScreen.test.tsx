@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 
-import { renderCallsSegment, renderDuringFirstDownload } from '@test/callsTab';
-import { buildCall, buildCallSkillEntry, buildShift, buildUser } from '@test/factories';
-import { pressButton, pressControl } from '@test/userActions';
+import { pressButton, pressControl } from '@test/actions/presses';
+import { buildCall, buildCallSkillEntry, buildShift, buildUser } from '@test/factories/records';
+import { renderCallsSegment, renderDuringFirstDownload } from '@test/screens/callsTab';
 
 const SHIFT = buildShift({ agency_label: 'County EMS' });
 const OLD_CALL = buildCall({

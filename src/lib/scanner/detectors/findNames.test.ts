@@ -1,4 +1,4 @@
-import { scanMarkedText } from '@test/scanMarkedText';
+import { scanMarkedText } from '@test/evaluation/scanMarkedText';
 
 import { scanText } from '../scanText';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { SupportRequest } from '@/api/generated';
 
-import { buildProfile } from './communityFactories';
+import { buildProfile } from './communities';
 
 /** By default, the user's own anonymous request, sent just now. */
 export function buildSupportRequest(overrides: Partial<SupportRequest> = {}): SupportRequest {

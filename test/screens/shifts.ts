@@ -3,11 +3,11 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import type { Shift } from '@/api/generated';
 import { addDaysToKey } from '@/lib/dates/dayKeys';
 
-import type { TestStoreOptions } from './createTestStore';
-import { buildShift } from './factories';
-import { advanceClock, installFakeClock } from './fakeClock';
-import { renderApp } from './renderApp';
-import { buildShiftTimes } from './timestamps';
+import { buildShift } from '../factories/records';
+import { buildShiftTimes } from '../factories/timestamps';
+import { advanceClock, installFakeClock } from '../fakes/fakeClock';
+import { renderApp } from '../render/renderApp';
+import type { TestStoreOptions } from '../store/createTestStore';
 
 const TAB_TRANSITION_MS = 100;
 

@@ -1,4 +1,4 @@
-import { pressButton } from './userActions';
+import { pressButton } from '../actions/presses';
 
 /** Starts on Home. */
 export async function openSettingsRow(rowTitle: string) {

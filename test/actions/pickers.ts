@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
+import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker';
 
 async function confirmPickerSheet() {
   await userEvent.press(screen.getByRole('button', { name: 'Done' }));

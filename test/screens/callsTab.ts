@@ -1,7 +1,7 @@
-import type { TestStoreOptions } from './createTestStore';
-import { createFakeServer } from './fakes/createFakeServer';
-import { renderApp } from './renderApp';
-import { pressControl } from './userActions';
+import { pressControl } from '../actions/presses';
+import { createFakeServer } from '../fakes/createFakeServer';
+import { renderApp } from '../render/renderApp';
+import type { TestStoreOptions } from '../store/createTestStore';
 
 type Segment = 'Analytics' | 'Skills';
 

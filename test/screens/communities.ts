@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import type { Community, Member, Message, Report } from '@/api/generated';
 
-import { buildCommunity } from './communityFactories';
-import { createFakeServer, type FakeServer } from './fakes/createFakeServer';
-import { stubChannel } from './fakes/stubChannel';
-import { renderApp } from './renderApp';
-import { pressButton, pressControl } from './userActions';
+import { pressButton, pressControl } from '../actions/presses';
+import { buildCommunity } from '../factories/communities';
+import { createFakeServer, type FakeServer } from '../fakes/createFakeServer';
+import { stubChannel } from '../fakes/stubChannel';
+import { renderApp } from '../render/renderApp';
 
 type CommunityContent = { messages?: Partial<Message>[]; members?: Member[]; reports?: Report[] };
 

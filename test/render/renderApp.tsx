@@ -1,7 +1,7 @@
 import { AppShell } from '@/app/AppShell';
 
-import type { TestStoreOptions } from './createTestStore';
 import { renderRoot } from './renderRoot';
+import type { TestStoreOptions } from '../store/createTestStore';
 
 /** Renders the whole app. By default, an onboarded user is signed in. */
 export function renderApp(options: TestStoreOptions = {}) {

@@ -5,8 +5,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { AiMessage } from '@/api/generated';
 import type { OutgoingMessage } from '@/store/companion/slice';
 
-import { createFakeServer } from './fakes/createFakeServer';
-import { pressButton } from './userActions';
+import { pressButton } from '../actions/presses';
+import { createFakeServer } from '../fakes/createFakeServer';
 
 export const REPLY_TEXT = 'What do you remember noticing?';
 

@@ -3,7 +3,7 @@ import { SKILLS } from '@/constants/skills';
 import { toLoggedSkill } from '@/lib/skills/skillLog';
 import { summarizeSkills } from '@/lib/skills/skillSummaries';
 
-import { buildSkillEntry } from './factories';
+import { buildSkillEntry } from './records';
 
 export function buildEntryOf(skillCode: SkillCode, overrides: Partial<SkillEntry> = {}) {
   return buildSkillEntry({ skill_code: skillCode, category: SKILLS[skillCode].category, ...overrides });

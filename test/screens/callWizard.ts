@@ -1,4 +1,4 @@
-import { pressButton, pressControl } from './userActions';
+import { pressButton, pressControl } from '../actions/presses';
 
 /** Navigates from Home to the Outcome step, with only the required fields set. */
 export async function fillRequiredFields() {

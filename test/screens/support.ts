@@ -1,10 +1,10 @@
 import type { PublicProfile, SupportRequest } from '@/api/generated';
 
-import { buildMessagePage, buildProfile } from './communityFactories';
-import { buildUser } from './factories';
-import { createFakeServer, type FakeServer } from './fakes/createFakeServer';
-import { renderApp } from './renderApp';
-import { pressControl } from './userActions';
+import { pressControl } from '../actions/presses';
+import { buildMessagePage, buildProfile } from '../factories/communities';
+import { buildUser } from '../factories/records';
+import { createFakeServer, type FakeServer } from '../fakes/createFakeServer';
+import { renderApp } from '../render/renderApp';
 
 type PeerSupportOptions = {
   requests?: SupportRequest[];

@@ -3,9 +3,9 @@ import { buildChatItems } from '@/lib/chat/chatItems';
 import { chatApi, selectChannelHistory } from '@/store/chat/chatApi';
 import { selectOutgoingMessages } from '@/store/chat/outboxSlice';
 
-import { buildCommunity } from './communityFactories';
 import { createTestStore } from './createTestStore';
-import { stubChannel } from './fakes/stubChannel';
+import { buildCommunity } from '../factories/communities';
+import { stubChannel } from '../fakes/stubChannel';
 
 const PAGE_SIZE = 2;
 

@@ -9,13 +9,13 @@ import { selectSessionStatus } from '@/store/session/selectors';
 import { completeSignIn } from '@/store/session/thunks';
 import { getPulledRows } from '@/store/sync/resolveSyncResponse';
 
-import './emitAppState';
-import { buildSyncResponse, buildUser } from './factories';
-import { flushPromises } from './fakeClock';
-import { buildProEntitlement } from './fakes/createFakeBilling';
-import type { FakeServer } from './fakes/createFakeServer';
-import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
+import '../actions/emitAppState';
 import { waitForState } from './waitForState';
+import { buildSyncResponse, buildUser } from '../factories/records';
+import { buildProEntitlement } from '../fakes/createFakeBilling';
+import type { FakeServer } from '../fakes/createFakeServer';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { flushPromises } from '../fakes/fakeClock';
 
 export interface TestStoreOptions {
   /** Null starts signed out. On a restart, the default is whatever session the device has stored. */

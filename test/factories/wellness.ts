@@ -2,7 +2,7 @@ import type { Call, CheckIn, Shift } from '@/api/generated';
 import { addDaysToKey } from '@/lib/dates/dayKeys';
 import { buildWellnessHistory } from '@/lib/wellness/history';
 
-import { buildCheckIn, buildShift } from './factories';
+import { buildCheckIn, buildShift } from './records';
 import { toTimestamp } from './timestamps';
 
 /** A Friday. The 90 days that end with it include the autumn clock change. */

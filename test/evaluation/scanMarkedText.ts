@@ -1,7 +1,7 @@
 import { scanText } from '@/lib/scanner/scanText';
 import type { IdentifierKind } from '@/lib/scanner/types';
 
-import { markRanges } from './evaluation/scoreRows';
+import { markRanges } from './scoreRows';
 
 /** Scans `markedText` without its braces, and returns it with braces around the spans of `kind`. */
 export function scanMarkedText(markedText: string, kind: IdentifierKind, scan = scanText): string {

@@ -1,10 +1,10 @@
 import { act } from '@testing-library/react-native';
 
-import type { TestStoreOptions } from './createTestStore';
-import { advanceClock, installFakeClock } from './fakeClock';
-import { renderApp } from './renderApp';
-import { pressControl } from './userActions';
-import { getPastTimestamp } from './wellness';
+import { pressControl } from '../actions/presses';
+import { getPastTimestamp } from '../factories/wellness';
+import { advanceClock, installFakeClock } from '../fakes/fakeClock';
+import { renderApp } from '../render/renderApp';
+import type { TestStoreOptions } from '../store/createTestStore';
 
 const TRANSITION_MS = 500;
 

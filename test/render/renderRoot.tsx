@@ -3,7 +3,7 @@ import { type ElementType, Fragment, type ReactElement } from 'react';
 
 import { StoreProvider } from '@/app/StoreProvider';
 
-import { createTestStore, type TestStoreOptions } from './createTestStore';
+import { createTestStore, type TestStoreOptions } from '../store/createTestStore';
 
 // Mounting a screen can exceed the default of one second on a loaded machine.
 configure({ asyncUtilTimeout: 15_000 });

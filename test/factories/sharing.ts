@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { CallShare, Reply, SharedCall } from '@/api/generated';
 import { buildSharePayload } from '@/lib/sharing/buildSharePayload';
 
-import { buildProfile } from './communityFactories';
-import { buildCall } from './factories';
+import { buildProfile } from './communities';
+import { buildCall } from './records';
 
 export function buildSharedCall(overrides: Partial<SharedCall> = {}): SharedCall {
   return {
