@@ -3,8 +3,11 @@
 from uuid import UUID, uuid4
 
 from marshmallow import fields
+from sqlalchemy import select
 
+from tailboard.accounts.models import User
 from tailboard.auth.codes import compute_keyed_hash
+from tailboard.database import db
 from tailboard.schemas import BaseSchema
 
 
@@ -22,3 +25,8 @@ def derive_row_id(user_id: UUID, idempotency_key: UUID | None) -> UUID:
     if idempotency_key is None:
         return uuid4()
     return UUID(compute_keyed_hash(f"idempotency:{user_id}:{idempotency_key}")[:32], version=4)
+
+
+def lock_user(user_id: UUID) -> None:
+    """Make a retry wait for the transaction of its first attempt, when the new row has no parent to lock."""
+    db.session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))

@@ -424,7 +424,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/communities`,
           method: "POST",
-          body: queryArg.communityInput,
+          body: queryArg.communityCreation,
         }),
         invalidatesTags: ["communities"],
       }),
@@ -1085,7 +1085,7 @@ export type ListCommunitiesApiResponse = /** status 200 OK */ Community[];
 export type ListCommunitiesApiArg = void;
 export type CreateCommunityApiResponse = /** status 201 Created */ Community;
 export type CreateCommunityApiArg = {
-  communityInput: CommunityInput;
+  communityCreation: CommunityCreation;
 };
 export type JoinCommunityApiResponse = /** status 200 OK */ Community;
 export type JoinCommunityApiArg = {
@@ -1886,12 +1886,18 @@ export type Community = {
   unread_count: number;
   last_message: Message | null;
 };
-export type CommunityInput = {
+export type CommunityCreation = {
+  /** Random, and the same for each retry of the same input. */
+  idempotency_key?: string | null;
   name: string;
   kind: CommunityKind;
 };
 export type JoinCodeInput = {
   join_code: string;
+};
+export type CommunityInput = {
+  name: string;
+  kind: CommunityKind;
 };
 export type AdminInput = {
   member_id: string;

@@ -11,6 +11,7 @@ from tailboard.communities.members import MemberView
 from tailboard.communities.models import CommunityKind
 from tailboard.communities.schemas import (
     AdminInputSchema,
+    CommunityCreationSchema,
     CommunityInputSchema,
     CommunitySchema,
     JoinCodeInputSchema,
@@ -34,11 +35,11 @@ def list_communities() -> list[CommunityView]:
 
 @blueprint.post("")
 @limiter.limit("10/hour", key_func=get_user_key)
-@blueprint.arguments(CommunityInputSchema, as_kwargs=True)
+@blueprint.arguments(CommunityCreationSchema, as_kwargs=True)
 @blueprint.response(HTTPStatus.CREATED, CommunitySchema)
-def create_community(name: str, kind: CommunityKind) -> CommunityView:
+def create_community(name: str, kind: CommunityKind, idempotency_key: UUID | None) -> CommunityView:
     """Create a community with the user as its admin."""
-    return service.create_community(get_current_user().id, name, kind)
+    return service.create_community(get_current_user().id, name, kind, idempotency_key)
 
 
 @blueprint.post("/join")

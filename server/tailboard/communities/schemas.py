@@ -4,6 +4,7 @@ from tailboard.accounts.schemas import PublicProfileSchema
 from tailboard.chat.schemas import MessageSchema
 from tailboard.communities.models import CommunityKind
 from tailboard.fields import MAX_NAME_LENGTH, StrictBoolean, StringEnum, Text
+from tailboard.idempotency import IdempotentInputSchema
 from tailboard.schemas import BaseSchema, ResponseSchema
 
 
@@ -22,6 +23,10 @@ class CommunitySchema(ResponseSchema):
 class CommunityInputSchema(BaseSchema):
     name = Text(min_length=1, max_length=MAX_NAME_LENGTH, strip=True, required=True)
     kind = StringEnum(CommunityKind, required=True)
+
+
+class CommunityCreationSchema(CommunityInputSchema, IdempotentInputSchema):
+    pass
 
 
 class JoinCodeInputSchema(BaseSchema):

@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.orm import aliased
@@ -14,6 +14,7 @@ from tailboard.communities.models import Community, CommunityKind, Membership
 from tailboard.communities.notifications import get_member_ids, notify_community_changed
 from tailboard.database import db
 from tailboard.errors import NotFoundError
+from tailboard.idempotency import derive_row_id, lock_user
 
 _MEMBER_COUNT = select(func.count()).where(aliased(Membership).community_id == Community.id).scalar_subquery()
 _COMMUNITIES = (
@@ -49,10 +50,22 @@ def get_community(user_id: UUID, community_id: UUID) -> CommunityView:
     return views[0]
 
 
-def create_community(user_id: UUID, name: str, kind: CommunityKind) -> CommunityView:
+def create_community(
+    user_id: UUID, name: str, kind: CommunityKind, idempotency_key: UUID | None = None
+) -> CommunityView:
+    lock_user(user_id)
+    community_id = derive_row_id(user_id, idempotency_key)
+    if db.session.get(Community, community_id):
+        return get_community(user_id, community_id)
+
     now = get_current_time()
     community = Community(
-        id=uuid4(), name=name, kind=kind, join_code=_generate_unused_code(), admin_id=user_id, created_at=now
+        id=community_id,
+        name=name,
+        kind=kind,
+        join_code=_generate_unused_code(),
+        admin_id=user_id,
+        created_at=now,
     )
     db.session.add(community)
     db.session.flush()

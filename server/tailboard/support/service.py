@@ -2,13 +2,12 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import func, select
 
-from tailboard.accounts.models import User
 from tailboard.chat.models import Channel, MessageKind
 from tailboard.chat.service import append_message
 from tailboard.clock import get_current_time
 from tailboard.database import db
 from tailboard.errors import ConflictError
-from tailboard.idempotency import derive_row_id
+from tailboard.idempotency import derive_row_id, lock_user
 from tailboard.push.sender import PushType
 from tailboard.push.service import queue_push
 from tailboard.support.access import is_visible, require_request
@@ -38,8 +37,8 @@ def create_request(
     idempotency_key: UUID | None = None,
 ) -> SupportRequestView:
     """A non-empty message starts the thread, so only the supporter who accepts can read it."""
-    # The lock serializes a retry with its first attempt, and the count with the insert.
-    db.session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
+    # The lock also serializes the count of open requests with the insert.
+    lock_user(user_id)
     request_id = derive_row_id(user_id, idempotency_key)
     if stored_request := db.session.get(SupportRequest, request_id):
         return build_request_view(user_id, stored_request)

@@ -1,3 +1,6 @@
+from concurrent.futures import ThreadPoolExecutor
+from uuid import uuid4
+
 import pytest
 
 from tailboard.communities.join_codes import JOIN_CODE_ALPHABET
@@ -26,6 +29,29 @@ def test_create_refuses_blank_or_oversized_name(admin, name):
 
     assert response.status_code == 422
     assert list(response.json["errors"]) == ["name"]
+
+
+def test_retried_create_returns_the_stored_community(admin):
+    body = {"name": "B Shift", "kind": "crew", "idempotency_key": uuid4()}
+    first_response = admin.client.post("/communities", json=body)
+
+    response = admin.client.post("/communities", json=body)
+
+    assert (response.status_code, response.json) == (201, first_response.json)
+
+
+def test_concurrent_retries_create_one_community(admin):
+    body = {"name": "B Shift", "kind": "crew", "idempotency_key": uuid4()}
+
+    with ThreadPoolExecutor(4) as executor:
+        responses = list(executor.map(lambda _: admin.client.post("/communities", json=body), range(4)))
+
+    assert [response.status_code for response in responses] == [201] * 4
+    assert len(admin.client.get("/communities").json) == 1
+
+
+def test_each_create_without_idempotency_key_makes_a_community(admin):
+    assert create_community(admin)["id"] != create_community(admin)["id"]
 
 
 def test_list_holds_only_joined_communities(community, member, non_member):

@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { getErrorMessage } from '@/api/errors';
-import { type CommunityInput, useCreateCommunityMutation } from '@/api/generated';
+import { type CommunityCreation, type CommunityInput, useCreateCommunityMutation } from '@/api/generated';
 import { Button } from '@/components/controls/Button';
 import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
 import { FieldError } from '@/components/forms/FieldError';
 import { FormExitGuard } from '@/components/forms/FormExitGuard';
 import { Heading } from '@/components/Heading';
 import { Screen } from '@/components/layout/Screen';
+import { useIdempotentRequest } from '@/hooks/useIdempotentRequest';
 import { communitySchema } from '@/lib/communities/schemas';
 
 import { CommunityFields } from './CommunityFields';
@@ -23,8 +24,12 @@ export function CreateCommunityScreen(): ReactElement {
     resolver: zodResolver(communitySchema),
     defaultValues: { name: '', kind: 'crew' },
   });
+  const submitCommunity = useIdempotentRequest((communityCreation: CommunityCreation) =>
+    createCommunity({ communityCreation }).unwrap(),
+  );
 
-  const submitForm = form.handleSubmit((communityInput) => createCommunity({ communityInput }));
+  // The mutation's `error` reports a failure.
+  const submitForm = form.handleSubmit((values) => submitCommunity(values).catch(() => undefined));
 
   function openJoinCode(): void {
     navigation.dispatch(StackActions.replace('Community', { communityId: community?.id, tab: 'members' }));

@@ -78,6 +78,22 @@ describe('creating', () => {
     ]);
   });
 
+  it('repeats the idempotency key on a retry', async () => {
+    const { server } = await renderCrewTab();
+    server.stub('POST /communities', { status: 504 });
+    await pressButton('Create');
+    await userEvent.paste(screen.getByLabelText('Name'), 'Medic class');
+    await pressButton('Create community');
+    await screen.findByRole('alert');
+
+    await pressButton('Create community');
+
+    await screen.findByRole('alert');
+    const [firstRequest, secondRequest] = server.getRequests('POST /communities');
+    expect(firstRequest.body).toMatchObject({ idempotency_key: expect.any(String) });
+    expect(secondRequest.body).toEqual(firstRequest.body);
+  });
+
   it('requires a name', async () => {
     await renderCrewTab();
     await pressButton('Create');
