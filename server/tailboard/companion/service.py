@@ -13,7 +13,11 @@ from tailboard.companion.language_model import CompanionPrompt, Turn
 from tailboard.companion.models import AiIntent, AiMessage, AiRole
 from tailboard.companion.reply_guard import contains_clinical_advice
 from tailboard.database import db
+from tailboard.errors import NotFoundError
+from tailboard.logbook.enums import RecordType
 from tailboard.services import get_services
+from tailboard.sync.changes import RecordKey
+from tailboard.sync.versions import lock_versions
 
 CONTEXT_MESSAGE_COUNT = 20
 
@@ -37,6 +41,8 @@ def send_message(
     if db.session.get(AiMessage, (user_id, reply_id)) is None:
         require_pro_tier()
         reply = _generate_reply(replace(prompt, history=_load_history(call_id)))
+        if call_id is not None:
+            _check_call_not_deleted(user_id, call_id)
         message = Turn(AiRole.USER, prompt.intent, prompt.text)
         _store_turns(user_id, call_id, {message_id: message, reply_id: reply})
     return AiExchange(
@@ -57,6 +63,14 @@ def _generate_reply(prompt: CompanionPrompt) -> Turn:
     if contains_clinical_advice(text):
         return Turn(AiRole.ASSISTANT, AiIntent.CHAT, REPLACEMENT_REPLY)
     return Turn(AiRole.ASSISTANT, prompt.intent, text)
+
+
+def _check_call_not_deleted(user_id: UUID, call_id: UUID) -> None:
+    """A call that has not synced yet passes. The lock delays a deletion until the turns are committed."""
+    key = RecordKey(RecordType.CALLS, call_id)
+    version = lock_versions(user_id, [key]).get(key)
+    if version is not None and version.is_deleted:
+        raise NotFoundError("That call was deleted.", code="call_deleted")
 
 
 def _store_turns(user_id: UUID, call_id: UUID | None, turns_by_id: dict[UUID, Turn]) -> None:

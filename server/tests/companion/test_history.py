@@ -54,6 +54,29 @@ def test_deleting_call_deletes_its_conversation(expired_client, is_synced):
     assert list_conversation_call_ids(expired_client) == [None]
 
 
+def test_reply_is_not_stored_when_call_is_deleted_during_request(paid_client, generate_reply):
+    def delete_call_and_reply(_prompt):
+        sync_records(paid_client, deletions=[build_deletion("calls", build_call(id=CALL_ID), minutes=1)])
+        return "That sounds heavy."
+
+    generate_reply.side_effect = delete_call_and_reply
+
+    response = send_ai_message(paid_client, call_id=CALL_ID)
+
+    assert list_conversation_call_ids(paid_client) == []
+    assert (response.status_code, response.json["code"]) == (404, "call_deleted")
+
+
+def test_restored_call_accepts_messages(paid_client):
+    call = build_call(id=CALL_ID)
+    sync_records(paid_client, deletions=[build_deletion("calls", call, minutes=1)])
+    sync_records(paid_client, calls=[build_edit(call, minutes=2)])
+
+    send_ai_message(paid_client, call_id=CALL_ID)
+
+    assert list_conversation_call_ids(paid_client) == [CALL_ID]
+
+
 def test_deletion_that_loses_to_later_edit_keeps_conversation(expired_client):
     call = build_call(id=CALL_ID)
     sync_records(expired_client, calls=[call])
