@@ -5,6 +5,7 @@ import type { SupportRequest } from '@/api/generated';
 import { pressButton, pressControl } from '@test/actions/presses';
 import { buildSupportRequest } from '@test/factories/support';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
+import { stubChannel } from '@test/fakes/stubChannel';
 import { renderPeerSupport, stubRequestChange, stubSupportRequests } from '@test/screens/support';
 
 const OPEN_REQUEST = buildSupportRequest({ is_requester: false });
@@ -79,6 +80,18 @@ it('sends the crisis resources with one tap', async () => {
   expect(services.socket.getRequests('message')).toMatchObject([
     { channel_id: ACCEPTED_REQUEST.id, kind: 'crisis_resources' },
   ]);
+});
+
+it('deletes a crisis resources card that the supporter sent', async () => {
+  const { server } = await renderInbox(ACCEPTED_REQUEST);
+  stubChannel(server, ACCEPTED_REQUEST.id).addMessage({ kind: 'crisis_resources', is_own: true });
+  await pressButton(/Anonymous provider/);
+
+  await pressButton('Message options');
+  await pressButton('Delete message');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Start the conversation')).toBeOnTheScreen();
 });
 
 it('shows a pause before the server confirms it', async () => {

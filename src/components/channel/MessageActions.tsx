@@ -6,7 +6,7 @@ import { ReportSheet, type ReportTarget } from '@/components/moderation/ReportSh
 import { ActionSheet, type SheetAction } from '@/components/sheets/ActionSheet';
 import { useCopyText } from '@/hooks/useCopyText';
 import type { ChatItem } from '@/lib/chat/chatItems';
-import { getDisplayName, getMessageText, quoteMessage } from '@/lib/communities/formatting';
+import { getDisplayName, quoteMessage } from '@/lib/communities/formatting';
 
 import { DeleteMessageSheet } from './DeleteMessageSheet';
 import type { ChannelOptions } from './types';
@@ -35,13 +35,14 @@ export function MessageActions({
   function listActions(message: ChatItem): SheetAction[] {
     const { id, author } = message;
     const blockAuthor = author ? () => setProfileToBlock(author) : onBlockPeer;
-    const actions: SheetAction[] = [
-      {
+    const actions: SheetAction[] = [];
+    if (message.kind === 'text') {
+      actions.push({
         label: 'Copy text',
         icon: 'copy-outline',
-        onPress: () => copyText(getMessageText(message), 'Message copied'),
-      },
-    ];
+        onPress: () => copyText(message.body, 'Message copied'),
+      });
+    }
     if (!message.is_own) {
       const target: ReportTarget = { channel_id: channelId, content_type: 'message', content_id: id };
       actions.push({ label: 'Report message', icon: 'flag-outline', onPress: () => setReportTarget(target) });

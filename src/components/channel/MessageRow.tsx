@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { MessageBubble } from '@/components/chat/MessageBubble';
+import { TextLink } from '@/components/controls/TextLink';
 import { CrisisCard } from '@/components/crisis/CrisisCard';
 import { Row } from '@/components/layout/Row';
 import { SPACING } from '@/constants/spacing';
@@ -61,7 +62,17 @@ export const MessageRow = memo(function MessageRow({
             </Row>
           )}
           {item.kind === 'crisis_resources' && item.status === 'sent' ? (
-            <CrisisCard />
+            <>
+              <CrisisCard />
+              <View style={styles.cardOptions}>
+                <TextLink
+                  label="Message options"
+                  color="textSecondary"
+                  variant="label"
+                  onPress={selectMessage}
+                />
+              </View>
+            </>
           ) : (
             <MessageBubble
               text={text}
@@ -96,6 +107,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.xs },
   byline: { paddingHorizontal: SPACING.xs },
   ownByline: { justifyContent: 'flex-end' },
+  cardOptions: { alignItems: 'flex-end', padding: SPACING.sm },
   name: { flexShrink: 1 },
   time: { flexShrink: 0 },
 });
