@@ -13,6 +13,7 @@ blueprint = Blueprint("auth", __name__, url_prefix="/auth", description="Two-ste
 @blueprint.post("/register")
 @rate_limits.limit_per_client
 @rate_limits.limit_mail_per_email
+@rate_limits.limit_mail_per_email_and_client
 @blueprint.arguments(schemas.RegistrationSchema)
 @blueprint.response(HTTPStatus.OK, schemas.ChallengeSchema)
 def start_registration(body: dict[str, Any]) -> Challenge:
@@ -23,6 +24,7 @@ def start_registration(body: dict[str, Any]) -> Challenge:
 @blueprint.post("/password")
 @rate_limits.limit_per_client
 @rate_limits.limit_wrong_passwords_per_email
+@rate_limits.limit_wrong_passwords_per_email_and_client
 @blueprint.arguments(schemas.CredentialsSchema)
 @blueprint.response(HTTPStatus.OK, schemas.ChallengeSchema)
 def start_sign_in(body: dict[str, Any]) -> Challenge:
@@ -55,6 +57,7 @@ def resend_code(body: dict[str, Any]) -> Challenge:
 @blueprint.post("/password-reset")
 @rate_limits.limit_per_client
 @rate_limits.limit_mail_per_email
+@rate_limits.limit_mail_per_email_and_client
 @blueprint.arguments(schemas.PasswordResetRequestSchema)
 @blueprint.response(HTTPStatus.OK, schemas.ChallengeSchema)
 def start_password_reset(body: dict[str, Any]) -> Challenge:
