@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '@/components/controls/Touchable';
+import { Tab } from '@/components/controls/Tab';
 import { RADII, SPACING } from '@/constants/spacing';
 import { WIZARD_STEP_LABELS, WIZARD_STEPS } from '@/constants/wizardSteps';
 import { useTheme } from '@/hooks/useTheme';
@@ -14,11 +14,12 @@ export function WizardProgress({ wizard }: WizardProps): ReactElement {
   return (
     <View role="tablist" aria-label="Steps" style={styles.progress}>
       {WIZARD_STEPS.map((step, stepIndex) => (
-        <Touchable
+        <Tab
           key={step}
-          role="tab"
+          index={stepIndex}
+          tabCount={WIZARD_STEPS.length}
           aria-label={`Step ${stepIndex + 1}: ${WIZARD_STEP_LABELS[step]}`}
-          aria-selected={stepIndex === wizard.stepIndex}
+          isSelected={stepIndex === wizard.stepIndex}
           hitSlop={{ top: SPACING.sm, bottom: SPACING.xs }}
           onPress={() => wizard.jumpToStep(step)}
           style={styles.step}
@@ -29,7 +30,7 @@ export function WizardProgress({ wizard }: WizardProps): ReactElement {
               { backgroundColor: stepIndex <= wizard.stepIndex ? colors.calls : colors.divider },
             ]}
           />
-        </Touchable>
+        </Tab>
       ))}
     </View>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCrewUnreadCounts } from '@/app/crew/useCrewUnreadCounts';
 import { AppText } from '@/components/AppText';
-import { Touchable } from '@/components/controls/Touchable';
+import { Tab, type TabProps } from '@/components/controls/Tab';
 import { Icon } from '@/components/Icon';
 import { RADII, SPACING } from '@/constants/spacing';
 import { type TabName, TABS } from '@/constants/tabs';
@@ -13,7 +13,7 @@ import { formatUnreadCount } from '@/lib/communities/unreadCounts';
 
 import { TabBadge } from './TabBadge';
 
-type TabBarItemProps = { name: TabName; isSelected: boolean; unreadCount: number; onPress: () => void };
+type TabBarItemProps = TabProps & { name: TabName; unreadCount: number };
 
 /** The largest font scale at which five labels fit in 320 dp. */
 const MAX_LABEL_FONT_SCALE = 1.15;
@@ -48,6 +48,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         <TabBarItem
           key={key}
           name={name as TabName}
+          index={index}
+          tabCount={state.routes.length}
           isSelected={index === state.index}
           unreadCount={name === 'Crew' ? crewUnreadCount : 0}
           onPress={() => selectTab(key, name)}
@@ -57,18 +59,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   );
 }
 
-function TabBarItem({ name, isSelected, unreadCount, onPress }: TabBarItemProps): ReactElement {
+function TabBarItem({ name, isSelected, unreadCount, ...tabProps }: TabBarItemProps): ReactElement {
   const { tints } = useTheme();
   const tab = TABS[name];
   const color = isSelected ? tab.color : 'textSecondary';
   const badgeLabel = unreadCount > 0 ? formatUnreadCount(unreadCount) : null;
 
   return (
-    <Touchable
-      role="tab"
+    <Tab
+      {...tabProps}
       aria-label={badgeLabel === null ? name : `${name}, ${badgeLabel} unread`}
-      aria-selected={isSelected}
-      onPress={onPress}
+      isSelected={isSelected}
       style={styles.item}
     >
       <View style={[styles.indicator, isSelected && { backgroundColor: tints[tab.color] }]}>
@@ -84,7 +85,7 @@ function TabBarItem({ name, isSelected, unreadCount, onPress }: TabBarItemProps)
         {name}
       </AppText>
       {badgeLabel !== null && <TabBadge label={badgeLabel} color={tab.color} />}
-    </Touchable>
+    </Tab>
   );
 }
 

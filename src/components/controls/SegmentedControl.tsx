@@ -5,12 +5,13 @@ import { AppText } from '@/components/AppText';
 import { RADII, SPACING } from '@/constants/spacing';
 import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
 import { useIsLargeText } from '@/hooks/useFontScale';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useTheme } from '@/hooks/useTheme';
 import { useTint } from '@/hooks/useTint';
 import { playSelectionHaptic } from '@/services/haptics';
 
 import type { Option } from './option';
-import { Touchable } from './Touchable';
+import { Tab } from './Tab';
 
 type SegmentedControlProps<Value> = {
   label: string;
@@ -27,8 +28,10 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors, tints } = useTheme();
   const tint = useTint();
-  // Large text needs each segment's width to follow its label.
-  const flexBasis = useIsLargeText() ? 'auto' : 0;
+  const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
+  // Where equal widths would crowd the longest label, each segment's width follows its label.
+  const flexBasis = isLargeText || isNarrowWindow ? 'auto' : 0;
 
   function selectOption(option: Option<Value>): void {
     playSelectionHaptic();
@@ -41,13 +44,14 @@ export function SegmentedControl<Value>({
       aria-label={label}
       style={[styles.track, { backgroundColor: colors.surface, borderColor: colors.divider }]}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <Tab
             key={option.label}
-            role="tab"
-            aria-selected={isSelected}
+            index={index}
+            tabCount={options.length}
+            isSelected={isSelected}
             accessibilityHint={option.hasUnread ? 'Has something unread' : undefined}
             hitSlop={{ top: SPACING.xs, bottom: SPACING.xs }}
             onPress={() => selectOption(option)}
@@ -63,7 +67,7 @@ export function SegmentedControl<Value>({
               {option.label}
             </AppText>
             {option.hasUnread && <View style={[styles.unreadDot, { backgroundColor: colors[tint] }]} />}
-          </Touchable>
+          </Tab>
         );
       })}
     </View>
