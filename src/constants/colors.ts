@@ -2,6 +2,7 @@ const DARK_COLORS = {
   background: '#141D1F',
   surface: '#1F2B2D',
   surfaceRaised: '#2A393C',
+  secondaryButton: '#314245',
   divider: '#324245',
   outline: '#71858A',
   text: '#F1E9DE',
@@ -35,6 +36,7 @@ const LIGHT_COLORS: Palette = {
   background: '#F6F3EE',
   surface: '#FFFFFF',
   surfaceRaised: '#EFEBE4',
+  secondaryButton: '#E4DED2',
   divider: '#E2DDD4',
   outline: '#7F8592',
   text: '#1C212B',
@@ -62,8 +64,33 @@ const LIGHT_COLORS: Palette = {
 
 export const PALETTES: Record<ThemeName, Palette> = { dark: DARK_COLORS, light: LIGHT_COLORS };
 
-/** Opacity of a color used as a fill behind text of the same color. Keeps the text at 4.5:1 contrast. */
-export const TINT_OPACITIES: Record<ThemeName, number> = { dark: 0.16, light: 0.1 };
+/** The light text colors are dark enough for 4.5:1 contrast, which makes their hues hard to distinguish. */
+const LIGHT_FILLS: Palette = {
+  ...LIGHT_COLORS,
+  primary: '#1FB8AD',
+  accent: '#EDAE1C',
+  warning: '#F5A30F',
+  danger: '#FA7355',
+  home: '#E8B71E',
+  calls: '#2BAEE6',
+  wellness: '#2FBF77',
+  shifts: '#7585FA',
+  crew: '#FA8F38',
+  acuity1: '#F75F57',
+  acuity2: '#FA8C2D',
+  acuity3: '#EDB90E',
+  acuity4: '#94C22B',
+  acuity5: '#2FBF77',
+  mood: '#2FBF77',
+  stress: '#FA7355',
+  energy: '#E8B71E',
+  sleep: '#7585FA',
+};
+
+export const FILL_PALETTES: Record<ThemeName, Palette> = { dark: DARK_COLORS, light: LIGHT_FILLS };
+
+/** Opacity of a fill behind text of the same color name. Keeps the text at 4.5:1 contrast. */
+export const TINT_OPACITY = 0.16;
 
 export const BACKDROP_COLOR = 'rgba(6, 10, 11, 0.6)';
 export const SWITCH_THUMB_COLOR = '#FFFFFF';

@@ -34,7 +34,7 @@ const HALO_OPACITY = 0.25;
 const MAX_INSET_TITLE_FONT_SCALE = 1.1;
 
 export function ShiftArc({ window, now, markers, title, caption }: ShiftArcProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   const { formatTime } = useTimeFormat();
   const fontScale = useFontScale();
   const [selectedId, setSelectedId] = useState<string>();
@@ -70,12 +70,12 @@ export function ShiftArc({ window, now, markers, title, caption }: ShiftArcProps
         <Circle
           c={getArcPoint(selectedMarker?.progress ?? nowProgress, width)}
           r={HALO_RADIUS}
-          color={colors[selectedMarker?.color ?? 'shifts']}
+          color={fills[selectedMarker?.color ?? 'shifts']}
           opacity={HALO_OPACITY}
         />
         <Circle c={getArcPoint(nowProgress, width)} r={MARKER_RADIUS} color={colors.text} />
         {positionedMarkers.map(({ id, progress, color }) => (
-          <Circle key={id} c={getArcPoint(progress, width)} r={MARKER_RADIUS} color={colors[color]} />
+          <Circle key={id} c={getArcPoint(progress, width)} r={MARKER_RADIUS} color={fills[color]} />
         ))}
       </>
     );

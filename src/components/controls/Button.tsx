@@ -41,7 +41,7 @@ function getButtonColors(
     case 'primary':
       return { backgroundColor: colors.primary, labelColor: 'onPrimary' };
     case 'secondary':
-      return { backgroundColor: colors.surfaceRaised, labelColor: 'text' };
+      return { backgroundColor: colors.secondaryButton, labelColor: 'text' };
     case 'tonal':
       return { backgroundColor: tints[color], labelColor: color };
     case 'danger':

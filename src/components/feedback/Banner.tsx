@@ -9,17 +9,14 @@ import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { CONTAINER_PADDING, RADII, SPACING } from '@/constants/spacing';
 import { useTheme } from '@/hooks/useTheme';
-import { applyOpacity } from '@/lib/color/applyOpacity';
 
 type BannerProps = { title: string; message?: string; icon: IconName; color: ColorName; action?: Action };
 
-const FILL_OPACITY = 0.1;
-
 export function Banner({ title, message, icon, color, action }: BannerProps): ReactElement {
-  const { colors } = useTheme();
+  const { tints } = useTheme();
 
   return (
-    <View style={[styles.banner, { backgroundColor: applyOpacity(colors[color], FILL_OPACITY) }]}>
+    <View style={[styles.banner, { backgroundColor: tints[color] }]}>
       <Icon name={icon} color={color} />
       <View style={styles.text}>
         <AppText variant="sectionTitle" color={color}>

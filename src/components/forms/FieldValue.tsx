@@ -23,7 +23,7 @@ export function FieldValue({
     <Row
       style={[
         styles.box,
-        { backgroundColor: colors.surface, borderColor: hasError ? colors.danger : colors.divider },
+        { backgroundColor: colors.surface, borderColor: hasError ? colors.danger : colors.outline },
       ]}
     >
       <AppText

@@ -3,7 +3,7 @@ import { THEMES } from './themes';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const SURFACES = ['background', 'surface', 'surfaceRaised'];
-const NON_TEXT_COLORS = [...SURFACES, 'divider', 'outline', 'onPrimary'];
+const NON_TEXT_COLORS = [...SURFACES, 'secondaryButton', 'divider', 'outline', 'onPrimary'];
 const TEXT_COLORS = Object.keys(THEMES.dark.colors).filter((name) => !NON_TEXT_COLORS.includes(name));
 
 function parseChannels(hexColor) {
@@ -61,6 +61,10 @@ describe.each(Object.values(THEMES))('$name theme', (theme) => {
     });
 
     expect(failures).toEqual([]);
+  });
+
+  it('gives text WCAG AA contrast on secondaryButton', () => {
+    expect(hasLowContrast(colors.text, parseChannels(colors.secondaryButton))).toBe(false);
   });
 
   it('gives onPrimary WCAG AA contrast on every color', () => {
