@@ -8,6 +8,8 @@ import { loadCanvasKit } from './browser/loadCanvasKit';
 const LazyDevApp = lazy(async () => {
   if (Platform.OS === 'web') {
     await loadCanvasKit();
+    // The browser's equivalent of the line-break strategies that AppText sets on a phone.
+    document.body.style.setProperty('text-wrap-style', 'pretty');
   }
   const { DevApp } = await import('./DevApp');
   return { default: DevApp };

@@ -29,6 +29,9 @@ export function AppText({ variant, color, weight, align, style, ...textProps }: 
     <IsNestedContext value>
       <Text
         maxFontSizeMultiplier={isNested ? undefined : MAX_FONT_SCALE}
+        // Both strategies avoid a single word on the last line. textBreakStrategy applies to Android.
+        lineBreakStrategyIOS="standard"
+        textBreakStrategy={textProps.role === 'heading' || align === 'center' ? 'balanced' : 'highQuality'}
         {...textProps}
         style={[
           !isNested && [TYPOGRAPHY.body, { color: colors.text }],
