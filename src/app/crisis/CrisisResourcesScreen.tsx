@@ -5,13 +5,27 @@ import { AppText } from '@/components/AppText';
 import { CrisisContactButtons } from '@/components/crisis/CrisisContactButtons';
 import { Heading } from '@/components/Heading';
 import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { CRISIS_RESOURCES, EMERGENCY_CONTACT, PRIMARY_CRISIS_RESOURCE } from '@/constants/crisisResources';
-import { SPACING } from '@/constants/spacing';
 
 export function CrisisResourcesScreen(): ReactElement {
   return (
-    <Screen title="Crisis resources" leading="close" isCrisisHelpHidden>
+    <Screen
+      title="Crisis resources"
+      leading="close"
+      isCrisisHelpHidden
+      footer={
+        <Row gap="md">
+          <AppText variant="sectionTitle" style={styles.footerColumn}>
+            In immediate danger?
+          </AppText>
+          <View style={styles.footerColumn}>
+            <CrisisContactButtons contacts={[EMERGENCY_CONTACT]} variant="tonal" />
+          </View>
+        </Row>
+      }
+    >
       <Heading
         title="You don't have to carry it alone"
         description="Nothing you do on this screen is recorded."
@@ -32,16 +46,10 @@ export function CrisisResourcesScreen(): ReactElement {
           />
         </Card>
       ))}
-      <View style={styles.emergency}>
-        <AppText variant="callout" color="textSecondary" align="center">
-          In immediate danger?
-        </AppText>
-        <CrisisContactButtons contacts={[EMERGENCY_CONTACT]} variant="tonal" />
-      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  emergency: { marginTop: 'auto', gap: SPACING.sm },
+  footerColumn: { flex: 1 },
 });

@@ -39,7 +39,7 @@ export function Screen({
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const isFocused = useIsFocused();
@@ -47,7 +47,10 @@ export function Screen({
   const footerHeight = footer ? measuredFooterHeight : 0;
   const footerOffset = tabBarHeight ?? insets.bottom;
   // The tab bar already covers the bottom inset.
-  const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
+  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  // Without a footer, a scrolling body extends beneath the home indicator and pads its content instead.
+  const contentInset = footer || layout === 'fixed' ? 0 : bottomInset;
+  const paddingBottom = bottomInset - contentInset;
   useToastAnchor(isFocused, { edge: 'bottom', offset: footerOffset + footerHeight });
 
   return (
@@ -56,12 +59,18 @@ export function Screen({
         style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top, paddingBottom }]}
       >
         <LinearGradient
-          colors={[applyOpacity(colors[tint], GRADIENT_OPACITY), applyOpacity(colors[tint], 0)]}
+          colors={[applyOpacity(fills[tint], GRADIENT_OPACITY), applyOpacity(fills[tint], 0)]}
           style={[styles.gradient, { height: insets.top + GRADIENT_HEIGHT }]}
         />
         <ScreenHeader {...headerProps} />
         {Boolean(subheader) && <View style={styles.subheader}>{subheader}</View>}
-        <ScreenBody layout={layout} refresh={refresh} scrollRef={scrollRef} footerHeight={footerHeight}>
+        <ScreenBody
+          layout={layout}
+          refresh={refresh}
+          scrollRef={scrollRef}
+          footerHeight={footerHeight}
+          contentInset={contentInset}
+        >
           {children}
         </ScreenBody>
         {Boolean(footer) && (

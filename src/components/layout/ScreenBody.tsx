@@ -22,8 +22,9 @@ export function ScreenBody({
   refresh,
   scrollRef,
   footerHeight,
+  contentInset,
   children,
-}: ScreenBodyProps & { footerHeight: number }): ReactElement {
+}: ScreenBodyProps & { footerHeight: number; contentInset: number }): ReactElement {
   if (layout === 'fixed') {
     return (
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={footerHeight} style={styles.body}>
@@ -44,7 +45,7 @@ export function ScreenBody({
         refresh && <AppRefreshControl refreshing={refresh.isRefreshing} onRefresh={refresh.onRefresh} />
       }
       style={styles.body}
-      contentContainerStyle={styles[layout]}
+      contentContainerStyle={[styles[layout], { paddingBottom: SPACING.lg + contentInset }]}
     >
       {children}
     </KeyboardAwareScrollView>
@@ -53,6 +54,6 @@ export function ScreenBody({
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  inset: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  sections: { flexGrow: 1, gap: SECTION_GAP, paddingBottom: SPACING.lg },
+  inset: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  sections: { flexGrow: 1, gap: SECTION_GAP },
 });
