@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppRefreshControl } from '@/components/layout/AppRefreshControl';
 import { Divider } from '@/components/layout/Divider';
@@ -10,7 +11,7 @@ type RecordListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Ite
 
 export function RecordListSeparator(): ReactElement {
   return (
-    <SectionBand>
+    <SectionBand style={styles.separator}>
       <Divider />
     </SectionBand>
   );
@@ -33,3 +34,8 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Adds no height: FlashList ignores a height difference of 1 pixel, and the next row would cover the divider.
+  separator: { marginTop: -1 },
+});
