@@ -1,11 +1,29 @@
 """The SQLAlchemy engine, session and declarative base."""
 
+from collections.abc import Mapping
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
+from uuid import UUID
 
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    DateTime,
+    Enum,
+    Executable,
+    MetaData,
+    Result,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    make_url,
+)
 from sqlalchemy.orm import DeclarativeBase, registry
 
 from tailboard.config import Config
@@ -60,3 +78,15 @@ def init_database(app: Flask, config: Config) -> None:
         },
     }
     db.init_app(app)
+
+
+def execute_core(
+    statement: Executable, parameters: Mapping[str, Any] | None = None
+) -> Result[*tuple[Any, ...]]:
+    """Execute in the session's transaction without the ORM: no autoflush, and no loaded object is updated."""
+    return db.session.connection().execute(statement, parameters)
+
+
+def match_ids(column: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """The condition that `column` is in the list that the statement's parameter `ids` holds."""
+    return column == any_(bindparam("ids", type_=ARRAY(Uuid)))

@@ -1,13 +1,15 @@
 """Requires a session token on every endpoint that is not listed as public."""
 
+from uuid import UUID
+
 from flask import Flask, g, request
 from flask_jwt_extended import JWTManager
 from jwt import Key
 
 from tailboard.accounts.models import User
 from tailboard.auth.models import DeviceSession
-from tailboard.auth.sessions import find_session
-from tailboard.auth.tokens import find_lost_user_id
+from tailboard.auth.sessions import find_active_session
+from tailboard.auth.tokens import find_lost_user_id, read_claims
 from tailboard.config import Config
 from tailboard.errors import UnauthorizedError
 from tailboard.row_security import bind_user
@@ -40,11 +42,16 @@ def init_authentication(app: Flask, config: Config) -> None:
 
 def authenticate_token(token: str) -> DeviceSession:
     """Make the owner of `token` the current user of this app context, or raise `UnauthorizedError`."""
-    session = find_session(token)
+    claims = read_claims(token)
+    if "sid" not in claims:
+        raise UnauthorizedError()
+    # Binding the signed subject before the lookup opens the transaction saves a statement per request.
+    user_id = UUID(claims["sub"])
+    bind_user(user_id)
+    session = find_active_session(user_id, UUID(claims["sid"]))
     if session is None:
         raise UnauthorizedError(code="account_lost" if find_lost_user_id(token) else None)
     g.device_session = session
-    bind_user(session.user_id)
     return session
 
 

@@ -11,7 +11,7 @@ from sqlalchemy.orm.exc import StaleDataError
 
 from tailboard.accounts.models import User
 from tailboard.auth.models import DeviceSession
-from tailboard.auth.tokens import create_token, read_claims
+from tailboard.auth.tokens import create_token
 from tailboard.clock import get_current_time
 from tailboard.database import db
 from tailboard.errors import UnauthorizedError
@@ -33,7 +33,8 @@ def is_session_active() -> ColumnElement[bool]:
 
 _ACTIVE_SESSION = (
     select(DeviceSession)
-    .where(DeviceSession.id == bindparam("session_id"), is_session_active())
+    .filter_by(id=bindparam("session_id"), user_id=bindparam("user_id"))
+    .where(is_session_active())
     .options(joinedload(DeviceSession.user, innerjoin=True))
 )
 
@@ -56,12 +57,8 @@ def renew_session(session: DeviceSession) -> SessionGrant:
     return SessionGrant(create_token(session, SESSION_LIFETIME), session.user)
 
 
-def find_session(token: str) -> DeviceSession | None:
-    """Return None when `token` is malformed, forged, expired or revoked."""
-    session_id = read_claims(token).get("sid")
-    if session_id is None:
-        return None
-    return db.session.scalar(_ACTIVE_SESSION, {"session_id": session_id})
+def find_active_session(user_id: UUID, session_id: UUID) -> DeviceSession | None:
+    return db.session.scalar(_ACTIVE_SESSION, {"user_id": user_id, "session_id": session_id})
 
 
 def list_sessions(user_id: UUID) -> Sequence[DeviceSession]:

@@ -7,13 +7,10 @@ from uuid import UUID
 
 import orjson
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
+    Delete,
     Insert,
-    SQLColumnExpression,
     TableValuedAlias,
-    Uuid,
-    any_,
     bindparam,
     delete,
     func,
@@ -23,14 +20,9 @@ from sqlalchemy import (
     select,
 )
 
-from tailboard.database import Base, db
+from tailboard.database import Base, execute_core, match_ids
 from tailboard.logbook.models import LogbookRecord
 from tailboard.logbook.schemas.base import Record
-
-
-def match_ids(column: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
-    """The condition that `column` is in the list that the statement's parameter `ids` holds."""
-    return column == any_(bindparam("ids", type_=ARRAY(Uuid)))
 
 
 def insert_records(model: type[LogbookRecord], user_id: UUID, records: Sequence[Record]) -> None:
@@ -51,8 +43,7 @@ def insert_records(model: type[LogbookRecord], user_id: UUID, records: Sequence[
 def delete_records(model: type[LogbookRecord], record_ids: Sequence[UUID]) -> None:
     """Deleting a call cascades to the elements of its lists."""
     if record_ids:
-        statement = delete(model).where(match_ids(model.id)).execution_options(synchronize_session=False)
-        db.session.execute(statement, {"ids": record_ids})
+        execute_core(_build_delete(model), {"ids": record_ids})
 
 
 def build_row_source(model: type[Base]) -> TableValuedAlias:
@@ -66,10 +57,15 @@ def insert_rows(statement: Insert, user_id: UUID, rows: Sequence[Mapping[str, An
     """Pass `rows` as one JSON parameter, which is much faster to bind than a parameter per value."""
     if rows:
         rows_json = orjson.dumps([{**row, "user_id": user_id} for row in rows]).decode()
-        db.session.execute(statement, {"rows_json": rows_json}, execution_options={"dml_strategy": "raw"})
+        execute_core(statement, {"rows_json": rows_json})
 
 
 @cache
 def _build_insert(model: type[Base]) -> Insert:
     source = build_row_source(model)
     return insert(model).from_select(source.columns.keys(), select(source))
+
+
+@cache
+def _build_delete(model: type[LogbookRecord]) -> Delete:
+    return delete(model).where(match_ids(model.id))

@@ -16,6 +16,7 @@ from tailboard.recaps.weeks import BASELINE_PERIOD, WEEK, get_latest_due_week, g
 from tailboard.sync.cursors import reserve_revisions
 
 _STALE_RECAPS = select(WeeklyRecap).where(WeeklyRecap.is_stale).order_by(WeeklyRecap.week_start)
+_HAS_STALE_RECAPS = select(_STALE_RECAPS.exists())
 
 
 def create_due_recaps(user: User) -> None:
@@ -35,7 +36,7 @@ def create_due_recaps(user: User) -> None:
 
 
 def refresh_recaps(user: User) -> None:
-    if db.session.scalar(select(_STALE_RECAPS.exists())):
+    if db.session.scalar(_HAS_STALE_RECAPS):
         _lock_logbook(user)
         _compute_recaps(db.session.scalars(_STALE_RECAPS).all(), ZoneInfo(user.tz))
         db.session.commit()

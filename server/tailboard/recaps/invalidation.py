@@ -7,10 +7,9 @@ from uuid import UUID
 
 from sqlalchemy import Update, bindparam, func, select, update
 
-from tailboard.database import db
+from tailboard.database import execute_core, match_ids
 from tailboard.logbook.definitions import RecordDefinition
 from tailboard.logbook.models import JournalEntry
-from tailboard.logbook.repository import match_ids
 from tailboard.logbook.schemas.base import Record
 from tailboard.recaps.models import WeeklyRecap
 from tailboard.recaps.weeks import BASELINE_PERIOD, SHIFT_LOOKBACK, WEEK
@@ -26,7 +25,7 @@ def invalidate_recaps(
     if not (stored_ids or new_records) or definition.model is JournalEntry:
         return
     times = [record[definition.sort_field] for record in new_records]
-    db.session.execute(
+    execute_core(
         _build_update(definition),
         {"ids": stored_ids, "first_time": min(times, default=None), "last_time": max(times, default=None)},
     )
@@ -46,9 +45,4 @@ def _build_update(definition: RecordDefinition) -> Update:
         changed_period.c.start - (WEEK + ZONE_MARGIN),
         changed_period.c.end + (SHIFT_LOOKBACK + BASELINE_PERIOD + ZONE_MARGIN),
     )
-    return (
-        update(WeeklyRecap)
-        .where(is_affected)
-        .values(is_stale=True)
-        .execution_options(synchronize_session=False)
-    )
+    return update(WeeklyRecap).where(is_affected, ~WeeklyRecap.is_stale).values(is_stale=True)

@@ -1,21 +1,24 @@
 from http import HTTPStatus
 from uuid import UUID
 
+from flask import Response
+
 from tailboard.api import Blueprint
 from tailboard.auth.guard import get_current_user
+from tailboard.logbook.record_json import join_json_array
 from tailboard.recaps import service
 from tailboard.recaps.models import WeeklyRecap
 from tailboard.recaps.schemas import RecapPreviewSchema, WeeklyRecapSchema
-from tailboard.recaps.service import RecapPreview
 
 blueprint = Blueprint("recaps", __name__, description="Weekly recaps.")
 
 
 @blueprint.get("/recaps")
 @blueprint.response(HTTPStatus.OK, RecapPreviewSchema(many=True))
-def list_recaps() -> list[RecapPreview]:
+def list_recaps() -> Response:
     """Return a preview of every recap, newest first. A free user receives only teasers."""
-    return service.list_recaps(get_current_user())
+    previews = service.list_serialized_previews(get_current_user())
+    return Response(join_json_array(previews), mimetype="application/json")
 
 
 @blueprint.get("/recaps/<uuid:recap_id>")

@@ -1,11 +1,11 @@
 """Reads and deletes the bound user's recaps."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
-from datetime import date
+from functools import cache
+from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, Integer, Row, Text, delete, func, select
 
 from tailboard.accounts.models import User
 from tailboard.billing.entitlements import has_pro_tier, require_pro_tier
@@ -13,44 +13,22 @@ from tailboard.database import db
 from tailboard.errors import NotFoundError
 from tailboard.recaps.generation import refresh_recaps
 from tailboard.recaps.models import WeeklyRecap
-from tailboard.recaps.stats import Measures
 
 _VISIBLE_RECAPS = (
     select(WeeklyRecap).where(WeeklyRecap.stats.is_not(None)).order_by(WeeklyRecap.week_start.desc())
 )
 
 
-@dataclass(frozen=True, kw_only=True)
-class RecapPreview:
-    id: UUID
-    week_start: date
-    call_count: float | None
-    shift_hours: float | None
-    sleep_hours: float | None
-
-
-def load_recaps(user: User) -> Sequence[WeeklyRecap]:
+def load_recaps_with_teasers(user: User) -> Sequence[Row[WeeklyRecap, object]]:
     refresh_recaps(user)
-    return db.session.scalars(_VISIBLE_RECAPS).all()
+    return db.session.execute(_VISIBLE_RECAPS.add_columns(_build_preview(is_teaser=True))).all()
 
 
-def build_preview(recap_id: UUID, week_start: date, measures: Measures, *, is_teaser: bool) -> RecapPreview:
-    return RecapPreview(
-        id=recap_id,
-        week_start=week_start,
-        call_count=measures.get("call_count"),
-        shift_hours=None if is_teaser else measures.get("shift_hours"),
-        sleep_hours=None if is_teaser else measures.get("sleep_hours"),
-    )
-
-
-def list_recaps(user: User) -> list[RecapPreview]:
-    is_teaser = not has_pro_tier()
+def list_serialized_previews(user: User) -> Sequence[str]:
+    """PostgreSQL serializes the previews, because the list has no pages and grows by a row each week."""
+    preview = _build_preview(is_teaser=not has_pro_tier())
     refresh_recaps(user)
-    query = _VISIBLE_RECAPS.with_only_columns(
-        WeeklyRecap.id, WeeklyRecap.week_start, WeeklyRecap.stats["week"]
-    )
-    return [build_preview(*row, is_teaser=is_teaser) for row in db.session.execute(query)]
+    return db.session.scalars(_VISIBLE_RECAPS.with_only_columns(preview.cast(Text))).all()
 
 
 def get_recap(user: User, recap_id: UUID) -> WeeklyRecap:
@@ -65,3 +43,17 @@ def get_recap(user: User, recap_id: UUID) -> WeeklyRecap:
 def delete_recap(recap_id: UUID) -> None:
     db.session.execute(delete(WeeklyRecap).filter_by(id=recap_id))
     db.session.commit()
+
+
+@cache
+def _build_preview(*, is_teaser: bool) -> ColumnElement[object]:
+    """A JSON object with the fields of `RecapPreviewSchema`."""
+    measures = WeeklyRecap.stats["week"]
+    members = {
+        "id": WeeklyRecap.id,
+        "week_start": WeeklyRecap.week_start,
+        "call_count": measures["call_count"].cast(Integer),
+        "shift_hours": None if is_teaser else measures["shift_hours"],
+        "sleep_hours": None if is_teaser else measures["sleep_hours"],
+    }
+    return func.json_build_object(*chain.from_iterable(members.items()))

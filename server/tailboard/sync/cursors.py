@@ -3,18 +3,17 @@
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from tailboard.database import db
+from tailboard.database import db, execute_core
 from tailboard.errors import ConflictError
 from tailboard.sync.models import RevisionCounter, SyncEpoch
 
 INITIAL_EPOCH = UUID(int=0)
 
-_EPOCH_AND_REVISION = select(
-    select(SyncEpoch.id).limit(1).scalar_subquery(), select(RevisionCounter.revision).scalar_subquery()
-)
+_EPOCH = func.coalesce(select(SyncEpoch.id).limit(1).scalar_subquery(), INITIAL_EPOCH)
+_EPOCH_AND_REVISION = select(_EPOCH, func.coalesce(select(RevisionCounter.revision).scalar_subquery(), 0))
 _ADVANCE_COUNTER = (
     insert(RevisionCounter)
     .values(user_id=bindparam("user_id"), revision=bindparam("revision_count"))
@@ -22,8 +21,7 @@ _ADVANCE_COUNTER = (
         index_elements=[RevisionCounter.user_id],
         set_={"revision": RevisionCounter.revision + bindparam("revision_count")},
     )
-    .returning(RevisionCounter.revision)
-    .execution_options(dml_strategy="raw")
+    .returning(_EPOCH, RevisionCounter.revision)
 )
 
 
@@ -34,8 +32,7 @@ class Cursor(NamedTuple):
 
 def get_latest_cursor() -> Cursor:
     """Return the position after the bound user's last write."""
-    epoch, revision = db.session.execute(_EPOCH_AND_REVISION).one()
-    return Cursor(epoch or INITIAL_EPOCH, revision or 0)
+    return Cursor(*execute_core(_EPOCH_AND_REVISION).one())
 
 
 def validate_cursor(cursor: Cursor) -> None:
@@ -47,12 +44,11 @@ def validate_cursor(cursor: Cursor) -> None:
         )
 
 
-def reserve_revisions(user_id: UUID, revision_count: int) -> range:
-    """Advance the user's counter and lock it until the transaction ends."""
-    last_revision = db.session.scalars(
-        _ADVANCE_COUNTER, {"user_id": user_id, "revision_count": revision_count}
-    ).one()
-    return range(last_revision - revision_count + 1, last_revision + 1)
+def reserve_revisions(user_id: UUID, revision_count: int) -> tuple[UUID, range]:
+    """Return the epoch and the new revisions. The user's counter stays locked until the transaction ends."""
+    parameters = {"user_id": user_id, "revision_count": revision_count}
+    epoch, last_revision = execute_core(_ADVANCE_COUNTER, parameters).one()
+    return epoch, range(last_revision - revision_count + 1, last_revision + 1)
 
 
 def rotate_epoch() -> UUID:

@@ -7,11 +7,11 @@ from uuid import UUID
 from sqlalchemy import inspect, select
 from sqlalchemy.dialects.postgresql import Insert, insert
 
-from tailboard.database import db
+from tailboard.database import execute_core, match_ids
 from tailboard.logbook.definitions import RECORD_DEFINITIONS
 from tailboard.logbook.enums import RecordType
 from tailboard.logbook.record_json import select_fields, select_json
-from tailboard.logbook.repository import build_row_source, insert_rows, match_ids
+from tailboard.logbook.repository import build_row_source, insert_rows
 from tailboard.sync.changes import RecordKey
 from tailboard.sync.cursors import reserve_revisions
 from tailboard.sync.merge import Version
@@ -26,7 +26,7 @@ def load_versions(keys: Collection[RecordKey]) -> dict[RecordKey, Version]:
     """Return the stored versions by key. A record that never existed has none."""
     if not keys:
         return {}
-    rows = db.session.execute(_VERSIONS_BY_ID, {"ids": [key.id for key in keys]})
+    rows = execute_core(_VERSIONS_BY_ID, {"ids": [key.id for key in keys]})
     versions = {
         RecordKey(record_type, record_id): Version(*values) for record_type, record_id, *values in rows
     }

@@ -6,14 +6,14 @@ from uuid import UUID
 from sqlalchemy import text
 
 from tailboard.companion.history import delete_call_conversations
-from tailboard.database import db
+from tailboard.database import execute_core
 from tailboard.logbook.definitions import RECORD_DEFINITIONS
 from tailboard.logbook.models import Call
 from tailboard.logbook.repository import delete_records, insert_records
 from tailboard.recaps.invalidation import invalidate_recaps
 from tailboard.sync.changes import Change
 from tailboard.sync.conflict_copies import build_conflict_copies
-from tailboard.sync.cursors import get_latest_cursor, reserve_revisions
+from tailboard.sync.cursors import reserve_revisions
 from tailboard.sync.merge import MergeResult, merge_change
 from tailboard.sync.versions import load_versions, save_versions
 
@@ -31,9 +31,8 @@ def apply_changes(user_id: UUID, changes: Iterable[Change]) -> list[MergeResult]
     if not unique_changes:
         return []
 
-    db.session.execute(_PREFER_INDEX_SCANS)
-    revisions = reserve_revisions(user_id, len(unique_changes))
-    epoch = get_latest_cursor().epoch
+    execute_core(_PREFER_INDEX_SCANS)
+    epoch, revisions = reserve_revisions(user_id, len(unique_changes))
     stored_versions = load_versions([change.key for change in unique_changes])
     results = [
         merge_change(change, stored_versions.get(change.key), epoch, revision)
