@@ -22,6 +22,7 @@ class User(Base):
     __table_args__ = (
         # Partial, so that an address can register again while its deleted account awaits the purge.
         Index("ix_users_email", "email", unique=True, postgresql_where=text("deleted_at IS NULL")),
+        Index("ix_users_supporters", "id", postgresql_where=text("is_supporter")),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

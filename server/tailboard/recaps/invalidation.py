@@ -5,7 +5,7 @@ from datetime import timedelta
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Update, bindparam, func, select, update
+from sqlalchemy import Date, Update, bindparam, cast, func, select, update
 
 from tailboard.database import execute_core, match_ids
 from tailboard.logbook.definitions import RecordDefinition
@@ -14,7 +14,7 @@ from tailboard.logbook.schemas.base import Record
 from tailboard.recaps.models import WeeklyRecap
 from tailboard.recaps.weeks import BASELINE_PERIOD, SHIFT_LOOKBACK, WEEK
 
-# PostgreSQL compares `week_start` as midnight in UTC, and no zone is this far from UTC.
+# `week_start` is a local date that is compared with dates in UTC, and no zone is this far from UTC.
 ZONE_MARGIN = timedelta(days=1)
 
 
@@ -33,16 +33,16 @@ def invalidate_recaps(
 
 @cache
 def _build_update(definition: RecordDefinition) -> Update:
-    changed_period = (
+    first_time = func.least(func.min(definition.sort_column), bindparam("first_time"))
+    last_time = func.greatest(func.max(definition.sort_column), bindparam("last_time"))
+    # Under row-level security, the index on `week_start` serves only a comparison with another date.
+    affected_period = (
         select(
-            func.least(func.min(definition.sort_column), bindparam("first_time")).label("start"),
-            func.greatest(func.max(definition.sort_column), bindparam("last_time")).label("end"),
+            cast(first_time - (WEEK + ZONE_MARGIN), Date).label("start"),
+            cast(last_time + (SHIFT_LOOKBACK + BASELINE_PERIOD + ZONE_MARGIN), Date).label("end"),
         )
         .where(match_ids(definition.model.id))
         .subquery()
     )
-    is_affected = WeeklyRecap.week_start.between(
-        changed_period.c.start - (WEEK + ZONE_MARGIN),
-        changed_period.c.end + (SHIFT_LOOKBACK + BASELINE_PERIOD + ZONE_MARGIN),
-    )
+    is_affected = WeeklyRecap.week_start.between(affected_period.c.start, affected_period.c.end)
     return update(WeeklyRecap).where(is_affected, ~WeeklyRecap.is_stale).values(is_stale=True)

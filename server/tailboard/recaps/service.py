@@ -48,12 +48,11 @@ def delete_recap(recap_id: UUID) -> None:
 @cache
 def _build_preview(*, is_teaser: bool) -> ColumnElement[object]:
     """A JSON object with the fields of `RecapPreviewSchema`."""
-    measures = WeeklyRecap.stats["week"]
     members = {
         "id": WeeklyRecap.id,
         "week_start": WeeklyRecap.week_start,
-        "call_count": measures["call_count"].cast(Integer),
-        "shift_hours": None if is_teaser else measures["shift_hours"],
-        "sleep_hours": None if is_teaser else measures["sleep_hours"],
+        "call_count": WeeklyRecap.call_count.cast(Integer),
+        "shift_hours": None if is_teaser else WeeklyRecap.shift_hours,
+        "sleep_hours": None if is_teaser else WeeklyRecap.sleep_hours,
     }
     return func.json_build_object(*chain.from_iterable(members.items()))

@@ -1,8 +1,12 @@
+from uuid import uuid4
+
 import alembic.command
 import pytest
-from sqlalchemy import inspect
+from sqlalchemy import insert, inspect, select
 
 from dev.databases import build_alembic_config, connect_as_owner, create_temporary_database, migrate_database
+from tailboard.accounts.models import User
+from tailboard.recaps.models import WeeklyRecap
 
 
 @pytest.fixture
@@ -22,3 +26,22 @@ def test_downgrade_removes_every_table(database_url):
 
     with connect_as_owner(database_url) as connection:
         assert inspect(connection).get_table_names() == ["alembic_version"]
+
+
+def test_upgrade_fills_the_preview_columns_of_stored_recaps(database_url):
+    alembic.command.downgrade(build_alembic_config(database_url), "0004")
+    user_id = uuid4()
+    stats = {"week": {"call_count": 3.0, "shift_hours": 24.5, "sleep_hours": None}}
+    with connect_as_owner(database_url) as connection:
+        connection.execute(insert(User).values(id=user_id, email="medic@example.com", password_hash=""))
+        connection.execute(insert(WeeklyRecap).values(user_id=user_id, week_start="2027-01-04", stats=stats))
+
+        migrate_database(database_url)
+
+        columns = (
+            WeeklyRecap.call_count,
+            WeeklyRecap.shift_hours,
+            WeeklyRecap.sleep_hours,
+            WeeklyRecap.stats,
+        )
+        assert connection.execute(select(*columns)).one() == (3, 24.5, None, stats)

@@ -1,5 +1,6 @@
 import pytest
 
+from tailboard.recaps.schemas import RecapPreviewSchema
 from tests.support.billing import redeem_receipt
 from tests.support.commands import run_command
 from tests.support.records import build_check_in
@@ -25,6 +26,16 @@ def test_free_user_receives_teaser(free_account):
     [teaser] = free_account.list_previews()
 
     assert (teaser["call_count"], teaser["shift_hours"], teaser["sleep_hours"]) == (1, None, None)
+
+
+def test_paid_users_preview_repeats_the_values_of_the_recap(free_account):
+    redeem_receipt(free_account.client)
+    recap = free_account.get_latest_recap()
+    values = recap | recap["stats"]["week"]
+
+    [preview] = free_account.list_previews()
+
+    assert preview == {name: values[name] for name in RecapPreviewSchema().fields}
 
 
 def test_free_user_cannot_open_recap(free_account, recap_path):
