@@ -1,6 +1,6 @@
 """The SQLAlchemy engine, session and declarative base."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from enum import StrEnum
 from typing import Any
@@ -26,6 +26,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import DeclarativeBase, registry
 
+from tailboard.clock import get_current_time
 from tailboard.config import Config
 
 CONNECT_TIMEOUT_SECONDS = 3
@@ -45,6 +46,9 @@ NAMING_CONVENTION = {
 STRING_ENUM_TYPE = Enum(
     StrEnum, native_enum=False, length=40, values_callable=lambda enum: [member.value for member in enum]
 )
+
+# The clock is read at each execution, so a module-level statement can contain this parameter.
+CURRENT_TIME = bindparam("current_time", callable_=get_current_time, type_=DateTime(timezone=True))
 
 
 class Base(DeclarativeBase):
@@ -81,7 +85,7 @@ def init_database(app: Flask, config: Config) -> None:
 
 
 def execute_core(
-    statement: Executable, parameters: Mapping[str, Any] | None = None
+    statement: Executable, parameters: Mapping[str, Any] | Sequence[Mapping[str, Any]] | None = None
 ) -> Result[*tuple[Any, ...]]:
     """Execute in the session's transaction without the ORM: no autoflush, and no loaded object is updated."""
     return db.session.connection().execute(statement, parameters)

@@ -3,12 +3,14 @@
 from uuid import UUID, uuid4
 
 from marshmallow import fields
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from tailboard.accounts.models import User
 from tailboard.auth.codes import compute_keyed_hash
-from tailboard.database import db
+from tailboard.database import execute_core
 from tailboard.schemas import BaseSchema
+
+_LOCK_USER = select(User.id).filter_by(id=bindparam("user_id")).with_for_update(key_share=True)
 
 
 class IdempotentInputSchema(BaseSchema):
@@ -29,4 +31,4 @@ def derive_row_id(user_id: UUID, idempotency_key: UUID | None) -> UUID:
 
 def lock_user(user_id: UUID) -> None:
     """Make a retry wait for the transaction of its first attempt, when the new row has no parent to lock."""
-    db.session.execute(select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
+    execute_core(_LOCK_USER, {"user_id": user_id})

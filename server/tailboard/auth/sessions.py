@@ -13,7 +13,7 @@ from tailboard.accounts.models import User
 from tailboard.auth.models import DeviceSession
 from tailboard.auth.tokens import create_token
 from tailboard.clock import get_current_time
-from tailboard.database import db
+from tailboard.database import CURRENT_TIME, db
 from tailboard.errors import UnauthorizedError
 
 SESSION_LIFETIME = timedelta(days=90)
@@ -27,8 +27,7 @@ class SessionGrant:
 
 def is_session_active() -> ColumnElement[bool]:
     """The query condition for a session that has not expired. A revoked session has no row."""
-    # The time is read at each execution, so a module-level statement can contain this condition.
-    return DeviceSession.expires_at > bindparam(None, callable_=get_current_time)
+    return DeviceSession.expires_at > CURRENT_TIME
 
 
 _ACTIVE_SESSION = (

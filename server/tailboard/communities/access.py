@@ -5,14 +5,16 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from tailboard.communities.models import Community, Membership
-from tailboard.database import db
+from tailboard.database import db, execute_core
 from tailboard.errors import ForbiddenError, NotFoundError
 
 _COMMUNITY_OF_MEMBER = (
     select(Community)
     .join(Membership)
     .where(Community.id == bindparam("community_id"), Membership.user_id == bindparam("user_id"))
+    .execution_options(populate_existing=True)
 )
+_LOCK_COMMUNITY = select(Community.id).filter_by(id=bindparam("community_id")).with_for_update(key_share=True)
 
 
 def require_member(user_id: UUID, community_id: UUID) -> Community:
@@ -37,4 +39,4 @@ def require_author_or_admin(user_id: UUID, community_id: UUID, author_id: UUID |
 
 def lock_community(community_id: UUID) -> None:
     """Serialize membership changes, so that the admin is always a member. Call it before authorizing."""
-    db.session.get(Community, community_id, with_for_update={"key_share": True}, populate_existing=True)
+    execute_core(_LOCK_COMMUNITY, {"community_id": community_id})

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import bindparam, delete, func, select, update
 
 from tailboard.accounts.models import User
 from tailboard.chat.activity import advance_read_marker
@@ -11,13 +11,25 @@ from tailboard.clock import get_current_time
 from tailboard.communities.access import lock_community, require_admin, require_member
 from tailboard.communities.join_codes import normalize_join_code
 from tailboard.communities.models import Community, Membership, RemovedMember
-from tailboard.communities.notifications import get_member_ids, notify_community_changed
-from tailboard.communities.service import CommunityView, get_community
+from tailboard.communities.notifications import list_member_devices, notify_community_changed
+from tailboard.communities.service import CommunityView, commit_community_change, get_community
 from tailboard.database import db
 from tailboard.errors import ConflictError, ForbiddenError, NotFoundError
 from tailboard.moderation.blocks import is_blocked
 
 MAX_MEMBER_COUNT = 500
+
+_LOCKED_COMMUNITY_ID = (
+    select(Community.id).filter_by(join_code=bindparam("join_code")).with_for_update(key_share=True)
+)
+_MEMBERSHIPS = select(Membership).filter_by(community_id=Channel.id)
+_REMOVED_MEMBERS = select(RemovedMember).filter_by(community_id=Channel.id)
+_ADMISSION = select(
+    _REMOVED_MEMBERS.filter_by(user_id=bindparam("user_id")).exists().label("is_removed"),
+    _MEMBERSHIPS.filter_by(user_id=bindparam("user_id")).exists().label("is_member"),
+    _MEMBERSHIPS.with_only_columns(func.count()).label("member_count"),
+    Channel.revision,
+).where(Channel.id == bindparam("community_id"))
 
 
 @dataclass(frozen=True)
@@ -40,30 +52,24 @@ def list_members(user_id: UUID, community_id: UUID) -> list[MemberView]:
 
 def join_community(user_id: UUID, join_code: str) -> CommunityView:
     """Joining again is a no-op, so a retry is safe."""
-    community_id = db.session.scalar(
-        select(Community.id)
-        .where(Community.join_code == normalize_join_code(join_code))
-        .with_for_update(key_share=True)
-    )
+    community_id = db.session.scalar(_LOCKED_COMMUNITY_ID, {"join_code": normalize_join_code(join_code)})
     if community_id is None:
         raise NotFoundError("No community has that code. Check it with the admin.", code="invalid_join_code")
-    if db.session.get(RemovedMember, (community_id, user_id)) is not None:
+    admission = db.session.execute(_ADMISSION, {"community_id": community_id, "user_id": user_id}).one()
+    if admission.is_removed:
         raise ForbiddenError(
             "You were removed from this community. Its admin can allow you back.",
             code="removed_from_community",
         )
-    member_ids = get_member_ids(community_id)
-    if user_id in member_ids:
+    if admission.is_member:
         return get_community(user_id, community_id)
-    if len(member_ids) >= MAX_MEMBER_COUNT:
+    if admission.member_count >= MAX_MEMBER_COUNT:
         raise ConflictError(f"This community is full at {MAX_MEMBER_COUNT} members.", code="community_full")
 
     db.session.add(Membership(community_id=community_id, user_id=user_id, joined_at=get_current_time()))
     # Earlier messages are readable, but do not count as unread.
-    advance_read_marker(user_id, community_id, db.session.get_one(Channel, community_id).revision)
-    db.session.commit()
-    notify_community_changed(community_id, [*member_ids, user_id])
-    return get_community(user_id, community_id)
+    advance_read_marker(user_id, community_id, admission.revision)
+    return commit_community_change(user_id, community_id)
 
 
 def set_muted(user_id: UUID, community_id: UUID, is_muted: bool) -> CommunityView:
@@ -108,9 +114,7 @@ def transfer_admin(user_id: UUID, community_id: UUID, member_id: UUID) -> Commun
     community = require_admin(user_id, community_id)
     require_member(member_id, community_id)
     community.admin_id = member_id
-    db.session.commit()
-    notify_community_changed(community_id, get_member_ids(community_id))
-    return get_community(user_id, community_id)
+    return commit_community_change(user_id, community_id)
 
 
 def _end_membership(community: Community, member_id: UUID) -> None:
@@ -118,7 +122,7 @@ def _end_membership(community: Community, member_id: UUID) -> None:
         raise ConflictError(
             "Make another member the admin first, or delete the community.", code="admin_cannot_leave"
         )
-    member_ids = get_member_ids(community.id)
+    devices = list_member_devices(community.id)
     db.session.execute(delete(Membership).filter_by(community_id=community.id, user_id=member_id))
     db.session.commit()
-    notify_community_changed(community.id, member_ids)
+    notify_community_changed(community.id, devices)

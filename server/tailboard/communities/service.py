@@ -1,7 +1,8 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import Row, bindparam, exists, func, select
 from sqlalchemy.orm import aliased
 
 from tailboard.chat.activity import get_channel_activity
@@ -11,7 +12,7 @@ from tailboard.clock import get_current_time
 from tailboard.communities.access import lock_community, require_admin
 from tailboard.communities.join_codes import generate_join_code
 from tailboard.communities.models import Community, CommunityKind, Membership
-from tailboard.communities.notifications import get_member_ids, notify_community_changed
+from tailboard.communities.notifications import list_member_devices, notify_community_changed
 from tailboard.database import db
 from tailboard.errors import NotFoundError
 from tailboard.idempotency import derive_row_id, lock_user
@@ -20,8 +21,10 @@ _MEMBER_COUNT = select(func.count()).where(aliased(Membership).community_id == C
 _COMMUNITIES = (
     select(Community, Membership.is_muted, _MEMBER_COUNT)
     .join_from(Community, Membership)
+    .where(Membership.user_id == bindparam("user_id"))
     .order_by(func.lower(Community.name), Community.id)
 )
+_COMMUNITY = _COMMUNITIES.where(Community.id == bindparam("community_id"))
 
 
 @dataclass(frozen=True)
@@ -40,14 +43,14 @@ class CommunityView:
 
 
 def list_communities(user_id: UUID) -> list[CommunityView]:
-    return _load_views(user_id)
+    return _build_views(user_id, db.session.execute(_COMMUNITIES, {"user_id": user_id}).all())
 
 
 def get_community(user_id: UUID, community_id: UUID) -> CommunityView:
-    views = _load_views(user_id, Community.id == community_id)
-    if not views:
+    rows = db.session.execute(_COMMUNITY, {"user_id": user_id, "community_id": community_id}).all()
+    if not rows:
         raise NotFoundError()
-    return views[0]
+    return _build_views(user_id, rows)[0]
 
 
 def create_community(
@@ -80,9 +83,16 @@ def update_community(user_id: UUID, community_id: UUID, name: str, kind: Communi
     community = require_admin(user_id, community_id)
     community.name = name
     community.kind = kind
+    return commit_community_change(user_id, community_id)
+
+
+def commit_community_change(user_id: UUID, community_id: UUID) -> CommunityView:
+    """Commit, notify every member, and return the community as user_id sees it."""
+    view = get_community(user_id, community_id)
+    devices = list_member_devices(community_id)
     db.session.commit()
-    notify_community_changed(community_id, get_member_ids(community_id))
-    return get_community(user_id, community_id)
+    notify_community_changed(community_id, devices)
+    return view
 
 
 def rotate_join_code(user_id: UUID, community_id: UUID) -> CommunityView:
@@ -95,10 +105,10 @@ def rotate_join_code(user_id: UUID, community_id: UUID) -> CommunityView:
 def delete_community(user_id: UUID, community_id: UUID) -> None:
     lock_community(community_id)
     community = require_admin(user_id, community_id)
-    member_ids = get_member_ids(community_id)
+    devices = list_member_devices(community_id)
     db.session.delete(community)
     db.session.commit()
-    notify_community_changed(community_id, member_ids)
+    notify_community_changed(community_id, devices)
 
 
 def _generate_unused_code() -> str:
@@ -108,8 +118,7 @@ def _generate_unused_code() -> str:
             return join_code
 
 
-def _load_views(user_id: UUID, *conditions: ColumnElement[bool]) -> list[CommunityView]:
-    rows = db.session.execute(_COMMUNITIES.where(Membership.user_id == user_id, *conditions)).all()
+def _build_views(user_id: UUID, rows: Sequence[Row[Community, bool, int]]) -> list[CommunityView]:
     activity = get_channel_activity(user_id, [community.id for community, _, _ in rows])
     return [
         CommunityView(

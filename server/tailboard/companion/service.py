@@ -4,6 +4,7 @@ from dataclasses import dataclass, replace
 from datetime import timedelta
 from uuid import UUID, uuid5
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from tailboard.billing.entitlements import require_pro_tier
@@ -12,7 +13,7 @@ from tailboard.companion.history import list_messages
 from tailboard.companion.language_model import CompanionPrompt, Turn
 from tailboard.companion.models import AiIntent, AiMessage, AiRole
 from tailboard.companion.reply_guard import contains_clinical_advice
-from tailboard.database import db
+from tailboard.database import db, execute_core, match_ids
 from tailboard.errors import NotFoundError
 from tailboard.logbook.enums import RecordType
 from tailboard.services import get_services
@@ -26,6 +27,10 @@ REPLACEMENT_REPLY = (
     "If you want to talk about how it felt, I'm here."
 )
 
+_MESSAGES_BY_ID = select(AiMessage).where(match_ids(AiMessage.id))
+# Of two concurrent attempts with one id, the first to finish is kept.
+_INSERT_MESSAGE = insert(AiMessage).on_conflict_do_nothing()
+
 
 @dataclass(frozen=True)
 class AiExchange:
@@ -38,17 +43,21 @@ def send_message(
 ) -> AiExchange:
     """Store the message with its reply. A failure stores nothing, and a retry returns the same pair."""
     reply_id = uuid5(message_id, "reply")
-    if db.session.get(AiMessage, (user_id, reply_id)) is None:
+    messages = _load_messages(message_id, reply_id)
+    if reply_id not in messages:
         require_pro_tier()
         reply = _generate_reply(replace(prompt, history=_load_history(call_id)))
         if call_id is not None:
             _check_call_not_deleted(user_id, call_id)
         message = Turn(AiRole.USER, prompt.intent, prompt.text)
-        _store_turns(user_id, call_id, {message_id: message, reply_id: reply})
-    return AiExchange(
-        message=db.session.get_one(AiMessage, (user_id, message_id)),
-        reply=db.session.get_one(AiMessage, (user_id, reply_id)),
-    )
+        _insert_turns(user_id, call_id, {message_id: message, reply_id: reply})
+        messages = _load_messages(message_id, reply_id)
+        db.session.commit()
+    return AiExchange(message=messages[message_id], reply=messages[reply_id])
+
+
+def _load_messages(*message_ids: UUID) -> dict[UUID, AiMessage]:
+    return {message.id: message for message in db.session.scalars(_MESSAGES_BY_ID, {"ids": message_ids})}
 
 
 def _load_history(call_id: UUID | None) -> list[Turn]:
@@ -73,7 +82,7 @@ def _check_call_not_deleted(user_id: UUID, call_id: UUID) -> None:
         raise NotFoundError("That call was deleted.", code="call_deleted")
 
 
-def _store_turns(user_id: UUID, call_id: UUID | None, turns_by_id: dict[UUID, Turn]) -> None:
+def _insert_turns(user_id: UUID, call_id: UUID | None, turns_by_id: dict[UUID, Turn]) -> None:
     now = get_current_time()
     rows = [
         {"user_id": user_id, "id": turn_id, "call_id": call_id, **turn._asdict()}
@@ -81,6 +90,4 @@ def _store_turns(user_id: UUID, call_id: UUID | None, turns_by_id: dict[UUID, Tu
         | {"created_at": now + timedelta(milliseconds=index)}
         for index, (turn_id, turn) in enumerate(turns_by_id.items())
     ]
-    # Of two concurrent attempts with one id, the first to finish is kept.
-    db.session.execute(insert(AiMessage).values(rows).on_conflict_do_nothing())
-    db.session.commit()
+    execute_core(_INSERT_MESSAGE, rows)

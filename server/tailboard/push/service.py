@@ -3,15 +3,14 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from kombu.exceptions import OperationalError
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
-from tailboard.auth.models import DeviceSession
-from tailboard.auth.sessions import is_session_active
 from tailboard.database import db
 from tailboard.push.models import PushToken
 from tailboard.push.sender import PushType
 from tailboard.push.tasks import send_pushes
+from tailboard.realtime.devices import Device
 
 logger = logging.getLogger(__name__)
 
@@ -32,18 +31,9 @@ def unregister_push_token(session_id: UUID) -> None:
     db.session.commit()
 
 
-def queue_push(push_type: PushType, channel_id: UUID, user_ids: Sequence[UUID]) -> None:
-    """Queue a push for those of `user_ids` who have registered a device."""
-    registered_ids = db.session.scalars(
-        select(DeviceSession.user_id)
-        .join(PushToken)
-        .where(DeviceSession.user_id.in_(user_ids), is_session_active())
-        .distinct()
-    ).all()
-    queue_push_for_registered_users(push_type, channel_id, registered_ids)
-
-
-def queue_push_for_registered_users(push_type: PushType, channel_id: UUID, user_ids: Sequence[UUID]) -> None:
+def queue_push(push_type: PushType, channel_id: UUID, devices: Sequence[Device]) -> None:
+    """Queue one push for each user who accepts it on any of `devices`."""
+    user_ids = {device.user_id for device in devices if device.accepts_push}
     if not user_ids:
         return
     try:

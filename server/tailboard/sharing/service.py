@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import Row, bindparam, select
 
 from tailboard.communities.access import lock_community, require_author_or_admin, require_member
 from tailboard.communities.models import Community
@@ -12,6 +12,16 @@ from tailboard.database import db
 from tailboard.errors import ConflictError, NotFoundError
 from tailboard.sharing.models import SharedCall, SharedCallLink
 from tailboard.sharing.views import SharedCallView, build_shared_call_view, get_current_week_start
+
+_CALL_SHARES = (
+    select(
+        SharedCall.id.label("shared_call_id"), SharedCall.community_id, Community.name.label("community_name")
+    )
+    .join_from(SharedCallLink, SharedCall)
+    .join_from(SharedCall, Community)
+    .where(SharedCallLink.user_id == bindparam("user_id"), SharedCallLink.call_id == bindparam("call_id"))
+    .order_by(Community.name)
+)
 
 
 def share_call(
@@ -38,17 +48,7 @@ def share_call(
 
 def list_call_shares(user_id: UUID, call_id: UUID) -> Sequence[Row[UUID, UUID, str]]:
     """Include communities that the author has left, where the posts can still be withdrawn."""
-    return db.session.execute(
-        select(
-            SharedCall.id.label("shared_call_id"),
-            SharedCall.community_id,
-            Community.name.label("community_name"),
-        )
-        .join_from(SharedCallLink, SharedCall)
-        .join_from(SharedCall, Community)
-        .where(SharedCallLink.user_id == user_id, SharedCallLink.call_id == call_id)
-        .order_by(Community.name)
-    ).all()
+    return db.session.execute(_CALL_SHARES, {"user_id": user_id, "call_id": call_id}).all()
 
 
 def delete_shared_call(user_id: UUID, shared_call_id: UUID) -> None:

@@ -7,11 +7,10 @@ them, so they cannot disagree. None of them reads blocks or memberships, which w
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, or_, select
 
 from tailboard.accounts.models import User
-from tailboard.clock import get_current_time
-from tailboard.database import db
+from tailboard.database import CURRENT_TIME, db
 from tailboard.errors import ForbiddenError, NotFoundError
 from tailboard.support.models import SupporterPause, SupportRequest, SupportRequestState
 
@@ -27,7 +26,7 @@ def is_available() -> ColumnElement[bool]:
 
 
 def is_overdue() -> ColumnElement[bool]:
-    return SupportRequest.created_at <= get_current_time() - ESCALATION_DELAY
+    return SupportRequest.created_at <= CURRENT_TIME - ESCALATION_DELAY
 
 
 def is_eligible() -> ColumnElement[bool]:
@@ -52,25 +51,29 @@ def is_visible() -> ColumnElement[bool]:
     return or_(is_participant(), is_offered())
 
 
-def select_requests(user_id: UUID, condition: ColumnElement[bool]) -> Select[SupportRequest]:
-    return select(SupportRequest).join(User, condition).where(User.id == user_id)
+def select_requests(condition: ColumnElement[bool]) -> Select[SupportRequest]:
+    """Select the requests for which condition holds with the user in the parameter user_id."""
+    return select(SupportRequest).join(User, condition).where(User.id == bindparam("user_id"))
 
 
-def require_request(
-    user_id: UUID, request_id: UUID, condition: ColumnElement[bool], *, for_update: bool = False
-) -> SupportRequest:
-    """Raise NotFoundError unless condition holds. for_update serializes state transitions."""
-    query = select_requests(user_id, condition).where(SupportRequest.id == request_id)
-    if for_update:
-        query = query.with_for_update(of=SupportRequest, key_share=True)
-    request = db.session.scalar(query)
+def select_request(condition: ColumnElement[bool], *, for_update: bool = False) -> Select[SupportRequest]:
+    """Build a query for require_request. for_update serializes state transitions."""
+    query = select_requests(condition).where(SupportRequest.id == bindparam("request_id"))
+    return query.with_for_update(of=SupportRequest, key_share=True) if for_update else query
+
+
+_REQUEST_OF_PARTICIPANT = select_request(is_participant())
+
+
+def require_request(query: Select[SupportRequest], user_id: UUID, request_id: UUID) -> SupportRequest:
+    request = db.session.scalar(query, {"user_id": user_id, "request_id": request_id})
     if request is None:
         raise NotFoundError()
     return request
 
 
 def require_participant(user_id: UUID, request_id: UUID) -> SupportRequest:
-    return require_request(user_id, request_id, is_participant())
+    return require_request(_REQUEST_OF_PARTICIPANT, user_id, request_id)
 
 
 def require_supporter(user: User) -> None:

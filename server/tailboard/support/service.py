@@ -1,31 +1,45 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from tailboard.chat.models import Channel, MessageKind
 from tailboard.chat.service import append_message
+from tailboard.chat.views import MessageView, build_message_view
 from tailboard.clock import get_current_time
 from tailboard.database import db
 from tailboard.errors import ConflictError
 from tailboard.idempotency import derive_row_id, lock_user
 from tailboard.push.sender import PushType
 from tailboard.push.service import queue_push
-from tailboard.support.access import is_visible, require_request
+from tailboard.realtime.devices import partition_devices
+from tailboard.support.access import is_visible, require_request, select_request
 from tailboard.support.models import SupportRequest, SupportRequestKind, SupportRequestState
-from tailboard.support.notifications import emit_request_event, get_offered_supporter_ids
+from tailboard.support.notifications import emit_request_event, list_viewer_devices
 from tailboard.support.supporters import list_supporters
-from tailboard.support.views import SupportRequestView, build_request_view, load_request_views
+from tailboard.support.views import (
+    SupportRequestView,
+    build_new_request_view,
+    build_request_view,
+    load_request_views,
+    select_request_list,
+)
 
 MAX_OPEN_REQUEST_COUNT = 5
 
+_IS_OWN_REQUEST = SupportRequest.requester_id == bindparam("user_id")
+_OWN_REQUESTS = select_request_list(_IS_OWN_REQUEST)
+_OPEN_REQUEST_COUNT = select(func.count()).where(
+    _IS_OWN_REQUEST, SupportRequest.state == SupportRequestState.OPEN
+)
+_VISIBLE_REQUEST = select_request(is_visible())
+
 
 def list_own_requests(user_id: UUID) -> list[SupportRequestView]:
-    query = select(SupportRequest).where(SupportRequest.requester_id == user_id)
-    return load_request_views(user_id, query.order_by(SupportRequest.created_at.desc()))
+    return load_request_views(user_id, _OWN_REQUESTS)
 
 
 def get_request(user_id: UUID, request_id: UUID) -> SupportRequestView:
-    return build_request_view(user_id, require_request(user_id, request_id, is_visible()))
+    return build_request_view(user_id, require_request(_VISIBLE_REQUEST, user_id, request_id))
 
 
 def create_request(
@@ -58,26 +72,30 @@ def create_request(
     )
     db.session.add(request)
     db.session.flush()
+    first_message = _create_thread(request, message)
+    requester_devices, supporter_devices = partition_devices(list_viewer_devices(request), user_id)
+    db.session.commit()
+
+    emit_request_event("request:new", request, supporter_devices)
+    emit_request_event("request:update", request, requester_devices)
+    queue_push(PushType.SUPPORT_REQUEST, request.id, supporter_devices)
+    return build_new_request_view(request, first_message)
+
+
+def _create_thread(request: SupportRequest, body: str) -> MessageView | None:
+    """Return the thread's first message, or None when body is empty."""
     channel = Channel(id=request.id, support_request_id=request.id)
     db.session.add(channel)
     db.session.flush()
-    if message:
-        append_message(channel, user_id, uuid4(), MessageKind.TEXT, message)
-    db.session.commit()
-
-    supporter_ids = get_offered_supporter_ids(request)
-    emit_request_event("request:new", request, supporter_ids)
-    emit_request_event("request:update", request, [user_id])
-    queue_push(PushType.SUPPORT_REQUEST, request.id, supporter_ids)
-    return build_request_view(user_id, request)
+    if not body:
+        return None
+    message = append_message(channel, request.requester_id, uuid4(), MessageKind.TEXT, body)
+    db.session.flush()
+    return build_message_view(message, channel, request.requester_id)
 
 
 def _check_open_request_count(user_id: UUID) -> None:
-    open_count = db.session.execute(
-        select(func.count()).where(
-            SupportRequest.requester_id == user_id, SupportRequest.state == SupportRequestState.OPEN
-        )
-    ).scalar_one()
+    open_count = db.session.scalars(_OPEN_REQUEST_COUNT, {"user_id": user_id}).one()
     if open_count >= MAX_OPEN_REQUEST_COUNT:
         raise ConflictError(
             f"You have {open_count} requests waiting. Cancel one to send another. "

@@ -1,8 +1,9 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import Select, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from tailboard.accounts.models import User
@@ -10,7 +11,7 @@ from tailboard.database import db
 from tailboard.support.access import is_available, is_offered, require_supporter, select_requests
 from tailboard.support.models import SupporterPause, SupportRequest, SupportRequestState
 from tailboard.support.transitions import end_active_requests
-from tailboard.support.views import SupportRequestView, load_request_views
+from tailboard.support.views import SupportRequestView, load_request_views, select_request_list
 
 INBOX_CLOSED_REQUEST_COUNT = 20
 
@@ -31,17 +32,9 @@ def list_supporters(user_id: UUID) -> Sequence[User]:
 
 
 def get_inbox(user: User) -> SupportInbox:
-    """List the open requests offered to the user, and their accepted and latest closed threads."""
     require_supporter(user)
-    newest_first = SupportRequest.created_at.desc()
-    own_ids = select(SupportRequest.id).where(SupportRequest.supporter_id == user.id)
-    open_ids = select_requests(user.id, is_offered()).with_only_columns(SupportRequest.id)
-    accepted_ids = own_ids.where(SupportRequest.state == SupportRequestState.ACCEPTED)
-    closed_ids = own_ids.where(SupportRequest.state == SupportRequestState.CLOSED).order_by(newest_first)
-    inbox_ids = open_ids.union_all(accepted_ids, closed_ids.limit(INBOX_CLOSED_REQUEST_COUNT))
-    query = select(SupportRequest).where(SupportRequest.id.in_(inbox_ids)).order_by(newest_first)
     is_paused = db.session.get(SupporterPause, user.id) is not None
-    return SupportInbox(is_paused, load_request_views(user.id, query))
+    return SupportInbox(is_paused, load_request_views(user.id, _build_inbox_query()))
 
 
 def set_paused(user: User, is_paused: bool) -> SupportInbox:
@@ -51,8 +44,9 @@ def set_paused(user: User, is_paused: bool) -> SupportInbox:
         db.session.execute(insert(SupporterPause).values(user_id=user.id).on_conflict_do_nothing())
     else:
         db.session.execute(delete(SupporterPause).filter_by(user_id=user.id))
+    inbox = SupportInbox(is_paused, load_request_views(user.id, _build_inbox_query()))
     db.session.commit()
-    return get_inbox(user)
+    return inbox
 
 
 def add_supporter(user: User) -> None:
@@ -66,3 +60,15 @@ def remove_supporter(user: User) -> None:
     db.session.execute(delete(SupporterPause).filter_by(user_id=user.id))
     db.session.commit()
     end_active_requests(SupportRequest.supporter_id == user.id)
+
+
+@cache
+def _build_inbox_query() -> Select[SupportRequest]:
+    """Select the open requests offered to user_id, and their accepted and latest closed threads."""
+    newest_first = SupportRequest.created_at.desc()
+    own_ids = select(SupportRequest.id).where(SupportRequest.supporter_id == bindparam("user_id"))
+    open_ids = select_requests(is_offered()).with_only_columns(SupportRequest.id)
+    accepted_ids = own_ids.where(SupportRequest.state == SupportRequestState.ACCEPTED)
+    closed_ids = own_ids.where(SupportRequest.state == SupportRequestState.CLOSED).order_by(newest_first)
+    inbox_ids = open_ids.union_all(accepted_ids, closed_ids.limit(INBOX_CLOSED_REQUEST_COUNT))
+    return select_request_list(SupportRequest.id.in_(inbox_ids))

@@ -4,9 +4,10 @@ from sqlalchemy import select
 from tailboard.database import db
 from tailboard.push.sender import PushType
 from tailboard.push.service import queue_push
+from tailboard.realtime.devices import partition_devices
 from tailboard.support.access import is_overdue
 from tailboard.support.models import SupportRequest, SupportRequestState
-from tailboard.support.notifications import emit_request_event, get_offered_supporter_ids
+from tailboard.support.notifications import emit_request_event, list_viewer_devices
 
 
 @shared_task
@@ -20,9 +21,9 @@ def send_support_reminders() -> None:
         .limit(1)
     )
     while request := db.session.scalar(query):
-        supporter_ids = get_offered_supporter_ids(request)
-        emit_request_event("reminder", request, supporter_ids)
-        queue_push(PushType.SUPPORT_REMINDER, request.id, supporter_ids)
+        _, supporter_devices = partition_devices(list_viewer_devices(request), request.requester_id)
+        emit_request_event("reminder", request, supporter_devices)
+        queue_push(PushType.SUPPORT_REMINDER, request.id, supporter_devices)
         # Committed last: if the worker dies first, the next run repeats the reminder instead of losing it.
         request.is_reminder_sent = True
         db.session.commit()

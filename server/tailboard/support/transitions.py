@@ -9,10 +9,22 @@ from tailboard.database import db
 from tailboard.errors import ConflictError, ForbiddenError
 from tailboard.push.sender import PushType
 from tailboard.push.service import queue_push
-from tailboard.support.access import is_eligible, is_participant, require_request, require_supporter
+from tailboard.realtime.devices import partition_devices
+from tailboard.support.access import (
+    is_eligible,
+    is_participant,
+    require_request,
+    require_supporter,
+    select_request,
+)
 from tailboard.support.models import ACTIVE_STATES, FINAL_STATES, SupportRequest, SupportRequestState
-from tailboard.support.notifications import emit_request_event, get_viewer_ids
+from tailboard.support.notifications import emit_request_event, list_viewer_devices
 from tailboard.support.views import SupportRequestView, build_request_view
+
+_LOCKED_REQUEST_OF_PARTICIPANT = select_request(is_participant(), for_update=True)
+_LOCKED_REQUEST_OF_SUPPORTER = select_request(
+    or_(is_eligible(), SupportRequest.supporter_id == User.id), for_update=True
+)
 
 _CONFLICT_MESSAGES = {
     SupportRequestState.OPEN: "This request hasn't been accepted yet.",
@@ -24,22 +36,25 @@ _CONFLICT_MESSAGES = {
 
 def accept_request(user: User, request_id: UUID) -> SupportRequestView:
     require_supporter(user)
-    condition = or_(is_eligible(), SupportRequest.supporter_id == User.id)
-    request = require_request(user.id, request_id, condition, for_update=True)
+    request = require_request(_LOCKED_REQUEST_OF_SUPPORTER, user.id, request_id)
     if request.state != SupportRequestState.OPEN:
         # One message for every state, so that another supporter cannot follow the conversation's progress.
         raise ConflictError("This request is no longer open.", code="invalid_transition")
-    viewer_ids = get_viewer_ids(request)
+    devices = list_viewer_devices(request)
     request.state = SupportRequestState.ACCEPTED
     request.supporter = user
+    db.session.flush()
+    view = build_request_view(user.id, request)
     db.session.commit()
-    emit_request_event("request:update", request, viewer_ids)
-    queue_push(PushType.SUPPORT_ACCEPTED, request.id, [request.requester_id])
-    return build_request_view(user.id, request)
+
+    requester_devices, _ = partition_devices(devices, request.requester_id)
+    emit_request_event("request:update", request, devices)
+    queue_push(PushType.SUPPORT_ACCEPTED, request.id, requester_devices)
+    return view
 
 
 def close_request(user_id: UUID, request_id: UUID) -> SupportRequestView:
-    request = require_request(user_id, request_id, is_participant(), for_update=True)
+    request = require_request(_LOCKED_REQUEST_OF_PARTICIPANT, user_id, request_id)
     _require_state(request, SupportRequestState.ACCEPTED)
     end_request(request)
     return build_request_view(user_id, request)
@@ -58,12 +73,12 @@ def delete_request(user_id: UUID, request_id: UUID) -> None:
 
 
 def end_request(request: SupportRequest, *, should_delete: bool = False) -> None:
-    viewer_ids = get_viewer_ids(request)
+    devices = list_viewer_devices(request)
     request.state = FINAL_STATES.get(request.state, request.state)
     if should_delete:
         db.session.delete(request)
     db.session.commit()
-    emit_request_event("request:update", request, viewer_ids)
+    emit_request_event("request:update", request, devices)
 
 
 def end_active_requests(condition: ColumnElement[bool]) -> None:
@@ -89,7 +104,7 @@ def end_deleted_user_requests(user_id: UUID) -> None:
 
 
 def _lock_own_request(user_id: UUID, request_id: UUID) -> SupportRequest:
-    request = require_request(user_id, request_id, is_participant(), for_update=True)
+    request = require_request(_LOCKED_REQUEST_OF_PARTICIPANT, user_id, request_id)
     if request.requester_id != user_id:
         raise ForbiddenError("Only the person who asked for support can do that.", code="not_requester")
     return request

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import joinedload
 
 from tailboard.accounts.models import Role, User
@@ -31,19 +31,31 @@ class SupportRequestView:
     created_at: datetime
 
 
-def load_request_views(viewer_id: UUID, query: Select[SupportRequest]) -> list[SupportRequestView]:
-    requests = db.session.scalars(
-        query.options(
+def select_request_list(condition: ColumnElement[bool]) -> Select[SupportRequest]:
+    """Build a query for load_request_views, newest first. In condition, user_id is the viewer's id."""
+    return (
+        select(SupportRequest)
+        .where(condition)
+        .order_by(SupportRequest.created_at.desc())
+        .options(
             joinedload(SupportRequest.requester),
             joinedload(SupportRequest.preferred_supporter),
             joinedload(SupportRequest.supporter),
         )
-    ).all()
-    return _build_views(viewer_id, requests)
+    )
+
+
+def load_request_views(viewer_id: UUID, query: Select[SupportRequest]) -> list[SupportRequestView]:
+    return _build_views(viewer_id, db.session.scalars(query, {"user_id": viewer_id}).all())
 
 
 def build_request_view(viewer_id: UUID, request: SupportRequest) -> SupportRequestView:
     return _build_views(viewer_id, [request])[0]
+
+
+def build_new_request_view(request: SupportRequest, first_message: MessageView | None) -> SupportRequestView:
+    """Return the requester's view. It needs no query, because nobody else has written in the thread."""
+    return _build_view(request.requester_id, request, ChannelActivity(last_message=first_message))
 
 
 def _build_views(viewer_id: UUID, requests: Sequence[SupportRequest]) -> list[SupportRequestView]:

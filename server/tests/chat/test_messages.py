@@ -43,7 +43,7 @@ def test_resend_stores_and_pushes_one_message(community, admin, member):
 
 def test_resend_delivers_message_that_failed_after_commit(community, admin, member):
     message_id = str(uuid4())
-    with patch("tailboard.chat.delivery.emit_to_sessions", side_effect=ConnectionError):
+    with patch("tailboard.chat.delivery.emit_to_devices", side_effect=ConnectionError):
         send_message(member, community, id=message_id)
 
     send_message(member, community, id=message_id)
@@ -110,7 +110,7 @@ def test_delete_reaches_other_members_as_a_newer_revision(community, admin, memb
 
 def test_repeated_delete_delivers_deletion_that_failed_after_commit(community, admin, member):
     message = send_message(member, community)["data"]
-    with patch("tailboard.chat.delivery.emit_to_sessions", side_effect=ConnectionError):
+    with patch("tailboard.chat.delivery.emit_to_devices", side_effect=ConnectionError):
         delete_message(member, message)
 
     delete_message(member, message)

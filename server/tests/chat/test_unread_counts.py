@@ -67,6 +67,14 @@ def test_count_stops_at_its_maximum(community, admin, member, monkeypatch):
     assert get_unread_count(member, community) == 2
 
 
+def test_count_omits_messages_older_than_the_scan_limit(community, admin, member, monkeypatch):
+    monkeypatch.setattr(activity, "UNREAD_SCAN_LIMIT", 3)
+    for author in (admin, admin, admin, member):
+        send_message(author, community)
+
+    assert get_unread_count(member, community) == 2
+
+
 def test_reading_is_invisible_to_the_author(community, admin, member):
     message = send_message(admin, community)["data"]
     history = list_messages(admin, community).json
