@@ -63,6 +63,40 @@ it('reports a request that gets no response within 15 s as offline', async () =>
   expect(selectIsOffline(store.getState())).toBe(true);
 });
 
+describe('when the connection is lost during the body', () => {
+  async function requestWithBody(body: string) {
+    const fetch = async () => new Response(body, { headers: { 'Content-Type': 'application/json' } });
+    const { store } = await createTestStore({ user: null, services: { ...createFakeServices(), fetch } });
+    return store.dispatch(getProfile());
+  }
+
+  it('reports a failed stream as offline', async () => {
+    const readText = jest
+      .spyOn(Response.prototype, 'text')
+      .mockRejectedValue(new TypeError('Connection lost'));
+
+    const { error } = await requestWithBody('{}').finally(() => readText.mockRestore());
+
+    expect(isOfflineError(error)).toBe(true);
+  });
+
+  it.each(['{"email": "med', ''])('reports the truncated body %j as offline', async (body) => {
+    const { error } = await requestWithBody(body);
+
+    expect(isOfflineError(error)).toBe(true);
+  });
+});
+
+it('accepts a 204 that has a JSON content type', async () => {
+  const fetch = async () =>
+    new Response(null, { status: 204, headers: { 'Content-Type': 'application/json' } });
+  const { store } = await createTestStore({ user: null, services: { ...createFakeServices(), fetch } });
+
+  const { error } = await store.dispatch(api.endpoints.signOut.initiate());
+
+  expect(error).toBeUndefined();
+});
+
 it('counts an error response as proof of a connection', async () => {
   const server = createFakeServer();
   server.setReachable(false);

@@ -11,6 +11,14 @@ const EXTENDED_TIMEOUT_MS = 60_000;
 /** Endpoints that can need more than DEFAULT_TIMEOUT_MS on a working but slow connection. */
 const EXTENDED_TIMEOUT_ENDPOINTS = new Set(['syncRecords', 'sendAiMessage']);
 
+/** On Android, expo/fetch reports a body as complete when the connection fails before the first read. */
+async function parseBody(response: Response): Promise<unknown> {
+  const text = await response.text();
+  const isBodyExpected =
+    response.status !== 204 && response.headers.get('Content-Type') === 'application/json';
+  return text === '' && !isBodyExpected ? null : JSON.parse(text);
+}
+
 const sendRequest: BaseQueryFn<string | FetchArgs, unknown, RequestError> = async (args, api, options) => {
   // RTK Query types both values as unknown, and this layer cannot import the store's types.
   const { services } = api.extra as { services: Services };
@@ -20,6 +28,7 @@ const sendRequest: BaseQueryFn<string | FetchArgs, unknown, RequestError> = asyn
     baseUrl: services.apiUrl,
     fetchFn: services.fetch,
     headers: token === null ? {} : { Authorization: `Bearer ${token}` },
+    responseHandler: parseBody,
     timeout: EXTENDED_TIMEOUT_ENDPOINTS.has(api.endpoint) ? EXTENDED_TIMEOUT_MS : DEFAULT_TIMEOUT_MS,
   });
   const result = await baseQuery(args, api, options);

@@ -46,7 +46,10 @@ export function convertApiError({ errors = {}, ...details }: ApiError): RequestE
 
 export function convertFetchError(error: FetchBaseQueryError): RequestError {
   if (error.status === 'PARSING_ERROR') {
-    return { ...UNEXPECTED_ERROR, status: error.originalStatus };
+    // `data` is empty when the body's stream failed. A success that is not JSON was truncated, or came from a
+    // captive portal.
+    const isErrorPage = error.originalStatus >= 400 && error.data !== '';
+    return isErrorPage ? { ...UNEXPECTED_ERROR, status: error.originalStatus } : OFFLINE_ERROR;
   }
   if (typeof error.status !== 'number') {
     return OFFLINE_ERROR;
