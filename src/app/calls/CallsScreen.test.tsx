@@ -5,8 +5,9 @@ import { selectCalls } from '@/store/records/selectors';
 import { saveRecord, saveRecords } from '@/store/records/thunks';
 import { pickDateTime } from '@test/actions/pickers';
 import { pressButton, pressControl } from '@test/actions/presses';
-import { buildCall, buildShift } from '@test/factories/records';
+import { buildCall, buildShift, buildSyncResponse } from '@test/factories/records';
 import { buildShiftTimes, toTimestamp } from '@test/factories/timestamps';
+import { createFakeServer } from '@test/fakes/createFakeServer';
 import { renderApp } from '@test/render/renderApp';
 
 const FALL = buildCall({
@@ -43,6 +44,34 @@ it('says what to do when there are no calls', async () => {
   await renderCallsTab([]);
 
   expect(screen.getByRole('heading', { name: 'No calls yet — log your first' })).toBeOnTheScreen();
+});
+
+describe('after an interrupted first download', () => {
+  async function renderWithFirstPage() {
+    const server = createFakeServer();
+    server.stubOnce('POST /sync', {
+      body: buildSyncResponse({ changes: { calls: [FALL] }, has_more: true }),
+    });
+    server.stub('POST /sync', { status: 503 });
+    await renderApp({ server });
+    await pressControl('tab', 'Calls');
+  }
+
+  it('marks the number of matches as partial', async () => {
+    await renderWithFirstPage();
+
+    await searchCalls('stairs');
+
+    expect(screen.getByText('1 match so far')).toBeOnTheScreen();
+  });
+
+  it('explains why a search can find nothing', async () => {
+    await renderWithFirstPage();
+
+    await searchCalls('stroke');
+
+    expect(screen.getByText(/hasn't finished downloading/)).toBeOnTheScreen();
+  });
 });
 
 it('groups calls under their shift', async () => {

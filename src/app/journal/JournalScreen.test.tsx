@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { saveRecord } from '@/store/records/thunks';
 import { pressButton } from '@test/actions/presses';
 import { buildJournalEntry } from '@test/factories/records';
+import { createFakeServer } from '@test/fakes/createFakeServer';
 import { installWellnessClock, renderWellnessTab } from '@test/screens/wellness';
 
 installWellnessClock();
@@ -28,6 +30,18 @@ it('says when no entry matches', async () => {
   fireEvent.changeText(screen.getByLabelText('Search'), 'submarine');
 
   expect(screen.getByText('No entries match')).toBeOnTheScreen();
+});
+
+it('reports no search result as final during the first download', async () => {
+  const server = createFakeServer();
+  server.deferNextResponse('POST /sync');
+  const { store } = await renderWellnessTab({ server });
+  await act(() => store.dispatch(saveRecord('journal_entries', buildJournalEntry())));
+  await pressButton('All entries');
+
+  fireEvent.changeText(screen.getByLabelText('Search'), 'submarine');
+
+  expect(screen.getByText('Still downloading')).toBeOnTheScreen();
 });
 
 it('labels a conflict copy', async () => {

@@ -7,8 +7,8 @@ import { SearchField } from '@/components/forms/SearchField';
 import { Screen } from '@/components/layout/Screen';
 import { SectionBand } from '@/components/layout/SectionBand';
 import { RecordList } from '@/components/lists/RecordList';
+import { useRecordCountText } from '@/hooks/data/useRecordCountText';
 import type { JournalEntryHeader } from '@/lib/journal/entryHeader';
-import { formatCount } from '@/lib/text/formatCount';
 
 import { JournalEntryRow } from './JournalEntryRow';
 import { NoEntriesState } from './NoEntriesState';
@@ -28,6 +28,7 @@ export function JournalScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const appliedQuery = useDeferredValue(query.trim());
   const headers = useJournalHeaders(appliedQuery);
+  const matchCountText = useRecordCountText(headers.length, 'match', 'matches');
   const isSearching = appliedQuery !== '';
 
   function changeQuery(text: string): void {
@@ -38,7 +39,7 @@ export function JournalScreen(): ReactElement {
   return (
     <Screen
       title="Journal"
-      subtitle={isSearching ? formatCount(headers.length, 'match', 'matches') : 'Private to you'}
+      subtitle={isSearching ? matchCountText : 'Private to you'}
       leading="back"
       tint="wellness"
       layout="fixed"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { LoadingState } from '@/components/feedback/LoadingState';
+import { NoMatchesState } from '@/components/feedback/NoMatchesState';
 import { useIsDownloading } from '@/hooks/data/useIsDownloading';
 
 type NoEntriesStateProps = { isSearching: boolean };
@@ -13,7 +14,7 @@ export function NoEntriesState({ isSearching }: NoEntriesStateProps): ReactEleme
     return <LoadingState label="Loading your journal" />;
   }
   return isSearching ? (
-    <EmptyState icon="search-outline" title="No entries match" message="Try fewer or shorter words." />
+    <NoMatchesState title="No entries match" message="Try fewer or shorter words." />
   ) : (
     <EmptyState icon="book-outline" title="No entries yet" message="Start from a prompt or a blank page." />
   );

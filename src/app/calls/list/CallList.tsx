@@ -15,15 +15,15 @@ import type { Call } from '@/api/generated';
 import { CallDraftList } from '@/components/calls/CallDraftList';
 import { NoCallsState } from '@/components/calls/NoCallsState';
 import { TextLink } from '@/components/controls/TextLink';
-import { EmptyState } from '@/components/feedback/EmptyState';
+import { NoMatchesState } from '@/components/feedback/NoMatchesState';
 import { Row } from '@/components/layout/Row';
 import { RecordList } from '@/components/lists/RecordList';
 import { LiveText } from '@/components/LiveText';
 import { SPACING } from '@/constants/spacing';
+import { useRecordCountText } from '@/hooks/data/useRecordCountText';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { type CallFilter, filterCalls, isFilterActive } from '@/lib/calls/filterCalls';
 import { type CallListItem, groupCalls, isGroupHeader } from '@/lib/calls/groupCalls';
-import { formatCount } from '@/lib/text/formatCount';
 import { selectCalls, selectShifts } from '@/store/records/selectors';
 
 import { CallActionSheet } from './CallActionSheet';
@@ -42,6 +42,7 @@ export function CallList({ filter, onClearFilter }: CallListProps): ReactElement
   const isFiltered = isFilterActive(appliedFilter);
   const matchingCalls = useMemo(() => filterCalls(calls, appliedFilter), [calls, appliedFilter]);
   const items = useMemo(() => groupCalls(matchingCalls, shifts), [matchingCalls, shifts]);
+  const matchCountText = useRecordCountText(matchingCalls.length, 'match', 'matches');
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -60,16 +61,12 @@ export function CallList({ filter, onClearFilter }: CallListProps): ReactElement
 
   const resultSummary = (
     <Row style={styles.summary}>
-      <LiveText variant="sectionTitle">{formatCount(matchingCalls.length, 'match', 'matches')}</LiveText>
+      <LiveText variant="sectionTitle">{matchCountText}</LiveText>
       <TextLink label="Clear filters" onPress={onClearFilter} />
     </Row>
   );
   const noMatches = (
-    <EmptyState
-      icon="search-outline"
-      title="No calls match"
-      message="Try fewer words or a wider date range."
-    />
+    <NoMatchesState title="No calls match" message="Try fewer words or a wider date range." />
   );
 
   return (

@@ -10,9 +10,9 @@ import { Screen } from '@/components/layout/Screen';
 import { RecordList } from '@/components/lists/RecordList';
 import { SKILLS } from '@/constants/skills';
 import { usePaidFeature } from '@/hooks/billing/usePaidFeature';
+import { useRecordCountText } from '@/hooks/data/useRecordCountText';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import type { LoggedSkill } from '@/lib/skills/skillLog';
-import { formatCount } from '@/lib/text/formatCount';
 import { selectSkillHistory } from '@/store/skills/selectors';
 
 import { SkillActionSheet } from './SkillActionSheet';
@@ -26,6 +26,7 @@ export function SkillHistoryScreen({ route }: SkillHistoryScreenProps): ReactEle
   const navigation = useNavigation();
   const openPaidFeature = usePaidFeature();
   const skills = useAppSelector((state) => selectSkillHistory(state, skillCode));
+  const entryCountText = useRecordCountText(skills.length, 'entry', 'entries');
   const [selectedSkill, setSelectedSkill] = useState<LoggedSkill | null>(null);
 
   function openForm(entryId?: string): void {
@@ -35,7 +36,7 @@ export function SkillHistoryScreen({ route }: SkillHistoryScreenProps): ReactEle
   return (
     <Screen
       title={skillCode ? SKILLS[skillCode].label : 'Skill history'}
-      subtitle={skills.length > 0 ? formatCount(skills.length, 'entry', 'entries') : undefined}
+      subtitle={skills.length > 0 ? entryCountText : undefined}
       leading="back"
       tint="calls"
       layout="fixed"
