@@ -1,6 +1,5 @@
 import { addAppLockListeners } from './appLock/listeners';
 import { addBillingListeners } from './billing/listeners';
-import { addCallListeners } from './calls/listeners';
 import { addFileListeners } from './files/listeners';
 import { addNotificationListeners } from './notifications/listeners';
 import { addPersistenceListeners } from './persistence/listeners';
@@ -10,6 +9,7 @@ import { addSessionListeners } from './session/listeners';
 import { addSharingListeners } from './sharing/listeners';
 import { addSocketListeners } from './socket/listeners';
 import { addSyncListeners } from './sync/listeners';
+import { addTextDraftListeners } from './textDrafts/listeners';
 import type { AppStartListening } from './types';
 
 /** Registers every side effect that follows an action or a state change. */
@@ -17,7 +17,7 @@ export function addListeners(startListening: AppStartListening): void {
   addAppLockListeners(startListening);
   addBillingListeners(startListening);
   addRecapListeners(startListening);
-  addCallListeners(startListening);
+  addTextDraftListeners(startListening);
   addFileListeners(startListening);
   addNotificationListeners(startListening);
   addPersistenceListeners(startListening);

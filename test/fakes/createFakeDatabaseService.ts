@@ -79,6 +79,19 @@ export function createFakeDatabaseService() {
       files.delete(name);
     },
 
+    /** Zeroes the root page of a table or an index, as SQLCipher does with a page that fails its HMAC check. */
+    corruptRootPage(objectName: string) {
+      for (const file of files.values()) {
+        const [result] = file.database.exec(
+          'SELECT rootpage, page_size FROM sqlite_master, pragma_page_size WHERE name = ?',
+          [objectName],
+        );
+        const [pageNumber, pageSize] = result.values[0] as number[];
+        const bytes = file.database.export().fill(0, (pageNumber - 1) * pageSize, pageNumber * pageSize);
+        file.database = new SqlJs.Database(bytes);
+      }
+    },
+
     setReadable(isReadable: boolean) {
       faults.isReadable = isReadable;
     },

@@ -2,10 +2,11 @@ import { buildCall, buildSyncResponse, buildUser } from '@test/factories/records
 import { flushPromises } from '@test/fakes/fakeClock';
 import { createTestStore } from '@test/store/createTestStore';
 
+import { planReset, resetLocalData } from './reset';
 import { selectCalls } from '../records/selectors';
 import { saveRecord } from '../records/thunks';
 import { selectSessionStatus } from '../session/selectors';
-import { resetLocalData, restoreSession } from '../session/thunks';
+import { restoreSession } from '../session/thunks';
 
 const user = buildUser();
 const call = buildCall();
@@ -65,7 +66,7 @@ describe('when the database key is missing', () => {
       body: buildSyncResponse({ changes: { calls: body.cursor === null ? [call] : [] } }),
     }));
 
-    await store.dispatch(resetLocalData());
+    await store.dispatch(resetLocalData(await store.dispatch(planReset())));
     await flushPromises();
 
     expect(selectCalls(store.getState())).toEqual([call]);
@@ -75,7 +76,7 @@ describe('when the database key is missing', () => {
 it('ignores a reset while the account is open', async () => {
   const { store, services } = await createTestStore({ records: { calls: [call] } });
 
-  await store.dispatch(resetLocalData());
+  await store.dispatch(resetLocalData({ recoveredRows: [], lostRecordCount: 0, isStateLost: false }));
   const restarted = await createTestStore({ services });
 
   expect(selectCalls(restarted.store.getState())).toEqual([call]);

@@ -25,23 +25,36 @@ async function getOrCreateKey(secureStorage: SecureStorage, keyName: string): Pr
   return newKey;
 }
 
+export async function openStateStorage(services: Services, userId: string): Promise<KeyValueStorage> {
+  const stateKey = await getOrCreateKey(services.secureStorage, getStateKeyName(userId));
+  return createEncryptedStorage(services.keyValueStorage, stateKey);
+}
+
+export async function openAccountDatabase(services: Services, userId: string): Promise<RecordDatabase> {
+  const databaseKey = await getOrCreateKey(services.secureStorage, getDatabaseKeyName(userId));
+  return openRecordDatabase(services.database, getDatabaseName(userId), databaseKey);
+}
+
 /**
  * Creates the keys and the database on first use. When data has outlived its key, as in a backup
  * restored to another phone, the new key does not decrypt it and reading rejects with DecryptionError.
  */
 export async function openAccountStorage(services: Services, userId: string): Promise<AccountStorage> {
-  const databaseKey = await getOrCreateKey(services.secureStorage, getDatabaseKeyName(userId));
-  const stateKey = await getOrCreateKey(services.secureStorage, getStateKeyName(userId));
   return {
-    stateStorage: createEncryptedStorage(services.keyValueStorage, stateKey),
-    database: await openRecordDatabase(services.database, getDatabaseName(userId), databaseKey),
+    stateStorage: await openStateStorage(services, userId),
+    database: await openAccountDatabase(services, userId),
   };
+}
+
+/** The database must be closed. */
+export function deleteAccountDatabase(services: Services, userId: string): Promise<void> {
+  return services.database.delete(getDatabaseName(userId));
 }
 
 /** The account's database must be closed. */
 export async function eraseAccountStorage(services: Services, userId: string): Promise<void> {
   try {
-    await services.database.delete(getDatabaseName(userId));
+    await deleteAccountDatabase(services, userId);
     await deletePersistedState(services.keyValueStorage, userId);
   } finally {
     // Without the keys, whatever a failed deletion left behind is unreadable.

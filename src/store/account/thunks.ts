@@ -18,9 +18,9 @@ function loadAccount(userId: string): AppThunk<Promise<void>> {
     const { database, stateStorage } = await openAccountStorage(context.services, userId);
     try {
       const persistedState = await readPersistedState(stateStorage, userId);
+      await database.runExclusive((tables) => tables.checkIndexes());
       const logbook = await database.runExclusive(async (tables) => ({
         recordLists: await tables.readRecordLists(),
-        deletedCallIds: await tables.readDeletedIds('calls'),
         unconfirmedVersions: await tables.readUnconfirmedVersions(),
         lastSyncedAt: (await tables.readSyncState()).lastSyncedAt,
       }));

@@ -19,6 +19,10 @@ type SerializedRow = Omit<RecordRow, 'record'> & { json: string | null };
 
 const SELECT_RECORDS = 'SELECT record_type AS recordType, json FROM records WHERE json IS NOT NULL';
 
+// The first count scans the primary key's index, and the second the index of tombstones.
+const SCAN_INDEXES =
+  'SELECT (SELECT count(*) FROM records), (SELECT count(*) FROM records WHERE json IS NULL)';
+
 const SELECT_DELETED_IDS = 'SELECT id FROM records WHERE record_type = ? AND json IS NULL';
 
 const SELECT_UNCONFIRMED_VERSIONS = `
@@ -26,11 +30,15 @@ const SELECT_UNCONFIRMED_VERSIONS = `
   FROM records
   WHERE synced_updated_at IS NOT updated_at`;
 
-// A list is bound as one JSON parameter, so that any number of rows takes one atomic statement.
-const SELECT_REFERENCED_ROWS = `
+const SELECT_ROWS = `
   SELECT record_type AS recordType, id, json, updated_at AS updatedAt,
          synced_updated_at AS syncedUpdatedAt, base_updated_at AS baseUpdatedAt
-  FROM records
+  FROM records`;
+
+const SELECT_UNCONFIRMED_ROWS = `${SELECT_ROWS} WHERE synced_updated_at IS NOT updated_at`;
+
+// A list is bound as one JSON parameter, so that any number of rows takes one atomic statement.
+const SELECT_REFERENCED_ROWS = `${SELECT_ROWS}
   WHERE (record_type, id) IN (SELECT value ->> 'recordType', value ->> 'id' FROM json_each(?))`;
 
 const UPSERT_ROWS = `
@@ -65,14 +73,24 @@ export class RecordTables {
     return recordLists;
   }
 
-  async readDeletedIds(recordType: RecordType): Promise<string[]> {
+  /** Rejects if an index that no other start-up query reads is corrupt, which would make writes fail. */
+  async checkIndexes(): Promise<void> {
+    await this.connection.getFirstAsync(SCAN_INDEXES);
+  }
+
+  async readDeletedIds(recordType: RecordType): Promise<Set<string>> {
     const rows = await this.connection.getAllAsync<{ id: string }>(SELECT_DELETED_IDS, recordType);
-    return rows.map((row) => row.id);
+    return new Set(rows.map((row) => row.id));
   }
 
   /** Returns the version of each record and tombstone that the server has not confirmed. */
   readUnconfirmedVersions(): Promise<RecordVersion[]> {
     return this.connection.getAllAsync<RecordVersion>(SELECT_UNCONFIRMED_VERSIONS);
+  }
+
+  /** Reads only the pages of these rows and of their index, so it can succeed in a corrupt database. */
+  async readUnconfirmedRows(): Promise<RecordRow[]> {
+    return (await this.connection.getAllAsync<SerializedRow>(SELECT_UNCONFIRMED_ROWS)).map(parseRow);
   }
 
   /** Returns the rows that exist, keyed by getRecordKey. */

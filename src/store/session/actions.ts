@@ -8,7 +8,6 @@ import type { RecordVersion } from '../records/types';
 /** All of the account's local data has loaded. The persisted slices are already restored. */
 export const accountOpened = createAction<{
   recordLists: RecordLists;
-  deletedCallIds: string[];
   unconfirmedVersions: RecordVersion[];
   lastSyncedAt: string | null;
 }>('session/accountOpened');

@@ -11,7 +11,7 @@ export type SessionStatus =
   | 'signedOut'
   /** Reading the account's local data. */
   | 'loading'
-  /** A read failed. `restoreSession` tries again. */
+  /** A read failed. `restoreSession` tries again, and `resetLocalData` replaces a corrupt database. */
   | 'storageError'
   /** The local data cannot be decrypted. `resetLocalData` erases it and downloads the backup. */
   | 'missingKey'

@@ -5,7 +5,6 @@ import { selectToken, selectUser } from './selectors';
 import { noSessionFound, sessionChanged, sessionStatusChanged } from './slice';
 import { deleteSessionOfPreviousInstallation, readSession, writeSession } from './storedSession';
 import { withSessionMutex } from './withSessionMutex';
-import { eraseAccountStorage } from '../account/accountStorage';
 import { openAccount } from '../account/thunks';
 import type { AppThunk } from '../types';
 
@@ -72,15 +71,4 @@ export function renewSession(): SessionThunk {
       }
     });
   };
-}
-
-/** Erases local data that cannot be decrypted. The first sync then downloads the server's copy. */
-export function resetLocalData(): SessionThunk {
-  return withSessionMutex(async (dispatch, getState, { account, services }) => {
-    const user = selectUser(getState());
-    if (user !== null && account === null) {
-      await eraseAccountStorage(services, user.id);
-      await dispatch(openAccount(user.id));
-    }
-  });
 }

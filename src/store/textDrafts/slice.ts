@@ -4,9 +4,18 @@ import type { ReviewedText } from '@/lib/flagReview/flags';
 import type { JournalEntryHeader } from '@/lib/journal/entryHeader';
 import type { RootState } from '@/store/types';
 
+type TextDraftKind =
+  | 'reflection'
+  | 'checkInNote'
+  | 'journal'
+  | 'message'
+  | 'message:companion'
+  | 'shareComment'
+  | 'reply'
+  | 'supportRequest';
+
 /** A kind of text, followed by the id of the record that it belongs to. */
-export type TextDraftKey =
-  `${'reflection' | 'checkInNote' | 'journal' | 'message' | 'shareComment' | 'reply' | 'supportRequest'}:${string}`;
+export type TextDraftKey = `${TextDraftKind}:${string}`;
 
 export type TextDraft = ReviewedText & {
   /** The record's text when the edit began. */
@@ -45,11 +54,10 @@ export function selectHasTextDraft(state: RootState, key: TextDraftKey): boolean
 }
 
 /** Returns the id part of each stored key of one kind. */
-export function selectTextDraftIds(state: RootState, kind: 'message' | 'reply'): string[] {
-  const prefix = `${kind}:`;
+export function selectTextDraftIds(state: RootState, kind: TextDraftKind): string[] {
   return Object.keys(state.textDrafts.draftsByKey)
-    .filter((key) => key.startsWith(prefix))
-    .map((key) => key.slice(prefix.length));
+    .filter((key) => key.slice(0, key.lastIndexOf(':')) === kind)
+    .map((key) => key.slice(kind.length + 1));
 }
 
 export function selectTextDraftCount(state: RootState): number {
