@@ -24,14 +24,17 @@ export const rotationFormSchema = z.object({
 
 export type RotationFormValues = z.infer<typeof rotationFormSchema>;
 
+/** Follows the rotation that ends last, or else the shifts that were saved singly. `shifts` is newest first. */
 export function suggestRotationFormValues(shifts: readonly Shift[], firstDay: DayKey): RotationFormValues {
   const { dayPattern, shiftHours } = ROTATION_PRESETS[DEFAULT_ROTATION_CODE];
+  const lastRotationShift = shifts.find((shift) => shift.series_id !== null);
+  const sourceShifts = lastRotationShift ? [lastRotationShift] : shifts;
   return {
     rotationCode: DEFAULT_ROTATION_CODE,
     dayPattern,
     firstDay,
-    schedule: { ...suggestSchedule(shifts, '24h'), durationMinutes: shiftHours * minutesInHour },
+    schedule: { ...suggestSchedule(sourceShifts, '24h'), durationMinutes: shiftHours * minutesInHour },
     monthCount: DEFAULT_MONTH_COUNT,
-    agencyLabel: findLastSavedShift(shifts)?.agency_label ?? '',
+    agencyLabel: findLastSavedShift(sourceShifts)?.agency_label ?? '',
   };
 }

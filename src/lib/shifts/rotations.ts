@@ -26,8 +26,18 @@ export type RotationPlan = {
   /** Newest first. */
   newShifts: PlannedShift[];
   duplicateCount: number;
+  /** The number of the rotation's shifts that the user has deleted. */
+  deletedCount: number;
+  /** Whether newShifts includes the deleted shifts. */
+  restoresDeleted: boolean;
   /** The series of the duplicates, or else the id of the rotation's first shift. Null for an empty rotation. */
   seriesId: string | null;
+};
+
+export type DeletionOptions = {
+  deletedIds?: ReadonlySet<string>;
+  /** Defaults to true only when none of the rotation's shifts remains, because the user is then starting over. */
+  shouldRestoreDeleted?: boolean;
 };
 
 const SHIFT_ID_NAMESPACE = '6f1d2c0e-8a4b-4c57-9d3e-2b7a5e90c1f4';
@@ -74,14 +84,28 @@ function findDuplicate(existingShifts: readonly Shift[], plannedShift: PlannedSh
 export function planRotation(
   existingShifts: readonly Shift[],
   rotationShifts: readonly PlannedShift[],
+  { deletedIds, shouldRestoreDeleted }: DeletionOptions = {},
 ): RotationPlan {
   const existingShiftsById = new Map(existingShifts.map((shift) => [shift.id, shift]));
-  const plan: RotationPlan = { newShifts: [], duplicateCount: 0, seriesId: null };
+  const restoresDeleted =
+    shouldRestoreDeleted ?? !rotationShifts.some(({ id }) => existingShiftsById.has(id));
+  const plan: RotationPlan = {
+    newShifts: [],
+    duplicateCount: 0,
+    deletedCount: 0,
+    restoresDeleted,
+    seriesId: null,
+  };
   for (const plannedShift of rotationShifts) {
     const duplicate = existingShiftsById.get(plannedShift.id) ?? findDuplicate(existingShifts, plannedShift);
     if (duplicate) {
       plan.duplicateCount += 1;
       plan.seriesId ??= duplicate.series_id;
+    } else if (deletedIds?.has(plannedShift.id)) {
+      plan.deletedCount += 1;
+      if (restoresDeleted) {
+        plan.newShifts.push(plannedShift);
+      }
     } else {
       plan.newShifts.push(plannedShift);
     }

@@ -9,7 +9,7 @@ import { getShiftSchedule, type ShiftSchedule } from './shiftSchedule';
 
 const MAX_AGENCY_SUGGESTIONS = 4;
 
-/** Recency uses updated_at, because a rotation's future shifts would always come first by starts_at. */
+/** A rotation's unedited shifts have the earliest updated_at, so any shift that the user saved precedes them. */
 export function findLastSavedShift(shifts: readonly Shift[]): Shift | undefined {
   return greatest(shifts, (shift) => shift.updated_at);
 }

@@ -14,6 +14,9 @@ interface LocalChange extends RecordReference {
   input: RecordInput<RecordType> | null;
 }
 
+/** The server reserves the Unix epoch itself for a missing base. */
+const EARLIEST_VERSION_TIME = new Date(1);
+
 function buildChange(recordType: RecordType, input: RecordInput<RecordType>): LocalChange {
   return { recordType, id: input.id, input };
 }
@@ -21,6 +24,7 @@ function buildChange(recordType: RecordType, input: RecordInput<RecordType>): Lo
 /** `listChanges` runs under the database lock, so no pull can commit between its reads and the write. */
 function commitChanges(
   listChanges: (tables: RecordTables) => LocalChange[] | Promise<LocalChange[]>,
+  versionTime?: Date,
 ): AppThunk<Promise<RecordRow[]>> {
   return async (dispatch, _getState, { account }) => {
     if (account === null) {
@@ -29,9 +33,9 @@ function commitChanges(
     return account.database.runExclusive(async (tables) => {
       const changes = await listChanges(tables);
       const previousRows = await tables.readRows(changes);
-      const now = new Date();
+      const time = versionTime ?? new Date();
       const rows = changes.map(({ input, ...reference }): RecordRow => {
-        const version = calculateNextVersion(previousRows.get(getRecordKey(reference)), now);
+        const version = calculateNextVersion(previousRows.get(getRecordKey(reference)), time);
         const record = input && ({ ...input, updated_at: version.updatedAt } as AnyRecord);
         return { ...reference, record, ...version };
       });
@@ -48,7 +52,7 @@ export function saveRecord<Type extends RecordType>(
   input: RecordInput<Type>,
 ): AppThunk<Promise<RecordsByType[Type]>> {
   return async (dispatch) => {
-    const [row] = await dispatch(commitChanges(() => [buildChange(recordType, input)]));
+    const [row] = await dispatch(saveRecords(recordType, [input]));
     return row?.record as RecordsByType[Type];
   };
 }
@@ -57,10 +61,23 @@ export function saveRecord<Type extends RecordType>(
 export function saveRecords<Type extends RecordType>(
   recordType: Type,
   inputs: readonly RecordInput<Type>[],
-): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    await dispatch(commitChanges(() => inputs.map((input) => buildChange(recordType, input))));
-  };
+): AppThunk<Promise<RecordRow[]>> {
+  return commitChanges(() => inputs.map((input) => buildChange(recordType, input)));
+}
+
+/**
+ * Saves records that another device can generate with the same ids, and resolves with their number. Each gets
+ * the lowest possible version, so it loses to every edit and deletion that this device has not pulled yet.
+ */
+export function saveGeneratedRecords<Type extends RecordType>(
+  recordType: Type,
+  listInputs: (deletedIds: ReadonlySet<string>) => RecordInput<Type>[],
+): AppThunk<Promise<number>> {
+  async function listChanges(tables: RecordTables): Promise<LocalChange[]> {
+    return listInputs(await tables.readDeletedIds(recordType)).map((input) => buildChange(recordType, input));
+  }
+
+  return async (dispatch) => (await dispatch(commitChanges(listChanges, EARLIEST_VERSION_TIME))).length;
 }
 
 /**

@@ -1,10 +1,10 @@
 import type { Shift } from '@/api/generated';
-import { expandRotation, planRotation, type Rotation } from '@/lib/shifts/rotations';
+import { type DeletionOptions, expandRotation, planRotation, type Rotation } from '@/lib/shifts/rotations';
 import type { ShiftFormValues } from '@/lib/shifts/shiftForm';
 import { getDeviceTimeZone } from '@/services/timeZone';
 
 import { selectShiftById, selectShifts } from '../records/selectors';
-import { saveRecord, saveRecords } from '../records/thunks';
+import { saveGeneratedRecords, saveRecord } from '../records/thunks';
 import type { AppThunk } from '../types';
 
 /** tz is the zone in which the form validated the times, so that the server reaches the same result. */
@@ -23,12 +23,24 @@ export function saveShift(shiftId: string, values: ShiftFormValues): AppThunk<Pr
 }
 
 /** Resolves to the number of added shifts, which excludes those that are already stored. */
-export function applyRotation(rotation: Rotation): AppThunk<Promise<number>> {
-  return async (dispatch, getState) => {
-    const { newShifts, seriesId } = planRotation(selectShifts(getState()), expandRotation(rotation));
-    const tz = getDeviceTimeZone();
-    const shifts = newShifts.map((shift) => ({ ...shift, series_id: seriesId, tz }));
-    await dispatch(saveRecords('shifts', shifts));
-    return shifts.length;
-  };
+export function applyRotation(
+  rotation: Rotation,
+  options: Pick<DeletionOptions, 'shouldRestoreDeleted'>,
+): AppThunk<Promise<number>> {
+  return (dispatch, getState) =>
+    dispatch(
+      saveGeneratedRecords('shifts', (deletedIds) => {
+        const plan = planRotation(selectShifts(getState()), expandRotation(rotation), {
+          ...options,
+          deletedIds,
+        });
+        const tz = getDeviceTimeZone();
+        return plan.newShifts.map((shift) => ({ ...shift, series_id: plan.seriesId, tz }));
+      }),
+    );
+}
+
+export function readDeletedShiftIds(): AppThunk<Promise<ReadonlySet<string> | undefined>> {
+  return async (_dispatch, _getState, { account }) =>
+    account?.database.runExclusive((tables) => tables.readDeletedIds('shifts'));
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { buildCall, buildJournalEntry, buildUser, buildVitalSet } from '@test/factories/records';
+import { buildShiftTimes } from '@test/factories/timestamps';
 import { installFakeClock } from '@test/fakes/fakeClock';
 import { startTestServer, type TestServer } from '@test/server/startTestServer';
 import { type TestAccount, TestApi } from '@test/server/testApi';
@@ -9,10 +10,11 @@ import { runScenario, scenarioArbitrary } from '@test/sync/scenario';
 import { SimulatedDevice, syncInOrder } from '@test/sync/SimulatedDevice';
 
 import { selectRecordErrors, selectSyncSummary } from './selectors';
-import { selectCalls, selectJournalEntries } from '../records/selectors';
-import { saveRecord, saveRecords } from '../records/thunks';
+import { selectCalls, selectJournalEntries, selectShifts } from '../records/selectors';
+import { deleteRecord, saveRecord, saveRecords } from '../records/thunks';
 import { selectSessionStatus } from '../session/selectors';
 import { completeSignIn } from '../session/thunks';
+import { applyRotation } from '../shifts/thunks';
 
 // For a longer search: SYNC_TEST_SEED=7 SYNC_TEST_RUN_COUNT=1000 npx jest realServer
 const SEED = Number(process.env.SYNC_TEST_SEED ?? 1);
@@ -84,6 +86,64 @@ describe('a journal entry on two devices', () => {
     await syncInOrder([slowDevice, first]);
 
     expect(getBodies(first)).toEqual(['A B']);
+  });
+});
+
+describe('a rotation on two devices', () => {
+  const rotation = {
+    dayPattern: [true, false, false],
+    firstDay: '2027-04-01',
+    schedule: { startMinute: 7 * 60, durationMinutes: 24 * 60 },
+    monthCount: 1,
+    agencyLabel: 'County EMS',
+  };
+
+  const getShifts = (device: SimulatedDevice) => selectShifts(device.store.getState());
+
+  async function applyRotationLater(device: SimulatedDevice, shouldRestoreDeleted = false) {
+    jest.setSystemTime(Date.now() + 60_000);
+    await device.store.dispatch(applyRotation(rotation, { shouldRestoreDeleted }));
+  }
+
+  async function signInDevicesWithUnsyncedRotation() {
+    const devices = [await signInDevice(), await signInDevice()];
+    await applyRotationLater(devices[0]);
+    return devices;
+  }
+
+  it('keeps a trade when a device that has not synced applies the rotation', async () => {
+    const [first, second] = await signInDevicesWithUnsyncedRotation();
+    const trade = { ...getShifts(first)[0], ...buildShiftTimes('2027-04-29T07:00', '2027-04-30T07:00') };
+    const tradedShift = await first.store.dispatch(saveRecord('shifts', trade));
+
+    await applyRotationLater(second);
+    await syncInOrder([first, second, first]);
+
+    expect([getShifts(first)[0], getShifts(second)[0]]).toEqual([tradedShift, tradedShift]);
+  });
+
+  it.each([
+    ['the same device', 0],
+    ['a device that has not synced', 1],
+  ])('keeps a deletion when %s applies the rotation', async (_description, deviceIndex) => {
+    const devices = await signInDevicesWithUnsyncedRotation();
+    await devices[0].store.dispatch(deleteRecord('shifts', getShifts(devices[0])[3].id));
+
+    await applyRotationLater(devices[deviceIndex]);
+    await syncInOrder([...devices, ...devices]);
+
+    expect(devices.map((device) => getShifts(device).length)).toEqual([9, 9]);
+  });
+
+  it('restores a deleted shift on both devices on request', async () => {
+    const [first, second] = await signInDevicesWithUnsyncedRotation();
+    await first.store.dispatch(deleteRecord('shifts', getShifts(first)[3].id));
+    await syncInOrder([first, second]);
+
+    await applyRotationLater(second, true);
+    await syncInOrder([second, first]);
+
+    expect(getShifts(first)).toHaveLength(10);
   });
 });
 

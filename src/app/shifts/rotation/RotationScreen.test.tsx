@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { selectShifts } from '@/store/records/selectors';
+import { deleteRecords } from '@/store/records/thunks';
 import { pickDateTime } from '@test/actions/pickers';
 import { pressButton, pressControl } from '@test/actions/presses';
 import { buildShiftTimes } from '@test/factories/timestamps';
@@ -11,6 +12,17 @@ installShiftClock();
 async function openRotation() {
   await pressButton('Add shifts');
   await pressButton('A repeating rotation');
+}
+
+async function reopenAfterDeletion(deletedCount: number) {
+  const { store } = await renderShiftsTab();
+  await openRotation();
+  await pressButton('Add 122 shifts');
+  await screen.findByText('122 shifts added');
+  const shiftIds = selectShifts(store.getState()).map(({ id }) => id);
+  await act(() => store.dispatch(deleteRecords('shifts', shiftIds.slice(0, deletedCount))));
+  await openRotation();
+  return store;
 }
 
 describe('RotationScreen', () => {
@@ -54,6 +66,32 @@ describe('RotationScreen', () => {
     await pressButton('Nothing to add');
 
     await screen.findByText('Already on your calendar');
+    expect(selectShifts(store.getState())).toHaveLength(122);
+  });
+
+  it('says that it skips a deleted shift', async () => {
+    await reopenAfterDeletion(1);
+
+    expect(await screen.findByLabelText('Bring back 1 deleted shift')).not.toBeChecked();
+    expect(screen.getByRole('button', { name: 'Nothing to add' })).toBeOnTheScreen();
+  });
+
+  it('restores deleted shifts on request', async () => {
+    const store = await reopenAfterDeletion(2);
+
+    await pressControl('switch', 'Bring back 2 deleted shifts');
+    await pressButton('Add 2 shifts');
+
+    await screen.findByText('2 shifts added');
+    expect(selectShifts(store.getState())).toHaveLength(122);
+  });
+
+  it('restores a rotation that was deleted entirely', async () => {
+    const store = await reopenAfterDeletion(122);
+    await screen.findByRole('switch', { name: 'Bring back 122 deleted shifts', checked: true });
+
+    await pressButton('Add 122 shifts');
+
     expect(selectShifts(store.getState())).toHaveLength(122);
   });
 

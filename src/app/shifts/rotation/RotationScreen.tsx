@@ -9,6 +9,7 @@ import { FieldLabel } from '@/components/forms/FieldLabel';
 import { FormExitGuard } from '@/components/forms/FormExitGuard';
 import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
+import { SwitchRow } from '@/components/lists/SwitchRow';
 import { useToday } from '@/hooks/dates/useNow';
 import { useTimeFormat } from '@/hooks/dates/useTimeFormat';
 import type { DayKey } from '@/lib/dates/dayKeys';
@@ -28,8 +29,17 @@ export function RotationScreen({ route }: StaticScreenProps<{ day: DayKey } | un
   const today = useToday();
   const { is24Hour } = useTimeFormat();
   const scrollRef = useRef<ScrollView>(null);
-  const { form, isSaved, rotationCode, firstDay, rotationShifts, plan, changePreset, submitRotation } =
-    useRotationForm(route.params?.day ?? today);
+  const {
+    form,
+    isSaved,
+    rotationCode,
+    firstDay,
+    rotationShifts,
+    plan,
+    changePreset,
+    changeRestoresDeleted,
+    submitRotation,
+  } = useRotationForm(route.params?.day ?? today);
   const { control, formState } = form;
 
   function revealPatternError(errors: FieldErrors<RotationFormValues>): void {
@@ -46,6 +56,13 @@ export function RotationScreen({ route }: StaticScreenProps<{ day: DayKey } | un
       scrollRef={scrollRef}
       footer={
         <>
+          {plan.deletedCount > 0 && (
+            <SwitchRow
+              title={`Bring back ${formatCount(plan.deletedCount, 'deleted shift')}`}
+              value={plan.restoresDeleted}
+              onChange={changeRestoresDeleted}
+            />
+          )}
           <AppText variant="caption" color="textSecondary" align="center" numberOfLines={3}>
             {describeRotationPlan(plan, is24Hour)}
           </AppText>

@@ -19,15 +19,18 @@ import { formatCount } from '@/lib/text/formatCount';
 import { selectShifts } from '@/store/records/selectors';
 import { applyRotation } from '@/store/shifts/thunks';
 
+import { useDeletedShiftIds } from './useDeletedShiftIds';
+
 type RotationForm = {
   form: UseFormReturn<RotationFormValues>;
   isSaved: boolean;
   rotationCode: RotationCode;
   firstDay: DayKey;
-  /** Every shift of the rotation, including those that plan skips as duplicates. */
+  /** Every shift of the rotation, including those that plan skips. */
   rotationShifts: PlannedShift[];
   plan: RotationPlan;
   changePreset: (rotationCode: RotationCode) => void;
+  changeRestoresDeleted: (restoresDeleted: boolean) => void;
   submitRotation: (values: RotationFormValues) => Promise<void>;
 };
 
@@ -38,6 +41,8 @@ export function useRotationForm(initialDay: DayKey): RotationForm {
   const storedShifts = useAppSelector(selectShifts);
   // A snapshot, so that the plan does not report the saved shifts as duplicates while the screen closes.
   const [shifts] = useState(storedShifts);
+  const deletedIds = useDeletedShiftIds();
+  const [shouldRestoreDeleted, setShouldRestoreDeleted] = useState<boolean>();
   const [isSaved, setIsSaved] = useState(false);
   const [defaultValues] = useState(() => suggestRotationFormValues(shifts, initialDay));
   const form = useForm({ resolver: zodResolver(rotationFormSchema), defaultValues });
@@ -60,7 +65,7 @@ export function useRotationForm(initialDay: DayKey): RotationForm {
 
   async function submitRotation(values: RotationFormValues): Promise<void> {
     await runWrite(async () => {
-      const addedCount = await dispatch(applyRotation(values));
+      const addedCount = await dispatch(applyRotation(values, { shouldRestoreDeleted }));
       showToast(addedCount > 0 ? `${formatCount(addedCount, 'shift')} added` : 'Already on your calendar');
       setIsSaved(true);
     });
@@ -72,8 +77,9 @@ export function useRotationForm(initialDay: DayKey): RotationForm {
     rotationCode,
     firstDay,
     rotationShifts,
-    plan: planRotation(shifts, rotationShifts),
+    plan: planRotation(shifts, rotationShifts, { deletedIds, shouldRestoreDeleted }),
     changePreset,
+    changeRestoresDeleted: setShouldRestoreDeleted,
     submitRotation,
   };
 }
