@@ -42,7 +42,7 @@ test('draft at sign-out, then a missing key', async ({ openDevice }) => {
   await captureScreen(page, 'missing-key');
 
   await page.getByRole('button', { name: 'Restore from backup' }).click();
-  await captureScreen(page, 'missing-key-confirmation');
+  await captureWithText(page, 'Erase the copy on this phone?', 'missing-key-confirmation');
 });
 
 test('a slow read', async ({ openDevice }) => {
@@ -64,6 +64,20 @@ test('a failed read', async ({ openDevice }) => {
   await page.reload();
   await page.getByText("Your logbook didn't open").waitFor();
   await captureScreen(page, 'storage-error');
+});
+
+test('a database that does not open', async ({ openDevice }) => {
+  const page = await openDevice('empty@example.com');
+  await page.addInitScript(() => {
+    Worker.prototype.postMessage = () => {
+      throw new Error('database disk image is malformed');
+    };
+  });
+
+  await page.reload();
+  await captureWithText(page, "Your logbook didn't open", 'corrupt-database');
+  await page.getByRole('button', { name: 'Restore from backup' }).click();
+  await captureWithText(page, 'Erase the copy on this phone?', 'corrupt-database-confirmation');
 });
 
 test('a render error', async ({ openDevice }) => {
