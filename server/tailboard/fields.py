@@ -80,7 +80,8 @@ class StringEnum(fields.Enum[EnumT]):
 
     def deserialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:
         # A full sync batch holds thousands of these, so a known value skips the generic checks.
-        if isinstance(value, str) and value in self.members_by_value and not self.validators:
+        has_callbacks = self.validators or self.pre_load or self.post_load
+        if isinstance(value, str) and value in self.members_by_value and not has_callbacks:
             return self.members_by_value[value]
         return super().deserialize(value, *args, **kwargs)
 

@@ -1,8 +1,9 @@
 import pytest
-from marshmallow import ValidationError
+from marshmallow import ValidationError, validate
 
+from tailboard.accounts.models import Role
 from tailboard.clock import format_timestamp
-from tailboard.fields import StrictBoolean, StrictInteger, Text, Timestamp, TimeZone
+from tailboard.fields import StrictBoolean, StrictInteger, StringEnum, Text, Timestamp, TimeZone
 
 
 @pytest.mark.parametrize(
@@ -51,6 +52,28 @@ def test_strict_integer_refuses_other_type_or_out_of_range_value(value):
 def test_strict_boolean_refuses_other_type(value):
     with pytest.raises(ValidationError):
         StrictBoolean().deserialize(value)
+
+
+def test_string_enum_loads_the_member():
+    assert StringEnum(Role).deserialize("emt") is Role.EMT
+
+
+@pytest.mark.parametrize("value", ["EMT", "emt ", "", None, 1, ["emt"], {}], ids=repr)
+def test_string_enum_refuses_other_value(value):
+    with pytest.raises(ValidationError):
+        StringEnum(Role).deserialize(value)
+
+
+def test_string_enum_runs_validators_on_a_known_value():
+    with pytest.raises(ValidationError):
+        StringEnum(Role, validate=validate.Equal(Role.STUDENT)).deserialize("emt")
+
+
+@pytest.mark.parametrize("hook_name", ["pre_load", "post_load"])
+def test_string_enum_runs_hooks_on_a_known_value(hook_name):
+    field = StringEnum(Role, **{hook_name: lambda _value: Role.OTHER})
+
+    assert field.deserialize("emt") is Role.OTHER
 
 
 @pytest.mark.parametrize("name", ["UTC", "GMT", "Asia/Calcutta", "America/Argentina/Buenos_Aires"])

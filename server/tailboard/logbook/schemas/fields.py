@@ -1,5 +1,6 @@
 """Fields and validators that only the logbook records use."""
 
+from contextlib import suppress
 from typing import Any
 
 from marshmallow import ValidationError, fields, validate
@@ -31,8 +32,10 @@ class BoundedList(fields.List[Any]):
         if isinstance(value, list):
             self.validate_length(value)
             if isinstance(self.inner, fields.Nested):
-                # One load of the whole list is faster than a load per element.
-                return list(self.inner.schema.load(value, many=True))
+                # One load of the whole list is faster than a load per element, but a field error makes it
+                # skip the schema validators of every element. An invalid list is therefore loaded again.
+                with suppress(ValidationError):
+                    return list(self.inner.schema.load(value, many=True))
         return super()._deserialize(value, *args, **kwargs)
 
 
