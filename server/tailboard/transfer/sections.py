@@ -2,9 +2,9 @@
 
 from collections.abc import Callable
 
+from tailboard.accounts.export import export_devices
 from tailboard.accounts.models import User
-from tailboard.accounts.schemas import DeviceSchema, UserSchema
-from tailboard.auth.sessions import list_sessions
+from tailboard.accounts.schemas import UserSchema
 from tailboard.billing.export import export_entitlement
 from tailboard.chat.export import export_messages
 from tailboard.communities.export import export_memberships
@@ -14,15 +14,10 @@ from tailboard.recaps.export import export_recaps
 from tailboard.sharing.export import export_replies, export_shared_calls
 from tailboard.support.export import export_support_requests
 
-
-def _export_devices(user: User) -> object:
-    return DeviceSchema(many=True).dump(list_sessions(user.id))
-
-
 # Each function returns JSON-compatible data that belongs to the user, and nothing that others wrote.
 EXPORT_SECTIONS: dict[str, Callable[[User], object]] = {
     "profile": UserSchema().dump,
-    "devices": _export_devices,
+    "devices": export_devices,
     "communities": export_memberships,
     "shared_calls": export_shared_calls,
     "replies": export_replies,

@@ -1,5 +1,6 @@
 from tailboard.transfer import exporter
 from tailboard.transfer.schemas import DataExportSchema
+from tests.support.clients import create_client
 from tests.support.records import build_call, build_logbook, build_timestamp
 from tests.support.sync import build_deletion, sync_records
 
@@ -20,11 +21,14 @@ def test_export_holds_only_own_logbook(owner_client, other_user_client):
     assert owner_client.get("/export").json["logbook"] == logbook
 
 
-def test_export_holds_profile_and_own_devices(owner_client, other_user_client):
-    document = owner_client.get("/export").json
+def test_export_holds_profile(owner_client):
+    assert owner_client.get("/export").json["profile"] == owner_client.get("/profile").json
 
-    assert document["profile"] == owner_client.get("/profile").json
-    assert len(document["devices"]) == 1
+
+def test_export_holds_only_own_devices_with_their_names(owner, other_user_client):
+    devices = create_client(owner, "Pixel 9").get("/export").json["devices"]
+
+    assert [device["name"] for device in devices] == ["Pixel 9"]
 
 
 def test_export_omits_deleted_records(owner_client):
