@@ -19,14 +19,14 @@ class IdempotentInputSchema(BaseSchema):
     )
 
 
-def derive_row_id(user_id: UUID, idempotency_key: UUID | None) -> UUID:
+def derive_row_id(user_id: UUID, idempotency_key: UUID | None, *, namespace: str = "idempotency") -> UUID:
     """Return the same id for the same arguments, or a random id when idempotency_key is None.
 
     The hash is keyed, so a client can neither choose an id nor recover user_id from one.
     """
     if idempotency_key is None:
         return uuid4()
-    return UUID(compute_keyed_hash(f"idempotency:{user_id}:{idempotency_key}")[:32], version=4)
+    return UUID(compute_keyed_hash(f"{namespace}:{user_id}:{idempotency_key}")[:32], version=4)
 
 
 def lock_user(user_id: UUID) -> None:

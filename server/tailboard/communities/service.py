@@ -57,7 +57,8 @@ def create_community(
     user_id: UUID, name: str, kind: CommunityKind, idempotency_key: UUID | None = None
 ) -> CommunityView:
     lock_user(user_id)
-    community_id = derive_row_id(user_id, idempotency_key)
+    # A support request's id is also a channel id, so the same idempotency_key must not give the same id.
+    community_id = derive_row_id(user_id, idempotency_key, namespace="community")
     if db.session.get(Community, community_id):
         return get_community(user_id, community_id)
 

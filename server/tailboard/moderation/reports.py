@@ -63,8 +63,10 @@ def create_report(
 
 
 def list_community_reports(user_id: UUID, community_id: UUID) -> list[ReportView]:
-    require_admin(user_id, community_id)
-    return list_reports(Report.channel_id == community_id, ~Report.is_dismissed_by_admin)
+    community = require_admin(user_id, community_id)
+    # Reports outlive a deleted community, whose creator can recreate its id with the same idempotency key.
+    is_in_community = and_(Report.channel_id == community_id, Report.created_at >= community.created_at)
+    return list_reports(is_in_community, ~Report.is_dismissed_by_admin)
 
 
 def dismiss_report(user_id: UUID, community_id: UUID, report_id: UUID) -> None:

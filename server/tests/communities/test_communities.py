@@ -6,11 +6,13 @@ import pytest
 from tailboard.communities.join_codes import JOIN_CODE_ALPHABET
 from tests.support.communities import (
     create_community,
+    delete_community,
     get_community,
     join_community,
     send_message,
     share_call,
 )
+from tests.support.peer_support import create_request
 from tests.support.tables import find_tables_containing
 
 
@@ -48,6 +50,15 @@ def test_concurrent_retries_create_one_community(admin):
 
     assert [response.status_code for response in responses] == [201] * 4
     assert len(admin.client.get("/communities").json) == 1
+
+
+def test_idempotency_key_of_a_support_request_gives_the_community_another_id(admin):
+    idempotency_key = uuid4()
+    request = create_request(admin, idempotency_key=idempotency_key).json
+
+    community = create_community(admin, idempotency_key=idempotency_key)
+
+    assert community["id"] != request["id"]
 
 
 def test_each_create_without_idempotency_key_makes_a_community(admin):
@@ -90,6 +101,6 @@ def test_delete_erases_the_community_with_its_content(community, admin, member, 
     send_message(member, community)
     share_call(member, community)
 
-    admin.client.delete(f"/communities/{community['id']}")
+    delete_community(admin, community)
 
     assert find_tables_containing(owner_connection, community["id"]) == []

@@ -3,11 +3,13 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from tailboard.communities import members
-from tests.support.communities import get_community, join_community, remove_member
-
-
-def transfer_admin(admin, community, member):
-    return admin.client.put(f"/communities/{community['id']}/admin", json={"member_id": member.user_id})
+from tests.support.communities import (
+    create_community,
+    get_community,
+    join_community,
+    remove_member,
+    transfer_admin,
+)
 
 
 def leave_community(member, community):
@@ -52,6 +54,21 @@ def test_full_community_refuses_a_new_member(community, non_member, monkeypatch)
     assert (response.status_code, response.json["code"]) == (409, "community_full")
 
 
+def test_member_limit_ignores_other_communities(community, admin, non_member, monkeypatch):
+    monkeypatch.setattr(members, "MAX_MEMBER_COUNT", 2)
+
+    response = join_community(non_member, create_community(admin)["join_code"])
+
+    assert response.status_code == 200
+
+
+def test_join_notifies_the_existing_members_and_the_new_one(community, admin, non_member):
+    join_community(non_member, community["join_code"])
+
+    expected_events = [("community:update", {"community_id": community["id"]})]
+    assert admin.drain_events() == non_member.drain_events() == expected_events
+
+
 def test_member_list_starts_with_the_admin_and_holds_only_public_fields(community, admin, member):
     response = member.client.get(f"/communities/{community['id']}/members")
 
@@ -75,6 +92,20 @@ def test_removed_member_cannot_rejoin(community, admin, member):
     response = join_community(member, community["join_code"])
 
     assert (response.status_code, response.json["code"]) == (403, "removed_from_community")
+
+
+def test_removed_member_can_join_another_community(community, admin, member):
+    remove_member(admin, community, member)
+
+    response = join_community(member, create_community(admin)["join_code"])
+
+    assert response.status_code == 200
+
+
+def test_removal_notifies_the_removed_member(community, admin, member):
+    remove_member(admin, community, member)
+
+    assert member.drain_events() == [("community:update", {"community_id": community["id"]})]
 
 
 def test_admin_can_allow_a_removed_member_back(community, admin, member):

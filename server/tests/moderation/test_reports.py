@@ -1,4 +1,6 @@
 import json
+from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -7,10 +9,12 @@ from tests.support.communities import (
     create_community,
     create_reply,
     create_report,
+    delete_community,
     delete_message,
     list_reports,
     send_message,
     share_call,
+    transfer_admin,
 )
 from tests.support.tables import find_tables_containing
 
@@ -77,6 +81,19 @@ def test_dismissed_report_still_reaches_the_operator(reported_message, community
 
     assert list_reports(admin, community).json == []
     assert [report["author_email"] for report in list_operator_reports()] == [admin.user.email]
+
+
+def test_recreated_community_lists_no_report_of_the_deleted_one(clock, admin, member):
+    idempotency_key = uuid4()
+    community = create_community(admin, member, idempotency_key=idempotency_key)
+    transfer_admin(admin, community, member)
+    create_report(member, community, "message", create_content(admin, community, "message"))
+    delete_community(member, community)
+    clock.shift(timedelta(seconds=1))
+
+    recreated_community = create_community(admin, idempotency_key=idempotency_key)
+
+    assert list_reports(admin, recreated_community).json == []
 
 
 def test_support_report_reaches_only_the_operator(accepted_request, requester, supporter):

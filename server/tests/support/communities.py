@@ -3,8 +3,8 @@
 from uuid import uuid4
 
 
-def create_community(admin, *members):
-    community = admin.client.post("/communities", json={"name": "B Shift", "kind": "crew"}).json
+def create_community(admin, *members, **overrides):
+    community = admin.client.post("/communities", json={"name": "B Shift", "kind": "crew"} | overrides).json
     for member in members:
         join_community(member, community["join_code"])
     return community
@@ -16,6 +16,14 @@ def join_community(device, join_code):
 
 def get_community(device, community):
     return device.client.get(f"/communities/{community['id']}")
+
+
+def delete_community(admin, community):
+    return admin.client.delete(f"/communities/{community['id']}")
+
+
+def transfer_admin(admin, community, member):
+    return admin.client.put(f"/communities/{community['id']}/admin", json={"member_id": member.user_id})
 
 
 def remove_member(admin, community, member):
