@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import jwt
 import pytest
-from flask_jwt_extended import decode_token
+from flask_jwt_extended import create_access_token, decode_token
 from sqlalchemy import select
 
 from tailboard.auth.models import Challenge, DeviceSession
@@ -23,6 +23,14 @@ def test_token_signed_with_previous_key_returns_401(owner_client):
     previous_key = jwt.Key.from_secret("previous-secret-key-of-sufficient-length", "HS256")
 
     token = jwt.encode(decode_token(owner_client.token), previous_key)
+
+    assert get_profile(token).status_code == 401
+
+
+def test_token_whose_subject_does_not_own_its_session_returns_401(owner_client, other_user):
+    session_id = decode_token(owner_client.token)["sid"]
+
+    token = create_access_token(str(other_user.id), additional_claims={"sid": session_id})
 
     assert get_profile(token).status_code == 401
 

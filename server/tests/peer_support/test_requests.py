@@ -2,6 +2,8 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from uuid import uuid4
 
+import pytest
+
 from tests.support.communities import get_bodies, list_messages, send_message
 from tests.support.peer_support import (
     apply_transition,
@@ -25,6 +27,22 @@ def test_request_reaches_every_supporter_and_nobody_else(requester, supporter, o
     assert non_member.drain_events() == []
 
 
+def test_requester_who_is_a_supporter_gets_only_an_update_of_their_own_request(supporter):
+    create_request(supporter)
+
+    assert [name for name, _ in supporter.drain_events()] == ["request:update"]
+    assert supporter.drain_pushes() == []
+
+
+@pytest.mark.parametrize("message", ["", "Rough shift"])
+def test_creation_response_equals_the_stored_request(requester, supporter, message):
+    fields = {"anonymous": False, "preferred_supporter_id": supporter.user_id, "message": message}
+
+    request = create_request(requester, **fields).json
+
+    assert request == get_request(requester, request).json
+
+
 def test_named_request_shows_the_name_but_not_the_id(requester, supporter):
     request = create_request(requester, anonymous=False).json
 
@@ -43,10 +61,10 @@ def test_directed_request_reaches_only_the_preferred_supporter(requester, suppor
     assert apply_transition(other_supporter, request, "accept").status_code == 404
 
 
-def test_directed_request_opens_to_all_after_24_hours(requester, supporter, other_supporter):
+def test_directed_request_opens_to_all_after_24_hours(clock, requester, supporter, other_supporter):
     request = create_request(requester, preferred_supporter_id=supporter.user_id).json
 
-    backdate_request(request, timedelta(hours=24))
+    clock.shift(timedelta(hours=24))
 
     assert list_inbox_ids(other_supporter) == [request["id"]]
     assert get_request(other_supporter, request).json["preferred_supporter"] is None

@@ -73,6 +73,14 @@ def test_refused_acceptance_does_not_reveal_that_the_thread_closed(
     assert response.json == expected_error
 
 
+def test_closing_notifies_only_the_participants(accepted_request, requester, supporter, other_supporter):
+    apply_transition(requester, accepted_request, "close")
+
+    expected_events = [("request:update", {"request_id": accepted_request["id"], "state": "closed"})]
+    assert requester.drain_events() == supporter.drain_events() == expected_events
+    assert other_supporter.drain_events() == []
+
+
 def test_closed_thread_is_read_only(accepted_request, requester, supporter):
     send_message(supporter, accepted_request, "Take care")
     apply_transition(supporter, accepted_request, "close")

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import delete
 
 from tailboard.auth.models import DeviceSession
+from tailboard.auth.sessions import SESSION_LIFETIME
 from tests.support.communities import send_message
 from tests.support.devices import Device, connect_socket
 
@@ -30,6 +31,15 @@ def test_revoked_session_receives_nothing(community, admin, member, owner_connec
 
     send_message(admin, community)
 
+    assert (member.drain_events(), member.drain_pushes()) == ([], [])
+
+
+def test_expired_session_receives_nothing(clock, community, admin, member):
+    clock.shift(SESSION_LIFETIME)
+
+    acknowledgement = send_message(Device(admin.user), community)
+
+    assert acknowledgement["error"] is None
     assert (member.drain_events(), member.drain_pushes()) == ([], [])
 
 

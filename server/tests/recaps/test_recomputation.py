@@ -1,8 +1,10 @@
-from datetime import date
+from datetime import date, datetime
 from unittest.mock import ANY, patch
+from zoneinfo import ZoneInfo
 
 import pytest
 
+from tests.support.records import build_shift
 from tests.support.sync import sync_records
 
 EDIT_TIME = "2100-01-02T00:00:00Z"
@@ -14,6 +16,19 @@ def calls(account):
     logged_calls = account.log_calls("2027-01-05T12:00Z", "2027-01-06T12:00Z")
     account.run_job("2027-01-11T12:00Z")
     return logged_calls
+
+
+@pytest.fixture(params=["Pacific/Kiritimati", "Etc/GMT+12"], ids=["UTC+14", "UTC-12"])
+def extreme_zone_account(request, create_account):
+    """Has one call in the week of 2027-01-04, whose recap has been generated."""
+    account = create_account("2026-12-01T12:00Z", tz=request.param)
+    account.log_calls("2027-01-06T12:00Z")
+    account.run_job("2027-01-13T12:00Z")
+    return account
+
+
+def add_utc_offset(account, local_time):
+    return datetime.fromisoformat(local_time).replace(tzinfo=ZoneInfo(account.user.tz)).isoformat()
 
 
 def delete_call(account, call):
@@ -38,6 +53,26 @@ def test_late_sync_updates_baseline_of_later_recap(account, calls):
     account.log_calls("2026-12-07T00:00-05:00")
 
     assert account.get_latest_recap()["stats"]["baseline"]["call_count"] == 1
+
+
+def test_late_call_in_last_minute_of_local_week_updates_recap(extreme_zone_account):
+    account = extreme_zone_account
+
+    account.log_calls(add_utc_offset(account, "2027-01-10T23:59"))
+
+    assert account.get_call_counts() == {"2027-01-04": 2}
+
+
+def test_late_shift_that_ends_in_first_minute_of_baseline_updates_recap(extreme_zone_account):
+    account = extreme_zone_account
+    shift = build_shift(
+        starts_at=add_utc_offset(account, "2026-12-05T00:01"),
+        ends_at=add_utc_offset(account, "2026-12-07T00:01"),
+    )
+
+    account.sync_records(shifts=[shift])
+
+    assert account.get_latest_recap()["stats"]["baseline_week_count"] == 1
 
 
 def test_deleted_call_is_removed_from_summary(account, calls):

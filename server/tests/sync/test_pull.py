@@ -1,8 +1,18 @@
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
+
+from tailboard.sync import pages
 from tests.support.clients import create_client
-from tests.support.records import build_call, build_check_in, build_journal_entry, build_logbook, build_shift
-from tests.support.sync import build_deletion, build_edit, pull_journal, sync_records
+from tests.support.records import (
+    build_call,
+    build_check_in,
+    build_journal_entry,
+    build_logbook,
+    build_shift,
+    build_timestamp,
+)
+from tests.support.sync import build_deletion, build_edit, pull_journal, pull_logbook, sync_records
 
 WRITER_COUNT = 4
 
@@ -47,6 +57,19 @@ def test_exactly_full_page_is_final(owner_client):
     page = sync_records(owner_client, shifts=[build_shift() for _ in range(500)])
 
     assert (get_page_size(page), page["has_more"]) == (500, False)
+
+
+@pytest.mark.parametrize("page_size", [1, 2, 3, 4, 6, 7])
+def test_pages_return_each_record_once_across_revision_gaps(owner_client, monkeypatch, page_size):
+    first, second, third, fourth = (build_shift() for _ in range(4))
+    edited_second = second | {"updated_at": build_timestamp(1)}
+    sync_records(owner_client, shifts=[first, second, third])
+    sync_records(owner_client, shifts=[fourth, edited_second])
+    # A retry reserves revisions and uses none. The stored ones are now 1, 3, 4 and 5 of 7.
+    sync_records(owner_client, shifts=[first, third])
+    monkeypatch.setattr(pages, "MAX_PAGE_SIZE", page_size)
+
+    assert pull_logbook(owner_client)["shifts"] == [first, third, fourth, edited_second]
 
 
 def test_winner_beyond_page_is_returned_within_page_limit(owner_client):
