@@ -17,12 +17,13 @@ from tests.support.tables import find_tables_containing
 
 
 def test_creator_is_the_admin_and_only_member(admin):
-    response = admin.client.post("/communities", json={"name": "  Medic class  ", "kind": "class"})
+    community = create_community(admin)
 
-    assert response.status_code == 201
-    assert response.json["name"] == "Medic class"
-    assert response.json["is_admin"] is True
-    assert response.json["member_count"] == 1
+    assert (community["is_admin"], community["member_count"]) == (True, 1)
+
+
+def test_create_trims_the_name(admin):
+    assert create_community(admin, name="  Medic class  ")["name"] == "Medic class"
 
 
 @pytest.mark.parametrize("name", ["", "   ", "x" * 81])

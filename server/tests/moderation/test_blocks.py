@@ -54,13 +54,18 @@ def test_blocked_user_cannot_detect_the_block(community, admin, member):
     assert admin.client.get(members_path).json == expected_members
 
 
-def test_blocker_sees_whom_they_blocked(community, admin, member):
-    for _ in range(2):
-        block_user(member, admin)
+def test_member_list_marks_the_blocked_member(community, admin, member):
+    block_user(member, admin)
 
     members = member.client.get(f"/communities/{community['id']}/members").json
 
     assert [item["is_blocked"] for item in members] == [True, False]
+
+
+def test_repeated_block_is_listed_once(admin, member):
+    responses = [block_user(member, admin) for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [204, 204]
     assert [profile["id"] for profile in member.client.get("/blocks").json] == [admin.user_id]
 
 

@@ -34,10 +34,18 @@ def test_no_reminder_before_24_hours(open_request, supporter):
     assert supporter.drain_events() == []
 
 
-def test_reminder_skips_paused_supporters_and_the_requester(open_request, requester, supporter):
+def test_reminder_skips_paused_supporters(open_request, supporter):
     backdate_request(open_request, timedelta(hours=24))
     set_paused(supporter, True)
 
     send_support_reminders()
 
-    assert supporter.drain_events() == requester.drain_events() == []
+    assert (supporter.drain_events(), supporter.drain_pushes()) == ([], [])
+
+
+def test_reminder_skips_the_requester(open_request, requester):
+    backdate_request(open_request, timedelta(hours=24))
+
+    send_support_reminders()
+
+    assert (requester.drain_events(), requester.drain_pushes()) == ([], [])

@@ -62,8 +62,13 @@ def test_operator_lists_supporters_with_their_availability(supporter, other_supp
     assert set(lines) == {f"{supporter.user.email}\tpaused", f"{other_supporter.user.email}\tavailable"}
 
 
-def test_removing_a_supporter_closes_and_revokes_their_threads(accepted_request, requester, supporter):
+def test_removing_a_supporter_closes_their_threads(accepted_request, requester, supporter):
     run_command("supporters", "remove", supporter.user.email)
 
     assert get_request(requester, accepted_request).json["state"] == "closed"
+
+
+def test_removed_supporter_cannot_read_their_threads(accepted_request, supporter):
+    run_command("supporters", "remove", supporter.user.email)
+
     assert list_messages(supporter, accepted_request).status_code == 404

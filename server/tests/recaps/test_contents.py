@@ -26,20 +26,37 @@ def test_weekly_totals_match_app(create_account, case):
     assert totals == [week for week in weeks if week["call_count"] or week["shift_hours"]]
 
 
-def test_counts_cover_acuity_call_types_and_skills(account):
+def test_acuity_counts_are_ordered_by_level_and_omit_calls_without_patient(account):
     calls = [
-        build_call(occurred_at=TUESDAY, dispatch_type="fall", acuity=4),
-        build_call(occurred_at=TUESDAY, dispatch_type="fall", acuity=None, disposition="cancelled"),
-        build_call(occurred_at=TUESDAY, dispatch_type="burns", acuity=1, skill_entries=[]),
+        build_call(occurred_at=TUESDAY, acuity=4),
+        build_call(occurred_at=TUESDAY, acuity=None, disposition="cancelled"),
+        build_call(occurred_at=TUESDAY, acuity=1),
     ]
-    account.sync_records(calls=calls, skill_entries=[build_skill_entry(performed_at=TUESDAY)])
+    account.sync_records(calls=calls)
 
     account.run_job(NEXT_MONDAY)
 
     stats = account.get_latest_recap()["stats"]
     assert stats["acuity_counts"] == [{"acuity": 1, "count": 1}, {"acuity": 4, "count": 1}]
+
+
+def test_most_frequent_call_type_is_first(account):
+    calls = [build_call(occurred_at=TUESDAY, dispatch_type=name) for name in ("burns", "fall", "fall")]
+    account.sync_records(calls=calls)
+
+    account.run_job(NEXT_MONDAY)
+
+    stats = account.get_latest_recap()["stats"]
     assert [entry["dispatch_type"] for entry in stats["call_type_counts"]] == ["fall", "burns"]
-    assert stats["skill_count"] == 3
+
+
+def test_skill_count_includes_skills_inside_and_outside_calls(account):
+    calls = [build_call(occurred_at=TUESDAY), build_call(occurred_at=TUESDAY, skill_entries=[])]
+    account.sync_records(calls=calls, skill_entries=[build_skill_entry(performed_at=TUESDAY)])
+
+    account.run_job(NEXT_MONDAY)
+
+    assert account.get_latest_recap()["stats"]["skill_count"] == 2
 
 
 def test_sleep_is_mean_of_each_days_last_report(account):

@@ -128,17 +128,22 @@ def test_tombstone_supersedes_creation_that_arrives_late(owner_client):
     assert pull_logbook(owner_client)["calls"] == []
 
 
-def test_invalid_record_is_rejected_while_others_commit_without_null_character(owner_client):
+def test_invalid_record_is_rejected_while_others_commit(owner_client):
     invalid_call, valid_call = build_call(vital_sets=[build_vital_set(spo2=140)]), build_call()
-    entry = build_journal_entry(body="Pasted\x00 text")
 
-    page = sync_records(owner_client, journal_entries=[entry], calls=[invalid_call, valid_call])
+    page = sync_records(owner_client, calls=[invalid_call, valid_call])
 
     errors = {"vital_sets.0.spo2": ["Must be between 0 and 100."]}
     assert page["rejected_records"] == [{"record_type": "calls", "id": invalid_call["id"], "errors": errors}]
-    logbook = pull_logbook(owner_client)
-    assert logbook["calls"] == [valid_call]
-    assert logbook["journal_entries"] == [entry | {"body": "Pasted text"}]
+    assert pull_logbook(owner_client)["calls"] == [valid_call]
+
+
+def test_text_is_stored_without_null_character(owner_client):
+    entry = build_journal_entry(body="Pasted\x00 text")
+
+    sync_records(owner_client, journal_entries=[entry])
+
+    assert pull_logbook(owner_client)["journal_entries"] == [entry | {"body": "Pasted text"}]
 
 
 def test_batch_over_500_changes_and_deletions_returns_413(owner_client):

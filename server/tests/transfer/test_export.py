@@ -5,12 +5,17 @@ from tests.support.records import build_call, build_logbook, build_timestamp
 from tests.support.sync import build_deletion, sync_records
 
 
-def test_export_is_versioned_attachment_that_matches_its_schema(owner_client):
+def test_export_is_an_attachment(owner_client):
     response = owner_client.get("/export")
 
     assert response.headers["Content-Disposition"] == 'attachment; filename="tailboard-export.json"'
-    assert (response.json["format"], response.json["version"]) == ("tailboard-export", 1)
-    assert DataExportSchema().validate(response.json) == {}
+
+
+def test_export_is_a_valid_document_of_version_1(owner_client):
+    document = owner_client.get("/export").json
+
+    assert (document["format"], document["version"]) == ("tailboard-export", 1)
+    assert DataExportSchema().validate(document) == {}
 
 
 def test_export_holds_only_own_logbook(owner_client, other_user_client):
