@@ -19,7 +19,7 @@ ResultT = TypeVar("ResultT")
 
 
 def build_api_command(package: str, host: str, port: int) -> list[str]:
-    """`package` is "dev" or "tailboard". Both use gunicorn.conf.py."""
+    """`package` has a `wsgi` module. The other settings come from gunicorn.conf.py."""
     options = [f"--bind={host}:{port}", "--graceful-timeout=1", "--log-level=critical"]
     return [sys.executable, "-m", "gunicorn", f"{package}.wsgi:app", *options]
 

@@ -12,7 +12,7 @@ def choose_question(prompt: CompanionPrompt) -> str:
     return _choose_least_used(SCRIPT["call_questions" if prompt.call else "general_questions"], prompt)
 
 
-def write_chat_reply(prompt: CompanionPrompt) -> str:
+def choose_chat_reply(prompt: CompanionPrompt) -> str:
     for topic in SCRIPT["topics"]:
         reply: str = topic["reply"]
         is_available = topic.get("is_repeatable") or _count_uses(reply, prompt) == 0

@@ -2,8 +2,8 @@
 
 from time import sleep
 
-from dev.companion.conversation import choose_question, write_chat_reply
-from dev.companion.narrative import write_narrative
+from dev.companion.conversation import choose_chat_reply, choose_question
+from dev.companion.narrative import build_narrative
 from dev.companion.patterns import describe_aggregates
 from tailboard.companion.language_model import CompanionFailedError, CompanionPrompt
 from tailboard.companion.models import AiIntent
@@ -25,12 +25,12 @@ class CannedCompanionModel:
         if "#advice" in prompt.text:
             return CLINICAL_ADVICE
         if prompt.intent is AiIntent.NARRATIVE and prompt.call:
-            return write_narrative(prompt.call, prompt.history)
+            return build_narrative(prompt.call, prompt.history)
         if prompt.aggregates:
             return describe_aggregates(prompt.aggregates)
         if prompt.intent is AiIntent.QUESTION:
             return choose_question(prompt)
-        return write_chat_reply(prompt)
+        return choose_chat_reply(prompt)
 
     def _fail_first_attempt(self, text: str) -> None:
         """Alternate between failure and success, so that Retry can be tried."""

@@ -34,7 +34,7 @@ YOUNG_PATIENT_PHRASES = {0: "a child", 10: "a young person"}
 ADULT_PHRASES = {Sex.FEMALE: "a woman in her", Sex.MALE: "a man in his"}
 
 
-def write_narrative(call: dict[str, Any], history: Sequence[Turn]) -> str:
+def build_narrative(call: dict[str, Any], history: Sequence[Turn]) -> str:
     facts = [_describe_dispatch(call), _describe_patient(call), OUTCOME_SENTENCES[call["disposition"]]]
     statements = [_format_sentence(turn.text) for turn in history if _is_own_statement(turn)]
     paragraphs = [" ".join(filter(None, facts)), " ".join(statements) or "What stays with me is…"]

@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from dev.seed.conversations import Sample, UserIdsByName, load_samples, rewind_clock, seed_messages
+from dev.seed.samples import Sample, UserIdsByName, load_samples, rewind_clock, seed_messages
 from tailboard.communities.members import join_community
 from tailboard.communities.models import Community, CommunityKind
 from tailboard.communities.service import create_community

@@ -1,6 +1,6 @@
 """Sample peer support requests."""
 
-from dev.seed.conversations import UserIdsByName, load_samples, rewind_clock, seed_messages
+from dev.seed.samples import UserIdsByName, load_samples, rewind_clock, seed_messages
 from tailboard.accounts.models import User
 from tailboard.database import db
 from tailboard.support.models import SupportRequestKind

@@ -66,7 +66,7 @@ def delete_account(body: dict[str, Any]) -> None:
 
 @blueprint.get("/devices")
 @blueprint.response(HTTPStatus.OK, schemas.DeviceSchema(many=True))
-def list_devices() -> list[service.Device]:
+def list_devices() -> list[service.DeviceView]:
     """List the signed-in devices, most recently used first."""
     return service.list_devices(get_current_session())
 

@@ -24,7 +24,7 @@ from tailboard.mail.tasks import MailContent, enqueue_mail
 
 
 @dataclass(frozen=True)
-class Device:
+class DeviceView:
     id: UUID
     name: str | None
     is_current: bool
@@ -69,9 +69,9 @@ def complete_email_change(user: User, challenge_id: UUID, code: str) -> User:
     return user
 
 
-def list_devices(current_session: DeviceSession) -> list[Device]:
+def list_devices(current_session: DeviceSession) -> list[DeviceView]:
     return [
-        Device(
+        DeviceView(
             id=session.id,
             name=session.device_name,
             is_current=session.id == current_session.id,

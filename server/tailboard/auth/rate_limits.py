@@ -1,7 +1,7 @@
 """Limits on guessing passwords and on sending mail.
 
-Anyone can spend a limit on an email address. Each one is therefore paired with a much lower limit per
-address and client, so that a single client cannot exhaust it and lock the owner out.
+Any client's requests count against a limit per email. Each such limit is therefore paired with a much
+lower one per email and client, so that a single client cannot exhaust it and lock the account's owner out.
 """
 
 from http import HTTPStatus

@@ -13,7 +13,7 @@ from tailboard.communities.notifications import MEMBER_DEVICES
 from tailboard.database import db
 from tailboard.moderation.blocks import is_blocked
 from tailboard.push.sender import PushType
-from tailboard.push.service import queue_push
+from tailboard.push.service import enqueue_push
 from tailboard.realtime.devices import Device, load_devices, partition_devices, select_devices
 from tailboard.realtime.emitter import emit_to_devices
 from tailboard.support.access import is_participant
@@ -43,7 +43,7 @@ def commit_and_deliver_message(channel: Channel, message: Message, *, with_push:
     emit_to_devices("message", payload, author_devices)
     if with_push:
         push_type = PushType.COMMUNITY_MESSAGE if channel.community_id else PushType.SUPPORT_MESSAGE
-        queue_push(push_type, channel.id, other_devices)
+        enqueue_push(push_type, channel.id, other_devices)
 
 
 def _list_recipient_devices(channel: Channel, author_id: UUID) -> list[Device]:

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy import bindparam, delete, exists, func, select, update
 
 from tailboard.accounts.models import User
 from tailboard.chat.activity import advance_read_marker
@@ -22,13 +22,15 @@ MAX_MEMBER_COUNT = 500
 _LOCKED_COMMUNITY_ID = (
     select(Community.id).filter_by(join_code=bindparam("join_code")).with_for_update(key_share=True)
 )
-_MEMBERSHIPS = select(Membership).filter_by(community_id=Channel.id)
-_REMOVED_MEMBERS = select(RemovedMember).filter_by(community_id=Channel.id)
 _ADMISSION = select(
-    _REMOVED_MEMBERS.filter_by(user_id=bindparam("user_id")).exists().label("is_removed"),
-    _MEMBERSHIPS.filter_by(user_id=bindparam("user_id")).exists().label("is_member"),
-    _MEMBERSHIPS.with_only_columns(func.count()).label("member_count"),
-    Channel.revision,
+    exists()
+    .where(RemovedMember.community_id == Channel.id, RemovedMember.user_id == bindparam("user_id"))
+    .label("is_removed"),
+    exists()
+    .where(Membership.community_id == Channel.id, Membership.user_id == bindparam("user_id"))
+    .label("is_member"),
+    select(func.count()).where(Membership.community_id == Channel.id).label("member_count"),
+    Channel.revision.label("channel_revision"),
 ).where(Channel.id == bindparam("community_id"))
 
 
@@ -68,7 +70,7 @@ def join_community(user_id: UUID, join_code: str) -> CommunityView:
 
     db.session.add(Membership(community_id=community_id, user_id=user_id, joined_at=get_current_time()))
     # Earlier messages are readable, but do not count as unread.
-    advance_read_marker(user_id, community_id, admission.revision)
+    advance_read_marker(user_id, community_id, admission.channel_revision)
     return commit_community_change(user_id, community_id)
 
 

@@ -44,7 +44,7 @@ def create_community(name: str, kind: CommunityKind, idempotency_key: UUID | Non
 
 @blueprint.post("/join")
 @limiter.limit("10 per 15 minutes", key_func=get_user_key)
-# The limit per address admits a whole class that joins from one network.
+# The limit per client admits a whole class that joins from one network.
 @limiter.limit("200/hour")
 @blueprint.arguments(JoinCodeInputSchema, as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, CommunitySchema)

@@ -43,14 +43,14 @@ class CommunityView:
 
 
 def list_communities(user_id: UUID) -> list[CommunityView]:
-    return _build_views(user_id, db.session.execute(_COMMUNITIES, {"user_id": user_id}).all())
+    return _load_views(user_id, db.session.execute(_COMMUNITIES, {"user_id": user_id}).all())
 
 
 def get_community(user_id: UUID, community_id: UUID) -> CommunityView:
     rows = db.session.execute(_COMMUNITY, {"user_id": user_id, "community_id": community_id}).all()
     if not rows:
         raise NotFoundError()
-    return _build_views(user_id, rows)[0]
+    return _load_views(user_id, rows)[0]
 
 
 def create_community(
@@ -119,7 +119,7 @@ def _generate_unused_code() -> str:
             return join_code
 
 
-def _build_views(user_id: UUID, rows: Sequence[Row[Community, bool, int]]) -> list[CommunityView]:
+def _load_views(user_id: UUID, rows: Sequence[Row[Community, bool, int]]) -> list[CommunityView]:
     activity = get_channel_activity(user_id, [community.id for community, _, _ in rows])
     return [
         CommunityView(

@@ -4,8 +4,6 @@ The JSON is derived from the models' columns and relationships. tests/logbook/te
 that it equals the output of the response schemas.
 """
 
-import json
-from collections.abc import Iterable, Mapping
 from typing import Any
 
 from sqlalchemy import ColumnElement, DateTime, Select, Text, func, inspect, select
@@ -45,13 +43,3 @@ def select_fields(model: type[Base]) -> FieldSelect:
 def select_json(rows: FieldSelect) -> Select[str]:
     """Select each of `rows` as the text of a JSON object."""
     return select(func.row_to_json(rows.subquery().table_valued()).cast(Text))
-
-
-def join_json_array(elements: Iterable[str]) -> str:
-    """Return the JSON array of `elements`, which are already serialized."""
-    return f"[{','.join(elements)}]"
-
-
-def join_json_object(members: Mapping[str, str]) -> str:
-    """Return the JSON object of `members`, whose values are already serialized."""
-    return "{" + ",".join(f"{json.dumps(name)}:{value}" for name, value in members.items()) + "}"

@@ -13,9 +13,9 @@ from tailboard.logbook import service
 from tailboard.logbook.definitions import RECORD_DEFINITIONS
 from tailboard.logbook.enums import RecordType
 from tailboard.logbook.models import LogbookRecord
-from tailboard.logbook.record_json import join_json_array, join_json_object
 from tailboard.logbook.schemas.base import Record
 from tailboard.logbook.schemas.pages import ListCursorField, RecordListQuerySchema, build_page_schema
+from tailboard.serialized_json import join_json_array, join_json_object
 from tailboard.sync.changes import RecordKey
 
 blueprint = Blueprint("logbook", __name__, description="The signed-in user's private records.")

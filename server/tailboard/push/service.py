@@ -31,8 +31,8 @@ def unregister_push_token(session_id: UUID) -> None:
     db.session.commit()
 
 
-def queue_push(push_type: PushType, channel_id: UUID, devices: Sequence[Device]) -> None:
-    """Queue one push for each user who accepts it on any of `devices`."""
+def enqueue_push(push_type: PushType, channel_id: UUID, devices: Sequence[Device]) -> None:
+    """Enqueue one push for each user who accepts it on any of `devices`."""
     user_ids = {device.user_id for device in devices if device.accepts_push}
     if not user_ids:
         return

@@ -1,4 +1,7 @@
-"""Creates and recomputes the bound user's recaps."""
+"""Creates and recomputes the bound user's recaps.
+
+Both hold the logbook's lock, so that a concurrent write cannot lose its invalidation.
+"""
 
 from collections.abc import Sequence
 from zoneinfo import ZoneInfo
@@ -11,9 +14,9 @@ from tailboard.database import db
 from tailboard.recaps.models import RecapCursor, WeeklyRecap
 from tailboard.recaps.records import load_week_records
 from tailboard.recaps.stats import calculate_stats
-from tailboard.recaps.summary import write_summary
+from tailboard.recaps.summary import format_summary
 from tailboard.recaps.weeks import BASELINE_PERIOD, WEEK, get_latest_due_week, get_week_start, list_weeks
-from tailboard.sync.cursors import reserve_revisions
+from tailboard.sync.cursors import lock_logbook
 
 _STALE_RECAPS = select(WeeklyRecap).where(WeeklyRecap.is_stale).order_by(WeeklyRecap.week_start)
 _HAS_STALE_RECAPS = select(_STALE_RECAPS.exists())
@@ -21,7 +24,7 @@ _HAS_STALE_RECAPS = select(_STALE_RECAPS.exists())
 
 def create_due_recaps(user: User) -> None:
     """Create one recap for each week that has become due since the last call, or since registration."""
-    _lock_logbook(user)
+    lock_logbook(user.id)
     zone = ZoneInfo(user.tz)
     cursor = db.session.get(RecapCursor, user.id) or RecapCursor(
         user_id=user.id, week_start=get_week_start(user.created_at, zone) - WEEK
@@ -37,14 +40,9 @@ def create_due_recaps(user: User) -> None:
 
 def refresh_recaps(user: User) -> None:
     if db.session.scalar(_HAS_STALE_RECAPS):
-        _lock_logbook(user)
+        lock_logbook(user.id)
         _compute_recaps(db.session.scalars(_STALE_RECAPS).all(), ZoneInfo(user.tz))
         db.session.commit()
-
-
-def _lock_logbook(user: User) -> None:
-    """Exclude logbook writers and other generators until commit, so that no invalidation is lost."""
-    reserve_revisions(user.id, revision_count=0)
 
 
 def _compute_recaps(recaps: Sequence[WeeklyRecap], zone: ZoneInfo) -> None:
@@ -57,5 +55,5 @@ def _compute_recaps(recaps: Sequence[WeeklyRecap], zone: ZoneInfo) -> None:
         baseline_weeks = list_weeks(recap.week_start - BASELINE_PERIOD, recap.week_start - WEEK)
         baseline_records = [records_by_week[week] for week in baseline_weeks if week in records_by_week]
         recap.stats = calculate_stats(records, baseline_records) if records else None
-        recap.summary = write_summary(recap.stats) if recap.stats else ""
+        recap.summary = format_summary(recap.stats) if recap.stats else ""
         recap.is_stale = False

@@ -10,7 +10,7 @@ from tailboard.database import Base
 from tailboard.recaps.stats import RecapStats
 
 
-def _compute_week_measure(name: str) -> Computed:
+def _extract_week_measure(name: str) -> Computed:
     return Computed(f"((stats -> 'week') ->> '{name}')::double precision", persisted=True)
 
 
@@ -24,9 +24,9 @@ class WeeklyRecap(Base):
     # Null while the week has no record. The API hides such a row until a late sync fills it.
     stats: Mapped[RecapStats | None] = mapped_column(JSONB(none_as_null=True))
     # The list of previews reads these columns, because each access to `stats` decompresses it.
-    call_count: Mapped[float | None] = mapped_column(_compute_week_measure("call_count"))
-    shift_hours: Mapped[float | None] = mapped_column(_compute_week_measure("shift_hours"))
-    sleep_hours: Mapped[float | None] = mapped_column(_compute_week_measure("sleep_hours"))
+    call_count: Mapped[float | None] = mapped_column(_extract_week_measure("call_count"))
+    shift_hours: Mapped[float | None] = mapped_column(_extract_week_measure("shift_hours"))
+    sleep_hours: Mapped[float | None] = mapped_column(_extract_week_measure("sleep_hours"))
     summary: Mapped[str] = mapped_column(default="")
     is_stale: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

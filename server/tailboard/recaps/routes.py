@@ -5,10 +5,10 @@ from flask import Response
 
 from tailboard.api import Blueprint
 from tailboard.auth.guard import get_current_user
-from tailboard.logbook.record_json import join_json_array
 from tailboard.recaps import service
 from tailboard.recaps.models import WeeklyRecap
 from tailboard.recaps.schemas import RecapPreviewSchema, WeeklyRecapSchema
+from tailboard.serialized_json import join_json_array
 
 blueprint = Blueprint("recaps", __name__, description="Weekly recaps.")
 

@@ -6,7 +6,7 @@ from tailboard.recaps.stats import RATING_NAMES, RecapStats
 MIN_DIFFERENCES = {"call_count": 2, "shift_hours": 4, "sleep_hours": 0.5, **dict.fromkeys(RATING_NAMES, 0.5)}
 
 
-def write_summary(stats: RecapStats) -> str:
+def format_summary(stats: RecapStats) -> str:
     week = stats["week"]
     call_count = _format_quantity(week["call_count"] or 0, "call")
     sentences = [f"You logged {call_count}{_compare_measure(stats, 'call_count', 'more', 'fewer')}."]

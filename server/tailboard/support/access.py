@@ -56,13 +56,15 @@ def select_requests(condition: ColumnElement[bool]) -> Select[SupportRequest]:
     return select(SupportRequest).join(User, condition).where(User.id == bindparam("user_id"))
 
 
-def select_request(condition: ColumnElement[bool], *, for_update: bool = False) -> Select[SupportRequest]:
+def select_request_by_id(
+    condition: ColumnElement[bool], *, for_update: bool = False
+) -> Select[SupportRequest]:
     """Build a query for require_request. for_update serializes state transitions."""
     query = select_requests(condition).where(SupportRequest.id == bindparam("request_id"))
     return query.with_for_update(of=SupportRequest, key_share=True) if for_update else query
 
 
-_REQUEST_OF_PARTICIPANT = select_request(is_participant())
+_REQUEST_OF_PARTICIPANT = select_request_by_id(is_participant())
 
 
 def require_request(query: Select[SupportRequest], user_id: UUID, request_id: UUID) -> SupportRequest:

@@ -10,28 +10,28 @@ from tailboard.database import db
 from tailboard.errors import ConflictError
 from tailboard.idempotency import derive_row_id, lock_user
 from tailboard.push.sender import PushType
-from tailboard.push.service import queue_push
+from tailboard.push.service import enqueue_push
 from tailboard.realtime.devices import partition_devices
-from tailboard.support.access import is_visible, require_request, select_request
+from tailboard.support.access import is_visible, require_request, select_request_by_id
 from tailboard.support.models import SupportRequest, SupportRequestKind, SupportRequestState
 from tailboard.support.notifications import emit_request_event, list_viewer_devices
 from tailboard.support.supporters import list_supporters
 from tailboard.support.views import (
     SupportRequestView,
     build_new_request_view,
-    build_request_view,
+    load_request_view,
     load_request_views,
-    select_request_list,
+    select_requests_for_views,
 )
 
 MAX_OPEN_REQUEST_COUNT = 5
 
 _IS_OWN_REQUEST = SupportRequest.requester_id == bindparam("user_id")
-_OWN_REQUESTS = select_request_list(_IS_OWN_REQUEST)
+_OWN_REQUESTS = select_requests_for_views(_IS_OWN_REQUEST)
 _OPEN_REQUEST_COUNT = select(func.count()).where(
     _IS_OWN_REQUEST, SupportRequest.state == SupportRequestState.OPEN
 )
-_VISIBLE_REQUEST = select_request(is_visible())
+_VISIBLE_REQUEST = select_request_by_id(is_visible())
 
 
 def list_own_requests(user_id: UUID) -> list[SupportRequestView]:
@@ -39,7 +39,7 @@ def list_own_requests(user_id: UUID) -> list[SupportRequestView]:
 
 
 def get_request(user_id: UUID, request_id: UUID) -> SupportRequestView:
-    return build_request_view(user_id, require_request(_VISIBLE_REQUEST, user_id, request_id))
+    return load_request_view(user_id, require_request(_VISIBLE_REQUEST, user_id, request_id))
 
 
 def create_request(
@@ -55,7 +55,7 @@ def create_request(
     lock_user(user_id)
     request_id = derive_row_id(user_id, idempotency_key)
     if stored_request := db.session.get(SupportRequest, request_id):
-        return build_request_view(user_id, stored_request)
+        return load_request_view(user_id, stored_request)
 
     _check_open_request_count(user_id)
     if preferred_supporter_id is not None:
@@ -73,13 +73,14 @@ def create_request(
     db.session.add(request)
     db.session.flush()
     first_message = _create_thread(request, message)
+    view = build_new_request_view(request, first_message)
     requester_devices, supporter_devices = partition_devices(list_viewer_devices(request), user_id)
     db.session.commit()
 
     emit_request_event("request:new", request, supporter_devices)
     emit_request_event("request:update", request, requester_devices)
-    queue_push(PushType.SUPPORT_REQUEST, request.id, supporter_devices)
-    return build_new_request_view(request, first_message)
+    enqueue_push(PushType.SUPPORT_REQUEST, request.id, supporter_devices)
+    return view
 
 
 def _create_thread(request: SupportRequest, body: str) -> MessageView | None:

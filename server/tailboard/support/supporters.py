@@ -11,7 +11,7 @@ from tailboard.database import db
 from tailboard.support.access import is_available, is_offered, require_supporter, select_requests
 from tailboard.support.models import SupporterPause, SupportRequest, SupportRequestState
 from tailboard.support.transitions import end_active_requests
-from tailboard.support.views import SupportRequestView, load_request_views, select_request_list
+from tailboard.support.views import SupportRequestView, load_request_views, select_requests_for_views
 
 INBOX_CLOSED_REQUEST_COUNT = 20
 
@@ -71,4 +71,4 @@ def _build_inbox_query() -> Select[SupportRequest]:
     accepted_ids = own_ids.where(SupportRequest.state == SupportRequestState.ACCEPTED)
     closed_ids = own_ids.where(SupportRequest.state == SupportRequestState.CLOSED).order_by(newest_first)
     inbox_ids = open_ids.union_all(accepted_ids, closed_ids.limit(INBOX_CLOSED_REQUEST_COUNT))
-    return select_request_list(SupportRequest.id.in_(inbox_ids))
+    return select_requests_for_views(SupportRequest.id.in_(inbox_ids))

@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from tailboard.database import db
 from tailboard.push.sender import PushType
-from tailboard.push.service import queue_push
+from tailboard.push.service import enqueue_push
 from tailboard.realtime.devices import partition_devices
 from tailboard.support.access import is_overdue
 from tailboard.support.models import SupportRequest, SupportRequestState
@@ -23,7 +23,7 @@ def send_support_reminders() -> None:
     while request := db.session.scalar(query):
         _, supporter_devices = partition_devices(list_viewer_devices(request), request.requester_id)
         emit_request_event("reminder", request, supporter_devices)
-        queue_push(PushType.SUPPORT_REMINDER, request.id, supporter_devices)
+        enqueue_push(PushType.SUPPORT_REMINDER, request.id, supporter_devices)
         # Committed last: if the worker dies first, the next run repeats the reminder instead of losing it.
         request.is_reminder_sent = True
         db.session.commit()

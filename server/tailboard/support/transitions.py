@@ -8,21 +8,21 @@ from tailboard.accounts.models import User
 from tailboard.database import db
 from tailboard.errors import ConflictError, ForbiddenError
 from tailboard.push.sender import PushType
-from tailboard.push.service import queue_push
+from tailboard.push.service import enqueue_push
 from tailboard.realtime.devices import partition_devices
 from tailboard.support.access import (
     is_eligible,
     is_participant,
     require_request,
     require_supporter,
-    select_request,
+    select_request_by_id,
 )
 from tailboard.support.models import ACTIVE_STATES, FINAL_STATES, SupportRequest, SupportRequestState
 from tailboard.support.notifications import emit_request_event, list_viewer_devices
-from tailboard.support.views import SupportRequestView, build_request_view
+from tailboard.support.views import SupportRequestView, load_request_view
 
-_LOCKED_REQUEST_OF_PARTICIPANT = select_request(is_participant(), for_update=True)
-_LOCKED_REQUEST_OF_SUPPORTER = select_request(
+_LOCKED_REQUEST_OF_PARTICIPANT = select_request_by_id(is_participant(), for_update=True)
+_LOCKED_REQUEST_OF_SUPPORTER = select_request_by_id(
     or_(is_eligible(), SupportRequest.supporter_id == User.id), for_update=True
 )
 
@@ -44,12 +44,12 @@ def accept_request(user: User, request_id: UUID) -> SupportRequestView:
     request.state = SupportRequestState.ACCEPTED
     request.supporter = user
     db.session.flush()
-    view = build_request_view(user.id, request)
+    view = load_request_view(user.id, request)
     db.session.commit()
 
     requester_devices, _ = partition_devices(devices, request.requester_id)
     emit_request_event("request:update", request, devices)
-    queue_push(PushType.SUPPORT_ACCEPTED, request.id, requester_devices)
+    enqueue_push(PushType.SUPPORT_ACCEPTED, request.id, requester_devices)
     return view
 
 
@@ -57,14 +57,14 @@ def close_request(user_id: UUID, request_id: UUID) -> SupportRequestView:
     request = require_request(_LOCKED_REQUEST_OF_PARTICIPANT, user_id, request_id)
     _require_state(request, SupportRequestState.ACCEPTED)
     end_request(request)
-    return build_request_view(user_id, request)
+    return load_request_view(user_id, request)
 
 
 def cancel_request(user_id: UUID, request_id: UUID) -> SupportRequestView:
     request = _lock_own_request(user_id, request_id)
     _require_state(request, SupportRequestState.OPEN)
     end_request(request)
-    return build_request_view(user_id, request)
+    return load_request_view(user_id, request)
 
 
 def delete_request(user_id: UUID, request_id: UUID) -> None:

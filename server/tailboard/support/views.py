@@ -31,7 +31,7 @@ class SupportRequestView:
     created_at: datetime
 
 
-def select_request_list(condition: ColumnElement[bool]) -> Select[SupportRequest]:
+def select_requests_for_views(condition: ColumnElement[bool]) -> Select[SupportRequest]:
     """Build a query for load_request_views, newest first. In condition, user_id is the viewer's id."""
     return (
         select(SupportRequest)
@@ -46,19 +46,19 @@ def select_request_list(condition: ColumnElement[bool]) -> Select[SupportRequest
 
 
 def load_request_views(viewer_id: UUID, query: Select[SupportRequest]) -> list[SupportRequestView]:
-    return _build_views(viewer_id, db.session.scalars(query, {"user_id": viewer_id}).all())
+    return _load_views(viewer_id, db.session.scalars(query, {"user_id": viewer_id}).all())
 
 
-def build_request_view(viewer_id: UUID, request: SupportRequest) -> SupportRequestView:
-    return _build_views(viewer_id, [request])[0]
+def load_request_view(viewer_id: UUID, request: SupportRequest) -> SupportRequestView:
+    return _load_views(viewer_id, [request])[0]
 
 
 def build_new_request_view(request: SupportRequest, first_message: MessageView | None) -> SupportRequestView:
-    """Return the requester's view. It needs no query, because nobody else has written in the thread."""
+    """Return the requester's view without an activity query: nobody else has written in the thread."""
     return _build_view(request.requester_id, request, ChannelActivity(last_message=first_message))
 
 
-def _build_views(viewer_id: UUID, requests: Sequence[SupportRequest]) -> list[SupportRequestView]:
+def _load_views(viewer_id: UUID, requests: Sequence[SupportRequest]) -> list[SupportRequestView]:
     readable_thread_ids = [
         request.id for request in requests if viewer_id in (request.requester_id, request.supporter_id)
     ]

@@ -51,6 +51,11 @@ def reserve_revisions(user_id: UUID, revision_count: int) -> tuple[UUID, range]:
     return epoch, range(last_revision - revision_count + 1, last_revision + 1)
 
 
+def lock_logbook(user_id: UUID) -> None:
+    """Block the other writers of the user's logbook until the transaction ends."""
+    reserve_revisions(user_id, revision_count=0)
+
+
 def rotate_epoch() -> UUID:
     """Invalidate every cursor. The epoch is random, so restoring one backup twice cannot repeat it."""
     epoch = SyncEpoch(id=uuid4())

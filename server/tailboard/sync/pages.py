@@ -9,7 +9,7 @@ from sqlalchemy import Text, bindparam, select
 
 from tailboard.database import execute_core
 from tailboard.logbook.enums import RecordType
-from tailboard.logbook.record_json import join_json_array, join_json_object
+from tailboard.serialized_json import join_json_array, join_json_object
 from tailboard.sync.changes import RecordKey
 from tailboard.sync.cursors import Cursor, get_latest_cursor
 from tailboard.sync.models import RecordVersion
@@ -55,8 +55,8 @@ class Page:
 def read_page(start_revision: int, required_keys: Sequence[RecordKey]) -> Page:
     """Return the next changes after `start_revision`, and the records in `required_keys` in any case."""
     required_revisions = [version.revision for version in load_versions(required_keys).values()]
-    latest_cursor = get_latest_cursor()
     # The counter is read first and bounds every later query, so a concurrent commit is never skipped.
+    latest_cursor = get_latest_cursor()
     max_row_count = MAX_PAGE_SIZE - len(required_revisions)
     last_revision = _find_last_revision(start_revision + 1, latest_cursor.revision, max_row_count)
     rows = execute_core(

@@ -7,7 +7,7 @@ from flask import Response
 
 from tailboard.api import Blueprint, limit_body_size
 from tailboard.auth.guard import get_current_user
-from tailboard.logbook.record_json import join_json_object
+from tailboard.serialized_json import join_json_object
 from tailboard.sync import cursors, service
 from tailboard.sync.schemas import SyncRequestSchema, SyncResponseSchema
 

@@ -13,7 +13,7 @@ from tailboard.logbook.enums import RecordType
 from tailboard.logbook.record_json import select_fields, select_json
 from tailboard.logbook.repository import build_row_source, insert_rows
 from tailboard.sync.changes import RecordKey
-from tailboard.sync.cursors import reserve_revisions
+from tailboard.sync.cursors import lock_logbook
 from tailboard.sync.merge import Version
 from tailboard.sync.models import RecordVersion
 
@@ -35,7 +35,7 @@ def load_versions(keys: Collection[RecordKey]) -> dict[RecordKey, Version]:
 
 def lock_versions(user_id: UUID, keys: Collection[RecordKey]) -> dict[RecordKey, Version]:
     """Like `load_versions`, but first block the user's other writers until the transaction ends."""
-    reserve_revisions(user_id, 0)
+    lock_logbook(user_id)
     return load_versions(keys)
 
 

@@ -48,10 +48,10 @@ def _parse_json(content: bytes) -> object:
         # Given bytes, json.loads accepts UTF-8, UTF-16 and UTF-32, with or without a byte order mark.
         return json.loads(content)
     except (ValueError, RecursionError) as error:
-        raise _explain_parse_error(error, content) from None
+        raise _classify_parse_error(error, content) from None
 
 
-def _explain_parse_error(error: Exception, content: bytes) -> ApiError:
+def _classify_parse_error(error: Exception, content: bytes) -> ApiError:
     if EXPORT_FORMAT.encode() not in content:
         return WrongFileError()
     if isinstance(error, UnicodeDecodeError):

@@ -1,7 +1,7 @@
 from itertools import product
 
 from dev.companion.conversation import SCRIPT
-from dev.companion.narrative import write_narrative
+from dev.companion.narrative import build_narrative
 from tailboard.companion.reply_guard import contains_clinical_advice
 from tailboard.logbook.enums import DispatchType, Disposition
 from tailboard.sharing.payload import SharePayloadSchema
@@ -33,7 +33,7 @@ def test_reply_guard_accepts_every_scripted_reply():
         *SCRIPT["call_questions"],
         *SCRIPT["general_questions"],
         *(topic["reply"] for topic in SCRIPT["topics"]),
-        *(write_narrative(call, []) for call in calls),
+        *(build_narrative(call, []) for call in calls),
     ]
 
     assert list(filter(contains_clinical_advice, replies)) == []

@@ -5,7 +5,8 @@ from random import Random
 import pytest
 from sqlalchemy import Engine, event, text
 
-from benchmarks.calls import generate_calls, post_sync, push_calls
+from benchmarks.calls import generate_calls
+from benchmarks.sync_requests import post_sync, push_calls
 from dev.databases import connect_as_owner
 from tailboard.sync.pages import MAX_PAGE_SIZE
 
