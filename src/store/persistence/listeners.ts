@@ -8,7 +8,13 @@ export function addPersistenceListeners(startListening: AppStartListening): void
     startListening({
       predicate: (action, state, previousState) =>
         state[sliceName] !== previousState[sliceName] && !persistedStateRestored.match(action),
-      effect: (_action, { extra }) => extra.account?.persistor.scheduleWrite(sliceName),
+      effect: async (_action, { dispatch, extra, getState }) => {
+        extra.account?.persistor.scheduleWrite(sliceName);
+        // Android pauses timers in the background, where the system can end the process at any time.
+        if (!getState().appLock.isAppActive) {
+          await dispatch(flushPersistedState());
+        }
+      },
     });
   }
 

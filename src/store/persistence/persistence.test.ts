@@ -49,6 +49,16 @@ describe('writing', () => {
     },
   );
 
+  it('stores a change at once when it happens in the background', async () => {
+    const { store, services } = await createTestStore();
+    emitAppState('background');
+
+    addThreeDrafts(store);
+    const restarted = await createTestStore({ services });
+
+    expect(selectTextDraftCount(restarted.store.getState())).toBe(3);
+  });
+
   it('reports a failed write', async () => {
     const { store, services } = await createTestStore();
     jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk is full'));
