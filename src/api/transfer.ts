@@ -22,14 +22,24 @@ export const transferApi = baseApi.injectEndpoints({
   }),
 });
 
-/** On Android, expo/fetch's arrayBuffer() never settles when the connection fails during the body. */
-async function readBytes(body: ReadableStream<Uint8Array>): Promise<Uint8Array<ArrayBuffer>> {
+/**
+ * On Android, expo/fetch's arrayBuffer() never settles when the connection fails during the body, and its stream
+ * ends without an error when the connection fails before the first read.
+ */
+async function readBytes(
+  body: ReadableStream<Uint8Array>,
+  contentLength: number,
+): Promise<Uint8Array<ArrayBuffer>> {
   const chunks: Uint8Array[] = [];
   const reader = body.getReader();
   for (let result = await reader.read(); !result.done; result = await reader.read()) {
     chunks.push(result.value);
   }
-  return concatBytes(...chunks);
+  const bytes = concatBytes(...chunks);
+  if (bytes.length < contentLength) {
+    throw new Error(`Body length=${bytes.length} is less than contentLength=${contentLength}`);
+  }
+  return bytes;
 }
 
 /**
@@ -47,7 +57,7 @@ export async function downloadExport(
   try {
     response = await fetch(new Request(`${apiUrl}/export`, { headers, signal: controller.signal }));
     if (response.ok && response.body) {
-      return await readBytes(response.body);
+      return await readBytes(response.body, Number(response.headers.get('Content-Length')));
     }
   } catch (error) {
     throw convertFetchError({ status: 'FETCH_ERROR', error: String(error) });
