@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/controls/IconButton';
@@ -9,7 +9,6 @@ import { SPACING } from '@/constants/spacing';
 import { useFlagReview } from '@/hooks/drafts/useFlagReview';
 import { useTextDraft } from '@/hooks/drafts/useTextDraft';
 import { detectCrisisLanguage } from '@/lib/crisis/detectCrisisLanguage';
-import { createReviewedText } from '@/lib/flagReview/flags';
 import { getLengthError } from '@/lib/text/getLengthError';
 import type { TextDraftKey } from '@/store/textDrafts/slice';
 
@@ -39,19 +38,13 @@ export function MessageComposer({
   isCrisisMatchingEnabled = false,
   isSendDisabled = false,
 }: MessageComposerProps): ReactElement {
-  const { draft, changeDraft } = useTextDraft({ draftKey });
+  const { draft, changeDraft, clearSentText } = useTextDraft({ draftKey });
   const review = useFlagReview(draft, changeDraft, { isStrict });
   const [isReviewing, setIsReviewing] = useState(false);
   const [isSending, setIsSending] = useState(false);
-  const isEditedSinceSendRef = useRef(false);
   const text = draft.text.trim();
   const lengthError = getLengthError(text, MAX_TEXT_LENGTHS.message);
   const canSend = text !== '' && !lengthError && !isSending && !isSendDisabled;
-
-  function changeText(changedText: string): void {
-    isEditedSinceSendRef.current = true;
-    changeDraft({ text: changedText });
-  }
 
   async function sendText(): Promise<void> {
     const hasFlags = !review.checkText();
@@ -59,12 +52,11 @@ export function MessageComposer({
     if (hasFlags || !canSend) {
       return;
     }
-    isEditedSinceSendRef.current = false;
     setIsSending(true);
     const isAccepted = (await onSend(text)) !== false;
     setIsSending(false);
-    if (isAccepted && !isEditedSinceSendRef.current) {
-      changeDraft(createReviewedText());
+    if (isAccepted) {
+      clearSentText(draft.text);
     }
   }
 
@@ -77,7 +69,7 @@ export function MessageComposer({
           value={draft.text}
           placeholder={placeholder}
           error={lengthError}
-          onChangeText={changeText}
+          onChangeText={(changedText) => changeDraft({ text: changedText })}
         />
         <IconButton icon="arrow-up" label="Send" variant="primary" isDisabled={!canSend} onPress={sendText} />
       </Row>

@@ -3,7 +3,6 @@ import { MAX_TEXT_LENGTHS } from '@/constants/limits';
 import { useServerWrite } from '@/hooks/data/useServerWrite';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useToast } from '@/hooks/useToast';
-import { createReviewedText } from '@/lib/flagReview/flags';
 import { getLengthError } from '@/lib/text/getLengthError';
 import { selectIsOffline } from '@/store/connectivity/slice';
 import type { TextDraftKey } from '@/store/textDrafts/slice';
@@ -31,7 +30,7 @@ export function useMessageDraft(draftKey: TextDraftKey, { isStrict = false } = {
   const showToast = useToast();
   const isOffline = useAppSelector(selectIsOffline);
   const { isWriting, runWrite } = useServerWrite();
-  const { draft, changeDraft } = useTextDraft({ draftKey });
+  const { draft, changeDraft, clearSentText } = useTextDraft({ draftKey });
   const review = useFlagReview(draft, changeDraft, { isStrict });
   const characterLimit = MAX_TEXT_LENGTHS.message;
   const blockingError = isOffline ? OFFLINE_ERROR.message : getLengthError(draft.text, characterLimit);
@@ -40,7 +39,7 @@ export function useMessageDraft(draftKey: TextDraftKey, { isStrict = false } = {
     if (blockingError) {
       showToast(blockingError, 'error');
     } else if (review.checkText() && (await runWrite(() => sendRequest(draft.text.trim())))) {
-      changeDraft(createReviewedText());
+      clearSentText(draft.text);
     }
   }
 

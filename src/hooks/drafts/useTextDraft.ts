@@ -32,6 +32,8 @@ type TextDraftControls = {
   changeDraft: (changes: Partial<TextDraft>) => void;
   /** Call after the record is saved, or to discard the changes. */
   removeDraft: () => void;
+  /** Empties the editor unless the stored text has changed since, here or in a later editor of `draftKey`. */
+  clearSentText: (sentText: string) => void;
 };
 
 /** Holds an editor's text and autosaves each change on the device. Opening an editor stores nothing. */
@@ -69,5 +71,11 @@ export function useTextDraft({
     }
   }
 
-  return { draft, isStored, changeDraft, removeDraft };
+  function clearSentText(sentText: string): void {
+    if (selectTextDraft(store.getState(), draftKey)?.text === sentText) {
+      changeDraft(createReviewedText());
+    }
+  }
+
+  return { draft, isStored, changeDraft, removeDraft, clearSentText };
 }
