@@ -13,6 +13,7 @@ export const TYPOGRAPHY = {
   title: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 28, lineHeight: 34 },
   heading: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 22, lineHeight: 28 },
   subheading: { fontFamily: FONT_FAMILIES.bold, fontSize: 17, lineHeight: 23 },
+  bodyLarge: { fontFamily: FONT_FAMILIES.regular, fontSize: 18, lineHeight: 28 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: FONT_FAMILIES.bold, fontSize: 16, lineHeight: 22 },
   callout: { fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 21 },

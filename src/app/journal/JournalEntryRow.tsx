@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { RecordRow } from '@/components/lists/RecordRow';
 import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { joinDetails } from '@/lib/calls/formatting';
 import { toDayKey } from '@/lib/dates/dayKeys';
 import { formatRelativeDay } from '@/lib/dates/formatting';
 import type { JournalEntryHeader } from '@/lib/journal/entryHeader';
@@ -14,12 +13,14 @@ import { selectRecordSyncStatus } from '@/store/sync/selectors';
 import { selectHasTextDraft } from '@/store/textDrafts/slice';
 
 import { CONFLICT_COPY_NOTICE } from './conflictCopyNotice';
+import { DateTile } from './DateTile';
 
 type JournalEntryRowProps = { header: JournalEntryHeader };
 
 export function JournalEntryRow({ header }: JournalEntryRowProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
+  const day = toDayKey(header.created_at);
   const isFocused = useIsFocused();
   // Beneath the editor the preview is not updated, so that a keystroke re-renders no row.
   const preview = useAppSelector(
@@ -32,7 +33,8 @@ export function JournalEntryRow({ header }: JournalEntryRowProps): ReactElement 
   return (
     <RecordRow
       title={getEntryTitle(header)}
-      preview={joinDetails([formatRelativeDay(toDayKey(header.created_at), today), preview])}
+      leading={{ label: formatRelativeDay(day, today), content: <DateTile day={day} today={today} /> }}
+      preview={preview}
       syncStatus={syncStatus}
       hasDraft={hasDraft}
       notice={header.is_conflict_copy ? CONFLICT_COPY_NOTICE : undefined}

@@ -12,8 +12,12 @@ export type FieldProps = {
   isLabelHidden?: boolean;
   hint?: string;
   error?: string;
+};
+
+type FieldLayoutProps = FieldProps & {
   /** Takes the parent's unused height. */
   isExpanded?: boolean;
+  children: ReactNode;
 };
 
 /** Lays out a form control with its label above, and its error or hint below. */
@@ -24,7 +28,7 @@ export function Field({
   error,
   isExpanded = false,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: FieldLayoutProps): ReactElement {
   return (
     <View style={[styles.field, isExpanded && styles.expandedField]}>
       {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}

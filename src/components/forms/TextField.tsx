@@ -27,7 +27,6 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
-  isExpanded,
   characterLimit = Infinity,
   isPassword = false,
   icon,
@@ -43,17 +42,10 @@ export function TextField({
   const validBorderColor = isFocused ? colors.primary : colors.outline;
 
   return (
-    <Field
-      label={label}
-      isLabelHidden={isLabelHidden}
-      hint={hint}
-      error={visibleError}
-      isExpanded={isExpanded}
-    >
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={visibleError}>
       <View
         style={[
           styles.box,
-          isExpanded && styles.expandedBox,
           { backgroundColor: colors.surface, borderColor: visibleError ? colors.danger : validBorderColor },
         ]}
       >
@@ -95,7 +87,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     paddingLeft: SPACING.md,
   },
-  expandedBox: { flexGrow: 1 },
   // No lineHeight: it misaligns the text of a single-line input on iOS.
   input: {
     flex: 1,

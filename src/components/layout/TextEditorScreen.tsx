@@ -1,12 +1,12 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { type ScrollView, StyleSheet } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/controls/Button';
 import { CrisisBanner } from '@/components/crisis/CrisisBanner';
 import { CrisisCard } from '@/components/crisis/CrisisCard';
 import { FieldError } from '@/components/forms/FieldError';
-import { TextField } from '@/components/forms/TextField';
+import { FullPageTextField } from '@/components/forms/FullPageTextField';
 import { FlagReviewCard } from '@/components/scanner/FlagReviewCard';
 import { ReviewedSaveButtons } from '@/components/scanner/ReviewedSaveButtons';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
@@ -78,11 +78,8 @@ export function TextEditorScreen({
       {editor.hasCrisisLanguage && !isKeyboardVisible && <CrisisCard />}
       <FlagReviewCard review={editor.review} />
       {children}
-      <TextField
+      <FullPageTextField
         label={`Your ${noun}`}
-        isLabelHidden
-        isExpanded
-        multiline
         autoFocus={editor.draft.text === ''}
         placeholder={placeholder}
         hint={
@@ -92,7 +89,6 @@ export function TextEditorScreen({
         }
         value={editor.draft.text}
         onChangeText={(text) => editor.changeDraft({ text })}
-        style={styles.input}
       />
       <ConfirmSheet
         isVisible={isConfirmingDiscard}
@@ -106,7 +102,3 @@ export function TextEditorScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { minHeight: 180 },
-});

@@ -16,6 +16,8 @@ type Notice = { icon: IconName; color: ColorName; label: string };
 
 type RecordRowProps = {
   title: string;
+  /** Shown before the text. Screen readers get its label instead, after the title. */
+  leading?: { label: string; content: ReactNode };
   /** Shown between the title and the preview. Screen readers get its label instead. */
   summary?: { label: string; content: ReactNode };
   preview: string | null;
@@ -34,6 +36,7 @@ const DRAFT_NOTICE: Notice = {
 /** A list row for a record with text. It holds no state, so a virtualized list can recycle it. */
 export function RecordRow({
   title,
+  leading,
   summary,
   preview,
   syncStatus,
@@ -51,6 +54,7 @@ export function RecordRow({
     <Touchable
       aria-label={joinDetails([
         title,
+        leading?.label,
         summary?.label,
         preview,
         ...notices.map(({ label }) => label),
@@ -59,8 +63,9 @@ export function RecordRow({
       onPress={() => onPress()}
       style={styles.row}
     >
+      {leading?.content}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
           {title}
         </AppText>
         {summary?.content}
@@ -87,9 +92,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.md,
     minHeight: MIN_TOUCH_SIZE,
-    paddingVertical: 10,
+    paddingVertical: SPACING.md,
   },
   text: { flex: 1, gap: SPACING.xxs },
 });
