@@ -63,7 +63,7 @@ test('new account', async ({ api, openDevice }) => {
   const page = await openDevice((await api.createAccount()).email);
   await openWellnessTab(page);
   await captureScreen(page, 'empty');
-  await getButton(page, 'Check in now').click();
+  await getButton(page, 'Check in').click();
   await page.getByLabel('Hours of sleep').fill('75');
   await captureScreen(page, 'check-in-sleep-error');
   await page.getByLabel('Hours of sleep').fill('7,5');
@@ -144,7 +144,7 @@ test('editor', async ({ api, openDevice }) => {
   await getButton(page, 'Save').click();
   await captureScreen(page, 'editor-flags');
   await getButton(page, 'Close').click();
-  await getButton(page, 'All entries').scrollIntoViewIfNeeded();
+  await getButton(page, /^Free writing/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'journal-draft');
 });
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { CheckInButton } from '@/app/checkIn/CheckInButton';
 import { HomeCompanionSection } from '@/app/companion/HomeCompanionSection';
 import { DueFollowUpSections } from '@/app/followUps/DueFollowUpSections';
 import { HomeShiftSections } from '@/app/shifts/home/HomeShiftSections';
@@ -50,12 +51,7 @@ export function HomeScreen(): ReactElement {
       refresh={refresh}
       footer={
         <ButtonRow>
-          <Button
-            label="Check in"
-            icon="happy-outline"
-            variant="secondary"
-            onPress={() => navigation.navigate('CheckIn')}
-          />
+          <CheckInButton variant="secondary" />
           <Button label="Log call" icon="add" onPress={() => navigation.navigate('LogCall')} />
         </ButtonRow>
       }

@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { TrendChart } from '@/components/charts/TrendChart';
 import { TrendLegend } from '@/components/charts/TrendLegend';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { Section } from '@/components/layout/Section';
-import { TREND_VIEWS, type TrendView } from '@/constants/trends';
+import { TREND_DAY_COUNTS, TREND_VIEWS, type TrendView } from '@/constants/trends';
 import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import type { DayKey } from '@/lib/dates/dayKeys';
@@ -14,10 +15,11 @@ import { selectDailyValues, selectShiftSpans } from '@/store/wellness/selectors'
 
 import { TrendViewChips } from './TrendViewChips';
 
-type TrendSectionProps = { dayCount: number };
+const RANGE_OPTIONS = TREND_DAY_COUNTS.map((dayCount) => ({ value: dayCount, label: `${dayCount} days` }));
 
-export function TrendSection({ dayCount }: TrendSectionProps): ReactElement {
+export function TrendSection(): ReactElement {
   const today = useToday();
+  const [dayCount, setDayCount] = useState<number>(TREND_DAY_COUNTS[0]);
   const days = useAppSelector((state) => selectDailyValues(state, today, dayCount));
   const shiftSpans = useAppSelector((state) => selectShiftSpans(state, today, dayCount));
   const [view, setView] = useState<TrendView>(TREND_VIEWS[0]);
@@ -34,7 +36,7 @@ export function TrendSection({ dayCount }: TrendSectionProps): ReactElement {
 
   return (
     <Section>
-      <TrendViewChips value={view} onChange={setView} />
+      <SegmentedControl label="Chart range" options={RANGE_OPTIONS} value={dayCount} onChange={setDayCount} />
       <TrendChart
         days={days}
         measures={measures}
@@ -51,6 +53,7 @@ export function TrendSection({ dayCount }: TrendSectionProps): ReactElement {
         }
         hasShifts={shiftSpans.length > 0}
       />
+      <TrendViewChips value={view} onChange={setView} />
     </Section>
   );
 }

@@ -34,7 +34,7 @@ function tapChartDay(dayIndex, dayCount = 7) {
 it('offers a new user a check-in', async () => {
   await renderWellnessTab();
 
-  await pressButton('Check in now');
+  await pressButton('Check in');
 
   expect(screen.getByRole('heading', { name: 'How are you doing?' })).toBeOnTheScreen();
 });

@@ -1,14 +1,16 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { CheckInButton } from '@/app/checkIn/CheckInButton';
 import { JournalSection } from '@/app/journal/JournalSection';
-import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
 import { Screen } from '@/components/layout/Screen';
-import { TREND_DAY_COUNTS } from '@/constants/trends';
 import { useIsDownloading } from '@/hooks/data/useIsDownloading';
 import { useSyncRefresh } from '@/hooks/data/useSyncRefresh';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { selectCheckIns } from '@/store/records/selectors';
 
 import { NoCheckInsSection } from './checkIns/NoCheckInsSection';
@@ -17,12 +19,11 @@ import { RecoverySection } from './patterns/RecoverySection';
 import { TopPatternSection } from './patterns/TopPatternSection';
 import { TrendSection } from './TrendSection';
 
-const RANGE_OPTIONS = TREND_DAY_COUNTS.map((dayCount) => ({ value: dayCount, label: `${dayCount} days` }));
-
 export function WellnessScreen(): ReactElement {
+  const navigation = useNavigation();
   const scrollRef = useRef<ScrollView>(null);
   const refresh = useSyncRefresh();
-  const [dayCount, setDayCount] = useState<number>(TREND_DAY_COUNTS[0]);
+  const isNarrowWindow = useIsNarrowWindow();
   const hasCheckIns = useAppSelector((state) => selectCheckIns(state).length > 0);
   const isDownloading = useIsDownloading();
   useScrollToTop(scrollRef);
@@ -34,18 +35,18 @@ export function WellnessScreen(): ReactElement {
       layout="sections"
       scrollRef={scrollRef}
       refresh={refresh}
-      subheader={
-        hasCheckIns && (
-          <SegmentedControl
-            label="Chart range"
-            options={RANGE_OPTIONS}
-            value={dayCount}
-            onChange={setDayCount}
+      footer={
+        <ButtonRow>
+          <CheckInButton variant="secondary" />
+          <Button
+            label="New entry"
+            icon={isNarrowWindow ? undefined : 'add'}
+            onPress={() => navigation.navigate('JournalEditor')}
           />
-        )
+        </ButtonRow>
       }
     >
-      {hasCheckIns ? <TrendSection dayCount={dayCount} /> : <NoCheckInsSection />}
+      {hasCheckIns ? <TrendSection /> : <NoCheckInsSection />}
       {!isDownloading && <TopPatternSection />}
       <JournalSection />
       {!isDownloading && <RecoverySection />}

@@ -34,7 +34,7 @@ export function describeInconclusiveCondition({
     missingOtherDayCount > 0 && formatCount(missingOtherDayCount, 'other day'),
   ].filter(Boolean);
   return missingGroups.length > 0
-    ? `Needs check-ins on ${missingGroups.join(' and ')}`
+    ? `Needs check-ins on ${missingGroups.join(', plus ')}`
     : 'No clear difference so far';
 }
 

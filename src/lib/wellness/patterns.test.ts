@@ -50,7 +50,7 @@ it.each([
 
 it.each([
   [4, 5, 'Needs check-ins on 1 more day after nights'],
-  [2, 3, 'Needs check-ins on 3 more days after nights and 2 other days'],
+  [2, 3, 'Needs check-ins on 3 more days after nights, plus 2 other days'],
   [5, 5, 'No clear difference so far'],
 ])('describes %i days after nights and %i other days as %j', (dayCount, otherDayCount, expectedText) => {
   const report = findNightShiftPatterns(repeatRatings([3], dayCount), repeatRatings([3], otherDayCount));

@@ -2,6 +2,7 @@ import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import type { CheckIn } from '@/api/generated';
+import { CheckInButton } from '@/app/checkIn/CheckInButton';
 import { Screen } from '@/components/layout/Screen';
 import { SectionBand } from '@/components/layout/SectionBand';
 import { RecordList } from '@/components/lists/RecordList';
@@ -29,6 +30,7 @@ export function CheckInHistoryScreen(): ReactElement {
       leading="back"
       tint="wellness"
       layout="fixed"
+      footer={<CheckInButton variant="primary" />}
     >
       <RecordList data={checkIns} renderItem={renderRow} ListEmptyComponent={NoCheckInsSection} />
     </Screen>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -7,7 +6,6 @@ import { Section } from '@/components/layout/Section';
 import { useIsDownloading } from '@/hooks/data/useIsDownloading';
 
 export function NoCheckInsSection(): ReactElement {
-  const navigation = useNavigation();
   const isDownloading = useIsDownloading();
 
   return (
@@ -19,7 +17,6 @@ export function NoCheckInsSection(): ReactElement {
           icon="leaf-outline"
           title="No check-ins yet"
           message="Each one takes a few seconds. Your mood, stress, energy and sleep are charted here, next to your shifts."
-          action={{ label: 'Check in now', onPress: () => navigation.navigate('CheckIn') }}
         />
       )}
     </Section>

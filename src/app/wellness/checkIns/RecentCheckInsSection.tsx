@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { Section } from '@/components/layout/Section';
 import { DividedList } from '@/components/lists/DividedList';
-import { ListRow } from '@/components/lists/ListRow';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectCheckIns } from '@/store/records/selectors';
 
@@ -20,10 +19,9 @@ export function RecentCheckInsSection(): ReactElement {
       icon="happy"
       title="Check-ins"
       action={{
-        label: '+ Check in',
-        'aria-label': 'Check in now',
+        label: 'All check-ins',
         color: 'primary',
-        onPress: () => navigation.navigate('CheckIn'),
+        onPress: () => navigation.navigate('CheckInHistory'),
       }}
       isCompact
     >
@@ -31,11 +29,6 @@ export function RecentCheckInsSection(): ReactElement {
         {checkIns.slice(0, RECENT_CHECK_IN_COUNT).map((checkIn) => (
           <CheckInHistoryRow key={checkIn.id} checkIn={checkIn} />
         ))}
-        <ListRow
-          title="All check-ins"
-          titleColor="primary"
-          onPress={() => navigation.navigate('CheckInHistory')}
-        />
       </DividedList>
     </Section>
   );
