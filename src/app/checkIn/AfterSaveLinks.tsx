@@ -1,20 +1,14 @@
 import { type NavigationAction, StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { OPEN_PEER_SUPPORT } from '@/app/navigation/navigationActions';
-import { AppText } from '@/components/AppText';
-import { Touchable } from '@/components/controls/Touchable';
-import { Icon } from '@/components/Icon';
+import { ActionTile } from '@/components/controls/ActionTile';
 import { Row } from '@/components/layout/Row';
 import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { AFTER_CALL_PROMPT_ID } from '@/constants/prompts';
-import { RADII, SPACING } from '@/constants/spacing';
-import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
 import { useIsPro } from '@/hooks/billing/useIsPro';
-import { useTheme } from '@/hooks/useTheme';
 
 type AfterSaveLinksProps = { callId: string | undefined; onOpen: (action: NavigationAction) => void };
 
@@ -34,7 +28,6 @@ function listLinks(callId: string | undefined, isPro: boolean): Link[] {
 
 /** Renders nothing while the keyboard is open, which leaves the space to the note. */
 export function AfterSaveLinks({ callId, onOpen }: AfterSaveLinksProps): ReactElement | null {
-  const { tints } = useTheme();
   const isPro = useIsPro();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
@@ -43,30 +36,9 @@ export function AfterSaveLinks({ callId, onOpen }: AfterSaveLinksProps): ReactEl
   }
   return (
     <Row>
-      {listLinks(callId, isPro).map(({ label, icon, color, action }) => (
-        <Touchable
-          key={label}
-          aria-label={label}
-          onPress={() => onOpen(action)}
-          style={[styles.link, { backgroundColor: tints[color] }]}
-        >
-          <Icon name={icon} color={color} />
-          <AppText variant="label" align="center" maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}>
-            {label}
-          </AppText>
-        </Touchable>
+      {listLinks(callId, isPro).map(({ action, ...link }) => (
+        <ActionTile key={link.label} {...link} onPress={() => onOpen(action)} />
       ))}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  link: {
-    flex: 1,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    borderRadius: RADII.tile,
-    paddingHorizontal: SPACING.xxs,
-    paddingVertical: SPACING.sm,
-  },
-});

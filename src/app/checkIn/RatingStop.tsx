@@ -28,11 +28,14 @@ export function RatingStop({ name, stop, value, onPress }: RatingStopProps): Rea
     >
       {isSelected || value === null ? (
         <View
-          style={[styles.circle, styles.thumb, { backgroundColor: colors[isSelected ? color : 'divider'] }]}
+          style={[styles.circle, styles.thumb, { backgroundColor: colors[isSelected ? color : 'surface'] }]}
         >
+          {!isSelected && (
+            <View style={[styles.circle, StyleSheet.absoluteFill, { backgroundColor: tints[color] }]} />
+          )}
           <AppText
-            weight={isSelected ? 'extraBold' : 'semiBold'}
-            color={isSelected ? 'onPrimary' : 'textSecondary'}
+            weight={isSelected ? 'extraBold' : 'bold'}
+            color={isSelected ? 'onPrimary' : color}
             maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
           >
             {stop}

@@ -19,7 +19,7 @@ const DRAG_THRESHOLD = 8;
 
 /** A drag or a tap selects a stop, and a tap on the selected stop clears it. */
 export function RatingTrack({ name, value, onChange }: RatingTrackProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, tints } = useTheme();
   const { color } = RATINGS[name];
   const [railWidth, setRailWidth] = useState(0);
   const filledFraction = value === null ? 0 : STOPS.indexOf(value) / LAST_STOP_INDEX;
@@ -41,7 +41,7 @@ export function RatingTrack({ name, value, onChange }: RatingTrackProps): ReactE
         onLayout={(event) => setRailWidth(event.nativeEvent.layout.width - MIN_TOUCH_SIZE)}
         style={styles.track}
       >
-        <View style={[styles.rail, { backgroundColor: colors.divider }]}>
+        <View style={[styles.rail, { backgroundColor: tints[color] }]}>
           <View
             style={[styles.fill, { backgroundColor: colors[color], width: `${filledFraction * 100}%` }]}
           />

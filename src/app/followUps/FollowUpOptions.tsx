@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 
 import type { Call } from '@/api/generated';
 import { OPEN_PEER_SUPPORT } from '@/app/navigation/navigationActions';
-import { Chip } from '@/components/controls/Chip';
+import { ActionTile } from '@/components/controls/ActionTile';
 import { TextLink } from '@/components/controls/TextLink';
 import { Row } from '@/components/layout/Row';
-import type { IconName } from '@/constants/icons';
 import { FOLLOW_UP_PROMPT_ID } from '@/constants/prompts';
 import { useLocalWrite } from '@/hooks/data/useLocalWrite';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
@@ -46,18 +45,27 @@ export function FollowUpOptions({ callId, isInSheet = false }: FollowUpOptionsPr
     );
   }
 
-  function renderOption(label: string, icon: IconName, onPress: () => void): ReactElement {
-    return <Chip label={label} icon={icon} size="small" color="wellness" onPress={onPress} />;
-  }
-
   return (
     <>
-      <Row isWrapping role="group" aria-label="Follow-up options">
-        {renderOption('Check in', 'happy-outline', () => openScreen('CheckIn', { callId }))}
-        {renderOption('Write', 'book-outline', () =>
-          openScreen('JournalEditor', { callId, promptId: FOLLOW_UP_PROMPT_ID }),
-        )}
-        {renderOption('Peer support', 'heart-outline', () => navigation.dispatch(OPEN_PEER_SUPPORT))}
+      <Row role="group" aria-label="Follow-up options">
+        <ActionTile
+          label="Check in"
+          icon="happy-outline"
+          color="calls"
+          onPress={() => openScreen('CheckIn', { callId })}
+        />
+        <ActionTile
+          label="Write"
+          icon="book-outline"
+          color="wellness"
+          onPress={() => openScreen('JournalEditor', { callId, promptId: FOLLOW_UP_PROMPT_ID })}
+        />
+        <ActionTile
+          label="Peer support"
+          icon="heart-outline"
+          color="crew"
+          onPress={() => navigation.dispatch(OPEN_PEER_SUPPORT)}
+        />
       </Row>
       {call?.has_follow_up && (
         <Row>
