@@ -24,7 +24,13 @@ async function renderDetail() {
 it('shows the outcome, vitals, interventions and notes', async () => {
   await renderDetail();
 
-  for (const text of ['Transported · 3 Urgent', '168/94', 'IV · 2 attempts · Successful', 'Early 12-lead.']) {
+  for (const text of [
+    'Transported',
+    '3 Urgent',
+    '168/94',
+    'IV · 2 attempts · Successful',
+    'Early 12-lead.',
+  ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });

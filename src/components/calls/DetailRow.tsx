@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/controls/Touchable';
@@ -13,13 +13,14 @@ type DetailRowProps = {
   /** Replaces value. */
   error?: string;
   numberOfLines?: number;
-  onPress?: () => void;
+  onPress: () => void;
 };
 
 export function DetailRow({ label, value, error, numberOfLines, onPress }: DetailRowProps): ReactElement {
   const valueColor = value ? 'text' : 'textSecondary';
-  const content = (
-    <>
+
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
       <AppText variant="caption" color="textSecondary" style={styles.label}>
         {label}
       </AppText>
@@ -32,19 +33,6 @@ export function DetailRow({ label, value, error, numberOfLines, onPress }: Detai
       >
         {error ?? (value || 'Not logged')}
       </AppText>
-    </>
-  );
-
-  if (!onPress) {
-    return (
-      <View accessible style={styles.row}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Touchable onPress={onPress} style={styles.row}>
-      {content}
       <Icon name="chevron-forward" size={16} color="textSecondary" />
     </Touchable>
   );

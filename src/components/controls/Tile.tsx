@@ -17,6 +17,8 @@ type TileProps = {
   caption?: string;
   /** Replaced by a check mark while the tile is selected. Without an icon, the text is centered. */
   icon?: IconName;
+  /** Puts the icon above the text, for a narrow column. */
+  isStacked?: boolean;
   color?: ColorName;
   'aria-label'?: string;
 };
@@ -27,11 +29,13 @@ export function Tile({
   isSelected,
   caption,
   icon,
+  isStacked = false,
   color,
   'aria-label': ariaLabel,
 }: TileProps): ReactElement {
   const tint = useTint(color);
-  const align = icon ? 'left' : 'center';
+  const labelVariant = caption === undefined ? 'sectionTitle' : 'bodyStrong';
+  const align = icon && !isStacked ? 'left' : 'center';
 
   return (
     <Selectable
@@ -40,12 +44,12 @@ export function Tile({
       isSelected={isSelected}
       color={tint}
       onPress={onPress}
-      style={[styles.tile, icon && styles.tileWithIcon]}
+      style={[styles.tile, isStacked ? styles.stackedTile : icon && styles.tileWithIcon]}
     >
       {icon && <Icon name={isSelected ? 'checkmark-circle' : icon} size={22} color={tint} />}
-      <View style={styles.text}>
+      <View style={!isStacked && styles.text}>
         <AppText
-          variant={caption === undefined ? 'sectionTitle' : 'bodyStrong'}
+          variant={isStacked ? 'label' : labelVariant}
           color={isSelected ? tint : 'text'}
           align={align}
         >
@@ -71,5 +75,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   tileWithIcon: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
+  stackedTile: { flexDirection: 'column', gap: SPACING.xs, paddingVertical: SPACING.md },
   text: { flex: 1 },
 });

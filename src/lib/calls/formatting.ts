@@ -60,10 +60,14 @@ export function formatPatient({ age_band, sex }: Pick<Call, 'age_band' | 'sex'>)
   return joinDetails([formatAgeBand(age_band), sex && SEX_LABELS[sex]]);
 }
 
+/** `Traffic, Weather` */
+export function formatSafetyFlags(flags: Call['safety_flags']): string {
+  return flags.map((flag) => SAFETY_FLAG_LABELS[flag]).join(', ');
+}
+
 /** `Street · Traffic, Weather` */
 export function formatScene({ setting, safety_flags }: Pick<Call, 'setting' | 'safety_flags'>): string {
-  const flagLabels = safety_flags.map((flag) => SAFETY_FLAG_LABELS[flag]);
-  return joinDetails([setting && SETTINGS[setting].label, flagLabels.join(', ')]);
+  return joinDetails([setting && SETTINGS[setting].label, formatSafetyFlags(safety_flags)]);
 }
 
 /** `IV · 2 attempts · Successful` */

@@ -25,11 +25,12 @@ export function SceneStep({ wizard }: WizardProps): ReactElement {
   return (
     <>
       <Heading title="What kind of scene?" />
-      <TileGrid label="Setting" columnCount={2}>
+      <TileGrid label="Setting" columnCount={3}>
         {SETTING_VALUES.map((value) => (
           <Tile
             key={value}
             {...SETTINGS[value]}
+            isStacked
             isSelected={value === setting}
             onPress={() => changeFields({ setting: value === setting ? null : value })}
           />
