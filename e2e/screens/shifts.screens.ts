@@ -7,6 +7,7 @@ import type { TestApi } from '@test/server/testApi';
 
 import { getButton } from '../support/calls';
 import { captureScreen } from '../support/captureScreen';
+import { captureWithText } from '../support/captureStates';
 import { signInWithPendingSync } from '../support/firstDownload';
 import { expect, test } from '../support/fixtures';
 import { openNewRotation, openNewShift, openShiftsTab, pickShiftTime } from '../support/shifts';
@@ -52,7 +53,7 @@ test('first download', async ({ api, openDevice }) => {
   const page = await openDevice();
   await signInWithPendingSync(page, api);
   await openShiftsTab(page);
-  await captureScreen(page, 'calendar-loading');
+  await captureWithText(page, 'Loading your shifts', 'calendar-loading');
 });
 
 test('new shift', async ({ api, openDevice }) => {

@@ -52,6 +52,17 @@ describe('calendar', () => {
 
     expect(await screen.findByText('Narrow stairs')).toBeOnTheScreen();
   });
+
+  it('names the weekday of a call after midnight', async () => {
+    await renderShiftsTab({
+      shifts: [build24HourShift('2027-01-12')],
+      calls: [buildCallAt('2027-01-13T03:00')],
+    });
+
+    await pressButton(/^Tuesday, January 12/);
+
+    expect(screen.getByRole('button', { name: / · Wed · / })).toBeOnTheScreen();
+  });
 });
 
 describe('weekly load', () => {

@@ -47,6 +47,7 @@ export function DayCell({ day, shiftTypes, isToday, isSelected, onPress }: DayCe
           {appearances.length > 1 ? `×${appearances.length}` : appearance.label}
         </ChartLabel>
       )}
+      {isToday && !appearance && <ChartLabel>Today</ChartLabel>}
     </Touchable>
   );
 }

@@ -4,13 +4,12 @@ import { type ReactElement, useEffect } from 'react';
 import { CallRow } from '@/components/calls/CallRow';
 import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
-import { Card } from '@/components/layout/Card';
 import { DividedList } from '@/components/lists/DividedList';
 import { ListRow } from '@/components/lists/ListRow';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import type { DayKey } from '@/lib/dates/dayKeys';
-import { formatLongDay } from '@/lib/dates/formatting';
+import { type DayKey, toDayKey } from '@/lib/dates/dayKeys';
+import { formatLongDay, formatWeekday } from '@/lib/dates/formatting';
 import { summarizeDay } from '@/lib/shifts/dayDetail';
 import { selectDayDetail } from '@/store/shifts/selectors';
 
@@ -24,6 +23,10 @@ export function DaySheet({ day, onClose }: DaySheetProps): ReactElement {
 
   // A sheet is drawn above the navigator, so it must close when one of its controls opens another screen.
   useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
+
+  function getDayLabel(callDay: DayKey): string | undefined {
+    return callDay === day ? undefined : formatWeekday(callDay);
+  }
 
   return (
     <Sheet
@@ -44,22 +47,21 @@ export function DaySheet({ day, onClose }: DaySheetProps): ReactElement {
       }
     >
       {groups.map(({ shift, calls }) => (
-        <Card key={shift?.id ?? 'off-duty'} isCompact>
-          <DividedList>
-            {shift ? (
-              <ShiftRow shift={shift} />
-            ) : (
-              <ListRow title="Outside a shift" titleColor="textSecondary" />
-            )}
-            {calls.map((call) => (
-              <CallRow
-                key={call.id}
-                call={call}
-                onPress={() => navigation.navigate('CallDetail', { callId: call.id })}
-              />
-            ))}
-          </DividedList>
-        </Card>
+        <DividedList key={shift?.id ?? 'off-duty'}>
+          {shift ? (
+            <ShiftRow shift={shift} />
+          ) : (
+            <ListRow title="Outside a shift" titleColor="textSecondary" />
+          )}
+          {calls.map((call) => (
+            <CallRow
+              key={call.id}
+              call={call}
+              dayLabel={getDayLabel(toDayKey(call.occurred_at))}
+              onPress={() => navigation.navigate('CallDetail', { callId: call.id })}
+            />
+          ))}
+        </DividedList>
       ))}
     </Sheet>
   );

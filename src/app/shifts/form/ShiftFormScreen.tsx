@@ -41,14 +41,6 @@ export function ShiftFormScreen({ route }: ShiftFormScreenProps): ReactElement {
       }
     >
       {shift && <RejectedShiftBanner shiftId={shift.id} />}
-      {shift?.series_id && (
-        <Banner
-          icon="swap-horizontal"
-          color="shifts"
-          title="Traded this shift?"
-          message="Move its start to the day you work instead. The rest of the rotation stays as it is."
-        />
-      )}
       <Controller
         control={control}
         name="type"
@@ -77,6 +69,14 @@ export function ShiftFormScreen({ route }: ShiftFormScreenProps): ReactElement {
         name="agencyLabel"
         render={({ field, fieldState }) => <AgencyField {...field} error={fieldState.error?.message} />}
       />
+      {shift?.series_id && (
+        <Banner
+          icon="swap-horizontal"
+          color="shifts"
+          title="Traded this shift?"
+          message="Move its start to the day you work instead. The rest of the rotation stays as it is."
+        />
+      )}
       {shift && <DeleteShiftActions shift={shift} onDeleted={() => setIsDeleted(true)} />}
       <FormExitGuard isDirty={formState.isDirty} isComplete={isSaved || isDeleted} />
     </Screen>
