@@ -9,6 +9,7 @@ import { IconTile } from '@/components/IconTile';
 import { Screen } from '@/components/layout/Screen';
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/spacing';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 type AuthScreenProps = {
   icon?: IconName;
@@ -31,6 +32,7 @@ export function AuthScreen({
   children,
 }: AuthScreenProps): ReactElement {
   const route = useRoute();
+  const isNarrowWindow = useIsNarrowWindow();
   const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === route.key);
 
   return (
@@ -45,15 +47,14 @@ export function AuthScreen({
       }
     >
       <View style={styles.introduction}>
-        {icon && <IconTile icon={icon} size={64} />}
+        {icon && !isNarrowWindow && <IconTile icon={icon} size={64} />}
         <Heading size="large" title={title} description={description} />
       </View>
-      <View style={styles.fields}>{children}</View>
+      {children}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: SPACING.lg, padding: SPACING.sm },
-  fields: { gap: SPACING.md, paddingHorizontal: SPACING.sm },
+  introduction: { gap: SPACING.lg, paddingVertical: SPACING.sm },
 });

@@ -14,7 +14,10 @@ export function ExpiredAccountBanner({ account }: { account: ExpiredAccount }): 
         color="warning"
         title="The server lost your account"
         message="Your entries are safe on this phone. Create the account again here with the same email, and they back up."
-        action={{ label: 'Create it again', onPress: () => navigation.navigate('Register') }}
+        action={{
+          label: 'Create it again',
+          onPress: () => navigation.navigate('Register', { email: account.email }),
+        }}
       />
     );
   }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useStartRegistrationMutation } from '@/api/generated';
@@ -10,12 +10,12 @@ import { CredentialFields } from './CredentialFields';
 import { NEW_EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from './fieldProps';
 import { useAuthForm } from './useAuthForm';
 
-export function RegisterScreen(): ReactElement {
+export function RegisterScreen({ route }: StaticScreenProps<{ email: string } | undefined>): ReactElement {
   const navigation = useNavigation();
   const [startRegistration] = useStartRegistrationMutation();
   const form = useAuthForm({
     schema: registrationSchema,
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: route.params?.email ?? '', password: '' },
     onSubmit: async (registration) => {
       const challenge = await startRegistration({ registration }).unwrap();
       navigation.navigate('CodeEntry', {
