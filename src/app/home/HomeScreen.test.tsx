@@ -48,6 +48,15 @@ it('does not list the calls of an unfinished first download as the newest', asyn
   expect(screen.getByText('Loading your calls')).toBeOnTheScreen();
 });
 
+it('says that entries are missing after a failed first download', async () => {
+  const server = createFakeServer();
+  server.stub('POST /sync', { status: 500 });
+
+  await renderApp({ server });
+
+  expect(await screen.findByText(/^Earlier entries haven't all reached this phone/)).toBeOnTheScreen();
+});
+
 it('counts the queued entries while offline', async () => {
   const { store, server } = await renderApp();
   server.setReachable(false);
