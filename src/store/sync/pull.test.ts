@@ -6,8 +6,10 @@ import { getSentRecords, getSyncRequests } from '@test/sync/syncRequests';
 
 import { selectIsFirstDownload } from './selectors';
 import { syncNow } from './thunks';
+import { RecordTables } from '../database/RecordTables';
 import { selectCalls } from '../records/selectors';
 import { saveRecord } from '../records/thunks';
+import { signOut } from '../session/endSession';
 
 const LATER = '2026-06-11T00:00:00.000Z';
 const call = buildCall();
@@ -48,6 +50,66 @@ describe('the first download', () => {
 
     expect(getSyncRequests(server).map((request) => request.cursor)).toEqual([null, 'page-2', 'page-2']);
     expect(selectIsFirstDownload(store.getState())).toBe(true);
+  });
+});
+
+describe('a pull of several pages', () => {
+  /** Starts a pull of FIRST_PAGE and LAST_PAGE that waits for its first response. */
+  async function startPull() {
+    const { store, server } = await createTestStore();
+    server.clearRequests();
+    server.stub('POST /sync', LAST_PAGE);
+    const sendResponse = server.deferNextResponse('POST /sync');
+    void store.dispatch(syncNow());
+    await flushPromises();
+
+    async function sendFirstPage() {
+      sendResponse(FIRST_PAGE);
+      await flushPromises();
+    }
+    return { store, server, sendFirstPage };
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('requests the next page while the current page commits', async () => {
+    const { server, sendFirstPage } = await startPull();
+    let finishWrite;
+    const write = new Promise<void>((resolve) => (finishWrite = resolve));
+    jest.spyOn(RecordTables.prototype, 'writeSyncPage').mockReturnValueOnce(write);
+
+    await sendFirstPage();
+    const requestDuringWrite = getSyncRequests(server).at(-1);
+    finishWrite();
+
+    expect(requestDuringWrite.cursor).toBe('page-2');
+  });
+
+  it('discards the next page when writing the current page fails', async () => {
+    const { store, sendFirstPage } = await startPull();
+    jest.spyOn(RecordTables.prototype, 'writeSyncPage').mockRejectedValueOnce(new Error('disk I/O error'));
+
+    await sendFirstPage();
+
+    expect(selectCalls(store.getState())).toEqual([]);
+  });
+
+  it('sends a new change with the next request', async () => {
+    const { store, server, sendFirstPage } = await startPull();
+    const savedCall = await store.dispatch(saveRecord('calls', buildCall()));
+
+    await sendFirstPage();
+
+    expect(getSyncRequests(server)[1]).toMatchObject({ cursor: 'page-2', changes: { calls: [savedCall] } });
+  });
+
+  it('requests no further page after sign-out', async () => {
+    const { store, server, sendFirstPage } = await startPull();
+    await store.dispatch(signOut());
+
+    await sendFirstPage();
+
+    expect(getSyncRequests(server)).toHaveLength(1);
   });
 });
 
