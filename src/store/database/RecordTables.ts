@@ -17,7 +17,20 @@ interface StoredSyncState extends SyncProgress {
 
 type SerializedRow = Omit<RecordRow, 'record'> & { json: string | null };
 
-const SELECT_RECORDS = 'SELECT record_type AS recordType, json FROM records WHERE json IS NOT NULL';
+type SerializedRecord = { rowId: number; recordType: RecordType; json: string };
+
+/**
+ * expo-sqlite builds a whole result in native memory, on Android in the limited Java heap, and then copies
+ * it to JavaScript. 20,000 calls are about 35 MB of JSON, so the logbook is read in pages.
+ */
+export const READ_PAGE_SIZE = 1_000;
+
+const SELECT_RECORD_PAGE = `
+  SELECT rowid AS rowId, record_type AS recordType, json
+  FROM records
+  WHERE rowid > ? AND json IS NOT NULL
+  ORDER BY rowid
+  LIMIT ${READ_PAGE_SIZE}`;
 
 // The first count scans the primary key's index, and the second the index of tombstones.
 const SCAN_INDEXES =
@@ -41,11 +54,13 @@ const SELECT_UNCONFIRMED_ROWS = `${SELECT_ROWS} WHERE synced_updated_at IS NOT u
 const SELECT_REFERENCED_ROWS = `${SELECT_ROWS}
   WHERE (record_type, id) IN (SELECT value ->> 'recordType', value ->> 'id' FROM json_each(?))`;
 
+// Without MATERIALIZED, SQLite serializes each element of the list again for each of its six columns.
 const UPSERT_ROWS = `
+  WITH elements AS MATERIALIZED (SELECT value FROM json_each(?))
   INSERT OR REPLACE INTO records (record_type, id, json, updated_at, synced_updated_at, base_updated_at)
   SELECT value ->> 'recordType', value ->> 'id', value ->> 'record', value ->> 'updatedAt',
          value ->> 'syncedUpdatedAt', value ->> 'baseUpdatedAt'
-  FROM json_each(?)`;
+  FROM elements`;
 
 function parseRow(row: SerializedRow): RecordRow {
   const { recordType, id, json, updatedAt, syncedUpdatedAt, baseUpdatedAt } = row;
@@ -59,7 +74,6 @@ export class RecordTables {
 
   /** Returns every record that is not deleted, in no particular order. */
   async readRecordLists(): Promise<RecordLists> {
-    const rows = await this.connection.getAllAsync<{ recordType: RecordType; json: string }>(SELECT_RECORDS);
     const recordLists: RecordLists = {
       calls: [],
       check_ins: [],
@@ -67,8 +81,13 @@ export class RecordTables {
       shifts: [],
       skill_entries: [],
     };
-    for (const { recordType, json } of rows) {
-      recordLists[recordType].push(JSON.parse(json));
+    let lastRowId: number | undefined = 0;
+    while (lastRowId !== undefined) {
+      const page: SerializedRecord[] = await this.connection.getAllAsync(SELECT_RECORD_PAGE, lastRowId);
+      for (const { recordType, json } of page) {
+        recordLists[recordType].push(JSON.parse(json));
+      }
+      lastRowId = page.at(-1)?.rowId;
     }
     return recordLists;
   }
