@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppRefreshControl } from '@/components/layout/AppRefreshControl';
@@ -7,7 +7,11 @@ import { Divider } from '@/components/layout/Divider';
 import { SectionBand } from '@/components/layout/SectionBand';
 import { useSyncRefresh } from '@/hooks/data/useSyncRefresh';
 
-type RecordListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+type RecordListProps<Item> = FlashListProps<Item> & { data: readonly Item[]; ref?: Ref<FlashListRef<Item>> };
+
+// FlashList computes a layout for every row that it receives, so it receives more as the user scrolls.
+const INITIAL_ROW_LIMIT = 500;
+const END_THRESHOLD_SCREEN_COUNT = 10;
 
 export function RecordListSeparator(): ReactElement {
   return (
@@ -18,11 +22,19 @@ export function RecordListSeparator(): ReactElement {
 }
 
 /** A virtualized list of synced records with pull to refresh. Each row should be a SectionBand. */
-export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactElement {
+export function RecordList<Item extends { id: string }>({
+  data,
+  ...listProps
+}: RecordListProps<Item>): ReactElement {
   const { isRefreshing, onRefresh } = useSyncRefresh();
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
+  const rows = useMemo(() => data.slice(0, rowLimit), [data, rowLimit]);
 
   return (
     <FlashList
+      data={rows}
+      onEndReached={rowLimit < data.length ? () => setRowLimit(rowLimit * 2) : undefined}
+      onEndReachedThreshold={END_THRESHOLD_SCREEN_COUNT}
       keyExtractor={(item) => item.id}
       ItemSeparatorComponent={RecordListSeparator}
       // By default FlashList keeps the first visible row in place, which hides a record added above it.
@@ -30,7 +42,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
-      {...props}
+      {...listProps}
     />
   );
 }
