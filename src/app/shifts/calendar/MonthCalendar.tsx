@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -28,7 +28,11 @@ const MAX_TITLE_FONT_SCALE = 1.4;
 const SWIPE_ACTIVATION_DISTANCE = 30;
 const SCROLL_ACTIVATION_DISTANCE = 15;
 
-export function MonthCalendar({ shifts, selectedDay, onDayPress }: MonthCalendarProps): ReactElement {
+export const MonthCalendar = memo(function MonthCalendar({
+  shifts,
+  selectedDay,
+  onDayPress,
+}: MonthCalendarProps): ReactElement {
   const today = useToday();
   const [visibleDay, setVisibleDay] = useState(selectedDay);
   const monthStart = getMonthStart(visibleDay ?? today);
@@ -101,7 +105,7 @@ export function MonthCalendar({ shifts, selectedDay, onDayPress }: MonthCalendar
       </GestureDetector>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginTop: -SPACING.md, marginRight: -SPACING.sm },

@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
+import * as rotations from '@/lib/shifts/rotations';
 import { selectShifts } from '@/store/records/selectors';
 import { deleteRecords } from '@/store/records/thunks';
 import { pickDateTime } from '@test/actions/pickers';
@@ -55,6 +56,25 @@ describe('RotationScreen', () => {
 
     expect(screen.getAllByRole('button', { name: /24 h shift$/ })).toHaveLength(2);
     expect(screen.getByRole('button', { name: 'Thursday, January 28, 24 h shift' })).toBeOnTheScreen();
+  });
+
+  it('names the typed agency in the summary', async () => {
+    await renderShiftsTab();
+    await openRotation();
+
+    await fireEventAsync.changeText(screen.getByLabelText('Agency (optional)'), 'County EMS');
+
+    expect(screen.getByText(/^County EMS · /)).toBeOnTheScreen();
+  });
+
+  it('does not expand the rotation again when the agency changes', async () => {
+    await renderShiftsTab();
+    const expandRotation = jest.spyOn(rotations, 'expandRotation');
+    await openRotation();
+
+    await fireEventAsync.changeText(screen.getByLabelText('Agency (optional)'), 'County EMS');
+
+    expect(expandRotation).toHaveBeenCalledTimes(1);
   });
 
   it('adds no duplicate when applied twice', async () => {

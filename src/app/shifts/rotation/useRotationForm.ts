@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { minutesInHour } from 'date-fns/constants';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { ROTATION_PRESETS, type RotationCode } from '@/constants/rotations';
@@ -26,7 +26,7 @@ type RotationForm = {
   isSaved: boolean;
   rotationCode: RotationCode;
   firstDay: DayKey;
-  /** Every shift of the rotation, including those that plan skips. */
+  /** Every shift of the rotation, including those that plan skips, without the agency label. */
   rotationShifts: PlannedShift[];
   plan: RotationPlan;
   changePreset: (rotationCode: RotationCode) => void;
@@ -46,11 +46,17 @@ export function useRotationForm(initialDay: DayKey): RotationForm {
   const [isSaved, setIsSaved] = useState(false);
   const [defaultValues] = useState(() => suggestRotationFormValues(shifts, initialDay));
   const form = useForm({ resolver: zodResolver(rotationFormSchema), defaultValues });
-  const [rotationCode, dayPattern, firstDay, schedule, monthCount, agencyLabel] = useWatch({
+  const [rotationCode, dayPattern, firstDay, schedule, monthCount] = useWatch({
     control: form.control,
-    name: ['rotationCode', 'dayPattern', 'firstDay', 'schedule', 'monthCount', 'agencyLabel'],
+    name: ['rotationCode', 'dayPattern', 'firstDay', 'schedule', 'monthCount'],
   });
-  const rotationShifts = expandRotation({ dayPattern, firstDay, schedule, monthCount, agencyLabel });
+  const agencyLabel = useWatch({ control: form.control, name: 'agencyLabel' });
+  // Expanding hashes an id for each shift, so it must not run for each keystroke of agencyLabel.
+  const rotationShifts = useMemo(
+    () => expandRotation({ dayPattern, firstDay, schedule, monthCount, agencyLabel: '' }),
+    [dayPattern, firstDay, schedule, monthCount],
+  );
+  const labeledShifts = rotationShifts.map((shift) => ({ ...shift, agency_label: agencyLabel }));
 
   function changePreset(nextCode: RotationCode): void {
     if (nextCode === rotationCode) {
@@ -77,7 +83,7 @@ export function useRotationForm(initialDay: DayKey): RotationForm {
     rotationCode,
     firstDay,
     rotationShifts,
-    plan: planRotation(shifts, rotationShifts, { deletedIds, shouldRestoreDeleted }),
+    plan: planRotation(shifts, labeledShifts, { deletedIds, shouldRestoreDeleted }),
     changePreset,
     changeRestoresDeleted: setShouldRestoreDeleted,
     submitRotation,
