@@ -25,7 +25,8 @@ export function createAppStore(services: Services): AppStore {
       })
         .prepend(listeners.middleware)
         .concat(baseApi.middleware),
-    // By default, subscribers would learn of a query's result only in the next animation frame.
+    // RTK Query's actions notify subscribers in a batch. `tick` ends the batch in a microtask; the default
+    // ends it in an animation frame, which shows each result a frame later.
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }
