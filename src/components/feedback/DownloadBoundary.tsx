@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Centered } from '@/components/layout/Centered';
 import { useIsDownloading } from '@/hooks/data/useIsDownloading';
 
 import { LoadingState } from './LoadingState';
@@ -8,5 +9,11 @@ type DownloadBoundaryProps = { label: string; children: ReactNode };
 
 /** Shows a loading state during this device's first sync, when counts would cover only part of the logbook. */
 export function DownloadBoundary({ label, children }: DownloadBoundaryProps): ReactNode {
-  return useIsDownloading() ? <LoadingState label={label} /> : children;
+  return useIsDownloading() ? (
+    <Centered>
+      <LoadingState label={label} />
+    </Centered>
+  ) : (
+    children
+  );
 }

@@ -30,7 +30,11 @@ export function EmptyState({ title, message, icon, color, action }: EmptyStatePr
           {message}
         </AppText>
       </View>
-      {action && <Button {...action} variant="tonal" size="medium" />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} variant="tonal" size="medium" />
+        </View>
+      )}
     </View>
   );
 }
@@ -44,4 +48,5 @@ const styles = StyleSheet.create({
   },
   text: { alignSelf: 'stretch', gap: SPACING.xs },
   title: { fontSize: 19, lineHeight: 25 },
+  action: { minWidth: 140 },
 });

@@ -10,14 +10,14 @@ import { LoadingState } from './LoadingState';
 /** The part of an RTK Query hook's result that QueryBoundary reads. */
 export type QueryResult<Data> = { data?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
 
-type QueryStateProps<Data> = {
+export type QueryStateProps<Data> = {
   query: QueryResult<Data>;
   /** Completes "Loading ..." and "Couldn't load ...", such as `your communities`. */
   subject: string;
   offlineMessage?: string;
 };
 
-type QueryBoundaryProps<Data> = QueryStateProps<Data> & { children: (data: Data) => ReactNode };
+export type QueryBoundaryProps<Data> = QueryStateProps<Data> & { children: (data: Data) => ReactNode };
 
 /** Renders a loading, offline or error state until query has data, which a failed refetch keeps. */
 export function QueryBoundary<Data>({ children, ...stateProps }: QueryBoundaryProps<Data>): ReactNode {

@@ -5,6 +5,7 @@ import { type ScrollView, View } from 'react-native';
 import { useGetSharedCallQuery, useListCommunitiesQuery, useListRepliesQuery } from '@/api/generated';
 import { IconButton } from '@/components/controls/IconButton';
 import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { SectionQueryBoundary } from '@/components/feedback/SectionQueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { useNotFoundEffect } from '@/hooks/data/useNotFoundEffect';
@@ -79,13 +80,13 @@ export function SharedCallScreen({ route }: StaticScreenProps<{ sharedCallId: st
             <Section>
               <PostContent post={loadedPost} />
             </Section>
-            <QueryBoundary query={repliesQuery} subject="replies">
+            <SectionQueryBoundary query={repliesQuery} subject="replies">
               {(replies) => (
                 <View onLayout={revealSentReply}>
                   <RepliesSection replies={replies} onSelect={setSelectedContent} />
                 </View>
               )}
-            </QueryBoundary>
+            </SectionQueryBoundary>
             <ContentMenu
               post={loadedPost}
               content={selectedContent}

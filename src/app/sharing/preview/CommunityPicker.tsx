@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
-import { getErrorMessage, isOfflineError } from '@/api/errors';
+import { isOfflineError } from '@/api/errors';
 import { useListCommunitiesQuery } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/feedback/Banner';
-import { LoadingState } from '@/components/feedback/LoadingState';
+import { QueryStatusRow } from '@/components/feedback/QueryStatusRow';
 import { RecipientField } from '@/components/forms/RecipientField';
 import { IconTile } from '@/components/IconTile';
+import { Card } from '@/components/layout/Card';
 import { OptionSheet } from '@/components/sheets/OptionSheet';
 
 import type { ShareForm } from './useShareForm';
@@ -48,9 +49,9 @@ export function CommunityPicker({ form }: CommunityPickerProps): ReactElement {
 
 /** Renders nothing while offline, which the screen's own banner explains. */
 function MissingCommunityNotice(): ReactElement | null {
-  const { data: communities, error, isFetching, refetch } = useListCommunitiesQuery();
+  const query = useListCommunitiesQuery();
 
-  if (communities) {
+  if (query.data) {
     return (
       <Banner
         icon="people"
@@ -60,19 +61,12 @@ function MissingCommunityNotice(): ReactElement | null {
       />
     );
   }
-  if (isOfflineError(error)) {
+  if (isOfflineError(query.error)) {
     return null;
   }
-  if (isFetching) {
-    return <LoadingState label="Loading your communities" />;
-  }
   return (
-    <Banner
-      icon="alert-circle"
-      color="danger"
-      title="Couldn't load your communities"
-      message={getErrorMessage(error)}
-      action={{ label: 'Retry', onPress: refetch }}
-    />
+    <Card isCompact>
+      <QueryStatusRow query={query} subject="communities" />
+    </Card>
   );
 }

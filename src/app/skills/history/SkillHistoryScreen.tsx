@@ -48,15 +48,15 @@ export function SkillHistoryScreen({ route }: SkillHistoryScreenProps): ReactEle
           renderItem={({ item }) => <SkillHistoryRow skill={item} onPress={setSelectedSkill} />}
         />
       ) : (
-        <Centered>
-          <DownloadBoundary label="Loading your skills">
+        <DownloadBoundary label="Loading your skills">
+          <Centered>
             <EmptyState
               icon="time-outline"
               title="Nothing logged yet"
               message="Add interventions to a call, or log a skill from the lab or a clinical."
             />
-          </DownloadBoundary>
-        </Centered>
+          </Centered>
+        </DownloadBoundary>
       )}
       <SkillActionSheet skill={selectedSkill} onEdit={openForm} onClose={() => setSelectedSkill(null)} />
     </Screen>

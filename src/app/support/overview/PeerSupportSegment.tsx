@@ -9,6 +9,7 @@ import {
 import type { SegmentProps } from '@/app/calls/segment';
 import { ConnectionBanner } from '@/components/feedback/ConnectionBanner';
 import { QueryBoundary } from '@/components/feedback/QueryBoundary';
+import { SectionQueryBoundary } from '@/components/feedback/SectionQueryBoundary';
 import { Screen } from '@/components/layout/Screen';
 import { useQueryRefresh } from '@/hooks/data/useQueryRefresh';
 import { useAppSelector } from '@/hooks/useAppSelector';
@@ -50,9 +51,9 @@ export function PeerSupportSegment({ segmentControl }: SegmentProps): ReactEleme
         {(ownRequests) => (
           <>
             {isSupporter && (
-              <QueryBoundary query={inboxQuery} subject="your inbox">
+              <SectionQueryBoundary query={inboxQuery} subject="your inbox">
                 {(inbox) => <InboxSections inbox={inbox} />}
-              </QueryBoundary>
+              </SectionQueryBoundary>
             )}
             <NewRequestSection
               isAnonymous={isAnonymous}
@@ -60,7 +61,7 @@ export function PeerSupportSegment({ segmentControl }: SegmentProps): ReactEleme
               onSelectKind={(kind) => navigation.navigate('SupportRequest', { kind, isAnonymous })}
             />
             <RequestsSection requests={listCurrentRequests(ownRequests)} />
-            <QueryBoundary query={supportersQuery} subject="the supporter list">
+            <SectionQueryBoundary query={supportersQuery} subject="supporters">
               {(supporters) => (
                 <SupportersSection
                   supporters={supporters}
@@ -69,7 +70,7 @@ export function PeerSupportSegment({ segmentControl }: SegmentProps): ReactEleme
                   }
                 />
               )}
-            </QueryBoundary>
+            </SectionQueryBoundary>
             <RequestsSection
               icon="archive"
               title="Past requests"
