@@ -9,9 +9,11 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/spacing';
 import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
+type CrisisHelpButtonProps = { hasIcon: boolean };
+
 const HEIGHT = 36;
 
-export function CrisisHelpButton(): ReactElement {
+export function CrisisHelpButton({ hasIcon }: CrisisHelpButtonProps): ReactElement {
   const navigation = useNavigation();
   const { tints } = useTheme();
 
@@ -22,7 +24,7 @@ export function CrisisHelpButton(): ReactElement {
       onPress={() => navigation.navigate('CrisisResources')}
       style={[styles.button, { backgroundColor: tints.danger }]}
     >
-      <Icon name="help-buoy" size={16} color="danger" />
+      {hasIcon && <Icon name="help-buoy" size={16} color="danger" />}
       <AppText variant="label" color="danger" maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}>
         Crisis help
       </AppText>

@@ -6,7 +6,9 @@ import { IconButton } from '@/components/controls/IconButton';
 import { CrisisHelpButton } from '@/components/crisis/CrisisHelpButton';
 import { SPACING } from '@/constants/spacing';
 import { CONSTRAINED_FONT_SCALE } from '@/constants/typography';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 export type ScreenHeaderProps = {
   title?: string;
@@ -34,7 +36,11 @@ export function ScreenHeader({
   isCrisisHelpHidden = false,
 }: ScreenHeaderProps): ReactElement {
   const goBack = useGoBack();
+  const fontScale = useFontScale();
+  const isNarrowWindow = useIsNarrowWindow();
   const largeTitleVariant = overline === undefined ? 'title' : 'heading';
+  const hasButtonsOnBothSides = Boolean(leading && actions);
+  const lineLimit = hasButtonsOnBothSides && subtitle !== undefined ? Math.ceil(fontScale) : 2;
 
   return (
     <View style={styles.header}>
@@ -44,31 +50,31 @@ export function ScreenHeader({
         </View>
       )}
       <View style={styles.titles}>
-        {overline !== undefined && <HeaderCaption text={overline} />}
+        {overline !== undefined && <HeaderCaption text={overline} lineLimit={lineLimit} />}
         {title !== undefined && (
           <AppText
             role="heading"
             variant={leading ? 'subheading' : largeTitleVariant}
-            numberOfLines={2}
+            numberOfLines={lineLimit}
             maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
           >
             {title}
           </AppText>
         )}
-        {subtitle !== undefined && <HeaderCaption text={subtitle} />}
+        {subtitle !== undefined && <HeaderCaption text={subtitle} lineLimit={lineLimit} />}
       </View>
-      {!isCrisisHelpHidden && <CrisisHelpButton />}
+      {!isCrisisHelpHidden && <CrisisHelpButton hasIcon={!(isNarrowWindow && hasButtonsOnBothSides)} />}
       {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
     </View>
   );
 }
 
-function HeaderCaption({ text }: { text: string }): ReactElement {
+function HeaderCaption({ text, lineLimit }: { text: string; lineLimit: number }): ReactElement {
   return (
     <AppText
       variant="caption"
       color="textSecondary"
-      numberOfLines={2}
+      numberOfLines={lineLimit}
       maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
     >
       {text}

@@ -62,7 +62,7 @@ export function getThreadSubtitle(request: SupportRequest): string | undefined {
   if (!request.is_requester) {
     return getRequesterRoleLabel(request);
   }
-  return request.anonymous ? "You're anonymous" : 'Your name is shown';
+  return request.anonymous ? "You're anonymous" : 'Your name shows';
 }
 
 export function describeThreadPrivacy(request: SupportRequest): string {
