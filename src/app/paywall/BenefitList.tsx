@@ -6,10 +6,10 @@ const BENEFITS: IconListItem[] = [
   { icon: 'sparkles', title: 'A companion for reflection', description: 'Silent until you ask' },
   {
     icon: 'bar-chart',
-    title: 'Full analytics and weekly recaps',
+    title: 'Full analytics and recaps',
     description: 'Acuity, call types and skill exposure',
   },
-  { icon: 'grid', title: 'Skills and your competency map', description: 'Know what to practice next' },
+  { icon: 'grid', title: 'Skills and competency map', description: 'Know what to practice next' },
   { icon: 'book', title: 'More guided prompts', description: 'And early access to new features' },
 ];
 

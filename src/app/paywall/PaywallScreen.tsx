@@ -6,6 +6,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { Screen } from '@/components/layout/Screen';
 import { useIsPro } from '@/hooks/billing/useIsPro';
 import { useAppSelector } from '@/hooks/useAppSelector';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { describeEntitlement } from '@/lib/billing/entitlement';
 import { selectEntitlement } from '@/store/billing/slice';
 
@@ -20,6 +21,8 @@ export function PaywallScreen(): ReactElement {
   const entitlement = useAppSelector(selectEntitlement);
   const isPro = useIsPro();
   const selection = usePlans();
+  // The plans must be visible beside the purchase button, so a short window lists them before the benefits.
+  const isShortWindow = useIsShortWindow();
   const status = describeEntitlement(entitlement, isPro);
 
   return (
@@ -38,7 +41,7 @@ export function PaywallScreen(): ReactElement {
           message="Nothing was deleted. It's all still yours."
         />
       )}
-      <BenefitList />
+      {!isShortWindow && <BenefitList />}
       {isPro ? (
         <Banner
           icon="checkmark-circle"
@@ -49,6 +52,7 @@ export function PaywallScreen(): ReactElement {
       ) : (
         <PlanList selection={selection} />
       )}
+      {isShortWindow && <BenefitList />}
       <AppText variant="caption" color="textSecondary" align="center">
         Logging, journal, check-ins, shifts, communities and peer support are always free.
       </AppText>
