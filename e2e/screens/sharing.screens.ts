@@ -58,6 +58,7 @@ test('empty and offline states', async ({ api, openDevice }) => {
   await expect(getVisibleText(page, 'No shared calls yet')).toBeVisible();
   await captureScreen(page, 'feed-empty');
 
+  await getButton(page, 'Share a call').click();
   await getButton(page, 'Go to my calls').click();
   await page.context().setOffline(true);
   await openSharePreview(page, 'Seizure');
@@ -77,6 +78,9 @@ test('shared calls', async ({ openDevice }) => {
   );
   await expect(discussedPost).toBeVisible();
   await captureScreen(page, 'feed');
+  await getButton(page, 'Share a call').click();
+  await captureWithText(page, 'No recent calls', 'call-picker-empty');
+  await getButton(page, 'Dismiss').click({ position: { x: 20, y: 20 } });
 
   await captureLoadingAndError(page, '**/shared-calls/*', 'post', () => discussedPost.click());
   await expect(page.getByRole('heading', { name: /\d replies/ })).toBeVisible();
@@ -92,6 +96,14 @@ test('shared calls', async ({ openDevice }) => {
   await getButton(page, /Jordan · shared/).click();
   await getButton(page, 'Post options').click();
   await captureScreen(page, 'post-menu');
+});
+
+test('call picker', async ({ openDevice }) => {
+  const page = await openDevice('medic@example.com');
+  await page.getByText('Saved entries are backed up').waitFor();
+  await openSharedCalls(page, 'B Shift, Station 4');
+  await getButton(page, 'Share a call').click();
+  await captureWithText(page, 'Which call?', 'call-picker');
 });
 
 test('preview loading and error states', async ({ api, openDevice }) => {

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 
 import { PHONE_INSETS, PHONE_VIEWPORT, SMALL_PHONE_INSETS, SMALL_PHONE_VIEWPORT } from './viewports';
 
@@ -34,8 +34,11 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
-/** Saves the current screen as screenshots/<area>/<name>.<variant>.png and checks its accessibility. */
-export async function captureScreen(page: Page, name: string) {
+/**
+ * Saves the current screen as screenshots/<area>/<name>.<variant>.png and checks its accessibility.
+ * requiredControl must be fully visible without scrolling in every variant.
+ */
+export async function captureScreen(page: Page, name: string, requiredControl?: Locator) {
   const area = path.basename(test.info().file, '.screens.ts');
   const devToolsSession = await page.context().newCDPSession(page);
 
@@ -44,6 +47,9 @@ export async function captureScreen(page: Page, name: string) {
     await page.setViewportSize(viewport);
     await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.waitForTimeout(REDRAW_DELAY_MS);
+    if (requiredControl) {
+      await expect.soft(requiredControl, `${name} (${suffix})`).toBeInViewport({ ratio: 1 });
+    }
     await page.screenshot({ path: `screenshots/${area}/${name}.${suffix}.png` });
     if (isAudited) {
       expect.soft(await findAccessibilityViolations(page), `${name} (${suffix})`).toEqual([]);

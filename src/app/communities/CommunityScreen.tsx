@@ -2,6 +2,7 @@ import { CommonActions, type StaticScreenProps, useNavigation } from '@react-nav
 import type { ComponentType, ReactElement } from 'react';
 
 import type { Community } from '@/api/generated';
+import { ShareCallButton } from '@/app/sharing/feed/ShareCallButton';
 import { SharedCallsTab } from '@/app/sharing/feed/SharedCallsTab';
 import { IconButton } from '@/components/controls/IconButton';
 import type { Option } from '@/components/controls/option';
@@ -57,6 +58,7 @@ export function CommunityScreen({ route }: CommunityScreenProps): ReactElement {
           {community?.is_admin && <ReportsBanner communityId={communityId} />}
         </>
       }
+      footer={community && tab === 'sharedCalls' && <ShareCallButton communityId={communityId} />}
     >
       <QueryBoundary query={communityQuery} subject="this community">
         {(loadedCommunity) => <Tab key={communityId} community={loadedCommunity} />}

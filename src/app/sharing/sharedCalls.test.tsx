@@ -3,6 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { Reply, SharedCall } from '@/api/generated';
 import { pressButton, pressControl } from '@test/actions/presses';
 import { buildCommunity, buildMessagePage } from '@test/factories/communities';
+import { buildCall } from '@test/factories/records';
 import { buildReply, buildSharedCall } from '@test/factories/sharing';
 import { buildErrorResponse, createFakeServer } from '@test/fakes/createFakeServer';
 import { renderApp } from '@test/render/renderApp';
@@ -14,14 +15,14 @@ const POST_PATH = `/shared-calls/${POST.id}`;
 async function renderFeed(pages: SharedCall[][], { isAdmin = false } = {}) {
   const community = { ...COMMUNITY, is_admin: isAdmin };
   const server = createFakeServer();
-  server.stub('GET /communities', { body: [community] });
+  server.stub('GET /communities', { body: [buildCommunity({ name: 'Refresher class' }), community] });
   server.stub(`GET /communities/${community.id}`, { body: community });
   server.stub(`GET /channels/${community.id}/messages`, { body: buildMessagePage() });
   server.stub(`GET /communities/${community.id}/shared-calls`, ({ query }) => {
     const index = Number(query.cursor ?? 0);
     return { body: { items: pages[index], next_cursor: pages[index + 1] ? String(index + 1) : null } };
   });
-  const result = await renderApp({ server });
+  const result = await renderApp({ server, records: { calls: [buildCall({ dispatch_type: 'fall' })] } });
   await pressControl('tab', /^Crew/);
   await pressButton(/B Shift/);
   await pressControl('tab', 'Shared calls');
@@ -48,6 +49,15 @@ describe('the feed', () => {
     await renderFeed([[]]);
 
     expect(await screen.findByText('No shared calls yet')).toBeOnTheScreen();
+  });
+
+  it('opens the preview of a picked call with its own community as the audience', async () => {
+    await renderFeed([[POST]]);
+
+    await pressButton('Share a call');
+    await pressButton(/^Fall/);
+
+    expect(await screen.findByRole('button', { name: /^Posting to.*B Shift/ })).toBeOnTheScreen();
   });
 
   it('appends the next page at the end of the list', async () => {

@@ -50,6 +50,13 @@ export function formatRelativeDay(day: DayKey, today: DayKey): string {
   );
 }
 
+/** Like formatRelativeDay, for a narrow column: a day with a year has no weekday. */
+export function formatCompactDay(day: DayKey, today: DayKey): string {
+  return isSameYear(parseDayKey(day), parseDayKey(today))
+    ? formatRelativeDay(day, today)
+    : formatDayWithYear(day);
+}
+
 /** `Jan 11–17` or `Dec 28–Jan 3` */
 export function formatShortDayRange(firstDay: DayKey, lastDay: DayKey): string {
   const firstDate = parseDayKey(firstDay);

@@ -36,7 +36,7 @@ export function describeDeletion(content: SharedContent): DeletionText {
   return {
     title: `${imperative} this ${REPORTED_CONTENT_NOUNS[contentType]}?`,
     message: isPost
-      ? `${owner} post and its replies will be erased for everyone. No logbook changes.`
+      ? `${owner} post and its replies will be erased for everyone. The logged call stays as it is.`
       : `${owner} reply will be erased for everyone.`,
     confirmLabel: imperative,
     successMessage: `${isPost ? 'Post' : 'Reply'} ${participle}`,

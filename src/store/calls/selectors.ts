@@ -6,10 +6,16 @@ import { findCoveringShift } from '@/lib/shifts/shiftLookup';
 import { selectCalls, selectCheckIns, selectShiftById, selectShifts } from '@/store/records/selectors';
 import type { RootState } from '@/store/types';
 
+const RECENT_CALL_COUNT = 20;
 const HOME_CALL_COUNT = 3;
 
-export const selectHomeCalls = createSelector([selectCalls], (calls) =>
-  calls.filter((call) => !call.is_hidden_from_home).slice(0, HOME_CALL_COUNT),
+/** Omits the calls that are hidden from Home. */
+export const selectRecentCalls = createSelector([selectCalls], (calls) =>
+  calls.filter((call) => !call.is_hidden_from_home).slice(0, RECENT_CALL_COUNT),
+);
+
+export const selectHomeCalls = createSelector([selectRecentCalls], (calls) =>
+  calls.slice(0, HOME_CALL_COUNT),
 );
 
 /** The types that occur in the logbook, in catalog order. */

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,7 +19,6 @@ import { FeedRow } from './FeedRow';
 type SharedCallsTabProps = { community: Community };
 
 export function SharedCallsTab({ community }: SharedCallsTabProps): ReactElement {
-  const navigation = useNavigation();
   const isOffline = useAppSelector(selectIsOffline);
   // The server announces no post, because the time of an event would date the call.
   const feedQuery = useGetSharedCallFeedInfiniteQuery(community.id, { refetchOnMountOrArgChange: true });
@@ -42,10 +40,6 @@ export function SharedCallsTab({ community }: SharedCallsTabProps): ReactElement
       <EmptyState
         title="No shared calls yet"
         message="Share one of your calls to talk it through. Dates, times and notes are left out."
-        action={{
-          label: 'Go to my calls',
-          onPress: () => navigation.navigate('Tabs', { screen: 'Calls' }, { pop: true }),
-        }}
       />
     </View>
   );

@@ -14,10 +14,10 @@ import { ShareFields } from './ShareFields';
 import { ShareFooter } from './ShareFooter';
 import { useShareForm } from './useShareForm';
 
-type SharePreviewProps = { call: Call };
+type SharePreviewProps = { call: Call; initialCommunityId: string | undefined };
 
-export function SharePreview({ call }: SharePreviewProps): ReactElement {
-  const form = useShareForm(call);
+export function SharePreview({ call, initialCommunityId }: SharePreviewProps): ReactElement {
+  const form = useShareForm(call, initialCommunityId);
   const scrollRef = useScrollToFlags(form.comment.review);
 
   return (

@@ -7,7 +7,14 @@ import { selectCallById } from '@/store/records/selectors';
 
 import { SharePreview } from './SharePreview';
 
-export function SharePreviewScreen({ route }: StaticScreenProps<{ callId: string }>): ReactElement {
+/** communityId preselects the audience. */
+type SharePreviewScreenProps = StaticScreenProps<{ callId: string; communityId?: string }>;
+
+export function SharePreviewScreen({ route }: SharePreviewScreenProps): ReactElement {
   const call = useAppSelector((state) => selectCallById(state, route.params.callId));
-  return call ? <SharePreview key={call.id} call={call} /> : <MissingCallScreen />;
+  return call ? (
+    <SharePreview key={call.id} call={call} initialCommunityId={route.params.communityId} />
+  ) : (
+    <MissingCallScreen />
+  );
 }

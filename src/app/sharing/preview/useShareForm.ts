@@ -31,7 +31,7 @@ export type ShareForm = {
   submitForm: () => Promise<void>;
 };
 
-export function useShareForm(call: Call): ShareForm {
+export function useShareForm(call: Call, initialCommunityId: string | undefined): ShareForm {
   const navigation = useNavigation();
   const showToast = useToast();
   const [shareCall] = useShareCallMutation();
@@ -40,7 +40,7 @@ export function useShareForm(call: Call): ShareForm {
     { callId: call.id },
     { refetchOnMountOrArgChange: true },
   );
-  const [communityId, setCommunityId] = useState<string>();
+  const [communityId, setCommunityId] = useState(initialCommunityId);
   const [omittedFields, setOmittedFields] = useState<OmittableField[]>([]);
   const comment = useMessageDraft(`shareComment:${call.id}`, { isStrict: true });
   const community = communities?.find(({ id }) => id === communityId);
