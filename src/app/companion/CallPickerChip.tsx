@@ -1,16 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { CallPickerSheet } from '@/components/calls/CallPickerSheet';
 import { Chip } from '@/components/controls/Chip';
-import { Sheet } from '@/components/sheets/Sheet';
 import { useAppSelector } from '@/hooks/useAppSelector';
-import { selectHomeCalls } from '@/store/calls/selectors';
-
-import { RecentCallList } from './RecentCallList';
+import { selectRecentCalls } from '@/store/calls/selectors';
 
 export function CallPickerChip(): ReactElement | null {
-  const recentCalls = useAppSelector(selectHomeCalls);
+  const navigation = useNavigation();
+  const recentCalls = useAppSelector(selectRecentCalls);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const closeSheet = (): void => setIsSheetVisible(false);
 
   if (recentCalls.length === 0) {
     return null;
@@ -18,14 +17,14 @@ export function CallPickerChip(): ReactElement | null {
   return (
     <>
       <Chip label="Pick a call" icon="pulse" size="small" onPress={() => setIsSheetVisible(true)} />
-      <Sheet
+      <CallPickerSheet
         title="Which call?"
         description="For an older one, open it under Calls."
         isVisible={isSheetVisible}
-        onClose={closeSheet}
-      >
-        <RecentCallList calls={recentCalls} onSelect={closeSheet} />
-      </Sheet>
+        calls={recentCalls}
+        onSelect={(callId) => navigation.navigate('Companion', { callId })}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </>
   );
 }

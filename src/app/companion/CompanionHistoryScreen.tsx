@@ -8,6 +8,7 @@ import {
   useListAiConversationsQuery,
 } from '@/api/generated';
 import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryBoundary } from '@/components/feedback/QueryBoundary';
 import { AppRefreshControl } from '@/components/layout/AppRefreshControl';
@@ -35,6 +36,10 @@ export function CompanionHistoryScreen(): ReactElement {
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const hasConversations = Boolean(query.data?.length);
 
+  function openCompanion(): void {
+    openPaidFeature(() => navigation.navigate('Companion', undefined, { pop: true }));
+  }
+
   function renderConversation({ item }: { item: AiMessage }): ReactElement {
     return (
       <SectionBand>
@@ -57,16 +62,17 @@ export function CompanionHistoryScreen(): ReactElement {
       leading="back"
       tint="accent"
       layout="fixed"
-      footer={
+      actions={
         hasConversations && (
-          <Button
+          <IconButton
+            icon="trash-outline"
+            iconSize={20}
             label="Delete all"
-            variant="tonal"
-            color="danger"
             onPress={() => setIsConfirmingDeletion(true)}
           />
         )
       }
+      footer={query.data && <Button label="Open the companion" onPress={openCompanion} />}
     >
       <QueryBoundary query={query} subject="your conversations">
         {(lastMessages) =>
@@ -84,10 +90,6 @@ export function CompanionHistoryScreen(): ReactElement {
                 icon="chatbubbles-outline"
                 title="No conversations yet"
                 message="What you talk through with the companion is kept here until you delete it."
-                action={{
-                  label: 'Open the companion',
-                  onPress: () => openPaidFeature(() => navigation.navigate('Companion')),
-                }}
               />
             </Centered>
           )

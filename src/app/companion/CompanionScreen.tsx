@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/feedback/Banner';
 import { Screen } from '@/components/layout/Screen';
 import { useIsPro } from '@/hooks/billing/useIsPro';
 import { useAppSelector } from '@/hooks/useAppSelector';
@@ -11,6 +10,7 @@ import { ConsentScreen } from './ConsentScreen';
 import { ConversationFooter } from './ConversationFooter';
 import { ConversationMenu } from './ConversationMenu';
 import { ConversationMessages } from './ConversationMessages';
+import { DisclaimerBanner } from './DisclaimerBanner';
 
 type CompanionScreenProps = StaticScreenProps<{ callId?: string } | undefined>;
 
@@ -31,9 +31,7 @@ export function CompanionScreen({ route }: CompanionScreenProps): ReactElement {
       tint="accent"
       layout="fixed"
       actions={<ConversationMenu callId={callId} />}
-      subheader={
-        <Banner icon="information-circle" color="accent" title="Wellness support, not clinical advice" />
-      }
+      subheader={<DisclaimerBanner />}
       footer={<ConversationFooter callId={callId} />}
     >
       <ConversationMessages callId={callId} />

@@ -48,7 +48,8 @@ export function ConversationMenu({ callId }: ConversationMenuProps): ReactElemen
   return (
     <>
       <IconButton
-        icon="ellipsis-horizontal"
+        icon="ellipsis-vertical"
+        iconSize={20}
         label="Conversation options"
         onPress={() => setVisibleSheet('actions')}
       />

@@ -32,10 +32,10 @@ export function ConversationMessages({ callId }: ConversationMessagesProps): Rea
   if (messages.length === 0) {
     return (
       <ScrollView contentContainerStyle={styles.emptyContent} keyboardShouldPersistTaps="handled">
-        <TopicCard callId={callId} />
-        <QueryBoundary query={query} subject="this conversation" offlineMessage={OFFLINE_MESSAGE}>
+        <QueryBoundary query={query} subject="messages" offlineMessage={OFFLINE_MESSAGE}>
           {() => (
             <>
+              <TopicCard callId={callId} />
               <ConnectionBanner message={OFFLINE_MESSAGE} />
               <EmptyConversation callId={callId} />
             </>

@@ -11,7 +11,7 @@ const DISCLOSURES: IconListItem[] = [
   },
   {
     icon: 'pulse',
-    title: 'The outline of a call you pick',
+    title: 'A call you pick, in outline',
     description: 'Type, setting, age by decade, sex, vitals, interventions and outcome.',
   },
   {
