@@ -46,6 +46,16 @@ it('steps to the previous day', async () => {
   expect(screen.getByLabelText('Yesterday: 1 call')).toBeOnTheScreen();
 });
 
+it('opens a call of the selected day', async () => {
+  await renderYearView();
+  await pressButton('Previous day');
+
+  await pressButton('Yesterday: 1 call');
+  await pressButton(/^Chest pain/);
+
+  expect(await screen.findByRole('button', { name: 'Delete call' })).toBeOnTheScreen();
+});
+
 it('pages back as far as the first call', async () => {
   await renderYearView();
 

@@ -28,9 +28,7 @@ export function YearViewScreen(): ReactElement {
       leading="back"
       tint="calls"
       layout="sections"
-      footer={
-        isPro && !isDownloading && <DayReadout grid={grid} day={selectedDay} onChange={setSelectedDay} />
-      }
+      footer={isPro && !isDownloading && <DayReadout day={selectedDay} onChange={setSelectedDay} />}
     >
       {isPro ? (
         <DownloadBoundary label="Loading your year">
