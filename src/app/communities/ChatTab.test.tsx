@@ -117,6 +117,16 @@ describe('receiving', () => {
     );
   });
 
+  it('shows where the unread messages start', async () => {
+    const { services, community, channel } = await renderCommunity();
+    await pressButton('Go back');
+    await act(async () => services.socket.emitEvent('message', channel.addMessage()));
+
+    await openCommunity(community);
+
+    expect(await screen.findByRole('heading', { name: 'New messages' })).toBeOnTheScreen();
+  });
+
   it('offers to repeat a failed catch-up', async () => {
     const { server, services, community, channel } = await renderCommunity();
     channel.addMessage({ body: 'Missed' });

@@ -149,6 +149,15 @@ describe('the request form', () => {
 });
 
 describe('an own request', () => {
+  it('shows crisis resources for crisis language in its composer', async () => {
+    await renderPeerSupport({ requests: [buildSupportRequest()] });
+    await pressButton(/Waiting for a supporter/);
+
+    await fireEventAsync.changeText(await screen.findByLabelText('Message'), 'I want to kill myself');
+
+    expect(await screen.findByRole('button', { name: 'Call or text someone now' })).toBeOnTheScreen();
+  });
+
   it('can be canceled while it is open', async () => {
     const request = buildSupportRequest();
     const { server } = await renderPeerSupport({ requests: [request] });

@@ -11,6 +11,7 @@ import { useNotFoundEffect } from '@/hooks/data/useNotFoundEffect';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { useToastAnchor } from '@/hooks/useToastAnchor';
+import type { ChannelActivity } from '@/lib/chat/findFirstUnreadId';
 import { useGetChannelHistoryQuery } from '@/store/chat/chatApi';
 import { sendMessage } from '@/store/chat/sending';
 import { selectIsSocketConnected } from '@/store/socket/slice';
@@ -18,7 +19,9 @@ import { selectIsSocketConnected } from '@/store/socket/slice';
 import { ChannelMessages, type ChannelMessagesProps } from './ChannelMessages';
 import { ChannelStatusBanner } from './ChannelStatusBanner';
 
-type ChannelChatProps = Omit<ChannelMessagesProps, 'history'> & {
+type ChannelChatProps = Omit<ChannelMessagesProps, 'history' | 'initialActivity'> & {
+  activity: ChannelActivity;
+  isCrisisMatchingEnabled?: boolean;
   /** Shown above the composer. */
   composerAccessory?: ReactNode;
   /** Replaces the composer. */
@@ -29,6 +32,8 @@ type ChannelChatProps = Omit<ChannelMessagesProps, 'history'> & {
 
 /** The live chat of a community or a support thread. It fills a fixed Screen, which avoids the keyboard. */
 export function ChannelChat({
+  activity,
+  isCrisisMatchingEnabled,
   composerAccessory,
   readOnlyNotice,
   onRefused,
@@ -38,6 +43,8 @@ export function ChannelChat({
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  // Opening the chat marks it as read, which resets activity.
+  const [initialActivity] = useState(activity);
   const [footerHeight, setFooterHeight] = useState(0);
   const isConnected = useAppSelector(selectIsSocketConnected);
   const historyQuery = useGetChannelHistoryQuery(channelId, { refetchOnMountOrArgChange: true });
@@ -53,7 +60,9 @@ export function ChannelChat({
           subject="messages"
           offlineMessage="Messages need a connection. Anything you type stays here until you can send it."
         >
-          {(history) => <ChannelMessages {...messagesProps} history={history} />}
+          {(history) => (
+            <ChannelMessages {...messagesProps} history={history} initialActivity={initialActivity} />
+          )}
         </QueryBoundary>
       </View>
       <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footer}>
@@ -69,6 +78,7 @@ export function ChannelChat({
             <MessageComposer
               draftKey={`message:${channelId}`}
               placeholder="Write a message"
+              isCrisisMatchingEnabled={isCrisisMatchingEnabled}
               isSendDisabled={!isConnected || !historyQuery.data}
               onSend={(body) => void dispatch(sendMessage({ channelId, body }))}
             />

@@ -10,6 +10,7 @@ import { useServerWrite } from '@/hooks/data/useServerWrite';
 import { useAppDispatch } from '@/hooks/useAppDispatch';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { buildChatItems } from '@/lib/chat/chatItems';
+import { type ChannelActivity, findFirstUnreadId } from '@/lib/chat/findFirstUnreadId';
 import type { ChannelHistory } from '@/store/chat/historyRequests';
 import { selectOutgoingMessages } from '@/store/chat/outboxSlice';
 import { loadOlderMessages } from '@/store/chat/paging';
@@ -21,6 +22,8 @@ import { useReadMarker } from './useReadMarker';
 
 export type ChannelMessagesProps = ChannelOptions & {
   history: ChannelHistory;
+  /** The unread state at the time the chat was opened. */
+  initialActivity: ChannelActivity;
   emptyState: { title: string; message: string };
   /** Scrolls above the first message of the channel. */
   header?: ReactNode;
@@ -28,6 +31,7 @@ export type ChannelMessagesProps = ChannelOptions & {
 
 export function ChannelMessages({
   history,
+  initialActivity,
   emptyState,
   header,
   ...options
@@ -39,6 +43,7 @@ export function ChannelMessages({
     () => buildChatItems(history.messages, outgoingMessages),
     [history.messages, outgoingMessages],
   );
+  const firstUnreadId = findFirstUnreadId(history.messages, initialActivity);
   // The list owns this state, because FlashList recycles a row and its state for another message.
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const { isWriting: isLoadingPage, runWrite: runRequest } = useServerWrite();
@@ -75,7 +80,14 @@ export function ChannelMessages({
       <MessageList
         items={items}
         itemGap={SPACING.xs}
-        renderItem={(item) => <MessageRow item={item} peerName={peerName} onSelect={setSelectedId} />}
+        renderItem={(item) => (
+          <MessageRow
+            item={item}
+            peerName={peerName}
+            isFirstUnread={item.id === firstUnreadId}
+            onSelect={setSelectedId}
+          />
+        )}
         header={history.hasOlderMessages ? olderPageButton : header}
         onStartReached={loadOlderPage}
         scrollKey={outgoingMessages.at(-1)?.id}

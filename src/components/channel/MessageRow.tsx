@@ -17,14 +17,21 @@ import type { DayKey } from '@/lib/dates/dayKeys';
 import { formatRelativeDay } from '@/lib/dates/formatting';
 
 import { DeliveryStatus } from './DeliveryStatus';
+import { UnreadDivider } from './UnreadDivider';
 
-type MessageRowProps = { item: ChatItem; peerName?: string; onSelect: (id: string) => void };
+type MessageRowProps = {
+  item: ChatItem;
+  peerName?: string;
+  isFirstUnread: boolean;
+  onSelect: (id: string) => void;
+};
 
 const AVATAR_SIZE = 32;
 
 export const MessageRow = memo(function MessageRow({
   item,
   peerName,
+  isFirstUnread,
   onSelect,
 }: MessageRowProps): ReactElement {
   const { formatTime } = useTimeFormat();
@@ -37,6 +44,7 @@ export const MessageRow = memo(function MessageRow({
   return (
     <>
       {item.startsDay !== null && <DayHeading day={item.startsDay} />}
+      {isFirstUnread && <UnreadDivider />}
       <Row style={[styles.row, item.startsGroup && styles.groupStart]}>
         {isAuthorShown && (
           <View style={styles.avatar}>

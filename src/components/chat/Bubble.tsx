@@ -19,11 +19,11 @@ const OWN_FILL_OPACITY = 0.19;
 const TAIL_RADIUS = 6;
 
 export function Bubble({ isOwn, children, ...touchableProps }: BubbleProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   const style = [
     styles.bubble,
     isOwn
-      ? [styles.own, { backgroundColor: applyOpacity(colors.primary, OWN_FILL_OPACITY) }]
+      ? [styles.own, { backgroundColor: applyOpacity(fills.primary, OWN_FILL_OPACITY) }]
       : [styles.received, { backgroundColor: colors.surface, borderColor: colors.divider }],
   ];
 
@@ -39,7 +39,7 @@ export function Bubble({ isOwn, children, ...touchableProps }: BubbleProps): Rea
 
 const styles = StyleSheet.create({
   bubble: {
-    maxWidth: '84%',
+    maxWidth: '88%',
     minWidth: 44,
     minHeight: 44,
     justifyContent: 'center',

@@ -1,9 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { SPACING } from '@/constants/spacing';
+
+import { ScrollToEndButton } from './ScrollToEndButton';
 
 type MessageListProps<Item> = {
   /** Oldest first. */
@@ -31,6 +33,7 @@ export function MessageList<Item extends { id: string }>({
 }: MessageListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollKeyRef = useRef(scrollKey);
+  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
 
   useEffect(() => {
     if (scrollKeyRef.current !== scrollKey) {
@@ -45,25 +48,36 @@ export function MessageList<Item extends { id: string }>({
     return () => subscription.remove();
   }, []);
 
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const viewportHeight = nativeEvent.layoutMeasurement.height;
+    const distanceToEnd = nativeEvent.contentSize.height - nativeEvent.contentOffset.y - viewportHeight;
+    setIsFarFromEnd(distanceToEnd > viewportHeight * SCROLL_ANCHORING.autoscrollToBottomThreshold);
+  }
+
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => (
-        <View style={[styles.item, { paddingTop: itemGap }]}>{renderItem(item)}</View>
-      )}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onStartReached={onStartReached}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-    />
+    <View style={styles.list}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => (
+          <View style={[styles.item, { paddingTop: itemGap }]}>{renderItem(item)}</View>
+        )}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={onStartReached}
+        onScroll={handleScroll}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      {isFarFromEnd && <ScrollToEndButton onPress={() => listRef.current?.scrollToEnd()} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   item: { paddingHorizontal: SPACING.lg },
   header: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   footer: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },

@@ -1,6 +1,6 @@
 import type { Community, SupportInbox, SupportRequest } from '@/api/generated';
 
-const MAX_DISPLAYED_COUNT = 99;
+export const MAX_DISPLAYED_COUNT = 99;
 
 type CrewActivity = { communities?: Community[]; ownRequests?: SupportRequest[]; inbox?: SupportInbox };
 

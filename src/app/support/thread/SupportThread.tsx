@@ -40,7 +40,9 @@ export function SupportThread({ request, onRefused }: SupportThreadProps): React
     >
       <ChannelChat
         channelId={request.id}
+        activity={request}
         peerName={title}
+        isCrisisMatchingEnabled={request.is_requester}
         header={<ChannelNotice>{describeThreadPrivacy(request)}</ChannelNotice>}
         emptyState={describeEmptyThread(request)}
         composerAccessory={composerAccessory}
