@@ -127,8 +127,7 @@ describe('full recap', () => {
   it('compares the week with the previous weeks', async () => {
     await openRecap();
 
-    expect(await screen.findByRole('img', { name: 'Calls: 20' })).toBeOnTheScreen();
-    expect(screen.getByRole('img', { name: 'Usual: 16.5' })).toBeOnTheScreen();
+    expect(await screen.findByRole('img', { name: 'Calls: 20. Usually 16.5' })).toBeOnTheScreen();
   });
 
   it('omits a measure that was not reported', async () => {
@@ -145,7 +144,7 @@ describe('full recap', () => {
     await openRecap();
 
     expect(await screen.findByText('There are no recent weeks to compare with yet.')).toBeOnTheScreen();
-    expect(screen.queryByText('Usual')).toBeNull();
+    expect(screen.queryByText(/^Usually/)).toBeNull();
   });
 
   it('says when another device has deleted the recap', async () => {

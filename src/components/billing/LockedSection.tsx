@@ -30,7 +30,7 @@ const FEATURES: Record<PaidFeature, { title: string; benefits: IconListItem[] }>
     title: 'Full recaps',
     benefits: [
       {
-        icon: 'git-compare',
+        icon: 'stats-chart',
         title: 'Each week against your usual',
         description: 'Calls, hours, sleep and mood',
       },

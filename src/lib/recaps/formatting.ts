@@ -18,8 +18,8 @@ export function describeBaseline(baselineWeekCount: number): string {
     return 'There are no recent weeks to compare with yet.';
   }
   return baselineWeekCount === 1
-    ? '"Usual" is your one earlier week with entries.'
-    : `"Usual" is the average of your previous ${baselineWeekCount} weeks with entries.`;
+    ? 'Each marker is your one earlier week with entries.'
+    : `Each marker is the average of your previous ${baselineWeekCount} weeks with entries.`;
 }
 
 /** `Dec 28–Jan 3, 2027`: the year is that of the week's last day. */
