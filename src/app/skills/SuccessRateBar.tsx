@@ -10,7 +10,7 @@ import type { SuccessRate } from '@/lib/skills/formatting';
 type SuccessRateBarProps = { rate: SuccessRate };
 
 export function SuccessRateBar({ rate }: SuccessRateBarProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
 
   return (
     <View style={styles.rate}>
@@ -21,7 +21,7 @@ export function SuccessRateBar({ rate }: SuccessRateBarProps): ReactElement {
         <AppText variant="label">{rate.valueText}</AppText>
       </Row>
       <View style={[styles.bar, { backgroundColor: colors.divider }]}>
-        <View style={[styles.bar, { width: `${rate.fraction * 100}%`, backgroundColor: colors.calls }]} />
+        <View style={[styles.bar, { width: `${rate.fraction * 100}%`, backgroundColor: fills.calls }]} />
       </View>
     </View>
   );

@@ -17,7 +17,7 @@ type AcuitySectionProps = {
 };
 
 export function AcuitySection({ acuityCounts, callCount }: AcuitySectionProps): ReactElement {
-  const { colors } = useTheme();
+  const { fills } = useTheme();
   const levels = ACUITY_LEVELS.map((level) => ({
     ...level,
     count: acuityCounts.find(({ acuity }) => acuity === level.value)?.count ?? 0,
@@ -30,7 +30,7 @@ export function AcuitySection({ acuityCounts, callCount }: AcuitySectionProps): 
         {levels
           .filter(({ count }) => count > 0)
           .map(({ value, count, color }) => (
-            <View key={value} style={[styles.segment, { flexGrow: count, backgroundColor: colors[color] }]} />
+            <View key={value} style={[styles.segment, { flexGrow: count, backgroundColor: fills[color] }]} />
           ))}
       </View>
       <Row isWrapping gap="xs" style={styles.legend}>

@@ -34,7 +34,7 @@ export function BarList({
   maxValue = Math.max(...bars.map((bar) => bar.value)),
   minColumnWidths = { label: 0, value: 0 },
 }: BarListProps): ReactElement {
-  const { colors } = useTheme();
+  const { fills } = useTheme();
   const fontScale = useFontScale();
   const maxLabelWidth = useIsLargeText() ? '60%' : '45%';
   // Every row reserves the same widths for its label and value, so that all bars have the same scale.
@@ -65,7 +65,7 @@ export function BarList({
                 style={[
                   styles.bar,
                   bar.isMuted && styles.mutedBar,
-                  { width: `${(bar.value / maxValue) * 100}%`, backgroundColor: colors[color] },
+                  { width: `${(bar.value / maxValue) * 100}%`, backgroundColor: fills[color] },
                 ]}
               />
             )}

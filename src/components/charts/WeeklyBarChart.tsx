@@ -35,7 +35,7 @@ const BAR_GAP_RATIO = 0.3;
 const UNSELECTED_OPACITY = 0.45;
 
 export function WeeklyBarChart({ weeks, noun, color, emptyMessage }: WeeklyBarChartProps): ReactElement {
-  const { colors } = useTheme();
+  const { fills } = useTheme();
   const currentIndex = weeks.length - 1;
   const [selectedIndex, setSelectedIndex] = useState(currentIndex);
   const values = weeks.map((week) => week.value);
@@ -62,7 +62,7 @@ export function WeeklyBarChart({ weeks, noun, color, emptyMessage }: WeeklyBarCh
         width={scaleX.bandwidth()}
         height={scaleHeight(value)}
         r={BAR_RADIUS}
-        color={colors[color]}
+        color={fills[color]}
         opacity={index === selectedIndex ? 1 : UNSELECTED_OPACITY}
       />
     ));
