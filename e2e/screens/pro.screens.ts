@@ -43,7 +43,7 @@ test('paywall without plans', async ({ api, openDevice }) => {
 
   await setSandboxOutcome(page, 'plans-fail');
   await getButton(page, /^Tailboard Pro/).click();
-  await captureWithText(page, "Couldn't load the plans", 'paywall-plans-failed');
+  await captureScreen(page, 'paywall-plans-failed', getButton(page, 'Retry'));
 
   await setSandboxOutcome(page, 'plans-empty');
   await getButton(page, 'Retry').click();
@@ -68,7 +68,7 @@ test('active plan, and a conversation after it expires', async ({ api, openDevic
   await captureScreen(page, 'paywall-expired');
   await getButton(page, 'Close').click();
 
-  await getButton(page, /^Companion conversations/).click();
+  await getButton(page, /^Companion history/).click();
   await getButton(page, /^On your mind/).click();
   await page.getByText(/^Long night/).waitFor();
   await captureScreen(page, 'conversation-locked');
@@ -107,6 +107,7 @@ test('conversation about a call', async ({ api, openDevice }) => {
 
 test('general conversation and history', async ({ openDevice }) => {
   const page = await openDevice('pro@example.com');
+  await page.getByText('Saved entries are backed up').waitFor();
   await getButton(page, /Want to talk one through/).click();
   await getButton(page, 'I agree').click();
   await expect(page.getByText('Start anywhere')).toBeVisible();
@@ -136,7 +137,7 @@ test('companion loading, error and offline states', async ({ api, openDevice }) 
   const page = await openDevice(account.email);
 
   await captureLoadingAndError(page, '**/ai/conversations', 'history', () =>
-    openSettings(page, 'Companion conversations'),
+    openSettings(page, 'Companion history'),
   );
   await getButton(page, 'Open the companion').click();
   await captureLoadingAndError(page, '**/ai/messages*', 'conversation', () =>
@@ -146,6 +147,6 @@ test('companion loading, error and offline states', async ({ api, openDevice }) 
   await page.reload();
   await openSettings(page);
   await page.context().setOffline(true);
-  await getButton(page, /^Companion conversations/).click();
+  await getButton(page, /^Companion history/).click();
   await captureWithText(page, 'needs a connection to load your conversations', 'history-offline');
 });

@@ -71,7 +71,7 @@ test('first download', async ({ api, openDevice }) => {
   const account = await api.createAccount();
   await grantPro(api, account);
   const page = await openDevice();
-  await page.route(`${api.apiUrl}/sync`, () => new Promise(() => {}));
+  await page.route(`${api.apiUrl}/sync`, () => {});
   await signIn(page, api, account.email);
 
   await openCallsSegment(page, 'Skills');

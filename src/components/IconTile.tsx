@@ -32,7 +32,12 @@ export function IconTile({ icon, text, color, size = 40, shape = 'square' }: Ico
       {icon ? (
         <Icon name={icon} size={size / 2} color={tint} />
       ) : (
-        <AppText weight="extraBold" color={tint} maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}>
+        <AppText
+          weight="extraBold"
+          color={tint}
+          maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+          style={{ fontSize: size * 0.4, lineHeight: size * 0.55 }}
+        >
           {text}
         </AppText>
       )}

@@ -11,7 +11,7 @@ const UNSYNCED_REASONS: Partial<Record<SyncStatus, string>> = {
   syncing: 'Stay signed in until the backup finishes.',
   offline: "You're offline. Stay signed in until you have signal to keep everything.",
   failed: "The last backup didn't finish.",
-  rejected: 'An entry needs a correction before it can be backed up.',
+  rejected: 'An entry needs a correction. Find it in Settings, under Backup.',
 };
 
 /** Counts the records and the drafts that exist only on this device. */
@@ -19,6 +19,7 @@ export function UnsyncedDataBanners(): ReactElement {
   const { isRefreshing, onRefresh } = useSyncRefresh();
   const { recordCount, draftCount } = useAppSelector(selectUnsyncedCounts);
   const syncStatus = useAppSelector((state) => selectSyncSummary(state).status);
+  const syncAction = { label: isRefreshing ? 'Backing up…' : 'Back up now', onPress: onRefresh };
 
   return (
     <>
@@ -28,7 +29,7 @@ export function UnsyncedDataBanners(): ReactElement {
           color="warning"
           title={`${formatCount(recordCount, 'entry', 'entries')} not backed up`}
           message={UNSYNCED_REASONS[syncStatus]}
-          action={{ label: isRefreshing ? 'Backing up…' : 'Back up now', onPress: onRefresh }}
+          action={syncStatus === 'rejected' ? undefined : syncAction}
         />
       )}
       {draftCount > 0 && (

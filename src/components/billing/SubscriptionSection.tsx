@@ -27,8 +27,8 @@ export function SubscriptionSection(): ReactElement {
           onPress={() => navigation.navigate('Paywall')}
         />
         <ListRow
-          title="Companion conversations"
-          subtitle="Always free to read and delete"
+          title="Companion history"
+          subtitle="Free to read and delete"
           leading={<IconTile icon="sparkles" color="accent" />}
           onPress={() => navigation.navigate('CompanionHistory')}
         />

@@ -34,6 +34,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
               key={action.label}
               title={action.label}
               titleColor={color}
+              numberOfLines={2}
               leading={<IconTile icon={action.icon} color={color} />}
               trailing={null}
               onPress={() => runAction(action)}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Member } from '@/api/generated';
+import { Icon } from '@/components/Icon';
 import { Divider } from '@/components/layout/Divider';
 import { SectionBand } from '@/components/layout/SectionBand';
 import { useAppSelector } from '@/hooks/useAppSelector';
@@ -24,6 +25,7 @@ export function MemberRow({ member, hasDivider, onSelect }: MemberRowProps): Rea
           member.is_blocked && 'Blocked',
           isCurrentUser && 'You',
         ])}
+        trailing={!isCurrentUser && <Icon name="ellipsis-horizontal" size={18} color="textSecondary" />}
         onPress={isCurrentUser ? undefined : () => onSelect(member)}
       />
     </SectionBand>

@@ -22,7 +22,7 @@ export function CommunitySettingsScreen({ route }: CommunitySettingsScreenProps)
   const communityQuery = useCommunityQuery(route.params.communityId);
 
   return (
-    <Screen title="Community settings" leading="back" tint="crew">
+    <Screen title="Community" leading="back" tint="crew">
       <QueryBoundary query={communityQuery} subject="this community">
         {(community) => (
           <>

@@ -26,7 +26,7 @@ export function MuteCard({ community }: MuteCardProps): ReactElement {
     <Card isCompact>
       <SwitchRow
         title="Mute"
-        subtitle="No notifications and no badge on the Crew tab"
+        subtitle="No alerts or tab badge"
         leading={<IconTile icon="notifications-off-outline" />}
         value={requestedValue ?? community.is_muted}
         onChange={changeMuted}

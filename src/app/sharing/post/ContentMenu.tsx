@@ -65,7 +65,8 @@ export function ContentMenu({
     return (
       <ActionSheet
         isVisible
-        title={isOwn ? `Your ${noun}` : `${authorName}'s ${noun}`}
+        title={isOwn ? `Your ${noun}` : `This ${noun}`}
+        description={isOwn ? undefined : `From ${authorName}`}
         actions={actions}
         onClose={onClose}
       />

@@ -4,6 +4,7 @@ import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { SectionBand } from '@/components/layout/SectionBand';
 import { ListRow } from '@/components/lists/ListRow';
+import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { useToday } from '@/hooks/dates/useNow';
 import { useAppSelector } from '@/hooks/useAppSelector';
@@ -14,11 +15,21 @@ import { selectRecordSyncStatus } from '@/store/sync/selectors';
 
 type SkillHistoryRowProps = { skill: LoggedSkill; onPress: (skill: LoggedSkill) => void };
 
-function getIcon({ call, isSimulated }: LoggedSkill): IconName {
+function getIcon({ entry, call, isSimulated }: LoggedSkill): IconName {
+  if (entry.success !== null) {
+    return entry.success ? 'checkmark' : 'close';
+  }
   if (call) {
     return 'pulse';
   }
   return isSimulated ? 'school' : 'person';
+}
+
+function getIconColor({ entry, isSimulated }: LoggedSkill): ColorName {
+  if (entry.success === false) {
+    return 'textSecondary';
+  }
+  return isSimulated ? 'accent' : 'calls';
 }
 
 export function SkillHistoryRow({ skill, onPress }: SkillHistoryRowProps): ReactElement {
@@ -39,7 +50,7 @@ export function SkillHistoryRow({ skill, onPress }: SkillHistoryRowProps): React
           isRejected ? (
             <IconTile icon="alert-circle" color="danger" />
           ) : (
-            <IconTile icon={getIcon(skill)} color={skill.isSimulated ? 'accent' : 'calls'} />
+            <IconTile icon={getIcon(skill)} color={getIconColor(skill)} />
           )
         }
         trailing={<Icon name="ellipsis-horizontal" size={18} color="textSecondary" />}

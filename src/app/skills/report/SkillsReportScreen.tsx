@@ -8,6 +8,7 @@ import { Field } from '@/components/forms/Field';
 import { FieldValue } from '@/components/forms/FieldValue';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Heading } from '@/components/Heading';
+import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
 import { DayRangeSheet } from '@/components/sheets/DayRangeSheet';
 import { usePaidFeature } from '@/hooks/billing/usePaidFeature';
@@ -83,8 +84,10 @@ export function SkillsReportScreen(): ReactElement {
           <FieldValue text={rangeLabel} icon="calendar-outline" hasError={isEmpty} />
         </Touchable>
       </Field>
-      <SkillTotalsRow summaries={summaries} />
       <ReportNotices range={range} hasPatientSkills={patientCount > 0} />
+      <Card>
+        <SkillTotalsRow summaries={summaries} />
+      </Card>
       {isChoosingRange && (
         <DayRangeSheet value={range} onChange={setRange} onClose={() => setIsChoosingRange(false)} />
       )}

@@ -28,12 +28,12 @@ const ACCEPTANCE_TERMS: IconListItem[] = [
   },
   {
     icon: 'hand-left',
-    title: 'Accept only if you have time',
-    description: "It leaves every other supporter's inbox.",
+    title: 'Only if you have time',
+    description: 'No one else can accept it after you.',
   },
   {
     icon: 'help-buoy',
-    title: "You're a peer, not a crisis line",
+    title: 'A peer, not a crisis line',
     description: 'Send crisis resources with one tap.',
   },
 ];
