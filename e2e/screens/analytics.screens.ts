@@ -65,6 +65,13 @@ test('year view', async ({ openDevice }) => {
     .nth(10)
     .click();
   await captureScreen(page, 'year');
+  const dayButton = getButton(page, /: \d+ calls?$/);
+  while (!(await dayButton.isVisible())) {
+    await getButton(page, 'Previous day').click();
+  }
+  await dayButton.click();
+  await captureScreen(page, 'year-day');
+  await getButton(page, 'Dismiss').click({ position: { x: 20, y: 20 } });
   await page.getByText('Skills in the lab').scrollIntoViewIfNeeded();
   await captureScreen(page, 'career-totals');
   await getButton(page, 'Go back').click();

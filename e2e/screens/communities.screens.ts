@@ -18,6 +18,12 @@ test('a member reads and writes in a community', async ({ openDevice }) => {
   await openCommunity(page, 'B Shift, Station 4');
   await captureWithText(page, "I'll bring cornbread.", 'chat');
 
+  await getButton(page, /I'll bring cornbread/).hover();
+  await page.mouse.wheel(0, -400);
+  await getButton(page, 'Go to the latest message').waitFor();
+  await captureScreen(page, 'chat-scrolled');
+  await getButton(page, 'Go to the latest message').click();
+
   await getButton(page, /I'll bring cornbread/).click();
   await captureWithText(page, 'Copy text', 'message-actions');
   await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 20 } });

@@ -52,6 +52,9 @@ test('new request', async ({ api, openDevice }) => {
   await getButton(page, 'Send request').click();
   await expect(getVisibleText(page, 'You can write now')).toBeVisible();
   await captureScreen(page, 'thread-waiting');
+  await getComposer(page).fill("I don't want to be alive anymore.");
+  await captureWithText(page, 'Call or text someone now', 'thread-crisis-draft');
+  await getComposer(page).clear();
 
   await selectThreadAction(page, 'Cancel request');
   await page.route('**/support/supporters', async (route) =>

@@ -26,7 +26,8 @@ export async function captureLoadingAndError(
   await openScreen();
   await captureWithText(page, /^Loading /, `${name}-loading`);
   sendFailure();
-  await captureWithText(page, /^Couldn't load /, `${name}-error`);
+  await expect(getVisibleText(page, /^Couldn't load /).first()).toBeVisible();
+  await captureScreen(page, `${name}-error`, getButton(page, 'Retry'));
 
   await page.unroute(urlPattern);
   await getButton(page, 'Retry').click();

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/feedback/Banner';
+import { SPACING } from '@/constants/spacing';
 import { useAppSelector } from '@/hooks/useAppSelector';
 import { selectHasNotificationPermission } from '@/store/notifications/slice';
 
@@ -12,12 +13,18 @@ export function NotificationsOffBanner(): ReactElement | null {
     return null;
   }
   return (
-    <Banner
-      icon="notifications-off-outline"
-      color="warning"
-      title="Notifications are off"
-      message="Allow them for Tailboard in your phone's settings to get reminders."
-      action={{ label: 'Open settings', onPress: () => Linking.openSettings() }}
-    />
+    <View style={styles.banner}>
+      <Banner
+        icon="notifications-off-outline"
+        color="warning"
+        title="Notifications are off"
+        message="Allow them for Tailboard in your phone's settings to get reminders."
+        action={{ label: 'Open settings', onPress: () => Linking.openSettings() }}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingBottom: SPACING.sm },
+});
