@@ -33,6 +33,17 @@ it('scrolls to the newest item when the keyboard has opened', async () => {
   await waitFor(() => expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalled());
 });
 
+it('keeps the newest item visible when the list shrinks', async () => {
+  await renderList();
+  const list = screen.getByTestId('message-list');
+  await fireEventAsync(list, 'layout', { nativeEvent: { layout: { height: 500 } } });
+  ScrollView.prototype.scrollToEnd.mockClear();
+
+  await fireEventAsync(list, 'layout', { nativeEvent: { layout: { height: 420 } } });
+
+  await waitFor(() => expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledWith({ animated: false }));
+});
+
 it('offers a button that scrolls to the newest item when far from the end', async () => {
   await renderList();
   await scrollToOffset(0);

@@ -1,6 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { SPACING } from '@/constants/spacing';
@@ -33,6 +39,7 @@ export function MessageList<Item extends { id: string }>({
 }: MessageListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollKeyRef = useRef(scrollKey);
+  const heightRef = useRef(0);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
 
   useEffect(() => {
@@ -54,8 +61,16 @@ export function MessageList<Item extends { id: string }>({
     setIsFarFromEnd(distanceToEnd > viewportHeight * SCROLL_ANCHORING.autoscrollToBottomThreshold);
   }
 
+  /** A banner or a taller composer shrinks the list, which FlashList follows only after a scroll event. */
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < heightRef.current && !isFarFromEnd) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+    heightRef.current = layout.height;
+  }
+
   return (
-    <View style={styles.list}>
+    <View testID="message-list" onLayout={handleLayout} style={styles.list}>
       <FlashList
         ref={listRef}
         data={items}
