@@ -4,32 +4,38 @@
 import { DecryptionError } from '@/services/DecryptionError';
 import type { Services } from '@/services/Services';
 
-import { deleteAccountDatabase, openAccountDatabase, openStateStorage } from './accountStorage';
+import { openAccountDatabase, openStateStorage, replaceAccountDatabase } from './accountStorage';
 import { openAccount } from './thunks';
 import type { RecordTables } from '../database/RecordTables';
 import type { PersistedState } from '../persistence/persistedReducers';
 import { deletePersistedState, readPersistedState } from '../persistence/storedState';
-import type { RecordRow } from '../records/types';
+import type { RecordReference, RecordRow } from '../records/types';
 import { selectUser } from '../session/selectors';
 import { withSessionMutex } from '../session/withSessionMutex';
+import { MAX_PERSISTED_ENTRY_COUNT } from '../sync/queueSlice';
 import type { AppThunk } from '../types';
 
 export interface ResetPlan {
   /** The unconfirmed rows that move to the new database. */
   recoveredRows: RecordRow[];
-  /** The number of unconfirmed rows that cannot be read, or null when the stored queue is unreadable too. */
+  /** The number of unconfirmed rows that cannot be read, or null when it is unknown. */
   lostRecordCount: number | null;
   /** True when the drafts and preferences cannot be decrypted. */
   isStateLost: boolean;
 }
 
-async function runOnNewConnection<Result>(
+/** Runs `read` on a new connection. Returns null when the database does not open or `read` rejects. */
+async function tryReadDatabase<Result>(
   services: Services,
   userId: string,
-  task: (tables: RecordTables) => Promise<Result>,
-): Promise<Result> {
-  const database = await openAccountDatabase(services, userId);
-  return database.runExclusive(task).finally(database.close);
+  read: (tables: RecordTables) => Promise<Result>,
+): Promise<Result | null> {
+  try {
+    const database = await openAccountDatabase(services, userId);
+    return await database.runExclusive(read).finally(database.close);
+  } catch {
+    return null;
+  }
 }
 
 /** Returns null after a DecryptionError. Any other failure can be temporary, so it rejects. */
@@ -44,6 +50,31 @@ async function readDecryptableState(services: Services, userId: string): Promise
   }
 }
 
+/** Omits each row that cannot be read, so that one corrupt page loses only its own rows. */
+async function readRowsIndividually(
+  tables: RecordTables,
+  references: RecordReference[],
+): Promise<RecordRow[]> {
+  const results = await Promise.allSettled(references.map((reference) => tables.readRows([reference])));
+  return results.flatMap((result) => (result.status === 'fulfilled' ? [...result.value.values()] : []));
+}
+
+async function buildResetPlan(services: Services, userId: string): Promise<ResetPlan> {
+  const state = await readDecryptableState(services, userId);
+  const isStateLost = state === null;
+  const unconfirmedRows = await tryReadDatabase(services, userId, (tables) => tables.readUnconfirmedRows());
+  if (unconfirmedRows !== null) {
+    return { recoveredRows: unconfirmedRows, lostRecordCount: 0, isStateLost };
+  }
+
+  const queueEntries = Object.values(state?.syncQueue ?? {});
+  const isQueueComplete = !isStateLost && queueEntries.length < MAX_PERSISTED_ENTRY_COUNT;
+  const recoveredRows =
+    (await tryReadDatabase(services, userId, (tables) => readRowsIndividually(tables, queueEntries))) ?? [];
+  const lostRecordCount = isQueueComplete ? queueEntries.length - recoveredRows.length : null;
+  return { recoveredRows, lostRecordCount, isStateLost };
+}
+
 /** Finds what a reset would keep and lose, after the account has failed to open. Erases nothing. */
 export function planReset(): AppThunk<Promise<ResetPlan>> {
   return withSessionMutex(async (_dispatch, getState, { services }) => {
@@ -51,33 +82,27 @@ export function planReset(): AppThunk<Promise<ResetPlan>> {
     if (user === null) {
       throw new Error('Cannot plan a reset: no user is signed in');
     }
-    const state = await readDecryptableState(services, user.id);
-    const isStateLost = state === null;
-    try {
-      const recoveredRows = await runOnNewConnection(services, user.id, (tables) =>
-        tables.readUnconfirmedRows(),
-      );
-      return { recoveredRows, lostRecordCount: 0, isStateLost };
-    } catch {
-      return {
-        recoveredRows: [],
-        lostRecordCount: state && Object.keys(state.syncQueue).length,
-        isStateLost,
-      };
-    }
+    return buildResetPlan(services, user.id);
   });
 }
 
-/** Replaces the database. The first sync then downloads the server's copy. */
-export function resetLocalData({ recoveredRows, isStateLost }: ResetPlan): AppThunk<Promise<void>> {
+/** Replaces only what is still unreadable. After a new database, the first sync downloads the server's copy. */
+export function resetLocalData(confirmedPlan: ResetPlan): AppThunk<Promise<void>> {
   return withSessionMutex(async (dispatch, getState, { account, services }) => {
     const user = selectUser(getState());
     if (user === null || account !== null) {
       return;
     }
-    await deleteAccountDatabase(services, user.id);
-    await runOnNewConnection(services, user.id, (tables) => tables.writeRows(recoveredRows));
-    if (isStateLost) {
+    const logbook = await tryReadDatabase(services, user.id, (tables) => tables.readLogbook());
+    if (logbook === null) {
+      // A failure of the whole storage, such as a full disk, also fails the new database and so erases nothing.
+      await replaceAccountDatabase(services, user.id, async (tables) => {
+        // A temporary failure can have hidden rows from either plan.
+        const currentPlan = await buildResetPlan(services, user.id);
+        await tables.writeRows([...confirmedPlan.recoveredRows, ...currentPlan.recoveredRows]);
+      });
+    }
+    if (confirmedPlan.isStateLost) {
       await deletePersistedState(services.keyValueStorage, user.id);
     }
     await dispatch(openAccount(user.id));

@@ -18,12 +18,7 @@ function loadAccount(userId: string): AppThunk<Promise<void>> {
     const { database, stateStorage } = await openAccountStorage(context.services, userId);
     try {
       const persistedState = await readPersistedState(stateStorage, userId);
-      await database.runExclusive((tables) => tables.checkIndexes());
-      const logbook = await database.runExclusive(async (tables) => ({
-        recordLists: await tables.readRecordLists(),
-        unconfirmedVersions: await tables.readUnconfirmedVersions(),
-        lastSyncedAt: (await tables.readSyncState()).lastSyncedAt,
-      }));
+      const logbook = await database.runExclusive((tables) => tables.readLogbook());
 
       // Every write goes through context.account, so none can precede or follow a failed read.
       context.account = {

@@ -15,6 +15,12 @@ interface StoredSyncState extends SyncProgress {
   deviceId: string;
 }
 
+export interface StoredLogbook {
+  recordLists: RecordLists;
+  unconfirmedVersions: RecordVersion[];
+  lastSyncedAt: string | null;
+}
+
 type SerializedRow = Omit<RecordRow, 'record'> & { json: string | null };
 
 type SerializedRecord = { rowId: number; recordType: RecordType; json: string };
@@ -72,6 +78,16 @@ function parseRow(row: SerializedRow): RecordRow {
 export class RecordTables {
   constructor(private readonly connection: SqlConnection) {}
 
+  /** Reads what start-up needs. Also rejects if an index is corrupt, which would make later writes fail. */
+  async readLogbook(): Promise<StoredLogbook> {
+    await this.connection.getFirstAsync(SCAN_INDEXES);
+    return {
+      recordLists: await this.readRecordLists(),
+      unconfirmedVersions: await this.readUnconfirmedVersions(),
+      lastSyncedAt: (await this.readSyncState()).lastSyncedAt,
+    };
+  }
+
   /** Returns every record that is not deleted, in no particular order. */
   async readRecordLists(): Promise<RecordLists> {
     const recordLists: RecordLists = {
@@ -90,11 +106,6 @@ export class RecordTables {
       lastRowId = page.at(-1)?.rowId;
     }
     return recordLists;
-  }
-
-  /** Rejects if an index that no other start-up query reads is corrupt, which would make writes fail. */
-  async checkIndexes(): Promise<void> {
-    await this.connection.getFirstAsync(SCAN_INDEXES);
   }
 
   async readDeletedIds(recordType: RecordType): Promise<Set<string>> {

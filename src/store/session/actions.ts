@@ -1,16 +1,10 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import type { RecordLists } from '@/api/generated';
-
 import type { ExpiredAccount } from './expiredAccounts';
-import type { RecordVersion } from '../records/types';
+import type { StoredLogbook } from '../database/RecordTables';
 
 /** All of the account's local data has loaded. The persisted slices are already restored. */
-export const accountOpened = createAction<{
-  recordLists: RecordLists;
-  unconfirmedVersions: RecordVersion[];
-  lastSyncedAt: string | null;
-}>('session/accountOpened');
+export const accountOpened = createAction<StoredLogbook>('session/accountOpened');
 
 export type CloseReason = 'signedOut' | 'expired';
 

@@ -7,7 +7,7 @@ import { getRecordKey, isRowConfirmed } from '../records/rows';
 import type { RecordVersion } from '../records/types';
 import { accountOpened } from '../session/actions';
 
-const MAX_PERSISTED_ENTRY_COUNT = 1_000;
+export const MAX_PERSISTED_ENTRY_COUNT = 1_000;
 
 export interface QueueEntry extends RecordVersion {
   /** Set when the server rejected this version. The record is sent again after its next edit. */
