@@ -19,3 +19,6 @@ export const RECORD_TYPE_DISPLAY: Record<RecordType, RecordTypeDisplay> = {
 };
 
 export const RECORD_TYPES = Object.keys(RECORD_TYPE_DISPLAY) as RecordType[];
+
+/** The `updated_at` of a generated record until its first edit. It precedes every version that a user saves. */
+export const GENERATED_RECORD_VERSION = '1970-01-01T00:00:00.001Z';

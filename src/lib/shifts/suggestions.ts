@@ -1,7 +1,8 @@
-import { descending, greatest, sort } from 'd3-array';
+import { descending, greatest, min, rollup, sort } from 'd3-array';
 import { minutesInHour } from 'date-fns/constants';
 
 import type { Shift, ShiftType } from '@/api/generated';
+import { GENERATED_RECORD_VERSION } from '@/constants/recordTypes';
 import { DEFAULT_SHIFT_SCHEDULES } from '@/constants/shifts';
 
 import { normalizeAgencyLabel } from './agencyLabels';
@@ -9,9 +10,19 @@ import { getShiftSchedule, type ShiftSchedule } from './shiftSchedule';
 
 const MAX_AGENCY_SUGGESTIONS = 4;
 
-/** A rotation's unedited shifts have the earliest updated_at, so any shift that the user saved precedes them. */
+/** A generated shift has no save time, so the start of its series is used instead. */
+function createSaveTimeGetter(shifts: readonly Shift[]): (shift: Shift) => string | undefined {
+  const startsBySeriesId = rollup(
+    shifts,
+    (seriesShifts) => min(seriesShifts, (shift) => shift.starts_at),
+    (shift) => shift.series_id,
+  );
+  return ({ updated_at, series_id }) =>
+    updated_at === GENERATED_RECORD_VERSION ? startsBySeriesId.get(series_id) : updated_at;
+}
+
 export function findLastSavedShift(shifts: readonly Shift[]): Shift | undefined {
-  return greatest(shifts, (shift) => shift.updated_at);
+  return greatest(shifts, createSaveTimeGetter(shifts));
 }
 
 /** Returns the schedule of the last saved shift of this type, or the type's default. */
@@ -27,7 +38,8 @@ export function suggestSchedule(shifts: readonly Shift[], type: ShiftType): Shif
 /** Returns distinct, non-empty agency labels, most recently saved first. */
 export function suggestAgencyLabels(shifts: readonly Shift[]): string[] {
   const labelsByKey = new Map<string, string>();
-  const sortedShifts = sort(shifts, (first, second) => descending(first.updated_at, second.updated_at));
+  const getSaveTime = createSaveTimeGetter(shifts);
+  const sortedShifts = sort(shifts, (first, second) => descending(getSaveTime(first), getSaveTime(second)));
   for (const { agency_label } of sortedShifts) {
     const key = normalizeAgencyLabel(agency_label);
     if (key !== '' && !labelsByKey.has(key)) {

@@ -1,6 +1,7 @@
 // Each thunk resolves after its rows commit. When the write fails, it rejects and changes nothing.
 
 import type { RecordType } from '@/api/generated';
+import { GENERATED_RECORD_VERSION } from '@/constants/recordTypes';
 
 import { localRowsCommitted } from './actions';
 import { buildConflictCopy, type DraftBase } from './conflictCopy';
@@ -13,9 +14,6 @@ interface LocalChange extends RecordReference {
   /** Null deletes the record. */
   input: RecordInput<RecordType> | null;
 }
-
-/** The server reserves the Unix epoch itself for a missing base. */
-const EARLIEST_VERSION_TIME = new Date(1);
 
 function buildChange(recordType: RecordType, input: RecordInput<RecordType>): LocalChange {
   return { recordType, id: input.id, input };
@@ -77,7 +75,10 @@ export function saveGeneratedRecords<Type extends RecordType>(
     return listInputs(await tables.readDeletedIds(recordType)).map((input) => buildChange(recordType, input));
   }
 
-  return async (dispatch) => (await dispatch(commitChanges(listChanges, EARLIEST_VERSION_TIME))).length;
+  return async (dispatch) => {
+    const rows = await dispatch(commitChanges(listChanges, new Date(GENERATED_RECORD_VERSION)));
+    return rows.length;
+  };
 }
 
 /**

@@ -11,7 +11,7 @@ import { SimulatedDevice, syncInOrder } from '@test/sync/SimulatedDevice';
 
 import { selectRecordErrors, selectSyncSummary } from './selectors';
 import { selectCalls, selectJournalEntries, selectShifts } from '../records/selectors';
-import { deleteRecord, saveRecord, saveRecords } from '../records/thunks';
+import { deleteRecord, deleteRecords, saveRecord, saveRecords } from '../records/thunks';
 import { selectSessionStatus } from '../session/selectors';
 import { completeSignIn } from '../session/thunks';
 import { applyRotation } from '../shifts/thunks';
@@ -133,6 +133,28 @@ describe('a rotation on two devices', () => {
     await syncInOrder([...devices, ...devices]);
 
     expect(devices.map((device) => getShifts(device).length)).toEqual([9, 9]);
+  });
+
+  it('converges on the first upload when two offline devices apply it with different agencies', async () => {
+    const [first, second] = await signInDevicesWithUnsyncedRotation();
+    const firstShifts = getShifts(first);
+    await second.store.dispatch(applyRotation({ ...rotation, agencyLabel: 'City Fire' }, {}));
+
+    await syncInOrder([first, second, first]);
+
+    expect([getShifts(first), getShifts(second)]).toEqual([firstShifts, firstShifts]);
+  });
+
+  it('changes the agency on both devices when the rotation is deleted and applied again', async () => {
+    const [first, second] = await signInDevicesWithUnsyncedRotation();
+    await syncInOrder([first, second]);
+    const shiftIds = getShifts(first).map(({ id }) => id);
+    await first.store.dispatch(deleteRecords('shifts', shiftIds));
+
+    await first.store.dispatch(applyRotation({ ...rotation, agencyLabel: 'City Fire' }, {}));
+    await syncInOrder([first, second]);
+
+    expect(getShifts(second)).toMatchObject(shiftIds.map((id) => ({ id, agency_label: 'City Fire' })));
   });
 
   it('restores a deleted shift on both devices on request', async () => {
