@@ -4,9 +4,10 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { selectJournalEntries } from '@/store/records/selectors';
 import { deleteRecord } from '@/store/records/thunks';
 import { syncNow } from '@/store/sync/thunks';
+import { textDraftChanged } from '@/store/textDrafts/slice';
 import { emitAppState } from '@test/actions/emitAppState';
 import { pressButton, pressControl } from '@test/actions/presses';
-import { buildJournalEntry } from '@test/factories/records';
+import { buildCall, buildJournalEntry } from '@test/factories/records';
 import { finishTransitions, installWellnessClock, renderWellnessTab } from '@test/screens/wellness';
 
 installWellnessClock();
@@ -29,8 +30,9 @@ function typeEntry(text) {
 
 async function restartAndOpenDraft(services) {
   await act(async () => emitAppState('background'));
-  await renderWellnessTab({ services });
+  const app = await renderWellnessTab({ services });
   await pressButton(/Draft, not backed up yet/);
+  return app;
 }
 
 describe('autosave', () => {
@@ -109,6 +111,17 @@ describe('identifiers', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('heading', { name: 'Possible patient info' })).toBeOnTheScreen();
+  });
+
+  it("scans the journal draft that holds a deleted call's unsaved reflection", async () => {
+    const { store, services } = await renderWellnessTab({ records: {} });
+    const draft = { text: 'Patient was Margaret Olsen', confirmedTexts: [], baseText: '' };
+    await act(async () => store.dispatch(textDraftChanged({ key: `reflection:${buildCall().id}`, draft })));
+    const restarted = await restartAndOpenDraft(services);
+
+    await pressButton('Close');
+
+    expect(selectJournalEntries(restarted.store.getState())).toEqual([]);
   });
 
   it('saves the redacted text', async () => {

@@ -10,9 +10,9 @@ const draft = { text: 'Long night', confirmedTexts: [], baseText: '' };
 const call = buildCall();
 const checkIn = buildCheckIn({ kind: 'post_call', call_id: call.id });
 
-async function restartWithDraft(key: TextDraftKey, options: TestStoreOptions) {
+async function restartWithDraft(key: TextDraftKey, options: TestStoreOptions, text = draft.text) {
   const { store, services } = await createTestStore(options);
-  store.dispatch(textDraftChanged({ key, draft }));
+  store.dispatch(textDraftChanged({ key, draft: { ...draft, text } }));
   await store.dispatch(flushPersistedState());
   const restarted = await createTestStore({ services });
   return Object.entries(restarted.store.getState().textDrafts.draftsByKey);
@@ -26,6 +26,12 @@ it.each(['reflection', 'checkInNote', 'shareComment', 'message:companion'] as co
     expect(drafts).toMatchObject([[expect.stringMatching(/^journal:/), draft]]);
   },
 );
+
+it('discards a blank draft whose record no longer exists', async () => {
+  const drafts = await restartWithDraft(`reflection:${call.id}`, { records: {} }, ' ');
+
+  expect(drafts).toEqual([]);
+});
 
 it('converts the note of a new post-call check-in when another device has checked in for the call', async () => {
   const records = { calls: [call], check_ins: [checkIn] };

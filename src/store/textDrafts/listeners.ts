@@ -47,7 +47,10 @@ function convertOrphanedDrafts(): AppThunk {
       for (const id of selectTextDraftIds(state, kind)) {
         const draft = selectTextDraft(state, `${kind}:${id}`);
         if (draft && !isDraftReachable(state, kind, id)) {
-          dispatch(buildJournalDraftAction(draft, id));
+          // A draft is blank when the user has cleared the record's saved text.
+          if (draft.text.trim() !== '') {
+            dispatch(buildJournalDraftAction(draft, id));
+          }
           dispatch(textDraftRemoved(`${kind}:${id}`));
         }
       }
