@@ -7,7 +7,10 @@ import { Divider } from '@/components/layout/Divider';
 import { SectionBand } from '@/components/layout/SectionBand';
 import { useSyncRefresh } from '@/hooks/data/useSyncRefresh';
 
-type RecordListProps<Item> = FlashListProps<Item> & { data: readonly Item[]; ref?: Ref<FlashListRef<Item>> };
+type RecordListProps<Item> = Omit<FlashListProps<Item>, 'onEndReached' | 'onEndReachedThreshold'> & {
+  data: readonly Item[];
+  ref?: Ref<FlashListRef<Item>>;
+};
 
 // FlashList computes a layout for every row that it receives, so it receives more as the user scrolls.
 const INITIAL_ROW_LIMIT = 500;
