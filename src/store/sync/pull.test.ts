@@ -10,6 +10,7 @@ import { RecordTables } from '../database/RecordTables';
 import { selectCalls } from '../records/selectors';
 import { saveRecord } from '../records/thunks';
 import { signOut } from '../session/endSession';
+import { selectSessionStatus } from '../session/selectors';
 
 const LATER = '2026-06-11T00:00:00.000Z';
 const call = buildCall();
@@ -70,17 +71,32 @@ describe('a pull of several pages', () => {
     return { store, server, sendFirstPage };
   }
 
+  /** Delays the write of the next page until the returned function is called. */
+  function deferNextWrite() {
+    const { writeSyncPage } = RecordTables.prototype;
+    let startWrite;
+    const delay = new Promise<void>((resolve) => (startWrite = resolve));
+    jest.spyOn(RecordTables.prototype, 'writeSyncPage').mockImplementationOnce(async function (
+      ...parameters
+    ) {
+      await delay;
+      await writeSyncPage.apply(this, parameters);
+    });
+    return async () => {
+      startWrite();
+      await flushPromises();
+    };
+  }
+
   afterEach(() => jest.restoreAllMocks());
 
   it('requests the next page while the current page commits', async () => {
     const { server, sendFirstPage } = await startPull();
-    let finishWrite;
-    const write = new Promise<void>((resolve) => (finishWrite = resolve));
-    jest.spyOn(RecordTables.prototype, 'writeSyncPage').mockReturnValueOnce(write);
+    const finishWrite = deferNextWrite();
 
     await sendFirstPage();
     const requestDuringWrite = getSyncRequests(server).at(-1);
-    finishWrite();
+    await finishWrite();
 
     expect(requestDuringWrite.cursor).toBe('page-2');
   });
@@ -92,6 +108,41 @@ describe('a pull of several pages', () => {
     await sendFirstPage();
 
     expect(selectCalls(store.getState())).toEqual([]);
+  });
+
+  it('resets the cursor after the current page has committed when the next request gets 409', async () => {
+    const { server, sendFirstPage } = await startPull();
+    const finishWrite = deferNextWrite();
+    server.stubOnce('POST /sync', buildErrorResponse(409, 'cursor_expired'));
+
+    await sendFirstPage();
+    await finishWrite();
+
+    expect(getSyncRequests(server)[2]).toMatchObject({ cursor: null, changes: { calls: [call] } });
+  });
+
+  it('leaves no record in the store when the next request gets 401 during a commit', async () => {
+    const { store, server, sendFirstPage } = await startPull();
+    const finishWrite = deferNextWrite();
+    server.stubOnce('POST /sync', buildErrorResponse(401, 'unauthorized'));
+
+    await sendFirstPage();
+    await finishWrite();
+
+    expect(selectSessionStatus(store.getState())).toBe('signedOut');
+    expect(selectCalls(store.getState())).toEqual([]);
+  });
+
+  it('keeps an edit that is saved after the page with its record has downloaded', async () => {
+    const { store, server, sendFirstPage } = await startPull();
+    const finishWrite = deferNextWrite();
+    await sendFirstPage();
+    server.setReachable(false);
+
+    void store.dispatch(saveRecord('calls', { ...laterCall, notes: 'Local' }));
+    await finishWrite();
+
+    expect(selectCalls(store.getState())).toMatchObject([{ notes: 'Local' }, call]);
   });
 
   it('sends a new change with the next request', async () => {
