@@ -4,7 +4,7 @@ import { enableAppLock } from '@/store/appLock/thunks';
 import { saveRecord } from '@/store/records/thunks';
 import { emitAppState } from '@test/actions/emitAppState';
 import { pressButton } from '@test/actions/presses';
-import { buildCall } from '@test/factories/records';
+import { buildCall, buildSyncResponse } from '@test/factories/records';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
 import { flushPromises } from '@test/fakes/fakeClock';
 import { renderApp } from '@test/render/renderApp';
@@ -53,6 +53,19 @@ it('names the unsynced entries, and exports the rest on request', async () => {
   await pressButton('Export the rest');
 
   await waitFor(() => expect(shareFile).toHaveBeenCalledTimes(1));
+});
+
+it('offers no backup for an entry that the server rejected', async () => {
+  const { store, server } = await openExport();
+  const call = buildCall();
+  const rejection = { record_type: 'calls', id: call.id, errors: { acuity: ['Invalid.'] } };
+  server.stub('POST /sync', { body: buildSyncResponse({ rejected_records: [rejection] }) });
+  await act(() => store.dispatch(saveRecord('calls', call)));
+
+  await pressButton('Export');
+
+  expect(await screen.findByText(/^An entry needs a correction/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Back up now' })).toBeNull();
 });
 
 it("shows the server's refusal and shares nothing", async () => {
