@@ -50,6 +50,10 @@ describe('findAges', () => {
     'it was Harold Okafor, {57}.',
     'veteran, {79}, lives alone',
     'Declan, {8}, wheezing',
+    'Lucas, {8}, wheezing',
+    'Poppy, {8}, wheezing',
+    'Pt, {84}, fell',
+    'Chioma, {34}, dizzy',
     'Milo, {14 months}, febrile',
   ])('flags the text in braces: %s', (markedText) => {
     expect(scanMarkedText(markedText, 'age')).toBe(markedText);
@@ -78,6 +82,9 @@ describe('findAges', () => {
     'Pulse, 88, regular',
     'Readings, 88, 92, 110',
     'Pain, 8, sharp',
+    'gave Narcan, 2, then bagged',
+    'Fentanyl, 50, for pain',
+    'pushed Diltiazem (20) slowly',
     'Tourniquets (2) restocked',
     'I was 2 for 2 on tubes',
     'carried her 50m to the rig',

@@ -8,8 +8,16 @@ import {
   SPELLED_NUMBER,
   SPELLED_ORDINAL,
 } from './numberPatterns';
-import { joinAlternatives, joinTerms, excludeNextTerms, pattern } from '../../matching/patterns';
+import {
+  joinAlternatives,
+  joinTerms,
+  compilePattern,
+  excludeNextTerms,
+  pattern,
+} from '../../matching/patterns';
 import { createDetector, buildLookbehind } from '../createDetector';
+import { isClinicalWord } from '../names/lookUpWord';
+import type { PreparedText, TextRange } from '../types';
 
 /** "under 10" is what redaction writes for a child's age. */
 const AGE_START = pattern`${NUMBER_START}(?<!under )`;
@@ -139,7 +147,7 @@ const BEFORE_PRONOUN = pattern`${buildLookbehind(pattern`(?:^|[.,] |and |even )a
 const BIRTHDAY = pattern`${AGE_START}${joinAlternatives(`${DIGITS}${ORDINAL_SUFFIX}`, SPELLED_ORDINAL)}(?= (?:birthday|b-?day))`;
 
 const NAME_OR_PERSON = pattern`\b(?:[A-Z][a-z]{2,20}|${PERSON})`;
-const APPOSITIVE_START = buildLookbehind(pattern`${NAME_OR_PERSON}(?:, | \()|\b[Pp]t `);
+const APPOSITIVE_START = buildLookbehind(pattern`${NAME_OR_PERSON}(?:, | \()|\b[Pp]t,? `);
 const APPOSITIVE_END = pattern`(?=${joinAlternatives(
   pattern`[)\n]|\.(?!\d)|$`,
   // A word, an address or a phone number, but not the next number of a list
@@ -153,7 +161,23 @@ const APPOSITIVE = pattern`${APPOSITIVE_START}(?:10\d|\d\d|(?!one|two)${SPELLED}
 /** "Declan, 8, wheezing", "Milo, 14 months, febrile". Both commas are required, because "(2)" is usually a count. */
 const CHILD_APPOSITIVE = pattern`${buildLookbehind(`${NAME_OR_PERSON}, `)}(?:\d|\d\d? months)(?=, [a-zA-Z])`;
 
-export const findAges = createDetector(
+const findAppositiveAges = createDetector({
+  atNumbers: [
+    { source: APPOSITIVE, isCaseSensitive: true, condition: NO_MEASUREMENT_LABEL_BEHIND },
+    { source: CHILD_APPOSITIVE, isCaseSensitive: true, condition: NO_MEASUREMENT_LABEL_BEHIND },
+  ],
+});
+
+/** Captures the word before an appositive. */
+const WORD_BEFORE_APPOSITIVE = compilePattern(pattern`(?<=\b([a-z]{3,21})(?:, | \())`, 'y');
+
+/** Whether the number is a dose or a size: "Narcan, 2, then bagged". */
+function followsClinicalWord(text: string, offset: number): boolean {
+  WORD_BEFORE_APPOSITIVE.lastIndex = offset;
+  return isClinicalWord(WORD_BEFORE_APPOSITIVE.exec(text)?.[1] ?? '');
+}
+
+const findCuedAges = createDetector(
   {
     prefilter: pattern`(?:\d|½|half|${SPELLED_NUMBER})[\s./-]{0,8}(?:[ymfdw]|hour|anos)`,
     atNumbers: [
@@ -165,14 +189,7 @@ export const findAges = createDetector(
       { source: FEMALE_SHORTHAND, condition: NO_MEASUREMENT_LABEL_BEHIND + NO_SIZE_BEHIND },
     ],
   },
-  {
-    atNumbers: [
-      SEX_FIRST,
-      BEFORE_PRONOUN,
-      { source: APPOSITIVE, isCaseSensitive: true, condition: NO_MEASUREMENT_LABEL_BEHIND },
-      { source: CHILD_APPOSITIVE, isCaseSensitive: true, condition: NO_MEASUREMENT_LABEL_BEHIND },
-    ],
-  },
+  { atNumbers: [SEX_FIRST, BEFORE_PRONOUN] },
   { prefilter: 'old|young|of age', atNumbers: [{ source: UNIT_AND_OLD, condition: NO_OBJECT_BEHIND }] },
   {
     prefilter: joinAlternatives(SEX_WORD, joinTerms('infant, baby, child, kid, widow')),
@@ -192,3 +209,10 @@ export const findAges = createDetector(
   { prefilter: '[♂♀]', atNumbers: [BESIDE_SEX_SYMBOL] },
   { prefilter: 'birthday|b-?day', atNumbers: [BIRTHDAY] },
 );
+
+export function findAges(text: PreparedText): TextRange[] {
+  return [
+    ...findCuedAges(text),
+    ...findAppositiveAges(text).filter(({ start }) => !followsClinicalWord(text.lowerCase, start)),
+  ];
+}

@@ -52,6 +52,11 @@ describe('findNames', () => {
     'held {nkechi}’s hand',
     'Re: {Chukwuma Pickle}, DOB unknown',
     'Name: {Poppy Adeyemi}',
+    '{Poppy Lindale} fell',
+    '{Clover Okafor} denies pain',
+    'Later {Okafor} fell',
+    'Suddenly {Lindale} collapsed',
+    'Grumpy {Harold} thanked us',
     'IFT to St. Vincent, {Maria Lopez}, stable',
     'IFT to Jefferson Memorial, {Maria Lopez}, stable',
   ])('flags the text in braces: %s', (markedText) => {

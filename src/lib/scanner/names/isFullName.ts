@@ -9,6 +9,7 @@ import {
   isProperNoun,
   isUnknownWord,
 } from './wordTraits';
+import { SENTENCE_OPENERS } from '../vocabulary/generalWords';
 
 const MIN_UNLISTED_GIVEN_NAME_LENGTH = 5;
 /** The endings of Latin terms ("situs inversus") and of misspelled English words. */
@@ -52,6 +53,16 @@ function isTwoPartGivenName(word: Word, nextWord: Word): boolean {
   return isHyphenated && surname?.casing === 'capitalized' && surname.nameType !== null;
 }
 
+/** Whether a sentence opens with a full name: "Poppy Lindale fell", but not "Poor Harold fell" or "Later Okafor fell". */
+function isSubjectPair(word: Word, nextWord: Word, text: string): boolean {
+  return (
+    nextWord.nameType !== 'given' &&
+    !NON_NAME_ENDING.test(word.key) &&
+    !SENTENCE_OPENERS.includes(word.key) &&
+    precedesPersonVerb(text, nextWord.end)
+  );
+}
+
 /** "Rose Hill", "Oluwaseun Adeyemi". */
 function isCapitalizedPair(word: Word, nextWord: Word, text: string): boolean {
   if (word.wordType === 'term' && nextWord.wordType === 'term') {
@@ -60,11 +71,11 @@ function isCapitalizedPair(word: Word, nextWord: Word, text: string): boolean {
   if (word.nameType === 'given' || word.wordType === null) {
     return isPossibleName(word);
   }
-  // Any word can be a given name: "met Blessing Adeyemi", "Name: Blessing Adeyemi".
+  // Any word can be a given name: "met Blessing Adeyemi", "Name: Blessing Adeyemi", "Poppy Lindale fell".
   return (
     word.wordType === 'common' &&
     nextWord.wordType === null &&
-    (isProperNoun(word) || followsAnyCue(text, word.start))
+    (isProperNoun(word) || followsAnyCue(text, word.start) || isSubjectPair(word, nextWord, text))
   );
 }
 

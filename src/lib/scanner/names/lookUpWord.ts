@@ -19,6 +19,7 @@ const COMMON_WORDS = createWordList(encodedLists.commonWords);
 const PROPER_NOUNS = createWordList(encodedLists.properNouns);
 const NICKNAME_SET = new Set(NICKNAMES);
 const FUNCTION_WORD_SET = new Set(FUNCTION_WORDS);
+const CLINICAL_TERM_SET = new Set(CLINICAL_TERMS);
 const VOCABULARY = new Set([...CLINICAL_TERMS, ...EVERYDAY_TERMS]);
 const TERMS: WordList = { has: (key) => VOCABULARY.has(key) || PROPER_NOUNS.has(key) };
 
@@ -55,6 +56,11 @@ function getDerivedWordType(key: string): LexiconEntry['wordType'] {
 /** A possessive that was typed without its apostrophe: "esthers". */
 function isPossessiveGivenName(key: string): boolean {
   return key.length >= MIN_POSSESSIVE_LENGTH && key.endsWith('s') && GIVEN_NAMES.has(key.slice(0, -1));
+}
+
+/** A drug, a device or a finding that is nobody's listed name: "narcan" and "metoprolol", but not "lucas". */
+export function isClinicalWord(key: string): boolean {
+  return getNameType(key) === null && (CLINICAL_TERM_SET.has(key) || CLINICAL_ENDING.test(key));
 }
 
 /** `key` is a word in lower case, without accents or apostrophes. */

@@ -12,6 +12,12 @@ export const FUNCTION_WORDS = splitTerms(`
   without, would, yet, you, your, aint, arent, cant, couldnt, didnt, doesnt, dont, hadnt, hasnt, havent, hes,
   im, isnt, ive, shes, shouldnt, thats, theres, theyre, wasnt, werent, weve, whats, wont, wouldnt, youre`);
 
+/** Words that open a sentence directly before its subject, and are no part of a name: "Later Okafor fell". */
+export const SENTENCE_OPENERS = splitTerms(`
+  today, tonight, yesterday, tomorrow, overnight, later, earlier, soon, next, first, afterward, afterwards,
+  meanwhile, sometimes, twice, anyway, however, though, although, unless, maybe, perhaps, poor, old, little,
+  think, thought, heard, guess, glad, nurse, medic, partner`);
+
 /** Capitalized or informal words that are not people, and that the generated lexicon lacks. */
 export const EVERYDAY_TERMS = [
   // Calendar
