@@ -6,8 +6,8 @@ import { splitIntoChunks } from '@/lib/crisis/splitIntoChunks';
 const DEBOUNCE_MS = 250;
 
 /**
- * Matches text of any length without delaying keystrokes. One chunk takes about 20 ms on Hermes, so matching
- * waits for a pause in typing, handles one chunk for each task and skips the chunks that did not change.
+ * Matches text of any length without delaying keystrokes. One chunk takes longer than a frame on Hermes, so
+ * matching waits for a pause in typing, handles one chunk for each task and skips the chunks that did not change.
  */
 export function useHasCrisisLanguage(text: string): boolean {
   const [hasCrisisLanguage, setHasCrisisLanguage] = useState(false);

@@ -8,13 +8,37 @@ const WRITER = joinTerms('i, im, ive, id, ill, me, myself');
 const WRITER_REFERENCE = compilePattern(pattern`\b(?:${WRITER}|my)\b`);
 const SUBJECT = compilePattern(pattern`\b(?:${WRITER}|${OTHER_PERSON})\b`, 'g');
 
-/** "I would never", "I don't", "denies". "Why not" and "I can't promise I won't" deny nothing. */
+const NEGATION = joinTerms('not, never, dont, didnt, wont, wouldnt, havent, no, zero, denies, denied');
+
+/** A negation after these denies nothing: "why not", "I can't promise I won't", "stay so I don't". */
+const NON_DENIAL_PREFIX = joinTerms(`
+  why, reasons?, trying, fighting, hard, hard time,
+  (?:cant promise|(?:cant|wouldnt) say|(?:not|make) sure|if i said|why|so|hope|wish|pretend(?:ing)?) im?,
+  (?:a|last|single) (?:day|night|shift|time)(?: \\w{1,9}){0,3} i`);
+
+const DENIAL_LINK = joinTerms(`
+  a, any, ever, once, want to, going to, plans? to, the urge to, had, have, having, been, thinking,
+  think (?:about|of), thoughts?, intention, danger, of, about`);
+
+/** "I would never", "I don't want to", "denies any thoughts of". */
 export const followsDenial = createOffsetTest(
-  pattern`(?<=(?<!(?:why|reasons?|trying|hard|(?:cant promise|cant say|not sure) i) )\b${joinTerms('not, never, dont, didnt, wont, wouldnt, havent, no, denies, denied')}(?: (?:ever|want to|going to|had|have|having|been|any|plans? to|thinking|thoughts?|intention|of|about)){0,3} )`,
+  pattern`(?<=(?<!\b${NON_DENIAL_PREFIX} )\b${NEGATION}(?: ${DENIAL_LINK}){0,3} )`,
+);
+
+const ACQUAINTANCE = joinTerms(`
+  partner, coworker, friend, buddy, roommate, student, medic, inmate, wife, husband, brother, sister, son, daughter,
+  niece, nephew, cousin, mom, dad`);
+
+/** "my partner is", "a friend might". Farther away, such a word is seldom the subject: "wife asleep, want to die". */
+const followsAcquaintance = createOffsetTest(
+  pattern`(?<=\b${ACQUAINTANCE}(?:s| is| was| has| might| may| keeps| died by)(?: be| been)? )`,
 );
 
 /** A match without a subject counts as the writer's, because journal entries often leave out "I". */
 export function isAboutWriter({ 0: phrase, index, input }: RegExpExecArray): boolean {
+  if (followsAcquaintance(input, index) && !WRITER_REFERENCE.test(phrase)) {
+    return false;
+  }
   const precedingText = input.slice(Math.max(0, index - MAX_SUBJECT_DISTANCE), index);
   const nearestSubject = precedingText.split(SENTENCE_BREAK).at(-1)?.match(SUBJECT)?.at(-1);
   return nearestSubject === undefined || WRITER_REFERENCE.test(`${nearestSubject} ${phrase}`);

@@ -1,5 +1,5 @@
 import { followsDenial, isAboutWriter } from './attribution';
-import { hasWarningSigns } from './concepts/hasWarningSigns';
+import { hasWarningSigns } from './classifier/hasWarningSigns';
 import { removeExclusions } from './exclusions';
 import { findPhrase } from './findPhrase';
 import { IDEATION_PHRASES } from './ideationPhrases';

@@ -12,7 +12,7 @@ import { joinTerms, excludeNextTerms, pattern } from '../matching/patterns';
 
 // Thoughts of suicide, self-harm or being dead. Each key is an example of its pattern, which a test checks.
 
-const DEGREE = joinTerms('so, very, pretty, a bit, a little, more, this, passively, actively');
+const DEGREE = joinTerms('so, very, pretty, a bit, a little, more, this, passively, actively, chronically');
 const FEELING = joinTerms('im, i was, i get, been, feel, feeling, felt, be, getting, becoming');
 const IDEATION_PREFIX = joinTerms('my, having, have, had, get, getting, the, (?:struggling|dealing) with');
 const IDEATION = joinTerms('suicidal (?:thoughts|ideations?|urges|feelings), si');
@@ -21,9 +21,9 @@ const SUICIDE = {
   'kill myself': pattern`${joinTerms('kill, off, unalive, end, delete, hang, shoot, drown, poison, top, neck, suffocate')} myself${excludeNextTerms(
     'in (?:the foot|work|coffee|paperwork), trying, working, lifting, for (?:this|an?), over (?:this job|a)',
   )}`,
-  'about hanging myself': pattern`(?:${THINKING_OF}|about|of|from|than) ${joinTerms('killing, hanging, shooting, drowning, ending')} myself`,
-  'offing myself': pattern`(?:offing|unaliving|do(?:ing)? away with) myself`,
-  'doing myself in': pattern`(?:kill(?:ing|ed) myself|do(?:ing)? myself in|hanged myself|hung myself)${UNQUALIFIED}`,
+  'about hanging myself': pattern`(?:${THINKING_OF}|about|of|from|than) ${joinTerms('killing, hanging, shooting, drowning, ending, topping, necking, poisoning, deleting')} myself`,
+  'offing myself': pattern`(?:offing|unaliving|topping|necking|do(?:ing|ne)? away with) myself`,
+  'doing myself in': pattern`(?:(?:killing|killed|hanging|shooting) myself|do(?:ing)? myself in|hanged myself|hung myself)${UNQUALIFIED}`,
   'end my life': pattern`(?:end(?:ing|ed)?|an end to) my (?:own )?(?:life|existence)`,
   'took my own life': pattern`(?:tak(?:e|en|ing)|took) my (?:own life|life${UNQUALIFIED})`,
   'ending it all': pattern`(?:end(?:ing|ed)?|an end to) it all`,
@@ -31,7 +31,7 @@ const SUICIDE = {
   kms: pattern`(?<!\d ?)kms`,
   'feeling so suicidal': pattern`${FEELING}(?: ${DEGREE})? suicidal`,
   'having SI': pattern`${IDEATION_PREFIX} (?:some |passive |active )?${IDEATION}${excludeNextTerms('joint, pain, calls?, pts?, patients?')}`,
-  'Suicidal again': pattern`${SENTENCE_START}suicidal(?: thoughts|${UNQUALIFIED}(?!,))`,
+  'Suicidal again': pattern`${SENTENCE_START}(?:${DEGREE} )?suicidal(?: thoughts|${UNQUALIFIED}(?!,))`,
   'considering suicide': pattern`${INTENT} (?:commit(?:ting)? |attempt(?:ing)? )?suicide${excludeNextTerms('calls?, prevention, rates?, scenes?, we, from')}`,
   'my suicide': pattern`(?:my (?:own |last |first )?|i attempted )suicide`,
   'I nearly jumped': pattern`i (?:attempted|(?:almost|nearly) (?:went through with it|jumped))${UNQUALIFIED}`,
@@ -46,7 +46,7 @@ const SELF_HARM = {
   'cut myself on purpose': pattern`(?:hurt|cut|burn|burned|burnt|hit) myself${GAP} (?:on purpose|to feel|to cope)`,
   'do something to myself': pattern`do(?:ing)? (?:something|anything) (?:stupid |bad )?to myself`,
   'back to cutting': pattern`(?:started|been|back to|im|${THINKING_OF}) (?:cutting|burning)${UNQUALIFIED}`,
-  'started self-harming': pattern`(?:i|im|my|started|been|back to|${INTENT}) self[\s-]?harm(?:ed|ing)?`,
+  'started self-harming': pattern`(?:i|im|ive|my|started|been|back to|${INTENT}) self[\s-]?harm(?:ed|ing)?`,
   'need to cut': pattern`(?:${WANTING_TO}|i) cut${UNQUALIFIED}`,
   'relapsed on sh': pattern`relapsed${GAP} (?:cut|cutting|self[\s-]?harm|sh)`,
 };
@@ -59,6 +59,11 @@ const DEPARTURE_VERB = joinTerms(`
   check(?:ing)? out, be done, go away, be gone, (?<=to )sleep, go to sleep, close my eyes,
   (?:disappear|vanish)(?:ing)?, leave (?:it all|everything), give up`);
 
+const JOINING = joinTerms('join, joining, (?:go )?be with, go where');
+const DECEASED = joinTerms(
+  'dead, died, in heaven, in the ground, other side, (?:i|we) (?:lost|couldnt save)',
+);
+
 const WISH_TO_DIE = {
   'want to die': pattern`(?:want(?:ed|ing)?|me wants|ready|deserve|need|like|plan(?:ning)?|${WISHING}) to (?:die|be dead)${excludeNextTerms(
     'of, from, laughing, old, in a nursing',
@@ -68,7 +73,7 @@ const WISH_TO_DIE = {
   'hoping a call kills me': pattern`${WISHING}${GAP} (?:kills? me|takes? me out${UNQUALIFIED}|get hit by)`,
   'wish it had been me': pattern`${WISHING} (?:(?:it|that) (?:was|were|had been) me|i (?:was|were|had been) the one who died)`,
   'should have been me': pattern`should(?: have|ve) been (?:me${UNQUALIFIED}|me (?:in|on|under) th(?:e|at)|(?:me|the one) (?:who|that) died)`,
-  'rather be dead': pattern`(?:better off|rather be|worth more) dead`,
+  'rather be dead': pattern`(?:(?:better off|rather be|worth more|more use(?:ful)?) dead|(?:im|id be) better off gone)`,
   'rather not exist': pattern`rather (?:die|not (?:exist|wake up|be (?:alive|here)))(?! than (?!(?:keep|live|feel|go on)\b))`,
   'don’t want to be here': pattern`${NOT_WANTING} ${STAY_ALIVE}${UNQUALIFIED}`,
   'don’t want my life': pattern`dont want (?:my|this) life${UNQUALIFIED}`,
@@ -77,7 +82,9 @@ const WISH_TO_DIE = {
   'don’t care if I make it': pattern`(?:wouldnt|dont|didnt|stopped|not) (?:care|caring|mind) (?:if|whether) i (?:${ABSENT}|die|lived? or|make it|survive|wake up${UNQUALIFIED})`,
   'sad that I woke up': pattern`${joinTerms('disappointed, sad, angry, mad, upset, hate, sorry')}${GAP} i (?:woke up|wake up|survived|lived|didnt die)${UNQUALIFIED}`,
   'woke up and wished I hadn’t': pattern`(?:woke|wake|waking) up${GAP} ${WISHING} i (?:hadnt|didnt)${UNQUALIFIED}`,
+  'want to join the ones I lost': pattern`${INTENT} ${JOINING}(?:${GAP}| my \w{1,12}(?: again)?\. s?hes?(?: is| has)?(?: been)?) ${DECEASED}`,
   'let me die': pattern`(?:let me|why cant i|why didnt i) die${UNQUALIFIED}`,
+  'I should have died instead': 'i should (?:die|go die|have died instead)',
   'I shouldn’t exist': pattern`i shouldnt (?:be alive|exist|have (?:survived|been born))${UNQUALIFIED}`,
 };
 

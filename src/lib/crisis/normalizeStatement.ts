@@ -1,59 +1,90 @@
+import { correctSpelling } from './correctSpelling';
 import { foldText } from '../matching/foldText';
 import { joinTerms, compilePattern, pattern } from '../matching/patterns';
 
+/** Returns a function that replaces the whole-word matches of each source, in the order of `rewrites`. */
+function createRewriter(rewrites: [source: string, replacement: string][]): (text: string) => string {
+  const compiledRewrites = rewrites.map(([source, replacement]) => ({
+    expression: compilePattern(pattern`\b(?:${source})\b`, 'g'),
+    replacement,
+  }));
+  return (text) =>
+    compiledRewrites.reduce(
+      (result, { expression, replacement }) => result.replace(expression, replacement),
+      text,
+    );
+}
+
+/** Slang and phonetic spellings, which are too far from their word for `correctSpelling`. */
+const expandSlang = createRewriter([
+  ["sh['-]e?d", 'self harmed'],
+  ["sh['-]?ing", 'self harming'],
+  // Not "sh*t" or the state highway "SH 130"
+  [pattern`sh(?!\S{1,2}t| \d)`, 'self harm'],
+  ['su{0,2}i?[cs]{1,2}id(?:i?al|le|el)|sewer ?(?:sl|c)idal', 'suicidal'],
+  ['sui?[cs]{1,2}ide?|sewer ?(?:sl|c)ide|self[\\s-]delet(?:e|ing|ion)', 'suicide'],
+  ['un-aliv(e|ing)', 'unaliv$1'],
+  ['i?(?:wantto|wanna)die', 'i want to die'],
+  ['(kill|hurt|cut)myself', '$1 myself'],
+  ['dieing', 'dying'],
+  ['tmrw?|2morrow', 'tomorrow'],
+  ['(?:to|2)nite|2night', 'tonight'],
+  ['4 ?ever', 'forever'],
+]);
+
 /** Words that add emphasis and can occur anywhere in a phrase. */
 const FILLER = joinTerms(`
-  just, really, honestly, actually, seriously, literally, genuinely, truly, simply, even, still, kinda, kind of,
-  sorta, sort of, lowkey, probably, maybe, finally, already, quietly, fucking, freaking, damn`);
+  just, really, rly, honestly, actually, seriously, literally, genuinely, truly, simply, even, still, kinda,
+  kind of, sorta, sort of, low ?key, lowk, highkey, legit, deadass, definitely, basically, totally, desperately,
+  probably, maybe, finally, already, quietly, fucking, freaking, damn`);
 
-/** Applied in order, to text without apostrophes. */
-const REWRITES = [
+/** Takes text without apostrophes. */
+const unifyWording = createRewriter([
   // Before "just" is dropped, which would make "could just not" a denial
   ['could just not', 'could never'],
   [`${FILLER} `, ''],
   ['wann?a', 'want to'],
-  ['gonna|finna|fixing to', 'going to'],
+  ['gonn?a|finna|boutt?a|fixing? to', 'going to'],
+  ['tryna', 'trying to'],
   ['imm?a', 'im going to'],
   ['i aint', 'im not'],
   ['i am', 'im'],
   ['i would', 'id'],
   ['i will', 'ill'],
+  ['(should|would|could)(?:ve|a| of)', '$1 have'],
   ['can ?not', 'cant'],
   ['will not', 'wont'],
   ['(do|does|did|would|could|should|was|were|is|have) not', '$1nt'],
-  ['my self|myslef|mysef|meself', 'myself'],
+  // Not denials: "never wanted to die this badly", "never thought about suicide until today"
+  [pattern`never (?=(?:\w{1,12} ){1,6}(?:(?:this|so|as) (?:much|bad|badly|close)|more|until)\b)`, ''],
+  ['my self', 'myself'],
+  ['self-?harm(ed|ing)?', 'self harm$1'],
   ['any more|any longer|no more(?= ?(?:$|[.,!]))', 'anymore'],
   ['no one|noone', 'nobody'],
   ['(every|any|some)body', '$1one'],
   ['w/o', 'without'],
-  ['abt', 'about'],
-  ['want 2', 'want to'],
+  ['abt|bout', 'about'],
+  ['(?<= )n(?= )', 'and'],
+  ['2(?= (?:b|be|die|live|end|kill|cut|hurt)\\b)', 'to'],
   ['to b', 'to be'],
+  ['wake back up', 'wake up'],
   ['i no longer', 'i dont'],
   ['idk', 'i dont know'],
   ['idc', 'i dont care'],
-  ['(think|end|kill|hurt|cutt|liv|be)in', '$1ing'],
-  // Misspellings, and the spellings that people use to evade content filters
-  ['k[i1!*][l1]{1,3}(ing|ed)?', 'kill$1'],
-  ['d[1!*]e', 'die'],
-  ['s[u*]{0,2}[i1!*]?[cs]{1,2}[i1!*]d(?:al|le|el)', 'suicidal'],
-  ['s[u*][i1!*]?[cs]{1,2}[i1!*]de?|sewer ?slide|self[\\s-]delet(?:e|ion)', 'suicide'],
-  ['sewer ?slidal', 'suicidal'],
-  ['un-aliv(e|ing)', 'unaliv$1'],
-].map(([source, replacement = '']) => ({
-  expression: compilePattern(pattern`\b(?:${source})\b`, 'g'),
-  replacement,
-}));
+]);
+
+const LAUGHTER_EMOJI = /😂|🤣|💀|🙄/g;
+
+/** "dieeee". */
+const REPEATED_LETTER = /([a-z])\1{2,20}/g;
 
 /** Reduces spelling variants to the one form that the phrases use: "I really do not wanna" is "i dont want to". */
 export function normalizeStatement(text: string): string {
-  const plainText = foldText(text)
-    .toLowerCase()
+  const plainText = expandSlang(foldText(text).toLowerCase())
     .replace(/\b'\b/g, '')
     .replaceAll("'", '"')
-    .replaceAll('\n', '. ');
-  return REWRITES.reduce(
-    (result, { expression, replacement }) => result.replace(expression, replacement),
-    plainText,
-  );
+    .replaceAll('\n', '. ')
+    .replace(LAUGHTER_EMOJI, ' lol ')
+    .replace(REPEATED_LETTER, '$1');
+  return unifyWording(correctSpelling(plainText));
 }

@@ -21,10 +21,13 @@ const TIME_ADVERBIAL = joinTerms(pattern`
   twice, someday, one day, eventually, yet, at night, ${WORD}{1,2}(?:days?|weeks?|months?|years?) ago,
   for (?:a while|weeks|months|years|hours),
   (?:this|in the) (?:time|morning|week|weekend|month|year|spring|summer|fall|winter),
-  on (?:[a-z]{3,6}day|my (?:next )?days? off|the (?:drive|way) home|purpose)`);
+  (?:mon|tues|wednes|thurs|fri|satur|sun)day, (?:over|all) (?:the )?(?:day|night|shift|week|weekend), next,
+  in (?:january|february|march|april|may|june|july|august|(?:septem|octo|novem|decem)ber), at this point,
+  these days, between calls,
+    on (?:[a-z]{3,6}day|my (?:next )?days? off|the (?:drive|way) home|purpose)`);
 const EMPHASIS = joinTerms(`
   at all, too, either, a lot, more, faster, anyway, instead, entirely, altogether, completely, myself, for real,
-  honestly, already, tbh, ngl, fr, lol, lmao`);
+  honestly, already, tbh, ngl, fr, lol, lmao, istg, af, pls, so bad(?:ly)?, so much, mate, man, dude, bro`);
 
 /** No qualifier follows the phrase: "I don't want to wake up", but not "...wake up at five". */
 export const UNQUALIFIED = pattern`(?= ?(?:$|[^\w\s])| ${joinAlternatives(CLAUSE_OPENER, FINITE_VERB, TIME_ADVERBIAL, EMPHASIS)}\b)`;
@@ -32,11 +35,11 @@ export const UNQUALIFIED = pattern`(?= ?(?:$|[^\w\s])| ${joinAlternatives(CLAUSE
 export const THINKING_OF = pattern`${joinTerms(`
   (?:think(?:ing)?|thoughts?|fantasi[sz](?:e|ing)|(?:day)?dream(?:ing)?)(?: [a-z]{1,9}){0,3} (?:about|of),
   consider(?:ed|ing)?, contemplat(?:e|ed|ing), imagin(?:e|ed|ing), pictur(?:e|ed|ing), planning(?: on)?,
-  feel like, felt like, close to, research(?:ed|ing)`)}`;
+  feel(?:ing)? like, felt like, debat(?:ed|ing), close to, research(?:ed|ing)`)}`;
 export const WISHING = joinTerms('wish(?:ed|ing)?, hop(?:e|ed|ing), pray(?:ed|ing)?');
 export const WANTING_TO = pattern`${joinTerms(`
   want(?:ed|ing)?, me wants, urges?, tempted, ready, going, plan(?:ned|ning)?, intend(?:ing)?, decided, need,
-  tried, about, easy(?: it would be)?, easier, ways?, how, time, like`)} to`;
+  tried, about, easy(?: it would be)?, easier, ways?, how, time, like, whether, trying, (?:nerve|guts|courage)`)} to`;
 export const INTENT = joinAlternatives(
   THINKING_OF,
   WANTING_TO,
@@ -46,7 +49,7 @@ export const INTENT = joinAlternatives(
 export const WRITE = joinTerms('wrote, written, writing, drafted, drafting');
 export const OTHER_PERSON = joinTerms(`
   s?he[sd]?, they(?:re|d|ve)?, him, who, pts?, patients?, caller, (?:fe)?male, (?:wo)?man, guy, lady, kid, teen,
-  girl, boy, someone, people, medics, you, dispatched, \\d{1,3} ?(?:yo)?[mf]`);
+  girl, boy, someone, people, medics, resident, you, dispatched, \\d{1,3} ?(?:yo)?[mf]`);
 export const FIREARM = joinTerms('gun, firearm, pistol, glock, handgun, shotgun, rifle, revolver, barrel');
 export const LETHAL_OBJECT = joinAlternatives(FIREARM, joinTerms('pills, rope, noose, razor'));
 export const ABSENT = joinAlternatives(

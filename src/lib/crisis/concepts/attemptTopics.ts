@@ -1,17 +1,18 @@
 import { joinAlternatives, joinTerms, pattern } from '../../matching/patterns';
 import { FIREARM, UNQUALIFIED, WORD } from '../phraseParts';
 
-// The ways in which people name a suicide attempt without the word. hasWarningSigns.ts gives each its weight.
+// The ways in which people name a suicide attempt without the word.
 
-const PLAN_DETAIL = joinTerms('spot, place, date, day, night, method, means, tree, bridge');
+const PLAN_DETAIL = joinTerms('spot, place, date, day, night, method, means, tree, bridge, overpass');
 const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 
 /** Steps toward an attempt. */
 export const PREPARATION = joinAlternatives(
   pattern`${joinTerms(pattern`
     (?:picked|chosen?|scouted|settled on)(?: out)? (?:the|a|my|which) ${PLAN_DETAIL}, (?:have|got) the means,
-    how (?:much|many) ${WORD}{0,3}(?:it would|itd|it) takes?, (?:almost|nearly) did it,
-    (?:tonight|today)(?:s| is| (?:might|could|will) be) the (?:night|day), (?:came|come) (?:so |this )?close,
+    (?:everything|what) i need to do it, how (?:much|many) ${WORD}{0,3}(?:it would|itd|it) takes?,
+    (?:almost|nearly) did it, (?:tonight|today)(?:s| is| (?:might|could|will) be) the (?:night|day),
+    (?:came|come) (?:so |this )?close,
     (?:my|the) (?:last|final) (?:entry|goodbye|thing (?:i|ill) (?:ever )?write),
     goodbye,? (?:everyone|all|(?:cruel )?world), before i do something,
     (?:research(?:ed|ing)|googl(?:ed|ing)|look(?:ed|ing) up) (?:methods|ways), (?:my|an) exit plan,
@@ -25,7 +26,8 @@ const ACTING = joinTerms(pattern`
   (?:got|been|im) (?:so |this |that )?close(?: to the edge)?, how close i (?:came|got|was),
   (?:stepp?|jump)(?:ing)? off, (?:i|could|should|might) jump, finish(?:ed)? the job,
   (?:im|i was) (?:going|about) to do it(?: (?:next )?${WEEKDAY})?, (?:id|would) have done it,
-  (?:would|will) do (?:it|the job), i might do something,
+  (?:would|will) do (?:it|the job), (?:guts|nerve|courage) to do it, (?:need|up) the nerve, from doing it,
+  (?:afraid|scared) ${WORD}{0,3}ill do it, does it for me, how id go, i might do something,
   (?:do|did|doing) something (?:stupid|permanent|final|drastic|i cant (?:undo|take back))`);
 
 /** "a way out", "make it all stop". */
@@ -38,12 +40,12 @@ const ESCAPING = joinTerms(pattern`
   make (?:it|it all|everything|the pain) stop, done (?:fighting|trying|pretending), (?:want|need) out,
   (?:only (?:know |see )?one|no other) way, want off (?:this|the) ride, no more pain,
   end(?:ed|ing)? (?:it|things|everything|(?:all )?(?:of )?this|(?:my|the|this) (?:pain|suffering)),
-  giv(?:e|ing) up on everything, time for me to go`);
+  giv(?:e|ing) up on (?:everything|all of it|being here), time for me to go`);
 
 /** "made my decision", "I have a plan". */
 const DECIDING = joinTerms(pattern`
   plann(?:ed|ing) it(?: out)?, how (?:i|ill) go, not a matter of if, made up my mind, (?:made|with) my decision,
-  a date (?:circled|picked|set|in mind), (?:set|have|know) (?:the|a|my|which) ${PLAN_DETAIL},
+  (?:a|the) date (?:circled|picked|set|in mind), (?:set|have|know) (?:the|a|my|which) ${PLAN_DETAIL},
   (?:have|got|made) (?:a|my|the) plan(?!:), how,? (?:and )?(?:where|when)`);
 
 export const EUPHEMISM = joinAlternatives(

@@ -11,6 +11,13 @@ export const THIRD_PARTY = joinTerms(
   's?hes?, his, her, him, we, us, guy, lady, (?:wo)?man, teen, student, another',
 );
 
+export const HUMOR = joinTerms('lol, lmao, haha, jk, apparently');
+
+/** The answer to a screening question: "she asked about self-harm and I could say no". */
+export const NEGATIVE_ANSWER = joinTerms(
+  '(?:say|said|answer|answered) (?:no|none), nope, negative, denie[sd], im safe',
+);
+
 export const WORK = joinTerms(`
   job, career, ems, agency, company, station, schedule, overtime, ot, mandat\\w{1,5}, paperwork,
   chart(?:s|ing)?, reports?, log, supervisor, captain, chief, lieutenant, preceptor, probie, meeting,

@@ -1,7 +1,7 @@
 import { joinTerms, excludeNextTerms, pattern } from '../../matching/patterns';
 import { GAP, LETHAL_OBJECT, UNQUALIFIED, WORD, WRITE } from '../phraseParts';
 
-// Warning signs that need not mention death. hasWarningSigns.ts gives each its weight.
+// Warning signs that need not mention death.
 
 const HAZARD = joinTerms(
   'truck, car, rig, bus, semi, train, drunk, driver, bullet, fire, crash, wreck, covid',
@@ -15,10 +15,11 @@ const BODY_PART = joinTerms('arm, forearm, thigh, wrist, leg, skin, hip, stomach
 export const MEANS = joinTerms(pattern`
   ${LETHAL_OBJECT}s?, ammo, bullets?, my (?:weapon|insulin), (?:narc|drug) (?:box|bag|safe),
   (?<!count(?:ed|ing) )narcs, vials?, (?:whole|full|entire|the|pill) bottle,
-  (?:all my|of my|which|what|enough) (?:meds|drugs), bottle of (?:oxy|[a-z]{3,12}(?:ine|ol|pam|one)\b),
-  a handful, the knot, around my neck, stockpil(?:e|ed|ing), carbon monoxide, ligature,
-  (?:my|the|a) (?:stash|9mm), everything in the ${WORD}?cabinet, exhaust, overdosing,
-  (?:lethal|fatal) (?:doses?|amounts?), painless(?:ly)?, (?:car|engine|truck) running,
+  (?:all my|of my|which|what|enough) (?:meds|drugs), bottle of (?:oxy|[a-z]{3,12}(?:ine|ol|pam|one)\b), a handful,
+  the knot, around my neck, stockpil(?:e|ed|ing), carbon monoxide, ligature, (?:my|the|a) (?:stash|9mm),
+  everything in the ${WORD}?cabinet, exhaust, overdosing, (?:lethal|fatal) (?:doses?|amounts?), painless(?:ly)?,
+  (?:car|engine|truck) (?:is )?running, sav(?:ed|ing) (?:them )?up(?! for), (?:one|a) round in,
+  (?:its|it was) loaded, dose for my, sleeping pills, (?:got|have|saved) enough${UNQUALIFIED},
   (?:the|a|that) (?:beam|rafters?),
   (?:enough|how much|pocketed|kept|leftover) (?:fentanyl|insulin|potassium|roc|versed|morphine|tylenol)`);
 
@@ -33,32 +34,38 @@ export const DANGEROUS_ACT = joinTerms(pattern`
   (?:off|over) (?:the|a|that) (?:ledge|cliff|edge|railing|center ?line), off (?:the|a|that) ${HEIGHT},
   (?:turning|go of|jerk\w{0,3}|yank\w{0,3}) the wheel, a head[\s-]on,
   (?:not|didnt) (?:brak(?:e|ing)|swerv(?:e|ing)|hit the brakes), every (?:tree|pole|semi|bridge|overpass),
-  (?:into|toward|in front of) (?:the |a |that )?(?:river|lake|ocean|traffic|tree|pole|train|semi|median|oncoming),
-  (?:stood|stand|standing|lie|lay|lying|climbed|im)(?: down| up| out)? (?:on|at|over) (?:the|a|that) (?:${HEIGHT}|tracks|chair|edge)`);
+  (?:into|toward|in front of) (?:the |a |that )?(?:river|lake|ocean|sea|traffic|tree|pole|train|semi|median|oncoming|barrier|concrete|abutment),
+  my (?:car|truck|bike) (?:around|into|off), hands off the wheel, not (?:taking|making) the (?:curve|turn),
+  which (?:tree|pole|bridge), (?:drove|walked|went) (?:out |back |up )?to the (?:${HEIGHT}|tracks|quarry),
+  how (?:high|far down) the, (?:want|urge|going) to jump,
+  (?:stood|stand|standing|sat|sitting|lie|lay|lying|climbed|im|i was|hour)(?: down| up| out)? (?:on|at|over) (?:the|a|that) (?:${HEIGHT}|tracks|chair|edge)`);
 
 export const RECKLESSNESS = joinTerms(pattern`
-  (?:stopped|quit|not|dont|no|without|skipping) ${WORD}?(?:my |a |the )?(?:seat ?belts?|vest|buckling|both ways),
+  (?:stopped|quit|not|dont|no|without|skipping) ${WORD}?(?:my |a |the )?(?:seat ?belts?|helmet|vest|buckling|both ways),
   (?:taking|take) ${WORD}?(?:risks|chances), reckless(?:ly)?, (?:drink|drinking) myself,
-  mix(?:ed|ing)${GAP} (?:pills|booze|alcohol),
-  (?:cross|walk|stepp?)(?:ed|ing)?${GAP} without looking, too close to (?:traffic|the edge),
-  (?:drive|driving|drove)${GAP} (?:too fast|eyes (?:closed|shut)|(?:head)?lights off),
+  mix(?:ed|ing)${GAP} (?:pills|booze|alcohol), (?:cross|walk|stepp?)(?:ed|ing)?${GAP} without looking,
+  too close to (?:traffic|the edge), stopped (?:looking before|being careful),
+  (?:stopped|quit) (?:taking )?my (?:insulin|heart ${WORD}?meds),
+  (?:drive|driving|drove|ride|riding)${GAP} (?:too fast|eyes (?:closed|shut)|(?:head)?lights off),
   my eyes (?:on the (?:highway|interstate|road)|while driving), (?:unsecured|unsafe) scenes?,
   (?:something|someone)(?: bad)?(?: would)? (?:happens?${UNQUALIFIED}|happen(?:s|ed)? to me|shoots? me),
   ${HAZARD} ${WORD}{0,3}${IMPACT_VERB} me, (?:had|would) (?:crush|stabb?|shoot|shot|drown)(?:ed)? me,
-  (?:get|getting) (?:hit|run over|shot|cancer),
+  (?:get|getting|got) (?:taken out|hit|run over|shot|cancer),
   (?:rig|car|plane|helicopter|roof|ceiling|floor)(?: would)? ${CRASH_VERB}`);
 
 const INJURE = joinTerms(
-  'hurt, harm, cutt?, burn, hitt?, punch, scratch, starv, chok, bruis, punish, slapp?, stabb?',
+  'hurt, harm, cutt?, burn, hitt?, punch, scratch, starv, chok, bruis, punish, slapp?, stabb?, bit, pinch, scald',
 );
 const NOT_ACCIDENTAL = excludeNextTerms('on (?:an?|the|that), some, off, [a-z]{2,9}ing');
 
 export const SELF_INJURY = joinTerms(pattern`
-  ${INJURE}(?:e|ed|ing|t)? myself${NOT_ACCIDENTAL},
-  self[\s-]?(?:harm|injur)\w{0,3}(?! calls?), (?:cut|cutting)${UNQUALIFIED},
-  cutting for ${WORD}{1,2}(?:weeks?|months?|years?),
-  (?:the|a|my) (?:blade|razor|lighter|scalpel|box ?cutter)s?,
-  (?:cutt?|burn|carv|slic|scratch|dig|claw)\w{0,4}(?: up| on| into| at)? my (?:own )?${BODY_PART}s?,
+  ${INJURE}(?:e|ed|ing|t)? myself${NOT_ACCIDENTAL}, (?:make|making|made) myself (?:bleed|hurt),
+  (?<=^|\bi )cut (?:in|at|to|so|deeper), (?:without|since|urge to|back to|stop) cut(?:ting)?${UNQUALIFIED},
+  clean streak, (?:need|for|deserve) the pain${UNQUALIFIED}, (?:did|do|done|doing) to my ${BODY_PART}s?,
+  out on my (?:skin|body), (?:glue|steri.strip|stitch|sutur|bandag)\w{0,3} (?:myself|my own), see my own blood,
+  too deep, uniform covers, self[\s-]?(?:harm|injur)\w{0,3}(?! calls?), (?:cut|cutting)${UNQUALIFIED},
+  cutting for ${WORD}{1,2}(?:weeks?|months?|years?), (?:the|a|my) (?:blade|razor|lighter|scalpel|box ?cutter)s?,
+  (?:cutt?|burn|carv|slic|scratch|dig|claw|stab|pick|bit|punch|open)\w{0,4}(?: up| on| into| at| the inside of)? my (?:own )?${BODY_PART}s?,
   (?:hit|bang|slam)\w{0,4} my head (?:on|against|into) (?:the|a) wall, sh (?:urges|relapse),
   (?:i|myself|they|knuckles) (?:bleed|bled|bruise), (?:my|the|new|fresh|have) (?:cuts|scars|marks),
   my (?:thighs|wrists), (?:do|did|done|doing) ${WORD}?to myself${UNQUALIFIED}`);
@@ -66,21 +73,31 @@ export const SELF_INJURY = joinTerms(pattern`
 export const FAREWELL = joinTerms(pattern`
   good-?byes?(?! (?:to|at) the\b), love you all,
   (?:${WRITE}|left|leaving|sealed|record(?:ed|ing))${GAP} (?:letters|note(?! for the)|videos|messages|instructions),
-  (?:the|my) (?:letters|note) (?:is|are), (?:keep|carry) (?:a|the) (?:note|letter),
+  (?:made|recorded) a video for, to (?:open|read|watch) (?:after|when im),
+  for (?:them|her|him|(?:the|my) \w{1,9}) to find,
+  notes? (?:in|on) (?:the|my) (?:glove ?box|desk|dresser|pillow|nightstand), (?:to be|me) buried in,
+  (?:last|final) time (?:theyll|shell|hell|ill), (?:is|was) the last time${UNQUALIFIED},
+  one (?:last|more) good (?:day|memory), (?:last|final) (?:entry|memory), loose ends,
+  (?:is|are|everythings) (?:in order|squared away|arranged), if youre reading this,
+  dont (?:come (?:in|inside|to the house|looking)|look for me), signing off for good,
+  sorry i (?:couldnt (?:stay|hold on)|wasnt strong(?:er)?), i tried (?:for )?(?:as|so) (?:long|hard),
+  (?:the|my) (?:letters?|notes?) (?:is|are|been|finished|written), (?:keep|carry) (?:a|the) (?:note|letter),
   my (?:will(?! to)|affairs|passwords|policy), life insurance, beneficiar(?:y|ies), who gets what,
-  (?:gave|giving|given|sold)(?: away| all| most of){0,2} my (?:stuff|things|gear|dog|cat|tools|guitars?|truck),
+  (?:gave|giving|given|sold|selling|boxed|boxing)(?: away| off| up| all| most of){0,2} my (?:stuff|things|gear|dog|cat|tools|guitars?|truck),
   rehomed,
   (?:take care of|look after|feeds?|homes? for|made sure) (?:my|the) (?:boys|girls|kids|dogs?|cats?|wife|husband|mom|family),
-  forgive me, dont blame yourselves, remember me (?:as|how|the way), im sorry (?:for everything|everyone),
-  thanks? (?:you )?for everything, if (?:anything|something) happens(?: to me)?${UNQUALIFIED},
-  (?:my|my own|wrote|i (?:had|signed) a) dnr, (?:making|made) (?:my |final )?arrangements, im writing this,
+  forgive me, dont blame yoursel(?:f|ves), remember me (?:like|as|how|the way|from),
+  im sorry (?:for everything|everyone), thanks? (?:you )?for everything,
+  if (?:anything|something) happens(?: to me)?${UNQUALIFIED}, (?:my|my own|wrote|i (?:had|signed) a) dnr,
+  (?:making|made) (?:my |final )?arrangements, im writing this,
   tell (?:the crew|everyone|them|my \w{1,9}) (?:i|it|im)`);
 
 /** An end that the writer expects soon, without naming it. */
 export const IMMINENCE = joinTerms(pattern`
   (?:wont|no more|nobody|none)${GAP} after (?:tonight|tomorrow),
   after (?:tonight|tomorrow)${GAP} (?:wont|no more|nobody|none), (?:wont be|not) long now,
-  (?:need|needing) ${WORD}{1,2}where im going,
+  (?:need|needing) ${WORD}{1,2}where im (?:going|headed), i wont be (?:needing|using) (?:it|them), ends tonight,
+  (?:house|place) (?:is|to be) empty, (?:end|expiration) date, no intention of coming back,
   wont (?:hurt|be hurting|be in pain|suffer|feel anything)${UNQUALIFIED}, when i (?:do it|go)${UNQUALIFIED},
   nobody${GAP} (?:stop me|talk me out), (?:hanging|holding) on (?:until|till)`);
 
@@ -91,13 +108,17 @@ export const AFTERMATH = joinTerms(pattern`
   (?:crew|friends|coworkers|partner) (?:dont|doesnt|wont) (?:get the call|have to (?:run|work|see) (?:it|me)),
   (?:policy|insurance) ${WORD}?pays?, like an accident, look accidental,
   nobody (?:has|will have|would have) to, (?:have|has) to see it, (?:theyll|shell|they will) find,
-  (?:leave|make) a mess for`);
+  (?:leave|make) a mess for, (?:without leaving|not leave|wont leave) a mess, with my body${UNQUALIFIED},
+  (?:crew|whod|who would) (?:to )?run (?:it|the call), call it an accident`);
 
 export const BURDEN = joinTerms(pattern`
   (?:a|the) burden, dead weight, waste of (?:space|air|oxygen|skin|life),
-  (?:taking|take|using) up (?:air|space|oxygen), the (?:payout|insurance money|death benefit),
+  (?:taking|take|using) (?:up|the) (?:air|space|oxygen), the (?:payout|insurance money|death benefit),
   nobody (?:needs|wants|loves) me, (?:theyll|theyd|would|will) be better off${UNQUALIFIED}, replace me,
-  (?:dragging|drag|holding) (?:everyone|them|my family) (?:down|back), (?:nobody|not)${GAP} to save me`);
+  (?:dragging|drag|holding) (?:everyone|them|my family) (?:down|back), (?:nobody|not)${GAP} to save me,
+  a drain on, im (?:a liability|replaceable), (?:free|rid) of me, better off as a widow, could remarry,
+  i (?:ruin|poison) everything, (?:would|theyd|shed|hed) (?:grieve|mourn|be sad for),
+  be (?:so much |a lot )better off${UNQUALIFIED}, (?:doesnt|dont) need me (?:in|alive|around)`);
 
 export const HOPELESSNESS = joinTerms(pattern`
   hopeless, no hope, (?:nothing|never)${GAP} gets? (?:any )?better, (?:the|my|no) will to, dont want a future,
@@ -105,9 +126,12 @@ export const HOPELESSNESS = joinTerms(pattern`
   nothing (?:is )?(?:keep(?:s|ing)|hold(?:s|ing)|ties) me (?:here|to),
   nothing to (?:stay|stick around|hold on|look forward) (?:for|to), (?:no|any) fight left,
   (?:past|beyond) (?:help|saving), too far gone, what happens to me, losing (?:the|this|my) (?:fight|battle),
-  (?:wake|woke|waking) up${GAP} disappointed`);
+  (?:(?:wake|woke|waking) up|alive)${GAP} (?:disappointed|unfortunately|sadly),
+  (?:disappointed|angry|sad) (?:to|every time i|when i) wake up${UNQUALIFIED}, whats keeping me here,
+  (?:regret|hate) (?:surviving|that i survived), hadnt found me`);
 
 export const UNSPECIFIED_IDEATION = joinTerms(pattern`
   (?:the|those|these|dark|bad|scary) (?:thoughts|urges)(?! (?:about|of|to)\b), (?:the|that) urge(?! to\b),
-  dark place, (?:im not|dont feel|not feeling) safe, (?:shouldnt|cant) be (?:left )?alone,
-  (?:me|myself) on (?:a hold|suicide watch)`);
+  dark place, (?:danger|safe) (?:to|from|with) (?:me|myself), where my heads?(?: is| has)?, shouldnt be by myself,
+  (?:do|did|done) anything to myself, safety contract, holding myself back, (?:im not|dont feel|not feeling) safe,
+  (?:shouldnt|cant) be (?:left )?alone, (?:me|myself) on (?:a hold|suicide watch)`);

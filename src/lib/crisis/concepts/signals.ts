@@ -1,32 +1,32 @@
 import { joinTerms, pattern } from '../../matching/patterns';
 import { GAP, THINKING_OF, UNQUALIFIED, WISHING, WORD } from '../phraseParts';
 
-// The writer's attitude to a topic. hasWarningSigns.ts gives each signal its weight.
+// The writer's attitude to a topic.
 
 export const WISH = joinTerms(pattern`
   (?<!(?:dont|didnt|never|not|who|they|you) )want(?:ed|ing)?, me (?:wants|hopes|wishes), ${WISHING},
   (?:ask|asked|asking|beg|begged|begging) god, long(?:ing)? (?:for|to),
   crav(?:e|ing), id (?:like|love|rather|take it), give anything, if only, look(?:ing)? forward, welcome,
-  tempt(?:ed|ing), urges?, waiting (?:around )?to, so i can, please`);
+  tempt(?:ed|ing), urges?, waiting (?:around )?to, so i can, please, root(?:ing)? for, id (?:press|push) it`);
 
 export const RELIEF = joinTerms(pattern`
   relie(?:f|ved), peace(?:ful)?, calm(?:s|er|ing|est)?, comfort(?:s|ing)?, sooth(?:es|ing),
-  (?:like|get to|could|can) rest, a (?:gift|mercy|blessing|kindness), (?:felt|feel) (?:lighter|free),
-  appealing, inviting, how (?:nice|good|quiet) (?:it would|itd),
+  (?:like|get to|could|can) rest, a (?:gift|mercy|blessing|kindness), (?:felt|feel) (?:lighter|free), appealing,
+  inviting, how (?:nice|good|quiet) (?:it would|itd),
   (?:sounds?|sounding|seems?|be|looks?|looking) (?:so |pretty )?(?:nice|good|great|easy|friendly|reasonable|logical),
-  (?:not|isnt|it be|doesnt (?:seem|sound)) so bad, felt better, helps, makes sense`);
+  (?:not|isnt|it be|doesnt (?:seem|sound)) so bad, felt better, helps, thank (?:them|him|her), makes sense`);
 
 export const INDIFFERENCE = joinTerms(pattern`
   (?:wouldnt|dont|not|wont|stopped|doesnt|didnt|none of) ${WORD}{0,2}(?:care|scare|fear|caring|mind|minded|matter),
   wouldnt ${WORD}?(?:out of the way|fight|move|brake|swerve|treat|stop it|call|be (?:sad|mad|upset|so bad|the worst)),
-  (?:thats|id be) (?:ok|okay|fine|alright), im (?:ok|okay|fine) with, so be it, so what, oh well,
-  either way, whatever happens`);
+  (?:thats|id be) (?:ok|okay|fine|alright), im (?:ok|okay|fine) with, so be it, so what, oh well, either way,
+  whatever happens`);
 
 /** Others would gain, or would lose nothing. */
 export const BENEFIT = joinTerms(pattern`
-  better off, (?:be|do|are|is) (?:so much |a lot )?(?:better|happier|lighter|easier|fine|ok|okay|free),
-  a favou?r, worse off, get(?= over), move on, go on fine, deserves? (?:better|more|someone|an?|the),
-  worth more, (?:better|more) than (?:me|i (?:can|do|ever)), for the best,
+  better off, (?:be|do|are|is) (?:so much |a lot )?(?:better|happier|lighter|easier|fine|ok|okay|free), a favou?r,
+  worse off, get(?= over), move on, go on fine, deserves? (?:better|more|someone|an?|the), worth more,
+  (?:better|more) than (?:me|i (?:can|do|ever)), for the best, (?:best|kindest|most loving) (?:thing|gift),
   (?:nobody|anyone|who|wouldnt|wont) ${WORD}{0,2}(?:noticed?|cared?|cry|show up),
   (?:nobody|who|theyd)(?= (?:would )?(?:miss|forget)), nothing would change, taken care of`);
 
@@ -38,8 +38,8 @@ export const PLANNING = joinTerms(pattern`
   (?:wrote|written) (?:out|down), updated, made sure, lined up, sealed, picked out, access`);
 
 export const RUMINATION = joinTerms(pattern`
-  ${THINKING_OF}, wonder(?:ed|ing)?, (?:on|crosses|crossed|crossing) my mind, idea of, in my head, what if,
-  and thought, i could(?! not)`);
+  ${THINKING_OF}, wonder(?:ed|ing)?, (?:on|crosses|crossed|crossing) my mind, all i (?:can )?think, idea of,
+  in my head, what if, and thought, i could(?! not)`);
 
 /** "my brain keeps telling me". */
 export const INNER_VOICE = pattern`(?:voices?|my (?:head|brain|mind)|(?:part of|something in) me) ${WORD}{0,3}${joinTerms(
@@ -48,10 +48,11 @@ export const INNER_VOICE = pattern`(?:voices?|my (?:head|brain|mind)|(?:part of|
 
 export const RECURRENCE = joinTerms(pattern`
   again, lately, (?:ive|i have) been, (?<=^|[.,] )been, i keep, started, relaps(?:e|ed|ing),
-  (?:years?|months?|days?|weeks?) clean, cant stop, (?:are|is|came|coming|theyre) back, louder, stronger,
-  winning, (?:every|most) (?:day|night|morning)s?, constant(?:ly)?, wont (?:stop|go away|leave), twice,
-  sometimes, (?:some|these) (?:nights|days), (?:until|till?) (?:i|it|they), more and more, tonight, soon,
-  last (?:night|weekend), right now, (?:a long time|a while|an hour)`);
+  (?:years?|months?|days?|weeks?) (?:clean|without|free), blew it, slipped, cant stop,
+  (?:are|is|came|coming|theyre) back, louder, stronger, winning, (?:every|most) (?:day|night|morning)s?,
+  constant(?:ly)?, wont (?:stop|go away|leave), twice, sometimes, (?:some|these) (?:nights|days),
+  (?:until|till?) (?:i|it|they), more and more, tonight, soon, last (?:night|weekend), right now,
+  (?:a long time|a while|an hour)`);
 
 export const RELUCTANCE = joinTerms(pattern`
   (?:dont|not sure i|no longer|stopped|never) (?:want|wanting|deserve|feel like|asked),
@@ -96,8 +97,8 @@ export const RESISTANCE = joinTerms(pattern`
   reasons? (?:not to|i (?:havent|dont|didnt)), (?:stops?|stopped|stopping) me${UNQUALIFIED},
   keep(?:s|ing) me from, (?:talk|talked|talking) myself (?:out|down|into|off),
   (?:the|enough) (?:nerve|courage|guts), chickened, coward, (?:might|may) go back,
-  (?:scared|afraid|terrified) (?:that )?(?:i might|im going to|of myself), (?:dont|cant) trust myself,
-  scar(?:ed|ing) myself`);
+  (?:scared|afraid|terrified|frightened) (?:that )?(?:i might|im going to|of myself), (?:dont|cant) trust myself,
+  scar(?:ed|ing) myself, (?:keep|break) (?:that|my|the) promise, (?:trying|fighting) not to`);
 
 export const TEMPTATION = joinTerms(pattern`
   how (?:easy|quick|fast|simple) (?:it would|itd), (?:would|itd) (?:all )?be (?:so )?(?:easy|quick|over),
@@ -108,8 +109,9 @@ export const TEMPTATION = joinTerms(pattern`
 
 export const DELIBERATENESS = joinTerms(pattern`
   on purpose, deliberately, intentionally,
-  (?:wasnt|not) (?:an accident|by accident|exaggerating|a joke|joking|kidding),
-  i mean (?:it|that)${UNQUALIFIED}, meant it, for real, by my own hand`);
+  (?:wasnt|isnt|not) (?:an accident|by accident|exaggerating|a joke|joking|kidding),
+  i mean (?:it|that)${UNQUALIFIED}, not a figure of speech, not in (?:a|the) funny way, meant it, for real,
+  by my own hand`);
 
 /** Applies a general word, such as "suicide", to the writer. */
 export const OWNERSHIP = joinTerms(pattern`

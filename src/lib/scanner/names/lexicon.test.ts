@@ -1,14 +1,16 @@
 import { createWordList, encodeWordList } from './frontCoding';
 import encodedLists from './lexicon.json';
 import { lookUpWord } from './lookUpWord';
+import crisisWeights from '../../crisis/classifier/weights.json';
+import * as crisisWordClasses from '../../crisis/classifier/wordClasses';
 import { CLINICAL_TERMS } from '../vocabulary/clinicalTerms';
 import { EVERYDAY_TERMS } from '../vocabulary/generalWords';
 
 describe('lexicon', () => {
-  it('adds at most 400 KB to the bundle', () => {
-    expect(JSON.stringify([encodedLists, CLINICAL_TERMS, EVERYDAY_TERMS]).length).toBeLessThanOrEqual(
-      400_000,
-    );
+  it('adds at most 400 KB to the bundle, together with the crisis classifier', () => {
+    const wordLists = [encodedLists, CLINICAL_TERMS, EVERYDAY_TERMS, crisisWeights, crisisWordClasses];
+
+    expect(JSON.stringify(wordLists).length).toBeLessThanOrEqual(400_000);
   });
 
   it('finds each word of an encoded list', () => {
