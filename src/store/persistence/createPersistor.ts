@@ -28,8 +28,11 @@ interface PersistorOptions {
  * has one fixed storage key and writes the initial state over the stored state after a failed read.
  */
 export function createPersistor({ storage, userId, getState, onWriteSettled }: PersistorOptions): Persistor {
+  const pendingSliceNames = new Set<PersistedSliceName>();
   const failedSliceNames = new Set<PersistedSliceName>();
   const writers = new Map(PERSISTED_SLICE_NAMES.map((sliceName) => [sliceName, createWriter(sliceName)]));
+  // redux-persist's `throttle` option uses an interval that cannot be cancelled.
+  let throttleTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
   function createWriter(sliceName: PersistedSliceName): Persistoid {
@@ -46,22 +49,31 @@ export function createPersistor({ storage, userId, getState, onWriteSettled }: P
       onWriteSettled(failedSliceNames.size > 0);
     }
 
-    const config = buildPersistConfig({ ...storage, setItem }, userId, sliceName);
-    return createPersistoid({ ...config, throttle: WRITE_THROTTLE_MS });
+    return createPersistoid(buildPersistConfig({ ...storage, setItem }, userId, sliceName));
   }
 
-  function scheduleWrite(sliceName: PersistedSliceName): void {
-    writers.get(sliceName)?.update(buildStoredSlice(getState(), sliceName));
+  async function writePendingSlices(): Promise<void> {
+    clearTimeout(throttleTimer);
+    throttleTimer = undefined;
+    for (const sliceName of pendingSliceNames) {
+      writers.get(sliceName)?.update(buildStoredSlice(getState(), sliceName));
+    }
+    pendingSliceNames.clear();
+    await Promise.all([...writers.values()].map((writer) => writer.flush()));
   }
 
   return {
-    scheduleWrite,
-    async flush() {
-      failedSliceNames.forEach(scheduleWrite);
-      await Promise.all([...writers.values()].map((writer) => writer.flush()));
+    scheduleWrite(sliceName) {
+      pendingSliceNames.add(sliceName);
+      throttleTimer ??= setTimeout(writePendingSlices, WRITE_THROTTLE_MS);
+    },
+    flush() {
+      failedSliceNames.forEach((sliceName) => pendingSliceNames.add(sliceName));
+      return writePendingSlices();
     },
     stop() {
       isStopped = true;
+      clearTimeout(throttleTimer);
     },
   };
 }
