@@ -75,8 +75,9 @@ def create_community(
     db.session.flush()
     db.session.add(Channel(id=community.id, community_id=community.id))
     db.session.add(Membership(community_id=community.id, user_id=user_id, joined_at=now))
+    view = get_community(user_id, community.id)
     db.session.commit()
-    return get_community(user_id, community.id)
+    return view
 
 
 def update_community(user_id: UUID, community_id: UUID, name: str, kind: CommunityKind) -> CommunityView:
