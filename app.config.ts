@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.tailboard';
 /** Both stores require a higher number for each upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 // Expo does not transpile the modules that this file imports, so these repeat src/constants/colors.ts.
 const DARK_BACKGROUND_COLOR = '#141D1F';
 const LIGHT_PRIMARY_COLOR = '#14706B';
