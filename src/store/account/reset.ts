@@ -55,8 +55,12 @@ async function readRowsIndividually(
   tables: RecordTables,
   references: RecordReference[],
 ): Promise<RecordRow[]> {
-  const results = await Promise.allSettled(references.map((reference) => tables.readRows([reference])));
-  return results.flatMap((result) => (result.status === 'fulfilled' ? [...result.value.values()] : []));
+  const rows: RecordRow[] = [];
+  for (const reference of references) {
+    const rowsByKey = await tables.readRows([reference]).catch(() => null);
+    rows.push(...(rowsByKey?.values() ?? []));
+  }
+  return rows;
 }
 
 async function buildResetPlan(services: Services, userId: string): Promise<ResetPlan> {
