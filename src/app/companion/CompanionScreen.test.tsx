@@ -10,6 +10,7 @@ import { selectUnsyncedCounts } from '@/store/session/selectors';
 import { pressButton } from '@test/actions/presses';
 import { buildCall } from '@test/factories/records';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
+import { installFakeClock } from '@test/fakes/fakeClock';
 import { renderApp } from '@test/render/renderApp';
 import {
   buildAiMessage,
@@ -198,22 +199,27 @@ describe('Companion', () => {
     expect(screen.getByText(CRISIS_TITLE)).toBeOnTheScreen();
   });
 
-  it('shows crisis resources while the identifier review holds the message', async () => {
-    await openConversation();
+  describe('crisis language beside an identifier', () => {
+    // The text stays in the composer, whose debounced match would otherwise set state after the test has ended.
+    installFakeClock();
 
-    await sendCompanionText(`Since 03:15 ${CRISIS_TEXT}`);
+    it('shows crisis resources while the identifier review holds the message', async () => {
+      await openConversation();
 
-    expect(await screen.findByText('Possible patient info')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
-  });
+      await sendCompanionText(`Since 03:15 ${CRISIS_TEXT}`);
 
-  it('hides the identifier review while Crisis Resources is open', async () => {
-    await openConversation();
-    await sendCompanionText(`Since 03:15 ${CRISIS_TEXT}`);
+      expect(await screen.findByText('Possible patient info')).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: 'Call 988' })).toBeOnTheScreen();
+    });
 
-    await pressButton('More crisis resources');
+    it('hides the identifier review while Crisis Resources is open', async () => {
+      await openConversation();
+      await sendCompanionText(`Since 03:15 ${CRISIS_TEXT}`);
 
-    expect(screen.queryByText('Possible patient info')).toBeNull();
+      await pressButton('More crisis resources');
+
+      expect(screen.queryByText('Possible patient info')).toBeNull();
+    });
   });
 
   it('shows crisis resources for text that is too long to send', async () => {
