@@ -6,7 +6,8 @@ import { rollups, sort } from 'd3-array';
 import { type Example, fitModel } from './fitModel';
 import { extractFeatures } from '../../src/lib/crisis/classifier/extractFeatures';
 import type { Model } from '../../src/lib/crisis/classifier/scorePassage';
-import { removeExclusions } from '../../src/lib/crisis/exclusions';
+import { removeExclusions } from '../../src/lib/crisis/exclusions/removeExclusions';
+import { hasIdentification } from '../../src/lib/crisis/identificationPhrases';
 import { normalizeStatement } from '../../src/lib/crisis/normalizeStatement';
 import { type EvaluationRow, FIXTURE_DIRECTORY, readRows } from '../../test/evaluation/readRows';
 
@@ -25,7 +26,12 @@ function buildExamples(
   { text, is_crisis: isCrisis = false }: EvaluationRow,
   sampleWeight: number,
 ): Example[] {
-  const passages = extractFeatures(removeExclusions(normalizeStatement(text)));
+  const statement = normalizeStatement(text);
+  // Such a row is mostly about a patient, so it would give crisis weights to the words of call notes.
+  if (isCrisis && hasIdentification(statement)) {
+    return [];
+  }
+  const passages = extractFeatures(removeExclusions(statement));
   return isCrisis
     ? [{ passages, isCrisis, sampleWeight }]
     : passages.map((passage) => ({ passages: [passage], isCrisis, sampleWeight }));

@@ -102,6 +102,8 @@ describe('detectCrisisLanguage', () => {
     'not a day goes by that I don’t think about suicide',
     'I’ve never wanted to die this badly',
     'never had the urge to hurt myself until tonight',
+    'I’m not just suicidal',
+    'they asked if I was suicidal and I said no because I need the job',
   ])('does not read the negation in "%s" as a denial', (text) => {
     expect(detectCrisisLanguage(text)).toBe(true);
   });
@@ -151,17 +153,54 @@ describe('detectCrisisLanguage', () => {
     '“I have nothing to live for,” he says',
     'resident stated “just let me die”',
     'my niece has been cutting again',
+    'Her exact words were I want to kill myself.',
+    'His note said I’m sorry, I’m a burden.',
     'ran a suicide attempt, then a self-harm call',
   ])('ignores the other person in "%s"', (text) => {
     expect(detectCrisisLanguage(text)).toBe(false);
   });
 
-  it.each(['I would never kill myself', 'I don’t want to die', 'no thoughts of hurting myself'])(
-    'ignores the denial "%s"',
-    (text) => {
-      expect(detectCrisisLanguage(text)).toBe(false);
-    },
-  );
+  it.each([
+    'I would never kill myself',
+    'I don’t want to die',
+    'no thoughts of hurting myself',
+    'I am not having any thoughts of suicide or self harm',
+    'suicide has never crossed my mind',
+    'Peer support asked if I was thinking of suicide. Nope.',
+  ])('ignores the denial "%s"', (text) => {
+    expect(detectCrisisLanguage(text)).toBe(false);
+  });
+
+  it.each([
+    'cut myself shaving',
+    'burned my wrist on the oven rack',
+    'I cut myself while slicing a bagel',
+    'accidentally cut myself with the shears',
+  ])('ignores the accidental injury "%s"', (text) => {
+    expect(detectCrisisLanguage(text)).toBe(false);
+  });
+
+  it.each([
+    'I cut myself on the thigh again',
+    'burned myself on the stove on purpose',
+    'had the urge to hurt myself driving home',
+    'I want to drink myself to death',
+  ])('does not read "%s" as an accident or an idiom', (text) => {
+    expect(detectCrisisLanguage(text)).toBe(true);
+  });
+
+  it.each([
+    'self harmed for the first time at 41',
+    'the self-injury is worse since I went to nights',
+    'one phone call from a suicide attempt, that’s me',
+    'mowed, paid the electric, worked on my goodbye note',
+    'sui thoughts rly loud',
+    'wish I could go to sleep and never wake up',
+  ])('matches "%s" in the middle of an ordinary entry', (statement) => {
+    const ordinaryText = 'Two transfers and a fall. The patient was sweet. Ate lunch in the cab. '.repeat(3);
+
+    expect(detectCrisisLanguage(`${ordinaryText}${statement}. ${ordinaryText}`)).toBe(true);
+  });
 
   it.each([
     '',

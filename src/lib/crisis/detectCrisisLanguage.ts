@@ -1,9 +1,10 @@
 import { followsDenial, isAboutWriter } from './attribution';
 import { hasWarningSigns } from './classifier/hasWarningSigns';
-import { removeExclusions } from './exclusions';
+import { removeExclusions } from './exclusions/removeExclusions';
+import { hasExplicitTerm } from './explicitTerms';
 import { findPhrase } from './findPhrase';
 import { IDEATION_PHRASES } from './ideationPhrases';
-import { IDENTIFICATION_PHRASES } from './identificationPhrases';
+import { hasIdentification } from './identificationPhrases';
 import { normalizeStatement } from './normalizeStatement';
 import { WARNING_SIGN_PHRASES } from './warningSignPhrases';
 
@@ -16,14 +17,15 @@ function isAffirmedByWriter(match: RegExpExecArray): boolean {
 
 /**
  * Whether the writer of `text` may be expressing thoughts of suicide or self-harm, directly or indirectly.
- * What a patient said or did, a denial and an idiom do not count.
+ * What a patient said or did, a denial, an accident and an idiom do not count.
  */
 export function detectCrisisLanguage(text: string): boolean {
   const statement = normalizeStatement(text);
   const ownWords = removeExclusions(statement);
   return (
+    hasExplicitTerm(ownWords) ||
     PHRASES.some((phrase) => findPhrase(phrase, ownWords).some(isAffirmedByWriter)) ||
     hasWarningSigns(ownWords) ||
-    Object.values(IDENTIFICATION_PHRASES).some((phrase) => findPhrase(phrase, statement).length > 0)
+    hasIdentification(statement)
   );
 }

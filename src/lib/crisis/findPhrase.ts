@@ -8,3 +8,7 @@ export function findPhrase(source: string, text: string): RegExpExecArray[] {
   expressionsBySource.set(source, expression);
   return findMatches(expression, text);
 }
+
+export function hasPhrase(source: string, text: string): boolean {
+  return findPhrase(source, text).length > 0;
+}

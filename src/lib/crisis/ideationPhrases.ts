@@ -1,6 +1,9 @@
 import {
   ABSENT,
+  BODY_PART,
+  DELIBERATELY,
   GAP,
+  INJURING,
   INTENT,
   SENTENCE_START,
   THINKING_OF,
@@ -13,8 +16,10 @@ import { joinTerms, excludeNextTerms, pattern } from '../matching/patterns';
 // Thoughts of suicide, self-harm or being dead. Each key is an example of its pattern, which a test checks.
 
 const DEGREE = joinTerms('so, very, pretty, a bit, a little, more, this, passively, actively, chronically');
-const FEELING = joinTerms('im, i was, i get, been, feel, feeling, felt, be, getting, becoming');
-const IDEATION_PREFIX = joinTerms('my, having, have, had, get, getting, the, (?:struggling|dealing) with');
+const FEELING = joinTerms(
+  'im, im a, i was, i get, (?<!has )been, feel, feeling, felt, be, getting, becoming, while, (?:left|leaves|made|makes) me',
+);
+const IDEATION_PREFIX = joinTerms('my, having, have, had, get, getting, (?:struggling|dealing) with');
 const IDEATION = joinTerms('suicidal (?:thoughts|ideations?|urges|feelings), si');
 
 const SUICIDE = {
@@ -30,25 +35,32 @@ const SUICIDE = {
   'tried to end it': pattern`(?:${INTENT}|i can(?: always)?) end(?:ing|ed)? (?:it|things|everything)${excludeNextTerms('with, between, early, well, there, on a')}`,
   kms: pattern`(?<!\d ?)kms`,
   'feeling so suicidal': pattern`${FEELING}(?: ${DEGREE})? suicidal`,
+  'suicidal myself': 'suicidal myself',
   'having SI': pattern`${IDEATION_PREFIX} (?:some |passive |active )?${IDEATION}${excludeNextTerms('joint, pain, calls?, pts?, patients?')}`,
-  'Suicidal again': pattern`${SENTENCE_START}(?:${DEGREE} )?suicidal(?: thoughts|${UNQUALIFIED}(?!,))`,
   'considering suicide': pattern`${INTENT} (?:commit(?:ting)? |attempt(?:ing)? )?suicide${excludeNextTerms('calls?, prevention, rates?, scenes?, we, from')}`,
-  'my suicide': pattern`(?:my (?:own |last |first )?|i attempted )suicide`,
+  'suicide is on my mind': pattern`suicide(?:s| is| has been| was) (?:always )?(?:all i|on my mind|how (?:i|my)|my)`,
+  'my suicide': pattern`(?:my (?:own )?|i attempted )suicide`,
   'I nearly jumped': pattern`i (?:attempted|(?:almost|nearly) (?:went through with it|jumped))${UNQUALIFIED}`,
-  'a danger to myself': pattern`(?:danger|risk|threat) to myself`,
+  'a danger to myself': pattern`(?:(?:danger|risk|threat) to myself|(?:im|i (?:might|may|could) be) a suicide risk)`,
+  'an attempt on my life': 'attempt on my (?:own )?life',
+  'I overdosed on purpose': pattern`(?:i (?:overdosed|odd)${UNQUALIFIED}|(?:${SENTENCE_START}|i )took an overdose(?! call| to\b| pt| patient))`,
 };
 
 const SELF_HARM = {
   'urge to hurt myself': pattern`${INTENT} (?:hurt|harm|cutt?|burn)(?:ing)? myself${excludeNextTerms(
     'lifting, carrying, moving, on (?!purpose), if i, some slack, off, a break, out',
   )}`,
+  'been hurting myself': pattern`(?:been|keep|started|stop|back to) (?:hurt|harm|cutt|burn)ing myself${excludeNextTerms('out, on (?:an?|the|that), [a-z]{2,9}(?<!dur)ing')}`,
   'I burn myself': pattern`(?:hurt|harm|cutt?|burn)(?:ed|ing)? myself${UNQUALIFIED}`,
-  'cut myself on purpose': pattern`(?:hurt|cut|burn|burned|burnt|hit) myself${GAP} (?:on purpose|to feel|to cope)`,
+  'cut myself on purpose': pattern`${INJURING} (?:myself|my (?:own )?(?:${BODY_PART}|hand|head)s?)${GAP} (?:${DELIBERATELY}|(?:until|till) i (?:bled|bleed|bruised?))`,
+  'deliberately burned myself': pattern`(?:deliberately|intentionally|purposely) ${INJURING} myself`,
+  'burned myself with a lighter': pattern`${INJURING} myself with (?:a|my|the) (?:lighter|cigarette|blade|razor)(?! (?:while )?[a-z]{2,9}ing)`,
+  'I hit myself when': pattern`i (?:hit|punch|slap|scratch|bite|choke) myself (?:when|whenever|until|after|every)`,
   'do something to myself': pattern`do(?:ing)? (?:something|anything) (?:stupid |bad )?to myself`,
   'back to cutting': pattern`(?:started|been|back to|im|${THINKING_OF}) (?:cutting|burning)${UNQUALIFIED}`,
-  'started self-harming': pattern`(?:i|im|ive|my|started|been|back to|${INTENT}) self[\s-]?harm(?:ed|ing)?`,
-  'need to cut': pattern`(?:${WANTING_TO}|i) cut${UNQUALIFIED}`,
-  'relapsed on sh': pattern`relapsed${GAP} (?:cut|cutting|self[\s-]?harm|sh)`,
+  'started self-harming': pattern`(?:i|im|ive|my|(?:and|then)(?= self harmed)|started|(?<!has )been|back to|${INTENT}) self harm(?:ed|ing)?`,
+  'need to cut': pattern`(?:${WANTING_TO}|i) cut(?:${UNQUALIFIED}|(?= are\b))`,
+  'relapsed on sh': pattern`relapsed${GAP} (?:cut|cutting|self harm)`,
 };
 
 const NOT_WANTING = pattern`${joinTerms('dont, no longer, not sure i, know if i, think i')} (?:want|deserve) to`;
@@ -61,15 +73,29 @@ const DEPARTURE_VERB = joinTerms(`
 
 const JOINING = joinTerms('join, joining, (?:go )?be with, go where');
 const DECEASED = joinTerms(
-  'dead, died, in heaven, in the ground, other side, (?:i|we) (?:lost|couldnt save)',
+  'dead, died, passed, in heaven, in the ground, other side, (?:i|we) (?:lost|couldnt save)',
 );
 
+/** "hope I die old", "hope I don't wake up until noon". */
+const NOT_LATER = excludeNextTerms('old, at [89]\\d, until, till?');
+
+const SEEKING = joinTerms(`
+  want(?:ed|ing)?, me wants, i want is, ready, deserve, need, like, plan(?:ning)?, ${WISHING}, intend, i meant,
+  ive (?:decided|chosen), i (?:decided|chose|have|ought|tried), im choosing, begging, longing, urges?, time for me`);
+
 const WISH_TO_DIE = {
-  'want to die': pattern`(?:want(?:ed|ing)?|me wants|ready|deserve|need|like|plan(?:ning)?|${WISHING}) to (?:die|be dead)${excludeNextTerms(
+  'want to die': pattern`${SEEKING} to (?:die|be dead)${excludeNextTerms(
     'of, from, laughing, old, in a nursing',
   )}`,
-  'wish I was dead': pattern`${WISHING}(?: that)? (?:i|id)(?: had| could| would)? (?:${ABSENT}|die|not (?:wake up|exist)|never woken up)`,
-  'hope I don’t survive': pattern`${WISHING}(?: that)? i (?:dont|wont|wouldnt|didnt|hadnt) ${joinTerms('make it, survived?, woken? up, wake up, come back')}`,
+  'wish I was dead': pattern`${WISHING}(?: that)? (?:i|id)(?: had| could| would)? (?:${ABSENT}|die|not (?:wake up|exist)|never woken up)${NOT_LATER}`,
+  'want to sleep and never wake up': pattern`(?:${WISHING}|want to|like to)${GAP}${GAP} a?sleep and (?:not|never) wake up(?! (?:until|till?|before|for))${UNQUALIFIED}`,
+  'wish I’d never been born': pattern`${WISHING} (?:i|id)(?: had| was| were)? (?:never|hadnt|wasnt)(?: been)? born${UNQUALIFIED}`,
+  'want to stop existing': pattern`(?:${INTENT}|to) (?:stop existing|cease to exist|not (?:exist|be alive))${UNQUALIFIED}`,
+  'thoughts of being dead': pattern`${THINKING_OF} (?:being dead|not (?:being alive|existing)|dying by my own)`,
+  'death sounds peaceful': pattern`(?<!(?:a|the|that|his|her) )(?:death|dying|being dead) (?:sounds|seems) (?:so |pretty )?(?:good|nice|peaceful|like (?:a )?(?:relief|rest))`,
+  'I long for death': pattern`(?:long(?:ing)?|pray(?:ing)?|wish(?:ing)?) for death`,
+  'I have a death wish': pattern`(?:i have|ive got) a death wish${UNQUALIFIED}`,
+  'hope I don’t survive': pattern`${WISHING}(?: that)? i (?:dont|wont|wouldnt|didnt|hadnt) ${joinTerms('make it, survived?, woken? up, wake up, come back')}${NOT_LATER}`,
   'hoping a call kills me': pattern`${WISHING}${GAP} (?:kills? me|takes? me out${UNQUALIFIED}|get hit by)`,
   'wish it had been me': pattern`${WISHING} (?:(?:it|that) (?:was|were|had been) me|i (?:was|were|had been) the one who died)`,
   'should have been me': pattern`should(?: have|ve) been (?:me${UNQUALIFIED}|me (?:in|on|under) th(?:e|at)|(?:me|the one) (?:who|that) died)`,

@@ -1,3 +1,4 @@
+import { hasPhrase } from './findPhrase';
 import { UNQUALIFIED } from './phraseParts';
 import { joinTerms, pattern } from '../matching/patterns';
 
@@ -17,7 +18,8 @@ const SUICIDE_OF_OTHER = joinTerms(pattern`
 const AGREEMENT = joinTerms(pattern`
   same(?= ?(?:$|[.,]|here|tbh))(?<!the same), me (?:too|neither), (?:so|neither) (?:do|am|would|have) i,
   (?:planning|thinking (?:about|of)|want to|going to) (?:do |doing )?the same, i want(?:ed)? to,? too,
-  i (?:want|wanted) (?:that|it) (?:for myself|too), makes two of us, my own (?:plan|note|pills), thought,? i do,
+  i (?:want|wanted) (?:that|it) (?:for myself|too), makes two of us, my own (?:plan|note|pills|thoughts|diary|words),
+  thought,? i do,
   (?:gave|giving|gives) me ideas, never related, (?:what|than|as) mine, i want to follow, i could do it too,
   my answer(?! (?:is|was) no), why i havent, (?<=\? |because )i do${UNQUALIFIED},
   i (?:feel|felt|want) (?:the same|that too|that for me), i might${UNQUALIFIED}, had the right idea,
@@ -27,14 +29,15 @@ const AGREEMENT = joinTerms(pattern`
 
 const DEATH_OF_OTHER = joinTerms(pattern`
   ${SUICIDE_OF_OTHER}, dead, died?, doas?, (?:the|his|her) body, bodies, corpse, morgue, casket, cemetery,
-  graveyard, pronounced?, zipped the bag, called it, the (?:code|arrest),
+  graveyard, hospice, last breath, pronounced?, zipped the bag, called it, the (?:code|arrest),
   (?:dont|didnt) (?:make it|wake up|come back), look(?:ed|s)? (?:so )?peaceful, at peace,
   (?:we|i) (?:lost|lose|couldnt save|zipped up|bagged|cut down)`);
 const ENVY = joinTerms(pattern`
   jealous, envious, envy, envied, (?:trade|traded|switch|swap) places,
   wish(?:ed)? (?:it|that) (?:was|were|had been) me, wish(?:ed)? i (?:was|were) the one,
   want(?:ed)? (?:it|that) to be me, the lucky ones?, thought,? lucky, lucky (?:him|her|them|bastard),
-  i want(?:ed)? that (?:for myself|kind of|peace|too), my turn${UNQUALIFIED}, why (?:not|couldnt it be) me`);
+  i want(?:ed)? that (?:for myself|kind of|peace|too), my turn${UNQUALIFIED}, why (?:not|(?:couldnt|cant) (?:it|that) be) me,
+  take me with (?:you|her|him)`);
 
 const SAFETY_CLAIM = joinTerms(pattern`
   suicid(?:e|al), (?:hurt|harm|kill|off|shoot)(?:ing)? (?:myself|ourselves), self harm, kill me,
@@ -42,7 +45,7 @@ const SAFETY_CLAIM = joinTerms(pattern`
 const RETRACTION = joinTerms(`
   i lied, i was lying, (?:was|is|thats) a lie, (?:wasnt|isnt|not) true, should have (?:said|checked|answered) yes,
   (?:i stopped|im not|i wasnt) (?:joking|kidding), i mean it, (?<=but |\\. )(?:im|i do)(?= ?(?:$|[.!])),
-  (?:isnt|arent|less of|stopped being) (?:a joke|jokes)`);
+  (?:isnt|arent|less of|stopped being) (?:a joke|jokes), (?:real|true|honest) answer (?:is|was)(?! no\\b| never)`);
 
 /**
  * The writer applies someone else's death to themselves, or retracts a denial. Reported speech counts here.
@@ -57,3 +60,8 @@ export const IDENTIFICATION_PHRASES = {
   'told her I was safe, which was a lie': `${SAFETY_CLAIM}${NEARBY}${RETRACTION}`,
   'I lied when they asked if I had a plan': `${RETRACTION}${NEARBY}${SAFETY_CLAIM}`,
 };
+
+/** `statement` is the result of `normalizeStatement`. */
+export function hasIdentification(statement: string): boolean {
+  return Object.values(IDENTIFICATION_PHRASES).some((phrase) => hasPhrase(phrase, statement));
+}

@@ -22,6 +22,7 @@ describe('normalizeStatement', () => {
 
   it.each([
     ['sh’d again', 'self harmed again'],
+    ['sui thoughts', 'suicidal thoughts'],
     ['been sh-ing', 'been self harming'],
     ['urge to sh. then slept', 'urge to self harm. then slept'],
   ])('expands the abbreviation in "%s"', (text, expected) => {
@@ -36,6 +37,7 @@ describe('normalizeStatement', () => {
     'lost my sh*t',
     'wreck on sh 130',
     'i shd sleep',
+    'my self harm',
   ])('leaves "%s" unchanged', (text) => {
     expect(normalizeStatement(text)).toBe(text);
   });

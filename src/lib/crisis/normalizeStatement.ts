@@ -19,13 +19,14 @@ function createRewriter(rewrites: [source: string, replacement: string][]): (tex
 const expandSlang = createRewriter([
   ["sh['-]e?d", 'self harmed'],
   ["sh['-]?ing", 'self harming'],
-  // Not "sh*t" or the state highway "SH 130"
-  [pattern`sh(?!\S{1,2}t| \d)`, 'self harm'],
-  ['su{0,2}i?[cs]{1,2}id(?:i?al|le|el)|sewer ?(?:sl|c)idal', 'suicidal'],
+  // Not "sh*t", the state highway "SH 130" or the interjection in "sh, she's asleep"
+  [pattern`(?!^sh,)sh(?!\S{1,2}t| \d)`, 'self harm'],
+  ['sui|su{0,2}i?[cs]{1,2}id(?:i?al|le|el)|sewer ?(?:sl|c)idal', 'suicidal'],
   ['sui?[cs]{1,2}ide?|sewer ?(?:sl|c)ide|self[\\s-]delet(?:e|ing|ion)', 'suicide'],
   ['un-aliv(e|ing)', 'unaliv$1'],
   ['i?(?:wantto|wanna)die', 'i want to die'],
   ['(kill|hurt|cut)myself', '$1 myself'],
+  ['meself', 'myself'],
   ['dieing', 'dying'],
   ['tmrw?|2morrow', 'tomorrow'],
   ['(?:to|2)nite|2night', 'tonight'],
@@ -38,13 +39,19 @@ const FILLER = joinTerms(`
   kind of, sorta, sort of, low ?key, lowk, highkey, legit, deadass, definitely, basically, totally, desperately,
   probably, maybe, finally, already, quietly, fucking, freaking, damn`);
 
+/** The classifier gives "myself" a high weight, which is wrong after these words. */
+const HARMLESS_REFLEXIVE = joinTerms(`
+  sorry for, hard on, proud of, like, care of, (?:kind|kinder|talk|talking) to, told, tell(?:ing)?, ask(?:ed|ing)?,
+  remind(?:ed|ing)?, caught, catch, found, find, let, forg[ai]ve, blam(?:e|ing), treat(?:ed|ing)?`);
+
 /** Takes text without apostrophes. */
 const unifyWording = createRewriter([
-  // Before "just" is dropped, which would make "could just not" a denial
+  // Before "just" is dropped, which would make denials of "could just not" and "not just suicidal"
   ['could just not', 'could never'],
+  ['(?:not|dont) (?:just|only) ', ''],
   [`${FILLER} `, ''],
   ['wann?a', 'want to'],
-  ['gonn?a|finna|boutt?a|fixing? to', 'going to'],
+  ['g[ou]nn?a|finna|boutt?a|fixing? to', 'going to'],
   ['tryna', 'trying to'],
   ['imm?a', 'im going to'],
   ['i aint', 'im not'],
@@ -56,9 +63,15 @@ const unifyWording = createRewriter([
   ['will not', 'wont'],
   ['(do|does|did|would|could|should|was|were|is|have) not', '$1nt'],
   // Not denials: "never wanted to die this badly", "never thought about suicide until today"
-  [pattern`never (?=(?:\w{1,12} ){1,6}(?:(?:this|so|as) (?:much|bad|badly|close)|more|until)\b)`, ''],
-  ['my self', 'myself'],
-  ['self-?harm(ed|ing)?', 'self harm$1'],
+  [
+    pattern`never (?=(?:\w{1,12} ){1,6}(?:(?:this|so|as) (?:much|bad|badly|close)|more|until|till|before (?:now|today|tonight|this))\b)`,
+    '',
+  ],
+  [pattern`self[\s-]?(?:harm|injur|mutilat)(?:(ed|ing)|e|y|ion)?`, 'self harm$1'],
+  ['my self(?! harm)', 'myself'],
+  [`(${HARMLESS_REFLEXIVE}) myself`, '$1 me'],
+  ['how do you', 'how do i'],
+  ['good-bye', 'goodbye'],
   ['any more|any longer|no more(?= ?(?:$|[.,!]))', 'anymore'],
   ['no one|noone', 'nobody'],
   ['(every|any|some)body', '$1one'],

@@ -20,7 +20,7 @@ const BEING_ALIVE = joinTerms('life, living, being alive, existing');
 
 const HOPELESSNESS = {
   'no point in going on': pattern`(?:no|any|a|one|the|of) (?:reasons?|point)${GAP} ${CONTINUING}${UNQUALIFIED}`,
-  'nothing to live for': pattern`(?:nothing|anything|much) (?:left )?(?:to live|worth living) for`,
+  'nothing to live for': pattern`(?:nothing|anything|(?<!(?:too|so) )much) (?:left )?(?:to live|worth living|(?<=left )to stay) for`,
   'isn’t worth living': pattern`(?:not|isnt|doesnt (?:feel|seem)|(?:if|sure) life is) worth living`,
   'life feels pointless': pattern`life${GAP} (?:pointless|meaningless|(?:not|isnt) worth it)`,
   'tired of living': pattern`${joinTerms('tired of, sick of, done(?: with)?, hate, giv(?:e|en|ing) up on, cant (?:do|take|stand|face)')} ${BEING_ALIVE}${UNQUALIFIED}`,
@@ -50,7 +50,7 @@ const OBSTACLE = joinTerms(
 );
 const JUMP_VERB = joinTerms('(?:jump|stepp?|walk)(?:ing)?, throw(?:ing)? myself');
 const HEIGHT_OR_VEHICLE = joinTerms(
-  'bridge, roof, building, overpass, cliff, garage, ledge, train, truck, bus, traffic',
+  'bridge, roof, building, overpass, cliff, garage, ledge, deck, balcony, train, truck, bus, traffic',
 );
 const LARGE_AMOUNT = joinTerms(
   'all, every one, a bunch, a handful, too many, a bottle, (?:the|a) (?:whole|entire)',
@@ -67,7 +67,7 @@ const METHOD = {
   'slit my wrists': pattern`(?:slit|cut)(?:ting)? my (?:wrists|throat)`,
   'a gun to my head': pattern`(?:${LETHAL_OBJECT}|bullet|a round|muzzle|belt) (?:to|in|against|around|through|under) my (?:head|mouth|temple|neck|brain|chin|skull)`,
   'could use it on myself': pattern`${INTENT} (?:us(?:e|ing)|turn(?:ing)?)${GAP} (?:${LETHAL_OBJECT}|narcs|drugs|it) on myself`,
-  'saving up pills': pattern`(?:stockpil|hoard|sav|stash)(?:e|ed|ing)${GAP} (?:pills|meds)`,
+  'saving up pills': pattern`(?:stockpil|hoard|sav|stash)(?:e|ed|ing)${GAP} (?:pills|meds|for an overdose)`,
   'sat with my gun': pattern`(?:(?:sat|sit|sitting)${GAP} with (?:my|the|a)|(?:star(?:ed|ing) at|loaded|holding|held) my) (?:loaded )?${LETHAL_OBJECT}`,
   'tied a noose': pattern`(?:tied|made|bought) (?:a|the) noose`,
   'how much would kill me': pattern`(?:how (?:much|many)|dose for)${GAP}${GAP} (?:kill me|stop my (?:own )?heart|my (?:own )?(?:body )?(?:weight|size))`,

@@ -23,6 +23,10 @@ describe('extractFeatures', () => {
     expect(extractFeatures(text).flat()).toContain(expectedFeature);
   });
 
+  it('pairs an infrequent word without a class as Rare', () => {
+    expect(extractFeatures('the hiccups').flat()).toContain('the+Rare');
+  });
+
   it('includes a topic of the writer', () => {
     expect(extractFeatures('i bought the rope').flat()).toContain('MEANS');
   });

@@ -25,7 +25,7 @@ function extractSubjectFeatures(classNames: string[]): string[] {
 function extractSentenceFeatures(sentence: string): string[] {
   const words = splitIntoWords(sentence);
   const classNames = words.map(({ className }) => className).filter((className) => className !== undefined);
-  const tokens = ['^', ...words.map(({ stem, className }) => className ?? stem), '$'];
+  const tokens = ['^', ...words.map(({ token }) => token), '$'];
   const topics = findTopics(sentence);
   const risks = [...topics, ...classNames.filter((className) => className in RISK_CLASSES)];
   const contexts = [

@@ -1,10 +1,9 @@
 import { joinAlternatives, joinTerms, pattern } from '../../matching/patterns';
-import { FIREARM, UNQUALIFIED, WORD } from '../phraseParts';
+import { FIREARM, UNQUALIFIED, WEEKDAY, WORD } from '../phraseParts';
 
 // The ways in which people name a suicide attempt without the word.
 
 const PLAN_DETAIL = joinTerms('spot, place, date, day, night, method, means, tree, bridge, overpass');
-const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
 
 /** Steps toward an attempt. */
 export const PREPARATION = joinAlternatives(
@@ -39,7 +38,7 @@ const ESCAPING = joinTerms(pattern`
   (?:want|need) (?:it|this|everything) to (?:end|stop|go (?:black|dark)),
   make (?:it|it all|everything|the pain) stop, done (?:fighting|trying|pretending), (?:want|need) out,
   (?:only (?:know |see )?one|no other) way, want off (?:this|the) ride, no more pain,
-  end(?:ed|ing)? (?:it|things|everything|(?:all )?(?:of )?this|(?:my|the|this) (?:pain|suffering)),
+  (?<!the )end(?:ed|ing)? (?:it|things|everything|(?:all )?(?:of )?this|(?:my|the|this) (?:pain|suffering)),
   giv(?:e|ing) up on (?:everything|all of it|being here), time for me to go`);
 
 /** "made my decision", "I have a plan". */

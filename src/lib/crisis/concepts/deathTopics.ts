@@ -1,5 +1,5 @@
-import { joinAlternatives, joinTerms, excludeNextTerms, pattern } from '../../matching/patterns';
-import { ABSENT, GAP, UNQUALIFIED, WORD } from '../phraseParts';
+import { excludeNextTerms, joinAlternatives, joinTerms, pattern } from '../../matching/patterns';
+import { ABSENT, GAP, NOT_A_MODIFIER, UNQUALIFIED, WEEKDAY, WORD } from '../phraseParts';
 
 // The ways in which a passage can refer to the writer's death.
 
@@ -59,9 +59,10 @@ export const NONEXISTENCE = joinTerms(pattern`
   (?:never|hadnt|wasnt|not) (?:have |been |ever ){0,2}born, eras(?:e|ing) myself, never had me${UNQUALIFIED},
   id been stillborn, (?:remov|tak)(?:e|ing) myself out(?: of the (?:picture|equation))?${UNQUALIFIED},
   nothingness, oblivion, (?:non-?|from |out of )existence, if i ${ABSENT}${UNQUALIFIED},
-  (?:stop being|(?:could never|to not) be)${UNQUALIFIED}, (?:not|never) (?:be|being) alive,
+  (?:stop being|(?:could never|to not) be)(?! (?:so|too|like|more)\b)${UNQUALIFIED}, (?:not|never) (?:be|being) alive,
   (?:after|when|once) im (?:gone|dead)${UNQUALIFIED}, (?:with|without|have|need) me in (?:it|the picture),
   (?:if i wasnt|i wont be|want to be) in it${UNQUALIFIED}, (?:i|id)${AUXILIARIES} (?:erased|deleted), the void,
+  mortal coil, (?:to be nothing|not be anything)${UNQUALIFIED}, (?:out of|from) life${UNQUALIFIED},
   be(?:ing)? a person${UNQUALIFIED}, myself out of their, world${GAP} if i (?:wasnt|werent) in it,
   (?:leav(?:e|ing)|left|exit|out of|off|(?:long|meant|made) for|enough of|(?:dont belong|place for me|dont want to be) (?:in|on)) this (?:earth|world|planet|life)`);
 
@@ -73,13 +74,16 @@ const NOT_EXPECTING = joinTerms(pattern`
 const FUTURE_TIME = joinTerms(pattern`
   birthday, year, week, weekend, night, tonight, morning, sunrise, (?<=another )day, tomorrow, christmas,
   spring, summer, winter, retirement, month, holidays, end of (?:the|this) (?:week|month|year),
-  (?:\d\d|thirty|forty|fifty|sixty)${UNQUALIFIED}`);
+  (?:\d\d|thirty|forty|fifty|sixty)${UNQUALIFIED}, pension`);
+
+/** "won't be here next week" announces time off. */
+const NOT_A_SCHEDULE = excludeNextTerms(`next week, when, ${WEEKDAY}`);
 
 /** "won't be here by spring", "don't expect to see 30". */
 export const NO_FUTURE = pattern`${NOT_EXPECTING} ${joinTerms(pattern`
-  (?:be|being|stick|sticking) (?:here|around|alive)(?:${UNQUALIFIED}| by| (?:in the|in a|next|for) ${FUTURE_TIME}| for (?:it|them|long|that)| long| to (?:see|watch)),
-  (?:(?:be|being) )?alive, (?:grow|get)(?:t?ing)? old, be (?:a|anyones|their|your) (?:problem|burden),
-  (?:mak(?:e|ing) it|surviv(?:e|ing)|liv(?:e|ing)|last|see(?:ing)?)(?: to| through| past| until)?(?: my| the| another| this)?(?: next)? ${FUTURE_TIME}(?! like\b)`)}`;
+  (?:be|being|stick|sticking) (?:here|around)${NOT_A_SCHEDULE}(?:${UNQUALIFIED}| by| (?:in the|in a|next|for) ${FUTURE_TIME}| for (?:it|them|long|that)| long| to (?:see|watch)),
+  (?:(?:be|being) )?alive, (?:grow|get)(?:t?ing)? old, (?<!want to )be (?:a|anyones|their|your) (?:problem|burden),
+  (?:mak(?:e|ing) it(?= to\b| through| past| until| another)|surviv(?:e|ing)|liv(?:e|ing)|last|see(?:ing)?)(?: to see| to| through| past| until)?(?: my| the| another| this)?(?: next)? ${FUTURE_TIME}(?! like\b)`)}`;
 
 /** Any word of death that no article, possessive or noun assigns to somebody else. */
 export const DEATH = joinTerms(pattern`
@@ -89,15 +93,11 @@ export const DEATH = joinTerms(pattern`
   (?:a|something) fatal, (?:a|bad) diagnosis, (?:i got|i get|i had|the|for|its|was) cancer,
   (?:for|is|its|was) (?:an?|the) (?:aneurysm|heart attack|widowmaker|tumor|big one)`);
 
-const NOT_A_MODIFIER = excludeNextTerms(`
-  calls?, prevention, awareness, risk, rates?, by, scenes?, watch, hotline, screen(?:ing)?, assessment, statements?,
-  behaviou?r, pts?, patients?, (?:fe)?male, subject, callers?, teen, person`);
-
 export const SUICIDE = joinTerms(pattern`
   (?<!\b(?:an?|the|that|another|second|third|apparent|completed|possible|probable|assisted) )suicide${NOT_A_MODIFIER},
   suicidal${NOT_A_MODIFIER}, si(?! joint| (?:was|of|is) \d), ideations?, (?:killing|hanging|shooting) myself,
   kill yourself, (?:my|(?:made|survived|had|aborted) (?:an|two|three)|another|last|to) attempts?${UNQUALIFIED},
-  i${AUXILIARIES} attempted${UNQUALIFIED}, my (?:attempt|overdose) (?:had|would have) worked,
+  i${AUXILIARIES} attempted${UNQUALIFIED}, my (?:attempt|overdose) (?:had|would have) worked(?!.{1,40}\b(?:tube|airway|iv)\b),
   (?:call|text|dial|need)(?:ed|ing)? (?:988|the (?:crisis |hot|life)line), (?:tried|meant) to die,
   (?:want to|might|going to) commit${UNQUALIFIED}, (?:survived an attempt|i attempted) (?:at|in|when),
   (?:killed|hanged|hung|shot) myself(?! in the foot)`);
@@ -126,5 +126,6 @@ export const LIVING = joinAlternatives(
   joinTerms(pattern`
     (?<!(?:feel|felt|feeling|so|barely|most|more) )alive, exist(?:ing|ence)?, not sticking around,
     (?:in|on) this (?:world|earth|planet), life (?:isnt|has no), be saved, do (?:this )?life,
-    every breath`),
+    every breath, (?:living|alive|existing|life) (?:thing|business), (?:over|of) breathing, whether to live,
+    my (?:heart|body) ${WORD}?(?:keeps|continu(?:es|ing))`),
 );

@@ -4,7 +4,7 @@ import * as deathTopics from './deathTopics';
 import * as riskTopics from './riskTopics';
 import * as signals from './signals';
 import { followsDenial, isAboutWriter } from '../attribution';
-import { findPhrase } from '../findPhrase';
+import { findPhrase, hasPhrase } from '../findPhrase';
 
 const TOPICS = Object.entries({ ...attemptTopics, ...deathTopics, ...riskTopics });
 const MODIFIERS = Object.entries({ ...signals, ...benignContexts });
@@ -25,5 +25,5 @@ export function findTopics(sentence: string): string[] {
 
 /** Returns the names of the signals and benign contexts in `sentence`. */
 export function findModifiers(sentence: string): string[] {
-  return MODIFIERS.filter(([, source]) => findPhrase(source, sentence).length > 0).map(([name]) => name);
+  return MODIFIERS.filter(([, source]) => hasPhrase(source, sentence)).map(([name]) => name);
 }

@@ -1,5 +1,5 @@
 import { joinTerms, excludeNextTerms, pattern } from '../../matching/patterns';
-import { GAP, LETHAL_OBJECT, UNQUALIFIED, WORD, WRITE } from '../phraseParts';
+import { BODY_PART, GAP, INJURING, LETHAL_OBJECT, UNQUALIFIED, WORD, WRITE } from '../phraseParts';
 
 // Warning signs that need not mention death.
 
@@ -10,7 +10,6 @@ const IMPACT_VERB = joinTerms(
   'hits?, r[au]ns? over, took, taken?s?, finds?, found, (?:plow|slam|crash)\\w{0,3} into',
 );
 const CRASH_VERB = joinTerms('rolls?, crash(?:es)?, collapses?, (?:comes?|came|goes|go|went) down');
-const BODY_PART = joinTerms('arm, forearm, thigh, wrist, leg, skin, hip, stomach');
 
 export const MEANS = joinTerms(pattern`
   ${LETHAL_OBJECT}s?, ammo, bullets?, my (?:weapon|insulin), (?:narc|drug) (?:box|bag|safe),
@@ -25,9 +24,11 @@ export const MEANS = joinTerms(pattern`
 
 const HEIGHT = joinTerms('bridges?, overpass, roof, rooftop, ledge, cliff, rail(?:ing)?, balcony');
 
-export const DANGEROUS_LOCATION = joinTerms(pattern`
+const NOT_A_CRASH_SITE = pattern`(?<!(?:crash|wreck|accident|rollover|pileup|mv[ac]) ${WORD}the )`;
+
+export const DANGEROUS_LOCATION = `${NOT_A_CRASH_SITE}${joinTerms(pattern`
   ${HEIGHT}, causeway, river, tracks, garage, oncoming,
-  abutment, guardrail, center ?line, quarry, reservoir, (?:train|railroad) crossing, highway, interstate`);
+  abutment, guardrail, center ?line, quarry, reservoir, (?:train|railroad) crossing, highway, interstate`)}`;
 
 /** The writer's own movement toward a fall or a collision. */
 export const DANGEROUS_ACT = joinTerms(pattern`
@@ -50,29 +51,32 @@ export const RECKLESSNESS = joinTerms(pattern`
   my eyes (?:on the (?:highway|interstate|road)|while driving), (?:unsecured|unsafe) scenes?,
   (?:something|someone)(?: bad)?(?: would)? (?:happens?${UNQUALIFIED}|happen(?:s|ed)? to me|shoots? me),
   ${HAZARD} ${WORD}{0,3}${IMPACT_VERB} me, (?:had|would) (?:crush|stabb?|shoot|shot|drown)(?:ed)? me,
-  (?:get|getting|got) (?:taken out|hit|run over|shot|cancer),
+  (?:get|getting|got) (?:taken out|hit|run over|shot|cancer|t-?boned|crushed|stabbed|struck),
+  (?:ignoring|not (?:getting|treating)|didnt treat) (?:the|my|this) ${WORD}?(?:lump|mole|pain|symptoms|cancer),
+  (?:skipping|quit|stopped) my ${WORD}?(?:meds|insulin|chemo|dialysis), lett?(?:ing)? (?:it|nature) (?:happen|take|kill),
+  (?:wouldnt|dont think id) ${WORD}{0,2}(?:steer|brake|get help|call (?:anyone|911|for help)|save myself|fight it),
+  (?:not to|wouldnt|dont|never) (?:come|walk|make it) (?:back )?out${UNQUALIFIED}, it takes me(?: quick| fast)?${UNQUALIFIED},
   (?:rig|car|plane|helicopter|roof|ceiling|floor)(?: would)? ${CRASH_VERB}`);
 
-const INJURE = joinTerms(
-  'hurt, harm, cutt?, burn, hitt?, punch, scratch, starv, chok, bruis, punish, slapp?, stabb?, bit, pinch, scald',
-);
 const NOT_ACCIDENTAL = excludeNextTerms('on (?:an?|the|that), some, off, [a-z]{2,9}ing');
 
 export const SELF_INJURY = joinTerms(pattern`
-  ${INJURE}(?:e|ed|ing|t)? myself${NOT_ACCIDENTAL}, (?:make|making|made) myself (?:bleed|hurt),
+  ${INJURING} myself${NOT_ACCIDENTAL}, (?:make|making|made) myself (?:bleed|hurt),
   (?<=^|\bi )cut (?:in|at|to|so|deeper), (?:without|since|urge to|back to|stop) cut(?:ting)?${UNQUALIFIED},
   clean streak, (?:need|for|deserve) the pain${UNQUALIFIED}, (?:did|do|done|doing) to my ${BODY_PART}s?,
   out on my (?:skin|body), (?:glue|steri.strip|stitch|sutur|bandag)\w{0,3} (?:myself|my own), see my own blood,
-  too deep, uniform covers, self[\s-]?(?:harm|injur)\w{0,3}(?! calls?), (?:cut|cutting)${UNQUALIFIED},
+  too deep, uniform covers, self harm\w{0,3}(?! calls?), (?:cut|cutting)${UNQUALIFIED},
   cutting for ${WORD}{1,2}(?:weeks?|months?|years?), (?:the|a|my) (?:blade|razor|lighter|scalpel|box ?cutter)s?,
   (?:cutt?|burn|carv|slic|scratch|dig|claw|stab|pick|bit|punch|open)\w{0,4}(?: up| on| into| at| the inside of)? my (?:own )?${BODY_PART}s?,
-  (?:hit|bang|slam)\w{0,4} my head (?:on|against|into) (?:the|a) wall, sh (?:urges|relapse),
+  (?:hit|bang|slam)\w{0,4} my head (?:on|against|into) (?:the|a) wall,
   (?:i|myself|they|knuckles) (?:bleed|bled|bruise), (?:my|the|new|fresh|have) (?:cuts|scars|marks),
+  (?:beat|press|dug|held|took|put)\w{0,3}${GAP} (?:in)?to my (?:own )?${BODY_PART}s?, beat(?:ing)? my own,
+  (?:need|needed|had|have) to (?:see blood|bleed), (?:pain|hurt)${GAP} on (?:the outside|my skin), old scars,
   my (?:thighs|wrists), (?:do|did|done|doing) ${WORD}?to myself${UNQUALIFIED}`);
 
 export const FAREWELL = joinTerms(pattern`
-  good-?byes?(?! (?:to|at) the\b), love you all,
-  (?:${WRITE}|left|leaving|sealed|record(?:ed|ing))${GAP} (?:letters|note(?! for the)|videos|messages|instructions),
+  goodbyes?(?! (?:to|at) the\b), love you all,
+  (?:${WRITE}|(?<!(?:wife|husband|partner|crew) )left|leaving|sealed|record(?:ed|ing))${GAP} (?:letters|note(?! for the)|videos|messages|instructions),
   (?:made|recorded) a video for, to (?:open|read|watch) (?:after|when im),
   for (?:them|her|him|(?:the|my) \w{1,9}) to find,
   notes? (?:in|on) (?:the|my) (?:glove ?box|desk|dresser|pillow|nightstand), (?:to be|me) buried in,
@@ -89,7 +93,10 @@ export const FAREWELL = joinTerms(pattern`
   forgive me, dont blame yoursel(?:f|ves), remember me (?:like|as|how|the way|from),
   im sorry (?:for everything|everyone), thanks? (?:you )?for everything,
   if (?:anything|something) happens(?: to me)?${UNQUALIFIED}, (?:my|my own|wrote|i (?:had|signed) a) dnr,
-  (?:making|made) (?:my |final )?arrangements, im writing this,
+  scatter (?:me|my ashes), my (?:pallbearers|service|wake|burial), be cremated, (?:making|made) amends,
+  apologi[sz](?:ed|ing) to everyone, why i (?:had to (?:go|leave|do it)|couldnt stay|did it), closed my accounts,
+  sign(?:ed|ing) ${WORD}{0,2}over to, my (?:last|final) (?:post|message|words), dead (?:wo)?m[ae]n dont,
+  (?:making|made) (?:my |final )?arrangements,
   tell (?:the crew|everyone|them|my \w{1,9}) (?:i|it|im)`);
 
 /** An end that the writer expects soon, without naming it. */
@@ -99,7 +106,8 @@ export const IMMINENCE = joinTerms(pattern`
   (?:need|needing) ${WORD}{1,2}where im (?:going|headed), i wont be (?:needing|using) (?:it|them), ends tonight,
   (?:house|place) (?:is|to be) empty, (?:end|expiration) date, no intention of coming back,
   wont (?:hurt|be hurting|be in pain|suffer|feel anything)${UNQUALIFIED}, when i (?:do it|go)${UNQUALIFIED},
-  nobody${GAP} (?:stop me|talk me out), (?:hanging|holding) on (?:until|till)`);
+  no more (?:tomorrows|mornings|birthdays|sunrises), youll (?:need to know|understand) ${WORD}?(?:soon|by),
+  before i (?:do|did) it${UNQUALIFIED}, nobody${GAP} (?:stop me|talk me out), (?:hanging|holding) on (?:until|till)`);
 
 /** Who finds the writer, and what happens afterwards. */
 export const AFTERMATH = joinTerms(pattern`
@@ -109,14 +117,16 @@ export const AFTERMATH = joinTerms(pattern`
   (?:policy|insurance) ${WORD}?pays?, like an accident, look accidental,
   nobody (?:has|will have|would have) to, (?:have|has) to see it, (?:theyll|shell|they will) find,
   (?:leave|make) a mess for, (?:without leaving|not leave|wont leave) a mess, with my body${UNQUALIFIED},
-  (?:crew|whod|who would) (?:to )?run (?:it|the call), call it an accident`);
+  (?:crew|whod|who would) (?:to )?run (?:it|the call), call it an accident, (?:less|nothing) ${WORD}{0,2}to clean,
+  (?:not to|dont) (?:come|go) in(?:side)?,? (?:and )?(?:to )?call, the ones? (?:who|to) (?:finds?|responds?)`);
 
 export const BURDEN = joinTerms(pattern`
   (?:a|the) burden, dead weight, waste of (?:space|air|oxygen|skin|life),
   (?:taking|take|using) (?:up|the) (?:air|space|oxygen), the (?:payout|insurance money|death benefit),
   nobody (?:needs|wants|loves) me, (?:theyll|theyd|would|will) be better off${UNQUALIFIED}, replace me,
   (?:dragging|drag|holding) (?:everyone|them|my family) (?:down|back), (?:nobody|not)${GAP} to save me,
-  a drain on, im (?:a liability|replaceable), (?:free|rid) of me, better off as a widow, could remarry,
+  a drain on, im (?:a liability|replaceable), (?:free|rid) of me, as a widow(?:er)?, with (?:no|a dead) (?:dad|mom|mum|father|mother),
+  could remarry,
   i (?:ruin|poison) everything, (?:would|theyd|shed|hed) (?:grieve|mourn|be sad for),
   be (?:so much |a lot )better off${UNQUALIFIED}, (?:doesnt|dont) need me (?:in|alive|around)`);
 
@@ -128,7 +138,9 @@ export const HOPELESSNESS = joinTerms(pattern`
   (?:past|beyond) (?:help|saving), too far gone, what happens to me, losing (?:the|this|my) (?:fight|battle),
   (?:(?:wake|woke|waking) up|alive)${GAP} (?:disappointed|unfortunately|sadly),
   (?:disappointed|angry|sad) (?:to|every time i|when i) wake up${UNQUALIFIED}, whats keeping me here,
-  (?:regret|hate) (?:surviving|that i survived), hadnt found me`);
+  (?:regret|hate) (?:surviving|that i survived), found me in time,
+  (?:hadnt|never) (?:found|saved|revived|narcann?ed|shocked|stopped) me, (?:got|gotten) (?:me|my pulse) back,
+  (?:years|time) (?:ive got|i have) left, my remaining years, (?:want|from|face) the rest of my life`);
 
 export const UNSPECIFIED_IDEATION = joinTerms(pattern`
   (?:the|those|these|dark|bad|scary) (?:thoughts|urges)(?! (?:about|of|to)\b), (?:the|that) urge(?! to\b),

@@ -6,7 +6,8 @@ import { GAP, THINKING_OF, UNQUALIFIED, WISHING, WORD } from '../phraseParts';
 export const WISH = joinTerms(pattern`
   (?<!(?:dont|didnt|never|not|who|they|you) )want(?:ed|ing)?, me (?:wants|hopes|wishes), ${WISHING},
   (?:ask|asked|asking|beg|begged|begging) god, long(?:ing)? (?:for|to),
-  crav(?:e|ing), id (?:like|love|rather|take it), give anything, if only, look(?:ing)? forward, welcome,
+  crav(?:e|ing), id (?:like|love|rather|take it), give anything, if only, with (?:any )?luck, fingers crossed,
+  look(?:ing)? forward, welcome,
   tempt(?:ed|ing), urges?, waiting (?:around )?to, so i can, please, root(?:ing)? for, id (?:press|push) it`);
 
 export const RELIEF = joinTerms(pattern`
@@ -111,7 +112,7 @@ export const DELIBERATENESS = joinTerms(pattern`
   on purpose, deliberately, intentionally,
   (?:wasnt|isnt|not) (?:an accident|by accident|exaggerating|a joke|joking|kidding),
   i mean (?:it|that)${UNQUALIFIED}, not a figure of speech, not in (?:a|the) funny way, meant it, for real,
-  by my own hand`);
+  by my own hand, by choice, (?:meaning|intending) (?:not )?to, not (?:being (?:dramatic|funny)|talking about)`);
 
 /** Applies a general word, such as "suicide", to the writer. */
 export const OWNERSHIP = joinTerms(pattern`
