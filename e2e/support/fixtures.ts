@@ -37,6 +37,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       const page = await context.newPage();
       await page.goto(process.env.TEST_APP_URL!, { waitUntil: 'commit' });
       page.on('pageerror', (error) => uncaughtErrors.push(error));
+      // A `page.route` that is added while the page loads can fail to intercept its requests.
+      await page.waitForLoadState();
       if (email) {
         await signIn(page, api, email);
       }
