@@ -8,6 +8,7 @@ import { pressButton, pressControl } from '@test/actions/presses';
 import { buildCall, buildShift, buildSyncResponse } from '@test/factories/records';
 import { buildShiftTimes, toTimestamp } from '@test/factories/timestamps';
 import { createFakeServer } from '@test/fakes/createFakeServer';
+import { installFakeClock } from '@test/fakes/fakeClock';
 import { renderApp } from '@test/render/renderApp';
 
 const FALL = buildCall({
@@ -39,6 +40,8 @@ function listVisibleTypes() {
     screen.queryByRole('button', { name: new RegExp(`^${type} · `) }),
   );
 }
+
+installFakeClock();
 
 it('says what to do when there are no calls', async () => {
   await renderCallsTab([]);

@@ -6,6 +6,7 @@ import { pressButton, pressControl } from '@test/actions/presses';
 import { buildProfile } from '@test/factories/communities';
 import { buildSupportRequest } from '@test/factories/support';
 import { buildErrorResponse } from '@test/fakes/createFakeServer';
+import { installFakeClock } from '@test/fakes/fakeClock';
 import { fillRequiredFields, saveFromAnyStep } from '@test/screens/callWizard';
 import { renderPeerSupport, stubRequestChange, stubSupportRequests } from '@test/screens/support';
 
@@ -14,6 +15,8 @@ const CREATE_ROUTE = 'POST /support/requests';
 function getMessageInput() {
   return screen.getByLabelText('First message (optional)');
 }
+
+installFakeClock();
 
 it('opens from the sheet that follows saving a call', async () => {
   await renderPeerSupport();
