@@ -1,4 +1,4 @@
-import { formatTimeZone, searchTimeZones } from './timeZones';
+import { formatTimeZone, isSameTimeZone, searchTimeZones } from './timeZones';
 
 describe('searchTimeZones', () => {
   it.each([
@@ -23,5 +23,11 @@ describe('formatTimeZone', () => {
 
   it('returns an unlisted name unchanged', () => {
     expect(formatTimeZone('Etc/GMT+5')).toBe('Etc/GMT+5');
+  });
+});
+
+describe('isSameTimeZone', () => {
+  it('equates the two names of UTC', () => {
+    expect(isSameTimeZone('UTC', 'Etc/UTC')).toBe(true);
   });
 });

@@ -19,6 +19,11 @@ function findZone(timeZoneId: string | null): RawTimeZone | undefined {
   );
 }
 
+/** The list omits UTC and GMT, each of which also has a name with the prefix `Etc/`. */
+function getCanonicalId(timeZoneId: string): string {
+  return findZone(timeZoneId)?.name ?? timeZoneId.replace('Etc/', '');
+}
+
 function splitWords(text: string): string[] {
   return (
     foldText(text)
@@ -44,7 +49,7 @@ export function formatTimeZone(timeZoneId: string): string {
 
 /** True for aliases, and for two zones of one country that have the same clock. */
 export function isSameTimeZone(timeZoneId: string, otherTimeZoneId: string): boolean {
-  return (findZone(timeZoneId) ?? timeZoneId) === (findZone(otherTimeZoneId) ?? otherTimeZoneId);
+  return getCanonicalId(timeZoneId) === getCanonicalId(otherTimeZoneId);
 }
 
 /** Returns the zones that match query, those in the country of nearbyTimeZoneId first. */
